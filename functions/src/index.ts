@@ -1,0 +1,5 @@
+/** @file The callable functions. */
+
+import { initializeApp } from 'firebase-admin/app';
+
+initializeApp();
