@@ -1,0 +1,33 @@
+/** @file Normalizes text and numbers as people type them. */
+
+import { z } from 'zod';
+
+/** Converts full-width characters to their standard form and collapses white space. */
+export function normalizeText(text: string): string {
+  return text.normalize('NFKC').replace(/\s+/g, ' ').trim();
+}
+
+/** For values that never contain a space. A Chinese keyboard types `。` for a full stop. */
+export function normalizeToken(text: string): string {
+  return text.normalize('NFKC').replace(/\s/g, '').replace(/。/g, '.');
+}
+
+/**
+ * Accepts a comma or a point as the decimal or grouping separator. No field of the app has three
+ * decimals, so a separator before exactly three digits is a grouping separator.
+ * Returns null when `text` is not a non-negative number.
+ */
+export function parseTypedNumber(text: string): number | null {
+  const token = normalizeToken(text);
+  if (/^[1-9]\d{0,2}([.,]\d{3})+$/.test(token)) return Number(token.replace(/[.,]/g, ''));
+  if (/^(\d+([.,]\d*)?|[.,]\d+)$/.test(token)) return Number(token.replace(',', '.'));
+  return null;
+}
+
+type NumberLimits = { min: number; max: number; isInteger?: boolean };
+
+/** A form field that parses typed text into a number within `limits`. */
+export function createTypedNumberSchema(limits: NumberLimits): z.ZodType<number, string> {
+  const numberSchema = limits.isInteger ? z.int() : z.number();
+  return z.string().transform(parseTypedNumber).pipe(numberSchema.min(limits.min).max(limits.max));
+}

@@ -1,0 +1,17 @@
+/** @file Conversions from the stored metric units to the wearer's unit system. */
+
+import type { UnitSystem } from '../account/profile';
+
+/** Metres in one kilometre or one mile. */
+export const METERS_PER_DISTANCE_UNIT: Record<UnitSystem, number> = {
+  metric: 1000,
+  imperial: 1609.344,
+};
+
+export function convertTemperatureDelta(deltaC: number, unitSystem: UnitSystem): number {
+  return unitSystem === 'metric' ? deltaC : deltaC * 1.8;
+}
+
+export function convertTemperature(celsius: number, unitSystem: UnitSystem): number {
+  return unitSystem === 'metric' ? celsius : celsius * 1.8 + 32;
+}

@@ -1,0 +1,3 @@
+/** @file The handle that ends a subscription or cancels a timer. */
+
+export type Unsubscribe = () => void;
