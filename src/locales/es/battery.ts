@@ -1,0 +1,3 @@
+import type { battery as english } from '../en/battery';
+
+export const battery: typeof english = {};

@@ -1,0 +1,23 @@
+import type { consent as english } from '../en/consent';
+
+export const consent: typeof english = {
+  title: 'Tus datos, tú\u00a0decides',
+  storage: {
+    title: 'Guardar datos de salud',
+    description:
+      'Conserva tu historial en tu cuenta. Si está desactivado, solo verás lecturas en vivo.',
+  },
+  ai: {
+    title: 'Análisis del sueño con IA',
+    description:
+      'Explica una noche con palabras sencillas. Nuestro servidor lee tus preguntas, y el sueño y las constantes de esa noche y de los 14 días previos. Requiere guardar datos.',
+  },
+  assurances: {
+    neverSold: 'Nunca se venden, comparten ni usan para publicidad',
+    cycleOnPhone: 'Los datos del ciclo no salen de este teléfono',
+    withdrawAnyTime: 'Retira el permiso o bórralos cuando quieras',
+  },
+  saveFailed: 'Tu elección no se guardó. Revisa tu conexión e inténtalo de nuevo.',
+  accountUnreachable:
+    'Dawnring necesita acceder una vez a tu cuenta para cargar tus opciones de privacidad.',
+};

@@ -1,0 +1,36 @@
+import type { welcome as english } from '../en/welcome';
+
+export const welcome: typeof english = {
+  tagline: 'Conoce tu noche. Haz tuyo el día.',
+  email: 'Correo electrónico',
+  password: 'Contraseña',
+  forgotPassword: '¿Olvidaste tu contraseña?',
+  newHere: '¿Primera vez?',
+  signIn: { submit: 'Iniciar sesión', invalidPassword: 'Escribe tu contraseña.' },
+  signUp: {
+    title: 'Crea una cuenta',
+    headline: 'Te damos la bienvenida',
+    message: 'Solo necesitas un correo y una contraseña de al menos {{min}} caracteres.',
+    submit: 'Crear cuenta',
+    invalidPassword: 'Usa entre {{min}} y {{max}} caracteres.',
+  },
+  reset: {
+    title: 'Restablecer contraseña',
+    message: 'Escribe tu correo y te enviaremos un enlace para elegir una nueva.',
+    submit: 'Enviar enlace',
+    sentTitle: 'Revisa tu correo',
+    sentMessage: 'Si {{email}} tiene una cuenta, el enlace ya va en camino.',
+    backToSignIn: 'Volver a iniciar sesión',
+  },
+  errors: {
+    invalidCredentials: 'El correo y la contraseña no coinciden.',
+    invalidEmail: 'Escribe un correo como nombre@example.com.',
+    emailInUse: 'Ese correo ya tiene una cuenta. Inicia sesión.',
+    weakPassword: 'Elige una contraseña más segura.',
+    userDisabled: 'Esta cuenta está desactivada.',
+    tooManyRequests: 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
+    offline: 'Necesita conexión. Revisa tu red e inténtalo de nuevo.',
+    timeout: 'Está tardando demasiado. Revisa tu conexión.',
+    unknown: 'No se pudo completar. Inténtalo de nuevo.',
+  },
+};

@@ -1,0 +1,3 @@
+import type { breathing as english } from '../en/breathing';
+
+export const breathing: typeof english = {};

@@ -1,0 +1,3 @@
+import type { healthStore as english } from '../en/healthStore';
+
+export const healthStore: typeof english = {};

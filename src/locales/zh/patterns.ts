@@ -1,0 +1,3 @@
+import type { patterns as english } from '../en/patterns';
+
+export const patterns: typeof english = {};

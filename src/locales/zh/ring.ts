@@ -1,0 +1,3 @@
+import type { ring as english } from '../en/ring';
+
+export const ring: typeof english = {};

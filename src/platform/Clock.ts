@@ -1,0 +1,11 @@
+/** @file The only source of time, time zone and timers. */
+
+import type { Unsubscribe } from '../types/subscription';
+
+export type Clock = {
+  /** UTC epoch milliseconds. */
+  getNow: () => number;
+  /** An IANA name. It changes during travel, so read it at each use. */
+  getTimeZone: () => string;
+  setTimer: (callback: () => void, delayMs: number) => Unsubscribe;
+};

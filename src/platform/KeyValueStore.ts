@@ -1,0 +1,9 @@
+/** @file The subset of AsyncStorage that the app uses. Only single-key writes are atomic. */
+
+export type KeyValueStore = {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+  multiRemove: (keys: readonly string[]) => Promise<void>;
+  getAllKeys: () => Promise<readonly string[]>;
+};

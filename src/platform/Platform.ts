@@ -1,0 +1,33 @@
+/** @file Every device capability that the app uses. An entry point supplies the implementations. */
+
+import type { ComponentType } from 'react';
+
+import type { ObservableState } from '../types/observableState';
+import type { BleTransport } from './BleTransport';
+import type { Clock } from './Clock';
+import type { DeviceLocale } from './DeviceLocale';
+import type { FileSharing } from './FileSharing';
+import type { FirebaseSettings } from './FirebaseSettings';
+import type { KeyValueStore } from './KeyValueStore';
+import type { TimePickerProps } from './TimePicker';
+
+export type HapticKind = 'selection' | 'success' | 'error';
+
+/** Records `operation` with the error's name and code. Messages can hold health data and are omitted. */
+export type LogError = (operation: string, error: unknown) => void;
+
+export type Platform = {
+  firebase: FirebaseSettings;
+  clock: Clock;
+  keyValueStore: KeyValueStore;
+  bleTransport: BleTransport;
+  connectivity: ObservableState<{ isOnline: boolean }>;
+  appState: ObservableState<{ isForeground: boolean }>;
+  fileSharing: FileSharing;
+  TimePicker: ComponentType<TimePickerProps>;
+  getDeviceLocale: () => DeviceLocale;
+  createId: () => string;
+  playHaptic: (kind: HapticKind) => void;
+  openSystemSettings: () => void;
+  logError: LogError;
+};
