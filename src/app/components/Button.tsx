@@ -1,0 +1,116 @@
+/** @file Labelled and icon-only buttons. A screen has at most one primary button. */
+
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { LinearGradient } from 'expo-linear-gradient';
+
+import { applyOpacity, colors, radii, sizes } from '../../config/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const LABEL_COLORS = {
+  primary: colors.textOnLight,
+  secondary: colors.text,
+  destructive: colors.error,
+  link: colors.accent,
+};
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof LABEL_COLORS;
+  icon?: IconName;
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  /** Takes an equal share of a row's width. */
+  isFlexible?: boolean;
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isBusy = false,
+  isDisabled,
+  isFlexible,
+}: Props): ReactElement {
+  const color = LABEL_COLORS[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isDisabled}
+      onPress={isBusy ? undefined : () => onPress()}
+      style={[styles.button, styles[variant], isFlexible && styles.flexible]}
+    >
+      {variant === 'primary' && (
+        <LinearGradient
+          colors={[colors.accent, colors.accentDeep]}
+          start={[0, 0.5]}
+          end={[1, 0.5]}
+          style={styles.gradient}
+        />
+      )}
+      {isBusy ? <ActivityIndicator color={color} /> : icon && <Icon name={icon} color={color} />}
+      <Text
+        variant="bodyStrong"
+        fontWeight="700"
+        color={color}
+        textAlign="center"
+        flexShrink={1}
+        position="relative"
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+type IconButtonProps = Pick<Props, 'label' | 'onPress' | 'isDisabled'> & {
+  icon: IconName;
+  color?: string;
+};
+
+export function IconButton({
+  label,
+  icon,
+  color,
+  onPress,
+  isDisabled,
+}: IconButtonProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.iconButton}
+    >
+      <Icon name={icon} color={color} size={22} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: sizes.control,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderRadius: radii.button,
+  },
+  gradient: { position: 'absolute', inset: 0, zIndex: -1, borderRadius: radii.button },
+  primary: { backgroundColor: colors.accentDeep },
+  secondary: { backgroundColor: colors.cardTop, borderWidth: 1, borderColor: colors.border },
+  destructive: {
+    backgroundColor: applyOpacity(colors.error, 0.08),
+    borderWidth: 1,
+    borderColor: applyOpacity(colors.error, 0.5),
+  },
+  link: { minHeight: sizes.touchTarget },
+  flexible: { flex: 1 },
+  iconButton: { alignItems: 'center' },
+});

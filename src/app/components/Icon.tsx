@@ -1,0 +1,30 @@
+/** @file Decorative Ionicons glyphs. The control or text beside an icon carries its label. */
+
+import type { ComponentProps, ReactElement } from 'react';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { YStack } from 'tamagui';
+
+import { applyOpacity, colors, radii } from '../../config/tokens';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+type Props = { name: IconName; color?: string; size?: number };
+
+export function Icon({ name, color = colors.text, size = 20 }: Props): ReactElement {
+  return <Ionicons name={name} color={color} size={size} aria-hidden />;
+}
+
+export function IconBadge({ name, color = colors.accent, size = 38 }: Props): ReactElement {
+  return (
+    <YStack
+      width={size}
+      height={size}
+      alignItems="center"
+      justifyContent="center"
+      borderRadius={radii.field}
+      backgroundColor={applyOpacity(color, 0.17)}
+    >
+      <Icon name={name} color={color} size={Math.round(size * 0.53)} />
+    </YStack>
+  );
+}

@@ -1,0 +1,41 @@
+/** @file A number with its unit, alone or in a labelled row. */
+
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { XStack } from 'tamagui';
+
+import { Text, type TextVariant } from './Text';
+
+type Props = { value: string; unit?: string; variant?: TextVariant; isLive?: boolean };
+
+export function Quantity({ value, unit, variant = 'section', isLive }: Props): ReactElement {
+  return (
+    <Text variant={variant} hasTabularDigits={isLive}>
+      {value}
+      {unit ? <Text variant="secondary" letterSpacing={0}>{` ${unit}`}</Text> : null}
+    </Text>
+  );
+}
+
+export type Stat = { label: string; value: string; unit?: string };
+
+export function StatRow({
+  stats,
+  isLive,
+}: {
+  stats: readonly Stat[];
+  isLive?: boolean;
+}): ReactElement {
+  return (
+    <XStack flexWrap="wrap" justifyContent="space-around" gap={8} paddingBottom={4}>
+      {stats.map(({ label, value, unit }) => (
+        <View key={label} accessible style={{ alignItems: 'center' }}>
+          <Quantity value={value} unit={unit} isLive={isLive} />
+          <Text variant="caption" textAlign="center" maxWidth={264 / stats.length}>
+            {label}
+          </Text>
+        </View>
+      ))}
+    </XStack>
+  );
+}

@@ -1,0 +1,97 @@
+/** @file Selects a date with previous and next arrows, or from a calendar sheet. */
+
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { XStack } from 'tamagui';
+
+import { colors, radii } from '../../../config/tokens';
+import { addDays, type LocalDate } from '../../../domain/time/localDate';
+import { IconButton } from '../Button';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import type { CalendarDayOptions, DayMark } from './CalendarDay';
+import { MonthCalendar } from './MonthCalendar';
+
+type Props = Pick<CalendarDayOptions, 'minDate' | 'maxDate' | 'getMark'> & {
+  date: LocalDate;
+  label: string;
+  sheetTitle: string;
+  onChange: (date: LocalDate) => void;
+  /** Receives a date of the month for which `getMark` will be called. */
+  onMonthChange?: (month: LocalDate) => void;
+};
+
+export function DateStepper({
+  date,
+  label,
+  sheetTitle,
+  minDate,
+  maxDate,
+  getMark,
+  onChange,
+  onMonthChange,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const [month, setMonth] = useState(date);
+  const selectedMark: DayMark = {
+    shape: 'filled',
+    color: colors.accent,
+    label: t('common.calendar.selected'),
+  };
+
+  function showMonth(nextMonth: LocalDate): void {
+    setMonth(nextMonth);
+    setIsOpen(true);
+    onMonthChange?.(nextMonth);
+  }
+
+  function selectDate(nextDate: LocalDate): void {
+    setIsOpen(false);
+    onChange(nextDate);
+  }
+
+  return (
+    <XStack
+      alignItems="center"
+      flexShrink={1}
+      borderRadius={radii.round}
+      borderWidth={1}
+      borderColor={colors.border}
+      backgroundColor={colors.inset}
+    >
+      <IconButton
+        label={t('common.calendar.previousDay')}
+        icon="chevron-back"
+        isDisabled={minDate !== undefined && date <= minDate}
+        onPress={() => onChange(addDays(date, -1))}
+      />
+      <Touchable
+        aria-label={`${sheetTitle}, ${label}`}
+        onPress={() => showMonth(date)}
+        style={{ flexGrow: 1, flexShrink: 1 }}
+      >
+        <Text variant="label" textAlign="center">
+          {label}
+        </Text>
+      </Touchable>
+      <IconButton
+        label={t('common.calendar.nextDay')}
+        icon="chevron-forward"
+        isDisabled={maxDate !== undefined && date >= maxDate}
+        onPress={() => onChange(addDays(date, 1))}
+      />
+      <Sheet title={sheetTitle} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <MonthCalendar
+          month={month}
+          minDate={minDate}
+          maxDate={maxDate}
+          getMark={(markDate) => (markDate === date ? selectedMark : getMark?.(markDate))}
+          onMonthChange={showMonth}
+          onSelect={selectDate}
+        />
+      </Sheet>
+    </XStack>
+  );
+}

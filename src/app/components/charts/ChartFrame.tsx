@@ -1,0 +1,106 @@
+/** @file What every chart shares: measured width, axis labels, scrubber and screen reader summary. */
+
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { max } from 'd3-array';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import Svg from 'react-native-svg';
+import { YStack, type TextProps } from 'tamagui';
+
+import { sizes, typography } from '../../../config/tokens';
+import { Text } from '../Text';
+import { estimateLabelWidth, positionAxisLabels, type AxisTick } from './chartGeometry';
+import { Scrubber, type ChartSelection } from './Scrubber';
+
+const LABEL_HEIGHT = typography.caption.lineHeight;
+const LABEL_MARGIN = 6;
+/** Extra width on each side of an x label, so that an underestimated label is not truncated. */
+const LABEL_SLACK = 12;
+const CARD_INSET = sizes.screenMargin + sizes.cardPadding + 1;
+
+type Props = {
+  summary: string;
+  height: number;
+  xTicks: readonly AxisTick[];
+  yTicks: readonly { y: number; label: string }[];
+  yAxisSide?: 'left' | 'right';
+  /** Centred on a plot that has no data. */
+  emptyMessage?: string | null;
+  findSelection: (fraction: number) => ChartSelection | null;
+  /** Returns the plot's SVG elements. */
+  children: (plotWidth: number) => ReactNode;
+};
+
+function AxisLabel(props: TextProps): ReactElement {
+  return (
+    <Text
+      variant="caption"
+      position="absolute"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1}
+      {...props}
+    />
+  );
+}
+
+export function ChartFrame({
+  summary,
+  height,
+  xTicks,
+  yTicks,
+  yAxisSide = 'right',
+  emptyMessage,
+  findSelection,
+  children,
+}: Props): ReactElement {
+  // A chart usually fills a card, so the first render already has the final width.
+  const [width, setWidth] = useState(useSafeAreaFrame().width - 2 * CARD_INSET);
+  const yAxisWidth = max(yTicks, ({ label }) => estimateLabelWidth(label) + LABEL_MARGIN) ?? 0;
+  const plotWidth = width - yAxisWidth;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      style={{ height: height + LABEL_MARGIN + LABEL_HEIGHT }}
+    >
+      {yTicks.map(({ y, label }) => (
+        <AxisLabel key={y} top={y - LABEL_HEIGHT / 2} {...{ [yAxisSide]: 0 }}>
+          {label}
+        </AxisLabel>
+      ))}
+      <YStack
+        position="absolute"
+        left={yAxisSide === 'left' ? yAxisWidth : 0}
+        width={plotWidth}
+        height={height}
+      >
+        <Svg width={plotWidth} height={height}>
+          {children(plotWidth)}
+        </Svg>
+        {positionAxisLabels(xTicks, plotWidth).map(({ label, left, width: labelWidth }) => (
+          <AxisLabel
+            key={left}
+            top={height + LABEL_MARGIN}
+            left={left - LABEL_SLACK}
+            width={labelWidth + 2 * LABEL_SLACK}
+            textAlign="center"
+          >
+            {label}
+          </AxisLabel>
+        ))}
+        {emptyMessage ? (
+          <YStack position="absolute" inset={0} justifyContent="center">
+            <Text variant="secondary" textAlign="center">
+              {emptyMessage}
+            </Text>
+          </YStack>
+        ) : (
+          <Scrubber width={plotWidth} height={height} findSelection={findSelection} />
+        )}
+      </YStack>
+    </View>
+  );
+}

@@ -1,0 +1,116 @@
+/** @file The touch layer of a chart. It owns the selection, so that scrubbing does not redraw the plot. */
+
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import Svg, { Circle, Line } from 'react-native-svg';
+import { XStack, YStack } from 'tamagui';
+
+import { colors, radii } from '../../../config/tokens';
+import { Text } from '../Text';
+import { estimateLabelWidth } from './chartGeometry';
+
+const DISMISS_DELAY_MS = 3000;
+const TOOLTIP_PADDING = 10;
+
+export type ChartSelection = {
+  fraction: number;
+  label: string;
+  marker?: { y: number; color: string };
+};
+
+type Props = {
+  width: number;
+  height: number;
+  findSelection: (fraction: number) => ChartSelection | null;
+};
+
+export function Scrubber({ width, height, findSelection }: Props): ReactElement {
+  const [touchX, setTouchX] = useState<number | null>(null);
+  const [isDragging, setIsDragging] = useState(false);
+
+  // A vertical drag fails the pan, so that the screen scrolls.
+  const pan = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: [-6, 6],
+    failOffsetY: [-12, 12],
+    onActivate: () => setIsDragging(true),
+    onUpdate: ({ x }) => setTouchX(x),
+    onDeactivate: () => setIsDragging(false),
+  });
+  const tap = useTapGesture({ runOnJS: true, onActivate: ({ x }) => setTouchX(x) });
+  const gesture = useCompetingGestures(pan, tap);
+
+  useEffect(() => {
+    if (touchX === null || isDragging) return;
+    const timeoutId = setTimeout(() => setTouchX(null), DISMISS_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [touchX, isDragging]);
+
+  const selection =
+    touchX === null ? null : findSelection(Math.max(0, Math.min(1, touchX / width)));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={{ position: 'absolute', width, height }}>
+        {selection && <SelectionOverlay selection={selection} width={width} height={height} />}
+      </View>
+    </GestureDetector>
+  );
+}
+
+type SelectionOverlayProps = { selection: ChartSelection; width: number; height: number };
+
+function SelectionOverlay({
+  selection: { fraction, label, marker },
+  width,
+  height,
+}: SelectionOverlayProps): ReactElement {
+  const x = fraction * width;
+  return (
+    <>
+      <Svg width={width} height={height}>
+        <Line
+          x1={x}
+          x2={x}
+          y1={0}
+          y2={height}
+          stroke={colors.textSecondary}
+          strokeDasharray={[3, 3]}
+        />
+        {marker && (
+          <Circle
+            cx={x}
+            cy={marker.y}
+            r={4.5}
+            fill={colors.text}
+            stroke={marker.color}
+            strokeWidth={2}
+          />
+        )}
+      </Svg>
+      <XStack position="absolute" top={-10} left={0} right={0}>
+        <YStack
+          flexShrink={1}
+          width={Math.max(0, x - estimateLabelWidth(label) / 2 - TOOLTIP_PADDING)}
+        />
+        <YStack
+          maxWidth="100%"
+          paddingHorizontal={TOOLTIP_PADDING}
+          paddingVertical={4}
+          borderRadius={radii.field}
+          backgroundColor={colors.field}
+        >
+          <Text variant="caption" fontWeight="700" color={colors.textOnLight} hasTabularDigits>
+            {label}
+          </Text>
+        </YStack>
+      </XStack>
+    </>
+  );
+}

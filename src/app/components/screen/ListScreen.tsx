@@ -1,0 +1,52 @@
+/** @file A screen whose content is followed by a virtualized list. */
+
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { styled, YStack } from 'tamagui';
+
+import { sizes } from '../../../config/tokens';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+
+const Section = styled(YStack, {
+  gap: sizes.cardGap,
+  paddingHorizontal: sizes.screenMargin,
+  paddingBottom: sizes.cardGap,
+});
+
+type Props<Item> = ScreenFrameProps & {
+  items: readonly Item[];
+  getItemKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactNode;
+  onEndReached?: () => void;
+  /** Shown above the list. */
+  children?: ReactNode;
+};
+
+export function ListScreen<Item>({
+  items,
+  getItemKey,
+  renderItem,
+  onEndReached,
+  children,
+  ...frameProps
+}: Props<Item>): ReactElement {
+  return (
+    <ScreenFrame {...frameProps}>
+      {(header, scrollProps) => (
+        <FlatList
+          {...scrollProps}
+          data={items}
+          keyExtractor={getItemKey}
+          renderItem={({ item }) => <Section>{renderItem(item)}</Section>}
+          onEndReached={onEndReached}
+          ListHeaderComponent={
+            <>
+              {header}
+              {children ? <Section>{children}</Section> : null}
+            </>
+          }
+        />
+      )}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,86 @@
+/** @file What scrolling and virtualized screens share: the top bar, the footer and keyboard avoidance. */
+
+import { use, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  StyleSheet,
+  type ScrollViewProps,
+} from 'react-native';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { YStack } from 'tamagui';
+
+import { colors, sizes } from '../../../config/tokens';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { BackRow, TopBar } from './TopBar';
+
+export type ScreenFrameProps = ScreenHeaderProps & {
+  /** Fixed above the home indicator and the keyboard. */
+  footer?: ReactNode;
+  refresh?: { isRefreshing: boolean; onRefresh: () => void };
+};
+
+type ScrollProps = Pick<
+  ScrollViewProps,
+  | 'onScroll'
+  | 'scrollEventThrottle'
+  | 'keyboardShouldPersistTaps'
+  | 'refreshControl'
+  | 'contentContainerStyle'
+>;
+
+type Props = ScreenFrameProps & {
+  children: (header: ReactElement, scrollProps: ScrollProps) => ReactElement;
+};
+
+export function ScreenFrame({ footer, refresh, children, ...headerProps }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const scrollOffset = useSharedValue(0);
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+
+  const scrollProps: ScrollProps = {
+    onScroll: (event) => scrollOffset.set(event.nativeEvent.contentOffset.y),
+    scrollEventThrottle: 16,
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: {
+      flexGrow: 1,
+      paddingBottom: sizes.screenMargin + (footer ? 0 : bottomInset),
+    },
+    refreshControl: refresh && (
+      <RefreshControl
+        refreshing={refresh.isRefreshing}
+        onRefresh={refresh.onRefresh}
+        tintColor={colors.text}
+        colors={[colors.accent]}
+        progressBackgroundColor={colors.surface}
+        progressViewOffset={insets.top}
+      />
+    ),
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <TopBar scrollOffset={scrollOffset}>
+        {!headerProps.isRoot && (
+          <BackRow title={headerProps.title} action={headerProps.headerAction} />
+        )}
+      </TopBar>
+      {children(<ScreenHeader {...headerProps} />, scrollProps)}
+      {footer ? (
+        <YStack
+          gap={10}
+          paddingHorizontal={sizes.screenMargin}
+          paddingTop={10}
+          paddingBottom={Math.max(bottomInset, sizes.cardPadding)}
+        >
+          {footer}
+        </YStack>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: colors.background } });

@@ -1,0 +1,89 @@
+/** @file The scrolling top of a screen: the sky, a root screen's large title, and the hero content. */
+
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { XStack, YStack } from 'tamagui';
+
+import { colors, radii, sizes, type SkyName } from '../../../config/tokens';
+import { Sky } from '../sky/Sky';
+import { Text } from '../Text';
+import { TOP_BAR_HEIGHT } from './TopBar';
+
+/** The space under the title and hero in which the hills, and the brand ring if present, show. */
+const BOTTOM_SPACE = { plain: 112, hero: 46, brandRing: 240 };
+
+export type ScreenHeaderProps = {
+  title?: string;
+  sky?: SkyName;
+  /** A root screen has a large title. Any other screen has a fixed bar with a back button. */
+  isRoot?: boolean;
+  headerAction?: ReactNode;
+  /** Centred over the sky; usually a `Dial`. */
+  hero?: ReactNode;
+  /** The illustration of an empty or introductory state. */
+  hasBrandRing?: boolean;
+};
+
+export function ScreenHeader({
+  title,
+  sky = 'dawn',
+  isRoot,
+  headerAction,
+  hero,
+  hasBrandRing = false,
+}: ScreenHeaderProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { width } = useSafeAreaFrame();
+  const bottomSpace = hasBrandRing ? BOTTOM_SPACE.brandRing : BOTTOM_SPACE[hero ? 'hero' : 'plain'];
+  const [height, setHeight] = useState(insets.top + TOP_BAR_HEIGHT + bottomSpace);
+
+  return (
+    <View
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
+      style={{
+        paddingTop: insets.top + (isRoot ? 12 : TOP_BAR_HEIGHT),
+        paddingBottom: bottomSpace,
+      }}
+    >
+      <Sky
+        name={sky}
+        width={width}
+        height={height}
+        hasGlow={hasBrandRing || Boolean(hero)}
+        hasBrandRing={hasBrandRing}
+      />
+      {isRoot && title !== undefined && (
+        <YStack gap={4} paddingHorizontal={sizes.screenMargin}>
+          <XStack
+            alignItems="center"
+            justifyContent="space-between"
+            gap={8}
+            minHeight={sizes.touchTarget}
+          >
+            <Text role="heading" variant="title" flexShrink={1}>
+              {title}
+            </Text>
+            <XStack maxWidth="62%">{headerAction}</XStack>
+          </XStack>
+          <YStack
+            width={44}
+            height={4}
+            borderRadius={radii.round}
+            backgroundColor={colors.accent}
+          />
+        </YStack>
+      )}
+      {hero ? (
+        <YStack
+          alignItems="center"
+          gap={16}
+          paddingTop={title === undefined ? 0 : 22}
+          paddingHorizontal={sizes.screenMargin}
+        >
+          {hero}
+        </YStack>
+      ) : null}
+    </View>
+  );
+}

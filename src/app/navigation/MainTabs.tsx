@@ -1,0 +1,22 @@
+/** @file The five tabs. */
+
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { ActivityScreen } from '../pages/Activity/ActivityScreen';
+import { HeartScreen } from '../pages/Heart/HeartScreen';
+import { MoreScreen } from '../pages/More/MoreScreen';
+import { SleepScreen } from '../pages/Sleep/SleepScreen';
+import { TodayScreen } from '../pages/Today/TodayScreen';
+import { TabBar } from './TabBar';
+
+export const MainTabs = createBottomTabNavigator({
+  screenOptions: { headerShown: false },
+  tabBar: (props) => <TabBar {...props} />,
+  screens: {
+    Today: TodayScreen,
+    Sleep: SleepScreen,
+    Heart: HeartScreen,
+    Activity: ActivityScreen,
+    More: MoreScreen,
+  },
+});

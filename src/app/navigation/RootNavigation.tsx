@@ -1,0 +1,89 @@
+/** @file The root stack. Route parameters are inferred from each screen's props. */
+
+import type { ReactElement } from 'react';
+import {
+  createStaticNavigation,
+  DarkTheme,
+  type StaticParamList,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { colors } from '../../config/tokens';
+import { breathingScreens } from '../pages/Breathing/screens';
+import { ConsentScreen } from '../pages/Consent/ConsentScreen';
+import { cycleScreens } from '../pages/Cycle/screens';
+import { healthStoreScreens } from '../pages/HealthStore/screens';
+import { heartScreens } from '../pages/Heart/screens';
+import { insightScreens } from '../pages/Insight/screens';
+import { medicationsScreens } from '../pages/Medications/screens';
+import { moreScreens } from '../pages/More/screens';
+import { privacyScreens } from '../pages/Privacy/screens';
+import { profileScreens } from '../pages/Profile/screens';
+import { remindersScreens } from '../pages/Reminders/screens';
+import { reportsScreens } from '../pages/Reports/screens';
+import { FirstPairingScreen } from '../pages/Ring/FirstPairingScreen';
+import { ringScreens } from '../pages/Ring/screens';
+import { sleepScreens } from '../pages/Sleep/screens';
+import { todayScreens } from '../pages/Today/screens';
+import { welcomeScreens } from '../pages/Welcome/screens';
+import { workoutScreens } from '../pages/Workout/screens';
+import { MainTabs } from './MainTabs';
+import { navigationRef } from './navigationRef';
+import {
+  useIsConsentStage,
+  useIsMainStage,
+  useIsPairingStage,
+  useIsSignedOut,
+} from './useAppStage';
+
+const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  groups: {
+    SignedOut: { if: useIsSignedOut, screens: welcomeScreens },
+    Consent: { if: useIsConsentStage, screens: { Consent: ConsentScreen } },
+    Pairing: { if: useIsPairingStage, screens: { FirstPairing: FirstPairingScreen } },
+    Main: {
+      if: useIsMainStage,
+      screens: {
+        Tabs: MainTabs,
+        ...moreScreens,
+        ...ringScreens,
+        ...todayScreens,
+        ...sleepScreens,
+        ...heartScreens,
+        ...workoutScreens,
+        ...remindersScreens,
+        ...medicationsScreens,
+        ...cycleScreens,
+        ...healthStoreScreens,
+        ...breathingScreens,
+        ...insightScreens,
+        ...reportsScreens,
+        ...privacyScreens,
+        ...profileScreens,
+      },
+    },
+  },
+});
+
+export type RootStackParamList = StaticParamList<typeof RootStack>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation is typed through this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Interface merging.
+    interface RootParamList extends RootStackParamList {}
+  }
+}
+
+const Navigation = createStaticNavigation(RootStack);
+
+const THEME: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.background },
+};
+
+export function RootNavigation(): ReactElement {
+  return <Navigation ref={navigationRef} theme={THEME} />;
+}

@@ -1,0 +1,34 @@
+/** @file Selects the group of screens that the user can reach. */
+
+import { use, useCallback, useSyncExternalStore } from 'react';
+
+import type { UserServices } from '../../services/createUserServices';
+import { UserServicesContext } from '../context/ServicesContext';
+
+type AppStage = 'signedOut' | 'consent' | 'pairing' | 'main';
+
+function getAppStage(services: UserServices | null): AppStage {
+  if (!services) return 'signedOut';
+  if (!services.consent.state.getState().consent) return 'consent';
+  return services.onboarding.state.getState().isComplete ? 'main' : 'pairing';
+}
+
+function useAppStage(): AppStage {
+  const services = use(UserServicesContext);
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const subscriptions = [
+        services?.consent.state.subscribe(listener),
+        services?.onboarding.state.subscribe(listener),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
+    },
+    [services],
+  );
+  return useSyncExternalStore(subscribe, () => getAppStage(services));
+}
+
+export const useIsSignedOut = (): boolean => useAppStage() === 'signedOut';
+export const useIsConsentStage = (): boolean => useAppStage() === 'consent';
+export const useIsPairingStage = (): boolean => useAppStage() === 'pairing';
+export const useIsMainStage = (): boolean => useAppStage() === 'main';

@@ -1,0 +1,67 @@
+/** @file Asks for consent after sign-in, unless the account already holds an answer. */
+
+import { useState, type ReactElement } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { XStack, YStack } from 'tamagui';
+import { useStore } from 'zustand';
+
+import { colors, sizes } from '../../../config/tokens';
+import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/ErrorText';
+import { Icon } from '../../components/Icon';
+import { Screen } from '../../components/screen/Screen';
+import { Text } from '../../components/Text';
+import { useUserServices } from '../../context/ServicesContext';
+import { LaunchScreen } from '../Startup/LaunchScreen';
+import { AccountUnreachableScreen } from './AccountUnreachableScreen';
+import { ConsentToggles } from './ConsentToggles';
+
+const ASSURANCES = [
+  { key: 'neverSold', icon: 'shield-checkmark-outline' },
+  { key: 'cycleOnPhone', icon: 'phone-portrait-outline' },
+  { key: 'withdrawAnyTime', icon: 'trash-outline' },
+] as const;
+
+export function ConsentScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { consent } = useUserServices();
+  const { refreshStatus } = useStore(consent.state);
+  const [choice, setChoice] = useState({ storeHealthData: false, aiInsights: false });
+  const request = useMutation({ mutationFn: consent.save, meta: { hasOwnErrorMessage: true } });
+
+  if (refreshStatus === 'pending') return <LaunchScreen />;
+  if (refreshStatus === 'failed') return <AccountUnreachableScreen />;
+
+  return (
+    <Screen
+      isRoot
+      title={t('consent.title')}
+      footer={
+        <>
+          <Text variant="caption" textAlign="center">
+            {t('common.disclaimer')}
+          </Text>
+          {request.isError && <ErrorText message={t('consent.saveFailed')} />}
+          <Button
+            label={t('common.continue')}
+            isBusy={request.isPending}
+            onPress={() => request.mutate(choice)}
+          />
+        </>
+      }
+    >
+      <ConsentToggles choice={choice} isDisabled={request.isPending} onChange={setChoice} />
+      <YStack gap={10} paddingHorizontal={sizes.cardPadding} paddingTop={8}>
+        {ASSURANCES.map(({ key, icon }) => (
+          <XStack key={key} gap={12}>
+            <Icon name={icon} color={colors.positive} />
+            <Text variant="secondary" color={colors.text} flex={1}>
+              {t(`consent.assurances.${key}`)}
+            </Text>
+          </XStack>
+        ))}
+      </YStack>
+    </Screen>
+  );
+}

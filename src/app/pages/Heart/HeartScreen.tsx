@@ -1,0 +1,11 @@
+/** @file The Heart tab. */
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components/screen/Screen';
+
+export function HeartScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <Screen isRoot hasBrandRing title={t('common.tabs.heart')} />;
+}

@@ -1,0 +1,3 @@
+/** @file The stack screens of this feature, by route name. */
+
+export const insightScreens = {};

@@ -1,0 +1,79 @@
+/** @file The first screen: language picker and sign-in. */
+
+import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { YStack } from 'tamagui';
+import { useStore } from 'zustand';
+
+import { colors } from '../../../config/tokens';
+import { LOCALES } from '../../../domain/account/locale';
+import { LANGUAGE_NAMES } from '../../../locales/languageNames';
+import { Card } from '../../components/Card';
+import { Screen } from '../../components/screen/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useServices } from '../../context/ServicesContext';
+import { CredentialsForm } from './CredentialsForm';
+
+const LANGUAGE_OPTIONS = LOCALES.map((locale) => ({
+  value: locale,
+  label: LANGUAGE_NAMES[locale],
+}));
+
+function WelcomeHero(): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useServices();
+  const { locale } = useStore(language.state);
+  const { mutate: setLocale } = useMutation({ mutationFn: language.setLocale });
+
+  return (
+    <>
+      <YStack minWidth={240}>
+        <SegmentedControl
+          label={t('more.language')}
+          options={LANGUAGE_OPTIONS}
+          value={locale}
+          onChange={setLocale}
+        />
+      </YStack>
+      <YStack alignItems="center" gap={2} marginTop={20}>
+        <Text role="heading" variant="title" fontSize={44} lineHeight={54} letterSpacing={-1.2}>
+          {t('common.appName')}
+        </Text>
+        <Text textAlign="center">{t('welcome.tagline')}</Text>
+      </YStack>
+    </>
+  );
+}
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Screen isRoot hasBrandRing hero={<WelcomeHero />}>
+      <Card style={{ marginTop: 'auto', paddingBottom: 6 }}>
+        <CredentialsForm action="signIn" />
+        <Touchable onPress={() => navigation.navigate('PasswordReset')} style={{ marginTop: -8 }}>
+          <Text variant="secondary" textAlign="center">
+            {t('welcome.forgotPassword')}
+          </Text>
+        </Touchable>
+      </Card>
+      <Touchable
+        aria-label={t('welcome.signUp.title')}
+        onPress={() => navigation.navigate('CreateAccount')}
+      >
+        <Text textAlign="center">
+          {t('welcome.newHere')}{' '}
+          <Text variant="bodyStrong" color={colors.accent}>
+            {t('welcome.signUp.title')}
+          </Text>
+        </Text>
+      </Touchable>
+    </Screen>
+  );
+}

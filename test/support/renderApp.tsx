@@ -1,0 +1,60 @@
+/** @file Renders the whole app on stand-ins and the Firebase emulators. */
+
+import { randomUUID } from 'node:crypto';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { getReactNativePersistence } from 'firebase/auth';
+
+import { StepperTimePicker } from '../../dev/StepperTimePicker';
+import { App } from '../../src/app';
+import { navigationRef } from '../../src/app/navigation/navigationRef';
+import { createMemoryKeyValueStore } from '../../src/data/store/memoryKeyValueStore';
+import { onboardUser, startPhone, stopPhone } from './phone';
+
+/**
+ * Signs a new user in with `consent`, unless `isSignedOut` is set. `prepare` receives the app before
+ * the first render, to pair a ring or store data. Other options go to `startPhone`.
+ */
+export async function renderApp({
+  isSignedOut = false,
+  consent = undefined,
+  prepare = undefined,
+  ...options
+} = {}) {
+  const phoneOptions = {
+    appName: randomUUID(),
+    authPersistence: getReactNativePersistence(createMemoryKeyValueStore()),
+    ...options,
+    platformOverrides: { TimePicker: StepperTimePicker, ...options.platformOverrides },
+  };
+  const phone = await startPhone(phoneOptions);
+  const app = { ...phone, ...(isSignedOut ? {} : await onboardUser(phone.services, consent)) };
+  await prepare?.(app);
+  await render(<App services={app.services} />);
+  return app;
+}
+
+/** Ends the process of `app` and launches it again on the same platform. */
+export async function restartApp(app) {
+  await screen.unmount();
+  await stopPhone(app);
+  const { services, userServices } = await startPhone({ platformOverrides: app.services.platform });
+  await render(<App services={services} />);
+  return { ...app, services, userServices };
+}
+
+export async function pressControl(name, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function fillField(label, text) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+export function openTab(name) {
+  return pressControl(name, 'tab');
+}
+
+export async function openScreen(routeName, params = undefined) {
+  await screen.findByRole('tab', { name: 'Today', includeHiddenElements: true });
+  await act(() => navigationRef.navigate(routeName, params));
+}
