@@ -1,1 +1,1 @@
-export const insight = {};
+export const insight = { explain: 'Explain my night' };

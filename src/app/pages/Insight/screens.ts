@@ -1,3 +1,5 @@
 /** @file The stack screens of this feature, by route name. */
 
-export const insightScreens = {};
+import { InsightScreen } from './InsightScreen';
+
+export const insightScreens = { Insight: InsightScreen };

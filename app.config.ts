@@ -1,0 +1,67 @@
+/** @file The native configuration of both phone builds. */
+
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+import { ios as usageDescriptions } from './src/locales/native/en.json';
+
+const APPLICATION_ID = 'app.dawnring';
+const BACKGROUND_COLOR = '#1C1A42';
+
+const config: ExpoConfig = {
+  name: 'Dawnring',
+  slug: 'dawnring',
+  scheme: 'dawnring',
+  version,
+  platforms: ['android', 'ios'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
+  icon: './assets/icon.png',
+  locales: {
+    en: './src/locales/native/en.json',
+    es: './src/locales/native/es.json',
+    'zh-Hans': './src/locales/native/zh.json',
+  },
+  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APPLICATION_ID,
+    // Auto Backup would upload the local store, which holds cycle data.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BACKGROUND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    // Manifest modifications run in reverse order, so this one sees the Bluetooth plugin's entries.
+    './plugins/withSingleLocationPermission',
+    ['./plugins/withAsyncStorageSize', { sizeMb: 1024 }],
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'react-native-ble-plx',
+      {
+        isBackgroundEnabled: true,
+        modes: ['central'],
+        neverForLocation: true,
+        bluetoothAlwaysPermission: usageDescriptions.NSBluetoothAlwaysUsageDescription,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BACKGROUND_COLOR },
+    ],
+    'expo-font',
+    'expo-localization',
+    '@react-native-community/datetimepicker',
+  ],
+};
+
+export default config;
