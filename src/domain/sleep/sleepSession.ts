@@ -34,6 +34,7 @@ export const sleepSessionSchema = z.object({
   /** `score` and `components` are null for a nap. */
   score: pointsSchema.nullable(),
   components: scoreComponentsSchema.nullable(),
+  // The vitals describe the corrected range; the fields above are as the ring recorded them.
   avgHr: z.number().nullable(),
   lowestHr: z.number().nullable(),
   avgHrv: z.number().nullable(),

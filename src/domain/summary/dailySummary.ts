@@ -7,6 +7,7 @@ import { localDateSchema } from '../time/localDate';
 export const dailySummarySchema = z.object({
   /** The local date. */
   id: localDateSchema,
+  /** The offset at which the day starts. It never changes once stored. */
   utcOffsetMin: z.int(),
   steps: z.int().nullable(),
   distanceM: z.number().nullable(),

@@ -1,0 +1,61 @@
+/** @file The standard statistics of a hypnogram. */
+
+import { sum } from 'd3-array';
+
+import type { TimeRange } from '../time/timeZone';
+import { MS_PER_MINUTE } from '../time/units';
+import type { SleepStage, StageSegment } from './sleepSession';
+
+const MIN_LONG_AWAKENING_MIN = 5;
+
+export type SleepStatistics = {
+  /** Time with any stage. A gap in the recording is excluded. */
+  stagedMin: number;
+  asleepMin: number;
+  stageMin: Record<SleepStage, number>;
+  efficiencyPct: number;
+  /** Null when the recording starts asleep, as the ring's usually does. */
+  latencyMin: number | null;
+  /** Wake after sleep onset: time awake between the first and the last sleep segment. */
+  wasoMin: number;
+  awakeningCount: number;
+  longAwakeningCount: number;
+};
+
+export function getDurationMin({ start, end }: TimeRange): number {
+  return (end - start) / MS_PER_MINUTE;
+}
+
+export function isAsleep({ stage }: StageSegment): boolean {
+  return stage !== 'awake';
+}
+
+/** `stages` must be in time order. */
+export function getSleepStatistics(stages: readonly StageSegment[]): SleepStatistics {
+  const sumStage = (stage: SleepStage): number =>
+    sum(stages, (segment) => (segment.stage === stage ? getDurationMin(segment) : 0));
+  const stageMin = {
+    awake: sumStage('awake'),
+    rem: sumStage('rem'),
+    light: sumStage('light'),
+    deep: sumStage('deep'),
+  };
+  const asleepMin = stageMin.rem + stageMin.light + stageMin.deep;
+  const stagedMin = asleepMin + stageMin.awake;
+  const onsetIndex = stages.findIndex(isAsleep);
+  const awakeningsMin = stages
+    .slice(onsetIndex, stages.findLastIndex(isAsleep))
+    .filter((segment) => !isAsleep(segment))
+    .map(getDurationMin);
+
+  return {
+    stagedMin,
+    asleepMin,
+    stageMin,
+    efficiencyPct: stagedMin > 0 ? (100 * asleepMin) / stagedMin : 0,
+    latencyMin: onsetIndex > 0 ? sum(stages.slice(0, onsetIndex), getDurationMin) : null,
+    wasoMin: sum(awakeningsMin),
+    awakeningCount: awakeningsMin.length,
+    longAwakeningCount: awakeningsMin.filter((min) => min >= MIN_LONG_AWAKENING_MIN).length,
+  };
+}

@@ -1,0 +1,118 @@
+/** @file Recomputes the stored values that derive from samples, sleeps and corrections. */
+
+import { index } from 'd3-array';
+import isEqual from 'fast-deep-equal';
+
+import { dailySummaryCollection } from '../../data/collections/dailySummaries';
+import { sleepSessionCollection } from '../../data/collections/sleepSessions';
+import type { LocalStore } from '../../data/store/localStore';
+import { BASELINE_DAY_COUNT } from '../../domain/baseline/baseline';
+import { SAMPLE_TYPES } from '../../domain/samples/sample';
+import { listMainSleeps, resolveSleeps, type Sleep } from '../../domain/sleep/resolveSleeps';
+import {
+  calculateSessionVitals,
+  hasOvernightSamples,
+  type OvernightSamples,
+} from '../../domain/sleep/sleepVitals';
+import type { DailySummary } from '../../domain/summary/dailySummary';
+import {
+  getSummaryDayRange,
+  widenToFixedBoundaries,
+  type SummaryCalendar,
+} from '../../domain/summary/summaryDays';
+import {
+  calculateDaytimeValues,
+  calculateSleepValues,
+  calculateTempDevC,
+  createEmptySummary,
+  hasMeasuredValue,
+} from '../../domain/summary/summaryValues';
+import { addDays, getUtcMidnight, listDates, type DateRange } from '../../domain/time/localDate';
+import { readStoredSleeps } from '../sleep/sleepReader';
+import type { UserContext } from '../UserContext';
+
+export type HistoryContext = Pick<UserContext, 'platform' | 'store' | 'samples'>;
+
+/** `sleep` leaves the daytime totals as stored, because their samples may not be on the phone. */
+type Scope = 'all' | 'sleep';
+
+export function widenDateRange({ from, to }: DateRange, dayCount: number): DateRange {
+  return { from: addDays(from, -dayCount), to: addDays(to, dayCount) };
+}
+
+/** Returns the sleeps of `dates`. */
+async function updateSessionVitals(
+  store: LocalStore,
+  dates: DateRange,
+  samples: OvernightSamples,
+): Promise<Sleep[]> {
+  const { sessions, corrections } = await readStoredSleeps(store, dates);
+  const sleeps = resolveSleeps(sessions, corrections).filter(
+    ({ date }) => date >= dates.from && date <= dates.to,
+  );
+  const sleepsById = index(sleeps, ({ id }) => id);
+  const changedSessions = sessions.flatMap((session) => {
+    const sleep = sleepsById.get(session.id);
+    if (!sleep || !hasOvernightSamples(samples, sleep)) return [];
+    const updated = { ...session, ...calculateSessionVitals(samples, sleep) };
+    return isEqual(updated, session) ? [] : updated;
+  });
+  await store.getRepository(sleepSessionCollection).put(changedSessions);
+  return sleeps;
+}
+
+/** Also updates `tempDevC` of the later days whose baseline includes one of `dates`. */
+async function writeSummaries(
+  store: LocalStore,
+  { storedByDate }: SummaryCalendar,
+  dates: DateRange,
+  recomputedSummaries: DailySummary[],
+): Promise<void> {
+  const summaries = [
+    ...new Map([...storedByDate, ...index(recomputedSummaries, ({ id }) => id)]).values(),
+  ];
+  const lastDependentDate = addDays(dates.to, BASELINE_DAY_COUNT);
+  const changedSummaries = summaries
+    .filter(({ id }) => id >= dates.from && id <= lastDependentDate)
+    .map((summary) => ({ ...summary, tempDevC: calculateTempDevC(summary, summaries) }))
+    .filter((summary) => {
+      const stored = storedByDate.get(summary.id);
+      return stored ? !isEqual(summary, stored) : hasMeasuredValue(summary);
+    });
+  await store.getRepository(dailySummaryCollection).put(changedSummaries);
+}
+
+/** Depends on stored data only, so repeating it after a crash gives the same result. */
+export async function updateDerivedRecords(
+  { platform, store, samples: sampleRepository }: HistoryContext,
+  affectedDates: DateRange,
+  scope: Scope,
+): Promise<void> {
+  const storedSummaries = await store
+    .getRepository(dailySummaryCollection)
+    .list(widenDateRange(affectedDates, BASELINE_DAY_COUNT + 1));
+  const calendar = {
+    storedByDate: index(storedSummaries, ({ id }) => id),
+    timeZone: platform.clock.getTimeZone(),
+  };
+  const dates = widenToFixedBoundaries(calendar, affectedDates);
+  // The margin covers every UTC offset and a sleep that starts on the previous date.
+  const sampleDates = widenDateRange(dates, 2);
+  const samples = await sampleRepository.list(
+    SAMPLE_TYPES,
+    { start: getUtcMidnight(sampleDates.from), end: getUtcMidnight(sampleDates.to) },
+    'ring',
+  );
+
+  const sleeps = await updateSessionVitals(store, dates, samples);
+  const mainSleepsByDate = index(listMainSleeps(sleeps), ({ date }) => date);
+  const summaries = listDates(dates).map((date) => {
+    const day = getSummaryDayRange(calendar, date);
+    return {
+      ...(calendar.storedByDate.get(date) ?? createEmptySummary(date, day)),
+      ...calculateSleepValues(samples, mainSleepsByDate.get(date)),
+      ...(scope === 'all' && calculateDaytimeValues(samples, day)),
+    };
+  });
+  await writeSummaries(store, calendar, dates, summaries);
+}

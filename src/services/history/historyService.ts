@@ -1,0 +1,117 @@
+/** @file Stores the ring's history and the wearer's corrections, and keeps derived records current. */
+
+import { Mutex } from 'async-mutex';
+import { extent } from 'd3-array';
+import { z } from 'zod';
+
+import { sleepCorrectionCollection } from '../../data/collections/sleepCorrections';
+import { sleepSessionCollection } from '../../data/collections/sleepSessions';
+import type { ValueDefinition } from '../../data/store/collection';
+import type { Sample } from '../../domain/samples/sample';
+import { mergeSleepRecords } from '../../domain/sleep/mergeSleepRecords';
+import {
+  listActiveCorrections,
+  NO_SLEEP_CHANGE,
+  type SleepChange,
+} from '../../domain/sleep/sleepCorrection';
+import type { SleepRecord } from '../../domain/sleep/sleepSession';
+import { localDateSchema, type DateRange } from '../../domain/time/localDate';
+import { getLocalDate, type TimeRange } from '../../domain/time/timeZone';
+import { readStoredSleeps } from '../sleep/sleepReader';
+import type { Lifecycle } from '../UserContext';
+import { updateDerivedRecords, widenDateRange, type HistoryContext } from './derivedRecords';
+
+export type RingHistory = { samples: readonly Sample[]; sleepRecords: readonly SleepRecord[] };
+
+export type HistoryService = Lifecycle & {
+  /** Idempotent, and independent of the order of batches. Repeat the call if it does not resolve. */
+  importRingHistory: (history: RingHistory) => Promise<void>;
+  correctSleep: (sessionId: string, range: TimeRange) => Promise<void>;
+  deleteSleep: (sessionId: string) => Promise<void>;
+  /** Reverts `correctSleep` and `deleteSleep`. */
+  restoreSleep: (sessionId: string) => Promise<void>;
+};
+
+/** Set while a correction's derived records are outdated, because nothing repeats a correction. */
+const outdatedDatesValue: ValueDefinition<DateRange> = {
+  name: 'outdatedSleepDates',
+  schema: z.object({ from: localDateSchema, to: localDateSchema }),
+  requiresConsent: true,
+};
+
+export function createHistoryService(context: HistoryContext): HistoryService {
+  const { platform, store } = context;
+  const sessionRepository = store.getRepository(sleepSessionCollection);
+  const outdatedDates = store.getValue(outdatedDatesValue);
+  const mutex = new Mutex();
+
+  /** Includes the adjacent dates, because a sleep or a day of another time zone spans midnight. */
+  function getAffectedDates(instants: number[]): DateRange | null {
+    const [first, last] = extent(instants);
+    if (first === undefined) return null;
+    const timeZone = platform.clock.getTimeZone();
+    const dates = { from: getLocalDate(first, timeZone), to: getLocalDate(last, timeZone) };
+    return widenDateRange(dates, 1);
+  }
+
+  async function importHistory({ samples, sleepRecords }: RingHistory): Promise<void> {
+    const dates = getAffectedDates([
+      ...samples.map(({ ts }) => ts),
+      ...sleepRecords.flatMap(({ start, end }) => [start, end]),
+    ]);
+    if (!dates) return;
+
+    await context.samples.put(samples);
+    if (sleepRecords.length > 0) {
+      const { sessions } = await readStoredSleeps(store, dates);
+      await sessionRepository.put(mergeSleepRecords(sessions, sleepRecords));
+    }
+    await updateDerivedRecords(context, dates, 'all');
+  }
+
+  async function updateOutdatedDates(): Promise<void> {
+    const dates = await outdatedDates.read();
+    if (!dates) return;
+    await updateDerivedRecords(context, dates, 'sleep');
+    await outdatedDates.remove();
+  }
+
+  /** Replaces every correction of the session, including those of a session that it absorbed. */
+  async function writeCorrection(sessionId: string, change: SleepChange): Promise<void> {
+    const session = await sessionRepository.get(sessionId);
+    if (!session) throw new RangeError('sessionId must identify a stored sleep session');
+    const dates = widenDateRange({ from: session.date, to: session.date }, 1);
+    const { corrections } = await readStoredSleeps(store, dates);
+
+    await updateOutdatedDates();
+    await outdatedDates.write(dates);
+    await store.getRepository(sleepCorrectionCollection).put([
+      ...listActiveCorrections(session, corrections)
+        .filter(({ id }) => id !== sessionId)
+        .map((correction) => ({ ...correction, ...NO_SLEEP_CHANGE })),
+      {
+        id: sessionId,
+        recordedStart: session.start,
+        recordedEnd: session.end,
+        start: change.start === session.start ? null : change.start,
+        end: change.end === session.end ? null : change.end,
+        isFalseSleep: change.isFalseSleep,
+      },
+    ]);
+    await updateOutdatedDates();
+  }
+
+  const changeSleep = (sessionId: string, change: Partial<SleepChange>): Promise<void> =>
+    mutex.runExclusive(() => writeCorrection(sessionId, { ...NO_SLEEP_CHANGE, ...change }));
+
+  return {
+    start: () =>
+      mutex
+        .runExclusive(updateOutdatedDates)
+        .catch((error: unknown) => platform.logError('update sleep summaries', error)),
+    importRingHistory: (history) => mutex.runExclusive(() => importHistory(history)),
+    correctSleep: (sessionId, { start, end }) => changeSleep(sessionId, { start, end }),
+    deleteSleep: (sessionId) => changeSleep(sessionId, { isFalseSleep: true }),
+    restoreSleep: (sessionId) => changeSleep(sessionId, NO_SLEEP_CHANGE),
+  };
+}
