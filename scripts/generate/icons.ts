@@ -28,7 +28,7 @@ function createRing(scale: number, stroke: string): string {
 
 function createScene(scale: number): string {
   const { stops, hills } = skies.dawn;
-  const bottom = CENTER + CENTER * scale;
+  const bottom = Math.ceil(CENTER + CENTER * scale);
   const hillWidth = 1.9 * SIZE * scale;
   const hillPaths = createHillPaths(hillWidth, bottom, 560 * scale);
   const sparklePaths = [

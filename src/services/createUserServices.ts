@@ -4,6 +4,7 @@ import { createProfileRepository } from '../data/repositories/profileRepository'
 import { createSampleRepository } from '../data/repositories/sampleRepository';
 import { createLocalStore } from '../data/store/localStore';
 import { createConsentService, type ConsentService } from './consent/consentService';
+import { createHistoryService, type HistoryService } from './history/historyService';
 import { createOnboardingService, type OnboardingService } from './onboarding/onboardingService';
 import type { AppContext, Lifecycle, SignedInUser, UserContext } from './UserContext';
 
@@ -11,6 +12,7 @@ export type UserServices = UserContext &
   Required<Lifecycle> & {
     consent: ConsentService;
     onboarding: OnboardingService;
+    history: HistoryService;
   };
 
 export function createUserServices(appContext: AppContext, user: SignedInUser): UserServices {
@@ -25,13 +27,15 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
 
   const consent = createConsentService(context);
   const onboarding = createOnboardingService(context);
+  const history = createHistoryService(context);
 
-  const lifecycles: Lifecycle[] = [consent, onboarding];
+  const lifecycles: Lifecycle[] = [consent, onboarding, history];
 
   return {
     ...context,
     consent,
     onboarding,
+    history,
 
     async start() {
       for (const service of lifecycles) await service.start();
