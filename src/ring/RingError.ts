@@ -1,0 +1,18 @@
+/** @file The error of a ring operation. Screens map its code to translated text. */
+
+export type RingErrorCode =
+  'disconnected' | 'timeout' | 'rejected' | 'invalid-reply' | 'unsupported-ring' | 'sensor-busy';
+
+export class RingError extends Error {
+  readonly name = 'RingError';
+  readonly code: RingErrorCode;
+
+  constructor(code: RingErrorCode, message: string) {
+    super(message);
+    this.code = code;
+  }
+}
+
+export function isRingError(error: unknown, code: RingErrorCode): boolean {
+  return error instanceof RingError && error.code === code;
+}
