@@ -8,6 +8,7 @@ import type { DeviceLocale } from '../src/platform/DeviceLocale';
 import type { SharedFile } from '../src/platform/FileSharing';
 import type { KeyValueStore } from '../src/platform/KeyValueStore';
 import type { HapticKind, Platform } from '../src/platform/Platform';
+import { concatenateBytes } from '../src/utils/bytes';
 import type { ControllableClock } from './clock/virtualClock';
 import { EMULATOR_HOST, FIREBASE_OPTIONS } from './firebaseProject';
 import { createRingSimulator, type RingSimulator } from './simulator/ringSimulator';
@@ -84,6 +85,11 @@ export function createDevPlatform({
       appState,
       fileSharing: {
         shareFile,
+        async shareStreamedFile({ writeContent, ...metadata }) {
+          const chunks: Uint8Array[] = [];
+          await writeContent((chunk) => Promise.resolve(void chunks.push(chunk)));
+          await shareFile({ ...metadata, content: concatenateBytes(chunks) });
+        },
         sharePdf: ({ name, html }) => shareFile({ name, mimeType: 'text/html', content: html }),
         deleteSharedFiles() {
           calls.sharedFiles = [];

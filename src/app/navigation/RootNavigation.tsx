@@ -10,6 +10,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { colors } from '../../config/tokens';
+import { aboutScreens } from '../pages/About/screens';
 import { breathingScreens } from '../pages/Breathing/screens';
 import { ConsentScreen } from '../pages/Consent/ConsentScreen';
 import { cycleScreens } from '../pages/Cycle/screens';
@@ -18,6 +19,7 @@ import { heartScreens } from '../pages/Heart/screens';
 import { insightScreens } from '../pages/Insight/screens';
 import { medicationsScreens } from '../pages/Medications/screens';
 import { moreScreens } from '../pages/More/screens';
+import { PrivacyPolicyScreen } from '../pages/Privacy/PrivacyPolicyScreen';
 import { privacyScreens } from '../pages/Privacy/screens';
 import { profileScreens } from '../pages/Profile/screens';
 import { remindersScreens } from '../pages/Reminders/screens';
@@ -62,8 +64,10 @@ const RootStack = createNativeStackNavigator({
         ...reportsScreens,
         ...privacyScreens,
         ...profileScreens,
+        ...aboutScreens,
       },
     },
+    AnyStage: { screens: { PrivacyPolicy: PrivacyPolicyScreen } },
   },
 });
 

@@ -14,6 +14,7 @@ import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
 import { useUserServices } from '../../context/ServicesContext';
 import { LaunchScreen } from '../Startup/LaunchScreen';
+import { PrivacyPolicyLink } from '../Welcome/PrivacyPolicyLink';
 import { AccountUnreachableScreen } from './AccountUnreachableScreen';
 import { ConsentToggles } from './ConsentToggles';
 
@@ -52,7 +53,7 @@ export function ConsentScreen(): ReactElement {
       }
     >
       <ConsentToggles choice={choice} isDisabled={request.isPending} onChange={setChoice} />
-      <YStack gap={10} paddingHorizontal={sizes.cardPadding} paddingTop={8}>
+      <YStack gap={10} paddingHorizontal={sizes.cardPadding} paddingVertical={8}>
         {ASSURANCES.map(({ key, icon }) => (
           <XStack key={key} gap={12}>
             <Icon name={icon} color={colors.positive} />
@@ -62,6 +63,7 @@ export function ConsentScreen(): ReactElement {
           </XStack>
         ))}
       </YStack>
+      <PrivacyPolicyLink />
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../context/ServicesContext';
 import { CredentialsForm } from './CredentialsForm';
+import { PrivacyPolicyLink } from './PrivacyPolicyLink';
 
 const LANGUAGE_OPTIONS = LOCALES.map((locale) => ({
   value: locale,
@@ -74,6 +75,7 @@ export function WelcomeScreen(): ReactElement {
           </Text>
         </Text>
       </Touchable>
+      <PrivacyPolicyLink />
     </Screen>
   );
 }
