@@ -3,9 +3,17 @@
 import type { navigationRef } from '../src/app/navigation/navigationRef';
 import type { Services } from '../src/services/createServices';
 import type { DevControls } from './createDevPlatform';
+import type { WearerSeeder } from './seed/wearerSeeder';
 
 declare global {
-  /** The clock's first instant, if it is set before the bundle loads. */
+  /** The clock's first instant, if it is set before the bundle loads. A reload continues the clock. */
   var dawnringStartTs: number | undefined;
-  var dawnring: { services: Services; controls: DevControls; navigation: typeof navigationRef };
+  /** Omits the panel and the phone frame, if it is set before the bundle loads. */
+  var dawnringHidesPanel: boolean | undefined;
+  var dawnring: {
+    services: Services;
+    controls: DevControls;
+    navigation: typeof navigationRef;
+    seeder: WearerSeeder;
+  };
 }

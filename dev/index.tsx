@@ -4,32 +4,60 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
-import { browserLocalPersistence } from 'firebase/auth';
+import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
+import { useStore } from 'zustand';
 
 import { App } from '../src/app';
 import { navigationRef } from '../src/app/navigation/navigationRef';
 import { createServices } from '../src/services/createServices';
+import { mountPanel } from './browser/mountPanel';
 import { registerFontWeights } from './browser/registerFontWeights';
+import { rejectRequestsWhileOffline } from './browser/rejectRequestsWhileOffline';
+import { loadSimulation, saveSimulationOnPageHide } from './browser/savedSimulation';
 import { createRunningClock } from './clock/runningClock';
 import { createDevPlatform } from './createDevPlatform';
+import { DevPanel } from './panel/DevPanel';
+import { PANEL_SECTIONS } from './panel/panelSections';
+import { SeedingScreen } from './seed/SeedingScreen';
+import { startWearerSeeder } from './seed/wearerSeeder';
+import { createRingSimulator } from './simulator/ringSimulator';
 import { StepperTimePicker } from './StepperTimePicker';
 
+const isBrowser = Platform.OS === 'web';
+const savedSimulation = isBrowser ? loadSimulation() : null;
+const clock = createRunningClock(
+  savedSimulation
+    ? Date.now() + savedSimulation.clockOffsetMs
+    : (globalThis.dawnringStartTs ?? Date.now()),
+  savedSimulation?.timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone,
+);
 const { platform, controls } = createDevPlatform({
-  clock: createRunningClock(
-    globalThis.dawnringStartTs ?? Date.now(),
-    Intl.DateTimeFormat().resolvedOptions().timeZone,
-  ),
+  clock,
+  simulator: createRingSimulator({ clock, ringState: savedSimulation?.ringState }),
   keyValueStore: AsyncStorage,
-  authPersistence: browserLocalPersistence,
+  authPersistence: isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),
   appName: 'dev',
 });
 const services = createServices({ ...platform, TimePicker: StepperTimePicker });
+const seeder = startWearerSeeder(services, controls);
 
-globalThis.dawnring = { services, controls, navigation: navigationRef };
-if (Platform.OS === 'web') registerFontWeights();
+globalThis.dawnring = { services, controls, navigation: navigationRef, seeder };
+
+if (isBrowser) {
+  registerFontWeights();
+  rejectRequestsWhileOffline(platform.connectivity);
+  saveSimulationOnPageHide(controls);
+  if (!globalThis.dawnringHidesPanel) mountPanel({ controls, services });
+}
 
 function DevRoot(): ReactElement {
-  return <App services={services} />;
+  const { isSeeding } = useStore(seeder.state);
+  return (
+    <>
+      {isSeeding ? <SeedingScreen /> : <App services={services} />}
+      {!isBrowser && <DevPanel controls={controls} services={services} sections={PANEL_SECTIONS} />}
+    </>
+  );
 }
 
 registerRootComponent(DevRoot);

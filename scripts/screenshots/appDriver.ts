@@ -4,7 +4,11 @@ import type { Page } from '@playwright/test';
 
 const START_TS = Date.parse('2027-01-08T16:40:00+01:00');
 
-export async function openApp(page: Page, startTs = START_TS): Promise<void> {
+export async function openApp(
+  page: Page,
+  startTs = START_TS,
+  { hidesPanel = true } = {},
+): Promise<void> {
   page.on('pageerror', (error) => console.error(error));
   page.on('console', (message) => {
     if (message.type() === 'error') console.error(message.text());
@@ -14,6 +18,7 @@ export async function openApp(page: Page, startTs = START_TS): Promise<void> {
   // Without Metro's socket, a file change does not reload the page during a run.
   await page.routeWebSocket(/./, () => undefined);
   await page.addInitScript((ts) => (globalThis.dawnringStartTs = ts), startTs);
+  await page.addInitScript((isHidden) => (globalThis.dawnringHidesPanel = isHidden), hidesPanel);
   await page.goto('/');
   await page.waitForFunction(() => 'dawnring' in globalThis);
 }

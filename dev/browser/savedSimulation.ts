@@ -1,0 +1,33 @@
+/** @file Keeps the simulated clock and ring across page reloads. */
+
+import type { DevControls } from '../createDevPlatform';
+import type { RingState } from '../simulator/firmware/ringState';
+
+type SavedSimulation = { clockOffsetMs: number; timeZone: string; ringState: RingState };
+
+const STORAGE_KEY = 'dev/simulation';
+
+let isSavingEnabled = true;
+
+export function loadSimulation(): SavedSimulation | null {
+  return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? 'null') as SavedSimulation | null;
+}
+
+export function saveSimulationOnPageHide({ clock, simulator }: DevControls): void {
+  addEventListener('pagehide', () => {
+    if (!isSavingEnabled) return;
+    const simulation: SavedSimulation = {
+      clockOffsetMs: clock.getNow() - Date.now(),
+      timeZone: clock.getTimeZone(),
+      ringState: simulator.ring.getState(),
+    };
+    localStorage.setItem(STORAGE_KEY, JSON.stringify(simulation));
+  });
+}
+
+/** Erases the phone's storage, its auth session and the simulation. The emulators keep their data. */
+export function resetSimulation(): void {
+  isSavingEnabled = false;
+  localStorage.clear();
+  location.reload();
+}

@@ -1,0 +1,17 @@
+/** @file The panel's sections, from top to bottom. */
+
+import { ClockSection } from './ClockSection';
+import { ErrorSection } from './ErrorSection';
+import { LoginSection } from './LoginSection';
+import { PhoneSection } from './PhoneSection';
+import { RingSection } from './RingSection';
+import { WearerSection } from './WearerSection';
+
+export const PANEL_SECTIONS = [
+  LoginSection,
+  ClockSection,
+  RingSection,
+  WearerSection,
+  PhoneSection,
+  ErrorSection,
+];
