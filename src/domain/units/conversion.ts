@@ -8,6 +8,15 @@ export const METERS_PER_DISTANCE_UNIT: Record<UnitSystem, number> = {
   imperial: 1609.344,
 };
 
+/** Centimetres in one centimetre or one inch. */
+export const CM_PER_HEIGHT_UNIT: Record<UnitSystem, number> = { metric: 1, imperial: 2.54 };
+
+/** Kilograms in one kilogram or one pound. */
+export const KG_PER_WEIGHT_UNIT: Record<UnitSystem, number> = { metric: 1, imperial: 0.45359237 };
+
+export const INCHES_PER_FOOT = 12;
+export const CM_PER_METER = 100;
+
 export function convertTemperatureDelta(deltaC: number, unitSystem: UnitSystem): number {
   return unitSystem === 'metric' ? deltaC : deltaC * 1.8;
 }

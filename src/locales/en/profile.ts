@@ -1,1 +1,45 @@
-export const profile = {};
+export const profile = {
+  body: {
+    title: 'About you',
+    description: 'All optional. They refine your heart rate zones, calories and distance.',
+  },
+  goals: { title: 'Daily goals', description: 'Leave a goal empty to use the default.' },
+  fields: {
+    unitSystem: 'Units',
+    birthYear: 'Birth year',
+    sex: 'Sex',
+    height: 'Height',
+    heightFeet: 'Height, ft',
+    heightInches: 'Inches',
+    weight: 'Weight',
+    steps: 'Steps',
+    distance: 'Distance',
+    activeKcal: 'Active calories',
+    sleep: 'Sleep',
+  },
+  sexes: { female: 'Female', male: 'Male', other: 'Other' },
+  unitSystems: { metric: 'Metric', imperial: 'Imperial' },
+  units: { cm: 'cm', hours: 'hours', weight: { metric: 'kg', imperial: 'lb' } },
+  errors: {
+    integer: 'Enter a whole number from {{min}} to {{max}}.',
+    decimal: 'Enter a number from {{min}} to {{max}}.',
+    imperialHeight: 'Enter {{min}} to {{max}} whole feet, then inches.',
+  },
+  about: {
+    version: 'Version {{version}}',
+    wellnessTitle: 'For general wellness',
+    wellnessAdvice:
+      'Readings are estimates. Talk to a health professional before making medical decisions.',
+    libraries: 'Open-source licenses',
+    libraryCount: '{{libraryCount}} libraries',
+    licenseOnly: 'Distributed under this license: {{license}}.',
+    creditsTitle: 'Credits',
+    credits: {
+      openStreetMap: 'Map shorelines © OpenStreetMap contributors, Open Database License (ODbL)',
+      geoNames: 'Place names, Creative Commons Attribution (CC BY)',
+      naturalEarth: 'Lakes and rivers, public domain',
+      inter: 'Typeface © The Inter Project Authors, SIL Open Font License 1.1',
+      ionicons: 'Icons © Ionic, MIT License',
+    },
+  },
+};

@@ -1,3 +1,93 @@
 import type { privacy as english } from '../en/privacy';
+import { privacyPolicy } from './privacyPolicy';
 
-export const privacy: typeof english = {};
+export const privacy: typeof english = {
+  policy: privacyPolicy,
+  sections: { data: 'Tus datos', ring: 'Tu anillo', account: 'Tu cuenta' },
+  withdrawal: {
+    title: '¿Dejar de guardar datos?',
+    message:
+      'Se borrarán tus lecturas, sueño, entrenamientos y análisis de tu cuenta y de tus teléfonos. No se puede deshacer. Los medicamentos, los ajustes y el ciclo se quedan en este teléfono.',
+    confirm: 'Desactivar y borrar',
+  },
+  ringLink: {
+    title: 'El anillo no cifra su conexión',
+    message:
+      'Un dispositivo al alcance del Bluetooth podría leer datos del anillo. Entre este teléfono y tu cuenta, todo viaja cifrado.',
+  },
+  export: {
+    title: 'Exportar mis datos',
+    exportFirst: 'Exportar mis datos antes',
+    headline: 'Llévate tu historial',
+    message: 'Un archivo ZIP con todo lo que hay en tu cuenta. Tú eliges adónde va.',
+    csv: {
+      title: 'CSV para hojas de cálculo',
+      subtitle: 'Lecturas, sueño, entrenamientos, tomas y más',
+    },
+    json: { title: 'JSON para otras apps', subtitle: 'Tus registros, con todos sus campos' },
+    cycle: { title: 'Sin datos del ciclo', subtitle: 'Nunca salen de este teléfono' },
+    storageOff: {
+      title: 'No guardas datos de salud',
+      message: 'El archivo incluye tu perfil, medicamentos, ajustes y lecturas actuales.',
+    },
+    partial: {
+      title: 'Solo los datos de este teléfono',
+      message:
+        'No hay acceso a tu cuenta, así que faltan las lecturas detalladas de hace más de 90 días y lo que aún no se haya descargado a este teléfono.',
+    },
+    complete: {
+      title: 'Archivo creado',
+      message: 'El archivo no está cifrado: guárdalo en un lugar privado.',
+    },
+    failed: {
+      title: 'La exportación no terminó',
+      message: 'Tus datos siguen intactos. Comprueba que hay espacio libre e inténtalo de nuevo.',
+    },
+    start: 'Crear archivo',
+    running: 'Preparando el archivo',
+    keepOpen: 'No cierres Dawnring. Con años de historial puede tardar unos minutos.',
+    readme: {
+      title: 'Exportación de datos de Dawnring, {{time}}',
+      paragraphs: [
+        'csv/ se abre en una hoja de cálculo y json/ contiene los registros para otras apps. Las horas están en UTC (ISO 8601) y las unidades son métricas. Una celda vacía no se midió. El texto que podría ejecutarse como fórmula empieza por un apóstrofo.',
+        'En samples/, los pasos, la distancia y las calorías son totales de la hora que empieza en el momento indicado. En sus archivos JSON, cada clave es el segundo del día UTC.',
+        'sleeps.csv contiene tu sueño tal como lo muestra la app. sleepSessions.json contiene lo que registró el anillo, sin tus correcciones. La ruta y la frecuencia cardíaca de cada entrenamiento están en csv/workoutTracks/.',
+        'No se incluyen los datos del ciclo: nunca salen de tu teléfono.',
+      ],
+    },
+  },
+  uploadLog: {
+    title: 'Qué salió del teléfono',
+    description:
+      'Las últimas subidas a tu cuenta, por tipo, cantidad y hora. No se incluyen inicios de sesión ni descargas.',
+    empty: {
+      title: 'Aún no se ha subido nada',
+      message: 'Cuando este teléfono envíe algo a tu cuenta, aparecerá aquí.',
+    },
+    itemCount_one: '{{count}} elemento',
+    itemCount_other: '{{count}} elementos',
+  },
+  deletion: {
+    title: 'Eliminar la cuenta',
+    row: 'Eliminar la cuenta y todos los datos',
+    headline: 'No se puede deshacer',
+    account: { title: 'Tu cuenta', subtitle: 'Se eliminan tu acceso y todos los registros' },
+    phone: {
+      title: 'Este teléfono',
+      subtitle: 'Se borran el historial, los medicamentos, los recordatorios y el ciclo',
+    },
+    ring: { title: 'Tu anillo', subtitle: 'Se desvincula y podrás volver a vincularlo' },
+    word: 'ELIMINAR',
+    field: 'Escribe {{word}}',
+    mismatch: 'Escribe la palabra {{word}} para continuar.',
+    confirm: 'Eliminar todo',
+    offline: 'Conéctate a internet para eliminar tu cuenta.',
+    done: 'Se eliminaron tu cuenta y tus datos',
+    running: { title: 'Eliminando tu cuenta', message: 'Puede tardar un minuto.' },
+    pending: {
+      title: 'La eliminación no ha terminado',
+      message:
+        'Tus datos ya se borraron de este teléfono. Tu cuenta se eliminará en cuanto Dawnring pueda acceder a ella.',
+    },
+  },
+};

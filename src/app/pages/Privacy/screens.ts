@@ -1,3 +1,13 @@
 /** @file The stack screens of this feature, by route name. */
 
-export const privacyScreens = {};
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { ExportScreen } from './ExportScreen';
+import { PrivacyScreen } from './PrivacyScreen';
+import { UploadLogScreen } from './UploadLogScreen';
+
+export const privacyScreens = {
+  Privacy: PrivacyScreen,
+  DataExport: ExportScreen,
+  UploadLog: UploadLogScreen,
+  DeleteAccount: DeleteAccountScreen,
+};

@@ -1,3 +1,5 @@
 /** @file The stack screens of this feature, by route name. */
 
-export const profileScreens = {};
+import { ProfileScreen } from './ProfileScreen';
+
+export const profileScreens = { Profile: ProfileScreen };

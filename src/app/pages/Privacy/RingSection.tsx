@@ -1,0 +1,22 @@
+/** @file The note on the ring's unencrypted link, and unpairing. */
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { colors } from '../../../config/tokens';
+import { Card, CardHeader } from '../../components/Card';
+import { Text } from '../../components/Text';
+
+export function RingSection(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <CardHeader
+        icon="lock-open-outline"
+        iconColor={colors.warning}
+        title={t('privacy.ringLink.title')}
+      />
+      <Text variant="secondary">{t('privacy.ringLink.message')}</Text>
+    </Card>
+  );
+}

@@ -1,0 +1,78 @@
+/** @file "What left this phone": the latest uploads, grouped by the minute of each. */
+
+import type { ReactElement } from 'react';
+import { groups } from 'd3-array';
+import { useTranslation } from 'react-i18next';
+import { XStack } from 'tamagui';
+
+import { colors } from '../../../config/tokens';
+import { uploadLogValue, type UploadLogEntry } from '../../../data/account/uploadLog';
+import { getLocalDate } from '../../../domain/time/timeZone';
+import { MS_PER_MINUTE } from '../../../domain/time/units';
+import { Card, CardHeader } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { QueryContent } from '../../components/QueryContent';
+import { ListScreen } from '../../components/screen/ListScreen';
+import { Text } from '../../components/Text';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useTimeZone } from '../../hooks/useNow';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+
+type UploadCardProps = { ts: number; entries: UploadLogEntry[]; timeZone: string };
+
+function UploadCard({ ts, entries, timeZone }: UploadCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatRelativeDate, formatTime } = useFormatter();
+  const labelsByKind: Record<string, string> = t('storage.uploadKinds', { returnObjects: true });
+
+  return (
+    <Card style={{ gap: 8 }}>
+      <CardHeader
+        icon="cloud-upload-outline"
+        iconColor={colors.breathing}
+        title={`${formatRelativeDate(getLocalDate(ts, timeZone))} · ${formatTime(ts)}`}
+      />
+      {entries.map(({ kind, count }) => (
+        <XStack key={kind} gap={12}>
+          <Text variant="secondary" color={colors.text} flex={1}>
+            {labelsByKind[kind] ?? labelsByKind.other}
+          </Text>
+          <Text variant="secondary">{t('privacy.uploadLog.itemCount', { count })}</Text>
+        </XStack>
+      ))}
+    </Card>
+  );
+}
+
+export function UploadLogScreen(): ReactElement {
+  const { t } = useTranslation();
+  const timeZone = useTimeZone();
+  const query = useStoreQuery({
+    key: ['uploadLog'],
+    sources: [uploadLogValue],
+    load: ({ uploadLog }) => uploadLog.list(),
+  });
+
+  return (
+    <ListScreen
+      title={t('privacy.uploadLog.title')}
+      items={groups(query.data ?? [], ({ ts }) => ts - (ts % MS_PER_MINUTE))}
+      getItemKey={([ts]) => String(ts)}
+      renderItem={([ts, entries]) => <UploadCard ts={ts} entries={entries} timeZone={timeZone} />}
+    >
+      <Text variant="secondary">{t('privacy.uploadLog.description')}</Text>
+      <QueryContent query={query}>
+        {(entries) =>
+          entries.length === 0 && (
+            <Notice
+              icon="lock-closed-outline"
+              iconColor={colors.positive}
+              title={t('privacy.uploadLog.empty.title')}
+              message={t('privacy.uploadLog.empty.message')}
+            />
+          )
+        }
+      </QueryContent>
+    </ListScreen>
+  );
+}
