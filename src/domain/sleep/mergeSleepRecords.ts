@@ -1,13 +1,13 @@
 /** @file Merges the ring's sleep records into the stored sessions. */
 
-import { sort } from 'd3-array';
+import { sort, sum } from 'd3-array';
 
 import type { TimeRange } from '../time/timeZone';
 import { MS_PER_MINUTE } from '../time/units';
 import { clipStages, hasOverlap, scoreSleepRecord } from './sleepRecord';
 import type { SleepRecord, SleepSession } from './sleepSession';
 import { createSleepSessionId } from './sleepSessionId';
-import { isAsleep } from './sleepStatistics';
+import { getDurationMin, isAsleep } from './sleepStatistics';
 
 /** Records with a shorter gap between them are one sleep. */
 const MIN_SEPARATION_MS = 60 * MS_PER_MINUTE;
@@ -16,6 +16,12 @@ const NO_VITALS = { avgHr: null, lowestHr: null, avgHrv: null, avgSpo2: null, av
 
 function isSameSleep(a: TimeRange, b: TimeRange): boolean {
   return hasOverlap(a, { start: b.start - MIN_SEPARATION_MS, end: b.end + MIN_SEPARATION_MS });
+}
+
+/** Whether `session` ends after `record` and already has stages for all of its time. */
+function isOutdatedRead(record: SleepRecord, session: SleepRecord): boolean {
+  const storedMin = sum(clipStages(session.stages, record), getDurationMin);
+  return session.end > record.end && storedMin >= sum(record.stages, getDurationMin);
 }
 
 /** The union of both records; the stages of `preferred` win within its range. */
@@ -48,6 +54,7 @@ export function mergeSleepRecords(
       [...sessionsById.values()].filter((session) => isSameSleep(session, record)),
       ({ id }) => id,
     );
+    if (matches.some((session) => isOutdatedRead(record, session))) continue;
     const target = matches[0] ?? { id: createSleepSessionId(record.start), ...NO_VITALS };
     const merged = matches.reduce(joinRecords, record);
     sessionsById.set(target.id, { ...target, ...scoreSleepRecord(merged) });

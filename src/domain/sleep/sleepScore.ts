@@ -1,16 +1,13 @@
 /** @file The sleep score and its six components. docs/sleep.md explains the breakpoints. */
 
 import { sum } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
 
 import type { ScoreComponents } from './sleepSession';
 import type { SleepStatistics } from './sleepStatistics';
 
 export type ScoreComponent = keyof ScoreComponents;
 export type ScoreBand = 'low' | 'fair' | 'good' | 'excellent';
-
-/** Breakpoints in ascending order of `input`. The curve is constant beyond both ends. */
-type Curve = readonly [Breakpoint, ...Breakpoint[]];
-type Breakpoint = readonly [input: number, points: number];
 
 export const SCORE_COMPONENTS = [
   'duration',
@@ -30,28 +27,19 @@ export const SCORE_WEIGHTS_PCT: Record<ScoreComponent, number> = {
   restfulness: 10,
 };
 
-// prettier-ignore
-const CURVES: Record<ScoreComponent, Curve> = {
-  duration: [[0, 0], [480, 100]],
-  efficiency: [[65, 0], [95, 100]],
-  deep: [[0, 0], [100, 100]],
-  rem: [[0, 0], [120, 100]],
-  latency: [[15, 100], [60, 0]],
-  restfulness: [[0, 100], [120, 0]],
-};
-
-function getPoints(curve: Curve, input: number): number {
-  let [previousInput, previousPoints] = curve[0];
-  if (input <= previousInput) return previousPoints;
-  for (const [nextInput, nextPoints] of curve) {
-    if (input <= nextInput) {
-      const fraction = (input - previousInput) / (nextInput - previousInput);
-      return Math.round(previousPoints + fraction * (nextPoints - previousPoints));
-    }
-    [previousInput, previousPoints] = [nextInput, nextPoints];
-  }
-  return previousPoints;
+/** Linear between the two inputs, constant beyond them, and rounded. */
+function createCurve(zeroPointsInput: number, fullPointsInput: number): (input: number) => number {
+  return scaleLinear().domain([zeroPointsInput, fullPointsInput]).rangeRound([0, 100]).clamp(true);
 }
+
+const CURVES = {
+  duration: createCurve(0, 480),
+  efficiency: createCurve(60, 100),
+  deep: createCurve(0, 100),
+  rem: createCurve(0, 150),
+  latency: createCurve(60, 20),
+  restfulness: createCurve(60, 480),
+};
 
 /** The rounded weighted mean of the components that are present. */
 export function calculateScore(components: Partial<ScoreComponents>): number {
@@ -62,16 +50,15 @@ export function calculateScore(components: Partial<ScoreComponents>): number {
 
 /** When `latencyMin` is null, that component is the weighted mean of the other five. */
 export function calculateScoreComponents(statistics: SleepStatistics): ScoreComponents {
-  const { asleepMin, efficiencyPct, stageMin, latencyMin, wasoMin } = statistics;
+  const { asleepMin, efficiencyPct, stageMin, latencyMin, longestStretchMin } = statistics;
   const components = {
-    duration: getPoints(CURVES.duration, asleepMin),
-    efficiency: getPoints(CURVES.efficiency, efficiencyPct),
-    deep: getPoints(CURVES.deep, stageMin.deep),
-    rem: getPoints(CURVES.rem, stageMin.rem),
-    restfulness: getPoints(CURVES.restfulness, wasoMin),
+    duration: CURVES.duration(asleepMin),
+    efficiency: CURVES.efficiency(efficiencyPct),
+    deep: CURVES.deep(stageMin.deep),
+    rem: CURVES.rem(stageMin.rem),
+    restfulness: CURVES.restfulness(longestStretchMin),
   };
-  const latency =
-    latencyMin === null ? calculateScore(components) : getPoints(CURVES.latency, latencyMin);
+  const latency = latencyMin === null ? calculateScore(components) : CURVES.latency(latencyMin);
   return { ...components, latency };
 }
 

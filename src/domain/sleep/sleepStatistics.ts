@@ -20,6 +20,8 @@ export type SleepStatistics = {
   wasoMin: number;
   awakeningCount: number;
   longAwakeningCount: number;
+  /** The longest time asleep without an awakening or a gap. */
+  longestStretchMin: number;
 };
 
 export function getDurationMin({ start, end }: TimeRange): number {
@@ -28,6 +30,16 @@ export function getDurationMin({ start, end }: TimeRange): number {
 
 export function isAsleep({ stage }: StageSegment): boolean {
   return stage !== 'awake';
+}
+
+function getLongestStretchMin(stages: readonly StageSegment[]): number {
+  let stretch: TimeRange | undefined;
+  let longestMin = 0;
+  for (const { start, end } of stages.filter(isAsleep)) {
+    stretch = { start: stretch?.end === start ? stretch.start : start, end };
+    longestMin = Math.max(longestMin, getDurationMin(stretch));
+  }
+  return longestMin;
 }
 
 /** `stages` must be in time order. */
@@ -57,5 +69,6 @@ export function getSleepStatistics(stages: readonly StageSegment[]): SleepStatis
     wasoMin: sum(awakeningsMin),
     awakeningCount: awakeningsMin.length,
     longAwakeningCount: awakeningsMin.filter((min) => min >= MIN_LONG_AWAKENING_MIN).length,
+    longestStretchMin: getLongestStretchMin(stages),
   };
 }

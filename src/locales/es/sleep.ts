@@ -1,3 +1,132 @@
 import type { sleep as english } from '../en/sleep';
 
-export const sleep: typeof english = {};
+export const sleep: typeof english = {
+  lastNight: 'Anoche',
+  pickNight: 'Elige una noche',
+  recorded: 'Sueño registrado',
+  score: 'Puntuación',
+  asleep: 'Durmiendo',
+  fellAsleep: 'Te dormiste',
+  wokeUp: 'Despertaste',
+  lowestHr: 'FC mínima',
+  kinds: { main: 'Sueño principal', other: 'Otro sueño', nap: 'Siesta' },
+  bands: {
+    excellent: 'Dormiste muy bien',
+    good: 'Dormiste bien',
+    fair: 'Dormiste regular',
+    low: 'No fue tu mejor descanso',
+  },
+  napTitle: 'Un descanso breve',
+  napMessage: 'Dormir menos de 3 horas cuenta como siesta y no tiene puntuación.',
+  otherMessage: 'Tus tendencias usan el sueño más largo del día.',
+  brief: { title: 'Resumen matutino', totalSleep: 'Sueño total' },
+  highlight: {
+    noBaseline: 'Tuviste {{deep}} de sueño profundo y dormiste {{stretch}} sin interrupción.',
+    usual: 'Cerca de lo habitual, con {{deep}} de sueño profundo y {{stretch}} sin interrupción.',
+    asleep: {
+      above: 'Dormiste {{duration}} más de lo habitual.',
+      below: 'Dormiste {{duration}} menos de lo habitual.',
+    },
+    onset: {
+      above: 'Te dormiste {{duration}} más tarde de lo habitual.',
+      below: 'Te dormiste {{duration}} antes de lo habitual.',
+    },
+    awake: {
+      above: 'Estuviste en vela {{duration}} más de lo habitual.',
+      below: 'Estuviste en vela {{duration}} menos de lo habitual.',
+    },
+    deep: {
+      above: 'Tuviste {{duration}} más de sueño profundo que de costumbre.',
+      below: 'Tuviste {{duration}} menos de sueño profundo que de costumbre.',
+    },
+    rem: {
+      above: 'Tuviste {{duration}} más de sueño REM que de costumbre.',
+      below: 'Tuviste {{duration}} menos de sueño REM que de costumbre.',
+    },
+  },
+  stages: {
+    title: 'Fases',
+    summary: 'Fases del sueño de {{start}} a {{end}}',
+    unstaged:
+      'El anillo no registró ninguna fase durante {{duration}}, así que ese tiempo no cuenta.',
+  },
+  components: {
+    title: 'Tu puntuación en detalle',
+    weight: '{{weight}} del total',
+    summary: '{{name}}: {{measurement}}, {{points}} de 100, {{weight}} del total',
+    stretch: '{{duration}} sin despertar',
+    duration: 'Duración',
+    efficiency: 'Eficiencia',
+    deep: 'Sueño profundo',
+    rem: 'Sueño REM',
+    latency: 'Tiempo en dormirte',
+    restfulness: 'Continuidad',
+    latencyNote: 'Lo que no se midió toma la media ponderada del resto.',
+  },
+  vitals: 'Mientras dormías',
+  empty: {
+    title: 'Ponte el anillo esta noche',
+    message: 'Por la mañana verás aquí tus fases del sueño, tu puntuación y tu pulso nocturno.',
+    pastTitle: 'No hay sueño registrado',
+    pastMessage:
+      'Puede que no llevaras el anillo, que se estuviera cargando o que no se sincronizara a tiempo.',
+    syncingTitle: 'Leyendo tu anillo…',
+    syncingMessage: 'El sueño que haya registrado aparecerá en un momento.',
+    unreadTitle: 'Tu sueño aún no se ha sincronizado',
+    unreadMessage: 'Mantén el anillo cerca y desliza hacia abajo para sincronizar.',
+    storageTitle: 'Tus noches, fase a fase',
+    storageMessage: 'Las fases, las puntuaciones y las tendencias forman parte de tu historial.',
+    showLatest: 'Ver tu último sueño',
+    enoughCharge: 'Carga suficiente para esta noche',
+    lowCharge: 'Carga el anillo antes de acostarte',
+    battery: 'Batería del anillo: {{percent}}',
+  },
+  routine: {
+    title: 'Tu rutina',
+    learningTitle: 'Aprendiendo tu rutina',
+    learning_one:
+      'La deuda de sueño, la regularidad y la hora sugerida para acostarte aparecerán tras {{count}} noche más.',
+    learning_other:
+      'La deuda de sueño, la regularidad y la hora sugerida para acostarte aparecerán tras {{count}} noches más.',
+    bedtime: 'Hora de acostarte',
+    bedtimeMessage:
+      'Sugerida para dormir {{goal}} antes de tu hora habitual de despertar ({{wake}}), con margen para dormirte y para despertares breves.',
+    debt: 'Deuda de sueño',
+    noDebt: 'Ninguna',
+    debtMessage:
+      'Lo que faltó en tus últimas {{nightCount}} noches para tu objetivo de {{goal}}. Las noches largas y las siestas la reducen.',
+    noDebtMessage: 'Estás al día con tu objetivo de {{goal}} en tus últimas {{nightCount}} noches.',
+    regularity: 'Regularidad',
+    regularityBands: { regular: 'Alta', fair: 'Media', irregular: 'Baja' },
+    regularityMessage: 'Sueles dormir de {{onset}} a {{wake}}, con una variación de {{variation}}.',
+    scheduleSummary: 'Cuándo te dormiste y despertaste en tus últimas {{nightCount}} noches',
+  },
+  trends: {
+    title: 'Tendencias',
+    duration: 'Tiempo de sueño',
+    average: 'de media',
+    durationSummary: 'Tiempo de sueño por noche: media de {{average}}, objetivo de {{goal}}',
+    empty: 'No hay noches en este periodo',
+  },
+  edit: {
+    title: 'Editar sueño',
+    hint: 'Corrige las horas o elimínalo',
+    edited: 'Editaste estas horas',
+    recorded: 'Tu anillo registró {{range}}.',
+    addedTimeNote: 'El tiempo que añadas no tiene fases, así que no cuenta como tiempo de sueño.',
+    restore: 'Usar las horas del anillo',
+    delete: 'No estaba durmiendo',
+    deleteTitle: '¿Eliminar este sueño?',
+    deleteMessage:
+      'Dejará de contar en tus puntuaciones y tendencias, también tras la próxima sincronización. Puedes recuperarlo desde ese mismo día.',
+    deleteConfirm: 'Eliminar sueño',
+    deleted: 'Sueño eliminado',
+    undo: 'Deshacer',
+    errors: {
+      endBeforeStart: 'Elige una hora posterior a cuando te dormiste.',
+      inFuture: 'Elige una hora que ya haya pasado.',
+      overlap: 'Se solapa con otro sueño.',
+      noSleep: 'El anillo no registró sueño entre estas horas.',
+    },
+  },
+};

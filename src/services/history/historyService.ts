@@ -15,8 +15,8 @@ import {
   type SleepChange,
 } from '../../domain/sleep/sleepCorrection';
 import type { SleepRecord } from '../../domain/sleep/sleepSession';
-import { localDateSchema, type DateRange } from '../../domain/time/localDate';
-import { getLocalDate, type TimeRange } from '../../domain/time/timeZone';
+import { getUtcDate, localDateSchema, type DateRange } from '../../domain/time/localDate';
+import type { TimeRange } from '../../domain/time/timeZone';
 import { readStoredSleeps } from '../sleep/sleepReader';
 import type { Lifecycle } from '../UserContext';
 import { updateDerivedRecords, widenDateRange, type HistoryContext } from './derivedRecords';
@@ -39,20 +39,18 @@ const outdatedDatesValue: ValueDefinition<DateRange> = {
   requiresConsent: true,
 };
 
+/** The local dates and wake dates that `instants` can belong to in any time zone. */
+function getAffectedDates(instants: number[]): DateRange | null {
+  const [first, last] = extent(instants);
+  if (first === undefined) return null;
+  return widenDateRange({ from: getUtcDate(first), to: getUtcDate(last) }, 1);
+}
+
 export function createHistoryService(context: HistoryContext): HistoryService {
-  const { platform, store } = context;
+  const { store } = context;
   const sessionRepository = store.getRepository(sleepSessionCollection);
   const outdatedDates = store.getValue(outdatedDatesValue);
   const mutex = new Mutex();
-
-  /** Includes the adjacent dates, because a sleep or a day of another time zone spans midnight. */
-  function getAffectedDates(instants: number[]): DateRange | null {
-    const [first, last] = extent(instants);
-    if (first === undefined) return null;
-    const timeZone = platform.clock.getTimeZone();
-    const dates = { from: getLocalDate(first, timeZone), to: getLocalDate(last, timeZone) };
-    return widenDateRange(dates, 1);
-  }
 
   async function importHistory({ samples, sleepRecords }: RingHistory): Promise<void> {
     const dates = getAffectedDates([

@@ -11,10 +11,9 @@ import {
   type SleepRecord,
   type SleepStage,
 } from '../../../domain/sleep/sleepSession';
-import { useFormatter } from '../../hooks/useFormatter';
-import { getTimeTicks } from './axisTicks';
 import { ChartFrame } from './ChartFrame';
 import type { ChartSelection } from './Scrubber';
+import { useSleepClock } from './useSleepClock';
 
 const CHART_HEIGHT = 128;
 const BAR_HEIGHT_FRACTION = 0.68;
@@ -66,27 +65,29 @@ export function HypnogramThumbnail(props: StageBarsProps): ReactElement {
   );
 }
 
-type Props = { sleep: SleepRecord; summary: string };
+type Props = { sleep: SleepRecord };
 
-export function Hypnogram({ sleep, summary }: Props): ReactElement {
+export function Hypnogram({ sleep }: Props): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const formatTime = (ts: number): string => formatter.formatTime(ts, sleep.utcOffsetMin);
+  const { formatTime, formatTimeRange, xTicks } = useSleepClock(sleep);
 
   function findSelection(fraction: number): ChartSelection {
     const ts = sleep.start + fraction * (sleep.end - sleep.start);
     const segment = sleep.stages.find(({ start, end }) => start <= ts && ts <= end);
     const label = segment
-      ? `${t(`common.stages.${segment.stage}`)} · ${formatTime(segment.start)}–${formatTime(segment.end)}`
+      ? `${t(`common.stages.${segment.stage}`)} · ${formatTimeRange(segment)}`
       : t('common.noReadings');
     return { fraction, label };
   }
 
   return (
     <ChartFrame
-      summary={summary}
+      summary={t('sleep.stages.summary', {
+        start: formatTime(sleep.start),
+        end: formatTime(sleep.end),
+      })}
       height={CHART_HEIGHT}
-      xTicks={getTimeTicks(sleep, sleep.utcOffsetMin, formatter)}
+      xTicks={xTicks}
       yTicks={SLEEP_STAGES.map((stage) => ({
         y: getStageY(stage, CHART_HEIGHT),
         label: t(`common.stages.${stage}`),

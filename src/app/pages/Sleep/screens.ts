@@ -1,3 +1,5 @@
 /** @file The stack screens of this feature, by route name. */
 
-export const sleepScreens = {};
+import { EditSleepScreen } from './EditSleepScreen';
+
+export const sleepScreens = { EditSleep: EditSleepScreen };

@@ -1,0 +1,45 @@
+/** @file Selects a wake date. The calendar marks the dates that have a sleep. */
+
+import { useState, type ReactElement } from 'react';
+import { max, min } from 'd3-array';
+import { useTranslation } from 'react-i18next';
+
+import { stageColors } from '../../../config/tokens';
+import { addDays, type DateRange, type LocalDate } from '../../../domain/time/localDate';
+import { readSleeps, SLEEP_SOURCES } from '../../../services/sleep/sleepReader';
+import type { DayMark } from '../../components/calendar/CalendarDay';
+import { DateStepper } from '../../components/calendar/DateStepper';
+import { getMonthStart } from '../../components/calendar/MonthCalendar';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useNow';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+
+type Props = { date: LocalDate; recordedDates: DateRange; onChange: (date: LocalDate) => void };
+
+export function NightPicker({ date, recordedDates, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const today = useToday();
+  const [monthStart, setMonthStart] = useState(getMonthStart(date));
+  const { data: sleeps } = useStoreQuery({
+    key: ['sleepMonth', monthStart],
+    sources: SLEEP_SOURCES,
+    load: ({ store }) => readSleeps(store, { from: monthStart, to: addDays(monthStart, 30) }),
+  });
+  const mark: DayMark = { shape: 'dot', color: stageColors.light, label: t('sleep.recorded') };
+  const isCurrentYear = date.startsWith(today.slice(0, 'YYYY'.length));
+  const dateLabel = formatDate(date, isCurrentYear ? 'weekdayMonthDay' : 'full');
+
+  return (
+    <DateStepper
+      date={date}
+      label={date === today ? t('sleep.lastNight') : dateLabel}
+      sheetTitle={t('sleep.pickNight')}
+      minDate={min([recordedDates.from, today])}
+      maxDate={max([recordedDates.to, today])}
+      getMark={(markDate) => (sleeps?.some((sleep) => sleep.date === markDate) ? mark : undefined)}
+      onChange={onChange}
+      onMonthChange={(month) => setMonthStart(getMonthStart(month))}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+/** @file The hypnogram of a sleep with the total of each stage. */
+
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { XStack, YStack } from 'tamagui';
+
+import { radii, stageColors } from '../../../config/tokens';
+import {
+  SLEEP_STAGES,
+  type SleepRecord,
+  type SleepStage,
+} from '../../../domain/sleep/sleepSession';
+import { getDurationMin, getSleepStatistics } from '../../../domain/sleep/sleepStatistics';
+import { Card, CardHeader } from '../../components/Card';
+import { Hypnogram } from '../../components/charts/Hypnogram';
+import { Text } from '../../components/Text';
+import { useFormatter } from '../../hooks/useFormatter';
+import { MetricInfoButton } from '../Metrics/MetricInfoButton';
+
+/** The totals wrap in pairs, so that a narrow card shows a grid of two by two. */
+const STAGE_PAIRS = [SLEEP_STAGES.slice(0, 2), SLEEP_STAGES.slice(2)];
+
+function StageTotal({ stage, totalMin }: { stage: SleepStage; totalMin: number }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  return (
+    <View accessible style={{ flexDirection: 'row', flexGrow: 1, gap: 7 }}>
+      <YStack width={3} borderRadius={radii.round} backgroundColor={stageColors[stage]} />
+      <YStack>
+        <Text variant="caption">{t(`common.stages.${stage}`)}</Text>
+        <Text variant="label">{formatDuration(totalMin)}</Text>
+      </YStack>
+    </View>
+  );
+}
+
+type Props = { sleep: SleepRecord };
+
+export function StagesCard({ sleep }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const { stageMin, stagedMin } = getSleepStatistics(sleep.stages);
+  const unstagedMin = getDurationMin(sleep) - stagedMin;
+
+  return (
+    <Card>
+      <CardHeader
+        title={t('sleep.stages.title')}
+        trailing={<MetricInfoButton metric="sleepStages" />}
+      />
+      <Hypnogram sleep={sleep} />
+      <XStack flexWrap="wrap" columnGap={6} rowGap={10}>
+        {STAGE_PAIRS.map((stages) => (
+          <XStack key={stages.join()} flexGrow={1} gap={6}>
+            {stages.map((stage) => (
+              <StageTotal key={stage} stage={stage} totalMin={stageMin[stage]} />
+            ))}
+          </XStack>
+        ))}
+      </XStack>
+      {unstagedMin >= 1 && (
+        <Text variant="caption">
+          {t('sleep.stages.unstaged', { duration: formatDuration(unstagedMin) })}
+        </Text>
+      )}
+    </Card>
+  );
+}

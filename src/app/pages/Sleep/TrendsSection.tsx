@@ -1,0 +1,82 @@
+/** @file The trends of time asleep and of the sleep score. */
+
+import { useState, type ReactElement } from 'react';
+import { mean } from 'd3-array';
+import { useTranslation } from 'react-i18next';
+
+import { stageColors } from '../../../config/tokens';
+import { addDays } from '../../../domain/time/localDate';
+import { MINUTES_PER_HOUR } from '../../../domain/time/units';
+import {
+  loadSleepTrend,
+  SLEEP_TREND_SOURCES,
+  type SleepTrend,
+} from '../../../services/sleep/sleepHistory';
+import { Card, CardHeader } from '../../components/Card';
+import { getDateTicks } from '../../components/charts/axisTicks';
+import { BarChart } from '../../components/charts/BarChart';
+import { TrendRangeControl } from '../../components/charts/TrendRangeControl';
+import { SectionTitle } from '../../components/Headline';
+import { Quantity } from '../../components/Quantity';
+import { QueryContent } from '../../components/QueryContent';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useNow';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { MetricTrendCard } from '../Metrics/MetricTrendCard';
+
+const DEFAULT_DAY_COUNT = 7;
+
+function DurationTrendCard({ range, goalMin, asleepMinutes }: SleepTrend): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { formatDate, formatDuration } = formatter;
+  const averageMin = mean(asleepMinutes) ?? null;
+  const average = formatDuration(averageMin);
+
+  return (
+    <Card>
+      <CardHeader
+        icon="time"
+        iconColor={stageColors.light}
+        title={t('sleep.trends.duration')}
+        trailing={
+          averageMin !== null && <Quantity value={average} unit={t('sleep.trends.average')} />
+        }
+      />
+      <BarChart
+        summary={t('sleep.trends.durationSummary', { average, goal: formatDuration(goalMin) })}
+        values={asleepMinutes.map((asleepMin) =>
+          asleepMin === null ? null : asleepMin / MINUTES_PER_HOUR,
+        )}
+        goal={goalMin / MINUTES_PER_HOUR}
+        color={stageColors.light}
+        xTicks={getDateTicks(range, formatter)}
+        formatAxisValue={(hours) => t('common.duration.hours', { hours })}
+        formatBar={(_hours, index) =>
+          `${formatDate(addDays(range.from, index), 'monthDay')} · ${formatDuration(asleepMinutes[index] ?? null)}`
+        }
+        emptyMessage={t('sleep.trends.empty')}
+      />
+    </Card>
+  );
+}
+
+export function TrendsSection(): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const query = useStoreQuery({
+    key: ['sleepTrend', today, dayCount],
+    sources: SLEEP_TREND_SOURCES,
+    load: (services) => loadSleepTrend(services, today, dayCount),
+  });
+
+  return (
+    <>
+      <SectionTitle title={t('sleep.trends.title')} />
+      <TrendRangeControl dayCount={dayCount} onChange={setDayCount} />
+      <QueryContent query={query}>{(trend) => <DurationTrendCard {...trend} />}</QueryContent>
+      <MetricTrendCard metric="sleepScore" dayCount={dayCount} />
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { createSleepRecord } from '../../../../test/support/sleep';
+import { scoreSleepRecord } from '../sleepRecord';
+import { getSleepStatistics } from '../sleepStatistics';
+
+const START = '2027-01-07T23:00+01:00';
+const scoreRuns = (runs) => scoreSleepRecord(createSleepRecord(START, runs));
+const measureRuns = (runs) => getSleepStatistics(createSleepRecord(START, runs).stages);
+
+describe('getSleepStatistics', () => {
+  it('counts only the awakenings between the first and last sleep segment', () => {
+    const runs = [
+      ['awake', 20],
+      ['light', 100],
+      ['awake', 4],
+      ['deep', 50],
+      ['awake', 5],
+      ['rem', 30],
+      ['awake', 15],
+    ];
+
+    expect(measureRuns(runs)).toMatchObject({
+      latencyMin: 20,
+      wasoMin: 9,
+      awakeningCount: 2,
+      longAwakeningCount: 1,
+    });
+  });
+
+  it('excludes a gap from efficiency', () => {
+    expect(
+      measureRuns([
+        ['light', 90],
+        ['gap', 50],
+        ['awake', 10],
+      ]).efficiencyPct,
+    ).toBe(90);
+  });
+
+  it('has no latency when the recording starts asleep', () => {
+    expect(measureRuns([['light', 200]]).latencyMin).toBeNull();
+  });
+
+  it.each(['awake', 'gap'])('ends the longest stretch at a segment of type %s', (interruption) => {
+    const runs = [
+      ['light', 60],
+      ['deep', 40],
+      [interruption, 2],
+      ['light', 90],
+    ];
+
+    expect(measureRuns(runs).longestStretchMin).toBe(100);
+  });
+});
+
+describe('scoreSleepRecord', () => {
+  it('weights the rounded components', () => {
+    expect(scoreSleepRecord(createSleepRecord(START))).toMatchObject({
+      components: { duration: 85, efficiency: 94, deep: 80, rem: 67, latency: 78, restfulness: 43 },
+      score: 78,
+    });
+  });
+
+  it.each([
+    [240, 50],
+    [480, 100],
+    [600, 100],
+  ])('gives %i minutes asleep %i duration points', (asleepMin, expected) => {
+    expect(scoreRuns([['light', asleepMin]]).components.duration).toBe(expected);
+  });
+
+  it.each([
+    [20, 100],
+    [40, 50],
+    [90, 0],
+  ])('gives a latency of %i minutes %i points', (latencyMin, expected) => {
+    expect(
+      scoreRuns([
+        ['awake', latencyMin],
+        ['light', 400],
+      ]).components.latency,
+    ).toBe(expected);
+  });
+
+  it('does not score 179 minutes', () => {
+    expect(scoreRuns([['light', 179]])).toMatchObject({ score: null, components: null });
+  });
+
+  it('scores 180 minutes in the daytime', () => {
+    const record = createSleepRecord('2027-01-08T11:00+01:00', [['light', 180]]);
+
+    expect(scoreSleepRecord(record).score).toBe(35);
+  });
+
+  it('assigns a sleep to its local wake date', () => {
+    const record = createSleepRecord('2027-01-07T22:00+10:00', [['light', 420]], 600);
+
+    expect(scoreSleepRecord(record).date).toBe('2027-01-08');
+  });
+});
