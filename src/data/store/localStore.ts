@@ -8,11 +8,16 @@ import type { Unsubscribe } from '../../types/subscription';
 import type { Collection, StoredRecord, ValueDefinition } from './collection';
 import { createJsonStore, type JsonStore } from './jsonStore';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';
+import { StoreClosedError, type Replica, type StoreObserver } from './replica';
 import { createRepository, type Repository, type StorageAccess } from './repository';
+import { createMonitoredSetItem } from './storageFull';
+import { createTable } from './table';
 
 export type StoredValue<Value> = {
   read: () => Promise<Value | null>;
   write: (value: Value) => Promise<void>;
+  /** Reads and replaces the value with no other write in between. */
+  update: (getNext: (stored: Value | null) => Value) => Promise<void>;
   remove: () => Promise<void>;
 };
 
@@ -22,29 +27,82 @@ type ChangeListener = (name: string | null) => void;
 export type LocalStore = {
   getRepository: <Row extends StoredRecord>(collection: Collection<Row>) => Repository<Row>;
   getValue: <Value>(definition: ValueDefinition<Value>) => StoredValue<Value>;
+  onChange: (listener: ChangeListener) => Unsubscribe;
   /** Selects disk or memory for the data that requires consent. It is memory at first. */
   setHealthStorageEnabled: (isEnabled: boolean) => Promise<void>;
   /** Deletes the data that requires consent, from disk and from memory. */
   deleteHealthData: () => Promise<void>;
-  onChange: (listener: ChangeListener) => Unsubscribe;
+  /** Deletes every key of the user. Later writes stay in memory. */
+  deleteAllData: () => Promise<void>;
+  /** Waits for the pending writes. Later writes reject with `StoreClosedError`. */
+  close: () => Promise<void>;
+  /** Null while health storage is disabled, so that nothing can be uploaded. */
+  getReplica: () => Replica | null;
+  setObserver: (observer: StoreObserver) => void;
 };
 
 export function createLocalStore(
   userId: string,
   { keyValueStore, logError }: Pick<Platform, 'keyValueStore' | 'logError'>,
 ): LocalStore {
-  const generalStore = createJsonStore(keyValueStore, `user/${userId}/general/`, logError);
-  const healthDiskStore = createJsonStore(keyValueStore, `user/${userId}/health/`, logError);
-  const healthMemoryStore = createJsonStore(createMemoryKeyValueStore(), '', logError);
   const writeMutex = new Mutex();
   const events = new EventEmitter<{ change: ChangeListener }>();
-  let healthStore = healthMemoryStore;
+  let status: 'open' | 'deleted' | 'closed' = 'open';
+  let replica: Replica | null = null;
+  let observer: StoreObserver | null = null;
+
+  const setItem = createMonitoredSetItem(keyValueStore, (isStorageFull) =>
+    observer?.onStorageFullChange(isStorageFull),
+  );
+  const healthDiskStore = createDiskStore('health/', () => replica !== null);
+  let generalStore = createDiskStore('general/', () => status === 'open');
+  let healthStore = createMemoryStore();
+
+  /** `isWritable` stops a read in flight from quarantining a value after its deletion. */
+  function createDiskStore(area: string, isWritable: () => boolean): JsonStore {
+    return createJsonStore(
+      {
+        getItem: (key) => keyValueStore.getItem(key),
+        setItem: (key, value) => (isWritable() ? setItem(key, value) : Promise.resolve()),
+        removeItem: (key) => keyValueStore.removeItem(key),
+        multiRemove: (keys) => keyValueStore.multiRemove(keys),
+        getAllKeys: () => keyValueStore.getAllKeys(),
+      },
+      `user/${userId}/${area}`,
+      logError,
+    );
+  }
+
+  function createMemoryStore(): JsonStore {
+    return createJsonStore(createMemoryKeyValueStore(), '', logError);
+  }
+
+  function createReplica(): Replica {
+    const generalDiskStore = generalStore;
+    const createdReplica: Replica = {
+      jsonStore: healthDiskStore,
+      getTable: (collection) =>
+        createTable(collection, collection.requiresConsent ? healthDiskStore : generalDiskStore),
+      runExclusive: (operation) =>
+        writeMutex.runExclusive(() => {
+          if (replica !== createdReplica) throw new StoreClosedError('the replica is closed');
+          return operation();
+        }),
+      emitChange: (name) => void events.emit('change', name),
+    };
+    return createdReplica;
+  }
 
   function getAccess({ name, requiresConsent }: ValueDefinition<unknown>): StorageAccess {
     return {
-      getJsonStore: (): JsonStore => (requiresConsent ? healthStore : generalStore),
+      getJsonStore: () => (requiresConsent ? healthStore : generalStore),
+      getObserver: () => observer,
       async runWrite(operation) {
-        if (await writeMutex.runExclusive(operation)) events.emit('change', name);
+        const hasChanged = await writeMutex.runExclusive(() => {
+          if (status === 'closed') throw new StoreClosedError(`name=${name} written after close`);
+          return operation();
+        });
+        if (hasChanged) events.emit('change', name);
       },
     };
   }
@@ -60,28 +118,57 @@ export function createLocalStore(
       return {
         read: () => getJsonStore().read(name, schema),
         write: (value) => runChange(() => getJsonStore().write(name, schema.parse(value))),
+        update: (getNext) =>
+          runChange(async () => {
+            const next = getNext(await getJsonStore().read(name, schema));
+            await getJsonStore().write(name, schema.parse(next));
+          }),
         remove: () => runChange(() => getJsonStore().remove(name)),
       };
     },
 
+    onChange(listener) {
+      events.on('change', listener);
+      return () => events.off('change', listener);
+    },
+
     setHealthStorageEnabled: (isEnabled) =>
       writeMutex.runExclusive(() => {
-        const nextStore = isEnabled ? healthDiskStore : healthMemoryStore;
-        if (nextStore === healthStore) return;
-        healthStore = nextStore;
+        if (status !== 'open' || isEnabled === (replica !== null)) return;
+        replica = isEnabled ? createReplica() : null;
+        healthStore = isEnabled ? healthDiskStore : createMemoryStore();
         events.emit('change', null);
       }),
 
     deleteHealthData: () =>
       writeMutex.runExclusive(async () => {
+        if (status === 'closed') throw new StoreClosedError('deleteHealthData called after close');
+        if (replica) replica = createReplica();
+        else healthStore = createMemoryStore();
         await healthDiskStore.clear();
-        await healthMemoryStore.clear();
         events.emit('change', null);
       }),
 
-    onChange(listener) {
-      events.on('change', listener);
-      return () => events.off('change', listener);
+    deleteAllData: () =>
+      writeMutex.runExclusive(async () => {
+        if (status === 'open') status = 'deleted';
+        replica = null;
+        generalStore = createMemoryStore();
+        healthStore = createMemoryStore();
+        await createDiskStore('', () => false).clear();
+        events.emit('change', null);
+      }),
+
+    close: () =>
+      writeMutex.runExclusive(() => {
+        status = 'closed';
+        replica = null;
+      }),
+
+    getReplica: () => replica,
+
+    setObserver(nextObserver) {
+      observer = nextObserver;
     },
   };
 }

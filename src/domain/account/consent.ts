@@ -11,3 +11,15 @@ export const consentSchema = z.object({
 
 export type Consent = z.infer<typeof consentSchema>;
 export type ConsentChoice = Pick<Consent, 'storeHealthData' | 'aiInsights'>;
+
+export const consentDocumentSchema = consentSchema.extend({
+  /** Set by the server while a withdrawal deletes data. The rules deny a new grant until then. */
+  isDeletingData: z.boolean().default(false),
+});
+
+export type ConsentDocument = z.infer<typeof consentDocumentSchema>;
+
+/** Naming the version keeps a delayed request from withdrawing a later grant. */
+export const withdrawalRequestSchema = consentSchema.pick({ consentVersion: true }).partial();
+
+export type WithdrawalRequest = z.infer<typeof withdrawalRequestSchema>;

@@ -1,90 +1,144 @@
-/** @file Keeps the phone's copy of the consent document and applies it to the local store. */
+/** @file Keeps the phone's consent and the account's consent document in step. */
 
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
+import { createUploadLog } from '../../data/account/uploadLog';
+import { createAccountFunctions } from '../../data/firebase/accountFunctions';
 import { createUserDocuments } from '../../data/firebase/userDocuments';
-import { consentSchema, type Consent, type ConsentChoice } from '../../domain/account/consent';
+import type { Consent, ConsentChoice } from '../../domain/account/consent';
 import type { ObservableState } from '../../types/observableState';
-import { applyTimeout } from '../../utils/timers';
+import { assertOnline, OfflineError } from '../../utils/retryingTask';
 import type { Lifecycle, UserContext } from '../UserContext';
-
-const REQUEST_TIMEOUT_MS = 15_000;
+import { createLocalConsent, type PendingWithdrawal } from './localConsent';
+import { createUserDocumentSync } from './userDocumentSync';
 
 type ConsentState = {
   /** Null until the account's answer is known, or while the wearer has not answered. */
   consent: Consent | null;
   refreshStatus: 'pending' | 'succeeded' | 'failed';
+  /** Storage is off on the phone, and the account has not confirmed the deletion of its data. */
+  isWithdrawalPending: boolean;
+  /** The consent document has disappeared, which only the deletion of the account causes. */
+  isAccountDeleted: boolean;
 };
 
 export type ConsentService = Lifecycle & {
   state: ObservableState<ConsentState>;
-  /** Reads the account's consent. It reports a failure through `refreshStatus`. */
+  /** Sends a pending withdrawal and reads the account's consent. Account sync calls and retries it. */
+  sync: () => Promise<void>;
+  /** Like `sync`, but reports a failure through `refreshStatus` only. */
   refresh: () => Promise<void>;
-  /** Needs a connection. */
+  /** Turning a consent on needs a connection. Turning one off does not. */
   save: (choice: ConsentChoice) => Promise<void>;
+  /** Resolves once the health data is deleted from the phone. */
+  withdraw: () => Promise<void>;
 };
 
-export function createConsentService({
-  platform,
-  firebase,
-  auth,
-  language,
-  user,
-  store,
-}: UserContext): ConsentService {
-  const documents = createUserDocuments(firebase.firestore, user.id);
-  const storedConsent = store.getValue({
-    name: 'consent',
-    schema: consentSchema,
-    requiresConsent: false,
-  });
-  const state = createStore<ConsentState>(() => ({ consent: null, refreshStatus: 'pending' }));
-  const mutex = new Mutex();
+export function createConsentService(
+  context: Pick<UserContext, 'platform' | 'firebase' | 'auth' | 'language' | 'user' | 'store'>,
+): ConsentService {
+  const { platform, firebase, user, store } = context;
+  const documents = createUserDocuments(firebase.firestore, user.id, platform.clock);
+  const functions = createAccountFunctions(firebase.functions, user.id, platform.clock);
+  const uploadLog = createUploadLog(store, platform);
+  const userDocument = createUserDocumentSync(context, documents, uploadLog);
+  const state = createStore<ConsentState>(() => ({
+    consent: null,
+    refreshStatus: 'pending',
+    isWithdrawalPending: false,
+    isAccountDeleted: false,
+  }));
+  const localConsent = createLocalConsent(store, ({ pendingWithdrawal, ...consent }) =>
+    state.setState({
+      consent,
+      isWithdrawalPending: pendingWithdrawal?.scope === 'storeHealthData',
+    }),
+  );
+  const requestMutex = new Mutex();
 
-  async function fetchConsent(): Promise<Consent | null> {
-    await auth.runPendingAccountSetup(() =>
-      documents.createUserIfAbsent(language.state.getState().locale),
-    );
-    return documents.readConsent();
+  async function writeConsent(consent: Consent): Promise<void> {
+    await documents.writeConsent(consent);
+    await uploadLog.record('consent');
   }
 
-  async function applyConsent(consent: Consent): Promise<void> {
-    await store.setHealthStorageEnabled(consent.storeHealthData);
-    state.setState({ consent });
-  }
-
-  async function refreshConsent(): Promise<void> {
-    state.setState({ refreshStatus: 'pending' });
-    try {
-      const consent = await applyTimeout(fetchConsent(), platform.clock, REQUEST_TIMEOUT_MS);
-      if (consent) {
-        await storedConsent.write(consent);
-        await applyConsent(consent);
-      }
-      state.setState({ refreshStatus: 'succeeded' });
-    } catch (error) {
-      platform.logError('refresh consent', error);
-      state.setState({ refreshStatus: 'failed' });
+  async function sendWithdrawal({ scope, consentVersion }: PendingWithdrawal): Promise<void> {
+    if (scope === 'storeHealthData') {
+      await functions.withdrawConsent({ consentVersion });
+      await uploadLog.record('withdrawal');
+    } else {
+      const document = await documents.readConsent();
+      if (document?.aiInsights) await writeConsent({ ...document, aiInsights: false });
     }
   }
 
-  async function saveChoice(choice: ConsentChoice): Promise<void> {
-    const consent = { ...choice, consentVersion: state.getState().consent?.consentVersion ?? 0 };
-    await applyTimeout(documents.writeConsent(consent), platform.clock, REQUEST_TIMEOUT_MS);
-    await storedConsent.write(consent);
-    await applyConsent(consent);
+  async function exchangeConsent(): Promise<void> {
+    assertOnline(platform);
+    await userDocument.createIfSetupPending();
+    const withdrawal = localConsent.getRecord()?.pendingWithdrawal ?? null;
+    if (withdrawal) await sendWithdrawal(withdrawal);
+
+    const document = await documents.readConsent();
+    if (document) {
+      await localConsent.applyDocument(document, withdrawal);
+      await userDocument.updateLocale();
+    } else if (localConsent.getRecord()) {
+      await store.setHealthStorageEnabled(false);
+      state.setState({ isAccountDeleted: true });
+    }
+  }
+
+  async function syncConsent(): Promise<void> {
+    if (state.getState().refreshStatus === 'failed') state.setState({ refreshStatus: 'pending' });
+    try {
+      await requestMutex.runExclusive(exchangeConsent);
+      state.setState({ refreshStatus: 'succeeded' });
+    } catch (error) {
+      state.setState({ refreshStatus: 'failed' });
+      throw error;
+    }
+  }
+
+  function refreshConsent(): Promise<void> {
+    return syncConsent().catch((error) => {
+      if (!(error instanceof OfflineError)) platform.logError('refresh consent', error);
+    });
+  }
+
+  async function grantConsent(choice: ConsentChoice, wasStoring: boolean): Promise<void> {
+    await exchangeConsent();
+    const record = localConsent.getRecord();
+    if (wasStoring && !record?.storeHealthData) {
+      throw new Error('storeHealthData was withdrawn before aiInsights could be granted');
+    }
+    const consent = { ...choice, consentVersion: record?.consentVersion ?? 0 };
+    await writeConsent(consent);
+    await localConsent.applyDocument({ ...consent, isDeletingData: false }, null);
+  }
+
+  async function saveChoice({ storeHealthData, aiInsights }: ConsentChoice): Promise<void> {
+    const record = localConsent.getRecord();
+    const wasStoring = record?.storeHealthData ?? false;
+    if (wasStoring && !storeHealthData) return localConsent.withdraw('storeHealthData');
+    if (record?.aiInsights && !aiInsights) {
+      await localConsent.withdraw('aiInsights');
+      return refreshConsent();
+    }
+    return requestMutex.runExclusive(() =>
+      grantConsent({ storeHealthData, aiInsights }, wasStoring),
+    );
   }
 
   return {
     state,
-    refresh: () => mutex.runExclusive(refreshConsent),
-    save: (choice) => mutex.runExclusive(() => saveChoice(choice)),
+    sync: syncConsent,
+    refresh: refreshConsent,
+    save: saveChoice,
+    withdraw: () => localConsent.withdraw('storeHealthData'),
 
     async start() {
-      const consent = await storedConsent.read();
-      if (consent) await applyConsent(consent);
-      void mutex.runExclusive(refreshConsent);
+      await localConsent.restore();
+      void refreshConsent();
     },
   };
 }

@@ -1,0 +1,72 @@
+/** @file Downloads the history that the account held before this phone's first download. */
+
+import { sum } from 'd3-array';
+
+import { applyDocuments } from './applyDocuments';
+import type { SyncSession } from './SyncSession';
+import { getPageSize, type UploadedCollection } from './uploadedCollection';
+import { UPLOADED_COLLECTIONS } from './uploadedCollections';
+
+type PendingBackfill = {
+  definition: UploadedCollection;
+  range: { fromId: string; beforeId: string | undefined };
+};
+
+function listPendingBackfills({ cursors }: SyncSession): PendingBackfill[] {
+  return UPLOADED_COLLECTIONS.flatMap((definition) => {
+    const cursor = cursors.find(definition.collection.name);
+    if (!cursor || cursor.isBackfilled) return [];
+    const range = { fromId: cursor.retainedFromId, beforeId: cursor.oldestId ?? undefined };
+    return [{ definition, range }];
+  });
+}
+
+/** Resolves to the number of downloaded documents. */
+async function downloadPages(
+  session: SyncSession,
+  requests: (PendingBackfill & { pageSize: number })[],
+): Promise<number> {
+  const pages = await Promise.all(
+    requests.map(async ({ definition, range, pageSize }) => {
+      const options = { ...range, direction: 'desc', pageSize } as const;
+      const documents = await session.documents.listById(definition.collection.name, options);
+      return { definition, documents, isLast: documents.length < pageSize };
+    }),
+  );
+  for (const { definition, documents, isLast } of pages) {
+    await applyDocuments(session, definition, documents);
+    await session.cursors.update(definition.collection.name, {
+      oldestId: documents.at(-1)?.id ?? null,
+      isBackfilled: isLast,
+    });
+  }
+  return sum(pages, ({ documents }) => documents.length);
+}
+
+export function isBackfillPending(session: SyncSession): boolean {
+  return listPendingBackfills(session).length > 0;
+}
+
+/** Downloads the few records that the Today screen reads. */
+export function downloadInitialRecords(session: SyncSession): Promise<number> {
+  const requests = listPendingBackfills(session)
+    .map((backfill) => ({ ...backfill, pageSize: backfill.definition.initialRecordCount ?? 0 }))
+    .filter(({ range, pageSize }) => pageSize > 0 && range.beforeId === undefined);
+  return downloadPages(session, requests);
+}
+
+/** Downloads one page of each collection, so that all of them fill from the present backwards. */
+export function downloadOlderRecords(session: SyncSession): Promise<number> {
+  const requests = listPendingBackfills(session).map((backfill) => ({
+    ...backfill,
+    pageSize: getPageSize(backfill.definition),
+  }));
+  return downloadPages(session, requests);
+}
+
+export async function countRemainingRecords(session: SyncSession): Promise<number> {
+  const counts = listPendingBackfills(session).map(({ definition, range }) =>
+    session.documents.count(definition.collection.name, range),
+  );
+  return sum(await Promise.all(counts));
+}

@@ -1,0 +1,6 @@
+/** @file The paths under `users/{uid}` that the app and the functions both use. */
+
+export const CONSENT_PATH = 'consent/current';
+
+/** Holds a revision per collection, so that one read tells a phone which collections changed. */
+export const REVISIONS_PATH = 'revisions/current';

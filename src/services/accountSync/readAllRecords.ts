@@ -1,0 +1,99 @@
+/** @file Reads every record of the account page by page, without storing the pruned ones. */
+
+import { parseDocuments } from '../../data/account/applyDocuments';
+import type { SyncSession } from '../../data/account/SyncSession';
+import { getPageSize, type UploadedCollection } from '../../data/account/uploadedCollection';
+import { UPLOADED_COLLECTIONS } from '../../data/account/uploadedCollections';
+import type { StoredRecord } from '../../data/store/collection';
+import { countDaysBetween, getUtcDate } from '../../domain/time/localDate';
+import type { UserContext } from '../UserContext';
+import type { RecordPage } from './AccountSync';
+
+/** A collection that is read from the account takes about this many times as long as a local one. */
+const REMOTE_PROGRESS_WEIGHT = 20;
+
+function getProgressWeight({ retentionDayCount }: UploadedCollection): number {
+  return retentionDayCount ? REMOTE_PROGRESS_WEIGHT : 1;
+}
+
+/** The position of `id` between `firstId` and today, or 0 if the ids do not start with a date. */
+function getDateFraction(firstId: string, id: string, now: number): number {
+  const [firstDate = '', date = ''] = [firstId, id].map((each) => each.slice(0, 10));
+  const fraction = countDaysBetween(firstDate, date) / countDaysBetween(firstDate, getUtcDate(now));
+  return fraction > 0 ? Math.min(fraction, 1) : 0;
+}
+
+async function readAccountPage(
+  session: SyncSession,
+  definition: UploadedCollection,
+  afterId: string | undefined,
+): Promise<StoredRecord[]> {
+  const options = { afterId, direction: 'asc', pageSize: getPageSize(definition) } as const;
+  const documents = await session.documents.listById(definition.collection.name, options);
+  const records = parseDocuments(session, definition, documents).flatMap(
+    ({ record }) => record ?? [],
+  );
+  const hasSkippedDocuments =
+    documents.length === options.pageSize && records.length < documents.length;
+  if (!hasSkippedDocuments) return records;
+  return [...records, ...(await readAccountPage(session, definition, documents.at(-1)?.id))];
+}
+
+function mergePages(
+  definition: UploadedCollection,
+  accountRecords: StoredRecord[],
+  localRecords: StoredRecord[],
+): StoredRecord[] {
+  const recordsById = new Map(accountRecords.map((record) => [record.id, record]));
+  for (const record of localRecords) {
+    const accountRecord = recordsById.get(record.id);
+    const mergedRecord = accountRecord && definition.mergeEdits?.(accountRecord, record);
+    recordsById.set(record.id, mergedRecord ?? record);
+  }
+  return [...recordsById.values()]
+    .sort((a, b) => (a.id < b.id ? -1 : 1))
+    .slice(0, getPageSize(definition));
+}
+
+/** With a null `session` it reads the phone alone. It resolves to false if an account read failed. */
+export async function readAllRecords(
+  { platform, store }: Pick<UserContext, 'platform' | 'store'>,
+  session: SyncSession | null,
+  onPage: (page: RecordPage) => Promise<void> | void,
+): Promise<boolean> {
+  const totalWeight = UPLOADED_COLLECTIONS.map(getProgressWeight).reduce((a, b) => a + b);
+  let completedWeight = 0;
+  let isAccountReadable = true;
+
+  async function readPage(
+    definition: UploadedCollection,
+    afterId?: string,
+  ): Promise<StoredRecord[]> {
+    const repository = store.getRepository(definition.collection);
+    const localRecords = await repository.list({ afterId, limit: getPageSize(definition) });
+    if (!session || !isAccountReadable || !definition.retentionDayCount) return localRecords;
+    try {
+      const accountRecords = await readAccountPage(session, definition, afterId);
+      return mergePages(definition, accountRecords, localRecords);
+    } catch (error) {
+      platform.logError('read account records', error);
+      isAccountReadable = false;
+      return localRecords;
+    }
+  }
+
+  for (const definition of UPLOADED_COLLECTIONS) {
+    const weight = getProgressWeight(definition);
+    let records = await readPage(definition);
+    const firstId = records[0]?.id ?? '';
+    while (records.length > 0) {
+      const lastId = records.at(-1)?.id ?? '';
+      const fraction = getDateFraction(firstId, lastId, platform.clock.getNow());
+      const progress = (completedWeight + fraction * weight) / totalWeight;
+      await onPage({ collection: definition.collection, records, progress });
+      records = await readPage(definition, lastId);
+    }
+    completedWeight += weight;
+  }
+  return isAccountReadable;
+}
