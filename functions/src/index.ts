@@ -3,3 +3,6 @@
 import { initializeApp } from 'firebase-admin/app';
 
 initializeApp();
+
+export { deleteAccount } from './account/deleteAccount';
+export { withdrawConsent } from './account/withdrawConsent';

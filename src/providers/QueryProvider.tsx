@@ -12,6 +12,7 @@ import {
 import { showToast } from '../app/components/Toast';
 import { UserServicesContext, useServices } from '../app/context/ServicesContext';
 import type { LocalStore } from '../data/store/localStore';
+import { isStorageFullError } from '../data/store/storageFull';
 import type { Services } from '../services/createServices';
 import type { Unsubscribe } from '../types/subscription';
 
@@ -37,8 +38,9 @@ function createQueryClient({ platform, language }: Services): QueryClient {
     mutationCache: new MutationCache({
       onError(error, _variables, _context, mutation) {
         platform.logError('run mutation', error);
-        if (!mutation.meta?.hasOwnErrorMessage)
-          showToast('error', language.i18n.t('common.actionFailed'));
+        if (mutation.meta?.hasOwnErrorMessage) return;
+        const messageKey = isStorageFullError(error) ? 'storage.full.title' : 'common.actionFailed';
+        showToast('error', language.i18n.t(messageKey));
       },
     }),
   });

@@ -1,11 +1,21 @@
 /** @file Connects the services of one signed-in user. */
 
+import { createUploadLog, type UploadLog } from '../data/account/uploadLog';
 import { createProfileRepository } from '../data/repositories/profileRepository';
 import { createSampleRepository } from '../data/repositories/sampleRepository';
 import { createLocalStore } from '../data/store/localStore';
+import {
+  createAccountDeletionService,
+  type AccountDeletionService,
+} from './accountDeletion/accountDeletionService';
+import type { AccountSyncService } from './accountSync/AccountSync';
+import { createAccountSyncService } from './accountSync/accountSyncService';
 import { createConsentService, type ConsentService } from './consent/consentService';
+import { createDataExportService, type DataExportService } from './dataExport/dataExportService';
 import { createHistoryService, type HistoryService } from './history/historyService';
 import { createOnboardingService, type OnboardingService } from './onboarding/onboardingService';
+import { createRingService } from './ring/createRingService';
+import type { RingService } from './ring/RingService';
 import type { AppContext, Lifecycle, SignedInUser, UserContext } from './UserContext';
 
 export type UserServices = UserContext &
@@ -13,6 +23,11 @@ export type UserServices = UserContext &
     consent: ConsentService;
     onboarding: OnboardingService;
     history: HistoryService;
+    accountSync: AccountSyncService;
+    uploadLog: UploadLog;
+    dataExport: DataExportService;
+    ring: RingService;
+    accountDeletion: AccountDeletionService;
   };
 
 export function createUserServices(appContext: AppContext, user: SignedInUser): UserServices {
@@ -28,14 +43,36 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
   const consent = createConsentService(context);
   const onboarding = createOnboardingService(context);
   const history = createHistoryService(context);
+  const accountSync = createAccountSyncService(context, { consent });
+  const uploadLog = createUploadLog(store, context.platform);
+  const dataExport = createDataExportService(context, { accountSync });
+  const ring = createRingService(context, { consent, history });
+  const accountDeletion = createAccountDeletionService(context, {
+    consent,
+    accountSync,
+    cleanupCallbacks: [ring.unpair],
+  });
 
-  const lifecycles: Lifecycle[] = [consent, onboarding, history];
+  const lifecycles: Lifecycle[] = [
+    consent,
+    accountSync,
+    onboarding,
+    history,
+    dataExport,
+    ring,
+    accountDeletion,
+  ];
 
   return {
     ...context,
     consent,
     onboarding,
     history,
+    accountSync,
+    uploadLog,
+    dataExport,
+    ring,
+    accountDeletion,
 
     async start() {
       for (const service of lifecycles) await service.start();
@@ -43,6 +80,7 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
 
     async dispose() {
       for (const service of lifecycles.toReversed()) await service.dispose?.();
+      await store.close();
     },
   };
 }

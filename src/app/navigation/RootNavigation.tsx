@@ -19,6 +19,7 @@ import { heartScreens } from '../pages/Heart/screens';
 import { insightScreens } from '../pages/Insight/screens';
 import { medicationsScreens } from '../pages/Medications/screens';
 import { moreScreens } from '../pages/More/screens';
+import { DeletionStatusScreen } from '../pages/Privacy/DeletionStatusScreen';
 import { PrivacyPolicyScreen } from '../pages/Privacy/PrivacyPolicyScreen';
 import { privacyScreens } from '../pages/Privacy/screens';
 import { profileScreens } from '../pages/Profile/screens';
@@ -34,6 +35,7 @@ import { MainTabs } from './MainTabs';
 import { navigationRef } from './navigationRef';
 import {
   useIsConsentStage,
+  useIsDeletionStage,
   useIsMainStage,
   useIsPairingStage,
   useIsSignedOut,
@@ -43,6 +45,7 @@ const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   groups: {
     SignedOut: { if: useIsSignedOut, screens: welcomeScreens },
+    Deletion: { if: useIsDeletionStage, screens: { DeletionStatus: DeletionStatusScreen } },
     Consent: { if: useIsConsentStage, screens: { Consent: ConsentScreen } },
     Pairing: { if: useIsPairingStage, screens: { FirstPairing: FirstPairingScreen } },
     Main: {

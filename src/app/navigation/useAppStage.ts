@@ -5,10 +5,11 @@ import { use, useCallback, useSyncExternalStore } from 'react';
 import type { UserServices } from '../../services/createUserServices';
 import { UserServicesContext } from '../context/ServicesContext';
 
-type AppStage = 'signedOut' | 'consent' | 'pairing' | 'main';
+type AppStage = 'signedOut' | 'deletion' | 'consent' | 'pairing' | 'main';
 
 function getAppStage(services: UserServices | null): AppStage {
   if (!services) return 'signedOut';
+  if (services.accountDeletion.state.getState().status !== 'idle') return 'deletion';
   if (!services.consent.state.getState().consent) return 'consent';
   return services.onboarding.state.getState().isComplete ? 'main' : 'pairing';
 }
@@ -18,6 +19,7 @@ function useAppStage(): AppStage {
   const subscribe = useCallback(
     (listener: () => void) => {
       const subscriptions = [
+        services?.accountDeletion.state.subscribe(listener),
         services?.consent.state.subscribe(listener),
         services?.onboarding.state.subscribe(listener),
       ];
@@ -29,6 +31,7 @@ function useAppStage(): AppStage {
 }
 
 export const useIsSignedOut = (): boolean => useAppStage() === 'signedOut';
+export const useIsDeletionStage = (): boolean => useAppStage() === 'deletion';
 export const useIsConsentStage = (): boolean => useAppStage() === 'consent';
 export const useIsPairingStage = (): boolean => useAppStage() === 'pairing';
 export const useIsMainStage = (): boolean => useAppStage() === 'main';
