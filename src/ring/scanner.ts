@@ -50,6 +50,7 @@ export function createRingScanner({
     subscriptions = [];
     if (!isRadioScanning) return;
     isRadioScanning = false;
+    state.setState({ status: 'finished' });
     await bleTransport.stopScan().catch((error) => logError('stop scan', error));
   }
 

@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 
-import { getDateAtOffset, type LocalDate } from '../time/localDate';
+import { getDateAtOffset, getUtcMidnight, type LocalDate } from '../time/localDate';
 import type { TimeRange } from '../time/timeZone';
 import { MS_PER_MINUTE } from '../time/units';
 
@@ -10,12 +10,15 @@ import { MS_PER_MINUTE } from '../time/units';
 export const clockPeriodSchema = z.object({
   start: z.number(),
   utcOffsetMin: z.int(),
-  timeZone: z.string(),
+  /** The phone's zone when it set the clock; null if another pairing set it. */
+  timeZone: z.string().nullable(),
   /** False if the ring did not answer the set-time request, so that its offset is unknown. */
   isConfirmed: z.boolean(),
 });
 
 export type ClockPeriod = z.infer<typeof clockPeriodSchema>;
+
+export type ClockPeriodRange = ClockPeriod & TimeRange;
 
 /** Newest first. The oldest period also covers all earlier time. */
 export type ClockPeriods = [ClockPeriod, ...ClockPeriod[]];
@@ -32,26 +35,15 @@ export function convertWallTs(wallTs: WallTs, { utcOffsetMin }: ClockPeriod): nu
 }
 
 /** Gives each period its bounds. The newest one includes `now`. */
-export function listPeriodRanges(periods: ClockPeriods, now: number): (ClockPeriod & TimeRange)[] {
+export function listPeriodRanges(periods: ClockPeriods, now: number): ClockPeriodRange[] {
   return periods.map((period, index) => ({
     ...period,
     start: index === periods.length - 1 ? -Infinity : period.start,
-    end: periods[index - 1]?.start ?? now + 1,
+    end: Math.min(periods[index - 1]?.start ?? Infinity, now + 1),
   }));
 }
 
-/**
- * The instant at which the ring began to record a slot. Null for a slot in the future, and for one
- * that the clock passed twice, because its value could belong to either pass.
- */
-export function resolveSlotStart(
-  slot: { wallTs: WallTs; slotMinutes: number },
-  periodRanges: readonly (ClockPeriod & TimeRange)[],
-): number | null {
-  const [period, ...otherPeriods] = periodRanges.filter((candidate) => {
-    const start = convertWallTs(slot.wallTs, candidate);
-    return start < candidate.end && start + slot.slotMinutes * MS_PER_MINUTE > candidate.start;
-  });
-  if (!period?.isConfirmed || otherPeriods.length > 0) return null;
-  return Math.max(convertWallTs(slot.wallTs, period), period.start);
+/** The instant at which `date` began on the ring's current clock. */
+export function getRingMidnight(periods: ClockPeriods, date: LocalDate): number {
+  return convertWallTs(getUtcMidnight(date), periods[0]);
 }

@@ -7,7 +7,7 @@ import { RING_LOG_TYPES } from './ringLog';
 
 const cursorSchema = z.object({
   /** Everything that the ring had logged by this instant is imported. */
-  syncedUntil: z.number().nullable(),
+  syncedUntil: z.number(),
   /** Later ring dates that an interrupted sync imported in full. */
   finishedDates: z.array(localDateSchema),
 });
@@ -17,7 +17,7 @@ export const syncCheckpointSchema = z.object({
   pairingId: z.string(),
   /** Null without storage consent. */
   consentVersion: z.int().nullable(),
-  /** Records that start before this instant are discarded. */
+  /** Samples before this instant, and sleeps that ended by then, are discarded. */
   historyStartAt: z.number(),
   isImportChoicePending: z.boolean(),
   cursors: z.partialRecord(z.enum(RING_LOG_TYPES), cursorSchema),

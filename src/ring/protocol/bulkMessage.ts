@@ -10,8 +10,8 @@ const HEADER_LENGTH = 6;
 export type BulkAssembler = {
   /** Returns the messages, with their headers, that `packet` completes and whose CRC is valid. */
   addPacket: (packet: Uint8Array) => Uint8Array[];
-  /** The type of the partly received message, if any. */
-  getPendingType: () => number | undefined;
+  /** Whether any byte since the last `clear` was discarded or is still unassembled. */
+  hasUnusedBytes: () => boolean;
   clear: () => void;
 };
 
@@ -34,17 +34,18 @@ export function getBulkBody(message: Uint8Array): Uint8Array {
   return message.subarray(HEADER_LENGTH);
 }
 
-/** `onDiscard` runs when bytes are dropped, which means that a message may have been lost. */
-export function createBulkAssembler(onDiscard?: () => void): BulkAssembler {
+export function createBulkAssembler(): BulkAssembler {
   let buffer = new Uint8Array();
+  let hasDiscardedBytes = false;
 
   function clear(): void {
     buffer = new Uint8Array();
+    hasDiscardedBytes = false;
   }
 
   function discardBuffer(): null {
-    clear();
-    onDiscard?.();
+    buffer = new Uint8Array();
+    hasDiscardedBytes = true;
     return null;
   }
 
@@ -61,7 +62,7 @@ export function createBulkAssembler(onDiscard?: () => void): BulkAssembler {
 
   return {
     clear,
-    getPendingType: () => getBulkType(buffer),
+    hasUnusedBytes: () => hasDiscardedBytes || buffer.length > 0,
 
     addPacket(packet) {
       buffer = Uint8Array.from([...buffer, ...packet]);

@@ -29,6 +29,8 @@ export type RingState = {
   /** The periodic measurements that the ring did not switch on. */
   disabledLogTypes: RingLogType[];
   isImportChoicePending: boolean;
+  /** Whether the account's latest pairing belongs to another phone. */
+  isPairedElsewhere: boolean;
 };
 
 /** The ring's running totals of `date`, received at `ts`. Only `refreshTotals` updates `activeMin`. */

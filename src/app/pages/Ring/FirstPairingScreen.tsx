@@ -1,22 +1,12 @@
 /** @file Offers pairing once, after consent. */
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMutation } from '@tanstack/react-query';
 
-import { Pill } from '../../components/Pill';
-import { Screen } from '../../components/screen/Screen';
 import { useUserServices } from '../../context/ServicesContext';
+import { PairingFlow } from './PairingFlow';
 
 export function FirstPairingScreen(): ReactElement {
-  const { t } = useTranslation();
-  const { onboarding } = useUserServices();
-  return (
-    <Screen
-      isRoot
-      hasBrandRing
-      sky="night"
-      title={t('common.appName')}
-      headerAction={<Pill label={t('common.notNow')} onPress={() => void onboarding.complete()} />}
-    />
-  );
+  const completion = useMutation({ mutationFn: useUserServices().onboarding.complete });
+  return <PairingFlow isOnboarding onDone={() => completion.mutate()} />;
 }

@@ -1,3 +1,6 @@
 /** @file The stack screens of this feature, by route name. */
 
-export const ringScreens = {};
+import { PairRingScreen } from './PairRingScreen';
+import { RingScreen } from './RingScreen';
+
+export const ringScreens = { PairRing: PairRingScreen, Ring: RingScreen };

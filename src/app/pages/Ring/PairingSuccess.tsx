@@ -1,0 +1,48 @@
+/** @file Shows the paired ring's battery and firmware, and asks the import question. */
+
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { colors } from '../../../config/tokens';
+import type { PairedRing } from '../../../domain/ring/ring';
+import { Button } from '../../components/Button';
+import { ListGroup, ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/screen/Screen';
+import { Text } from '../../components/Text';
+import { useFormatter } from '../../hooks/useFormatter';
+import { ImportQuestion } from './ImportChoiceCard';
+import { FirmwareRow } from './RingDetails';
+import { useRingState } from './useRing';
+
+type Props = { ring: PairedRing; isRoot?: boolean; onDone: () => void };
+
+export function PairingSuccess({ ring, isRoot, onDone }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatter();
+  const percent = useRingState((state) => state.battery?.percent ?? null);
+  // The initial value is kept, so that the layout does not change while the screen closes.
+  const [hasImportQuestion] = useState(useRingState((state) => state.isImportChoicePending));
+
+  return (
+    <Screen
+      isRoot={isRoot}
+      hasBrandRing={!hasImportQuestion}
+      title={t('ring.pair.success.title')}
+      footer={!hasImportQuestion && <Button label={t('common.continue')} onPress={onDone} />}
+    >
+      <ListGroup>
+        <ListRow
+          icon="checkmark-circle-outline"
+          iconColor={colors.positive}
+          title={ring.name}
+          subtitle={t('ring.batteryLevel', { percent: formatPercent(percent) })}
+        />
+        <FirmwareRow firmware={ring.firmware} />
+      </ListGroup>
+      {hasImportQuestion && <ImportQuestion isPrimary onAnswered={onDone} />}
+      <Text variant="secondary" textAlign="center" padding={8}>
+        {t('ring.pair.success.message')}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+/** @file The ring's battery, connection or sync progress in a tab's header. */
+
+import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { colors } from '../../../config/tokens';
+import { Pill } from '../../components/Pill';
+import { useFormatter } from '../../hooks/useFormatter';
+import { formatRingStatus, getRingColor } from './ringStatus';
+import { useRingState } from './useRing';
+
+export function RingStatusPill(): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatter();
+  const navigation = useNavigation();
+  const state = useRingState((ringState) => ringState);
+  const { ring, connection, battery, syncProgress } = state;
+  if (!ring) return null;
+
+  const status = formatRingStatus(state, t);
+  const percent =
+    connection === 'connected' && !syncProgress && battery ? formatPercent(battery.percent) : null;
+  const idleIcon = percent && battery?.isCharging ? 'flash' : 'ellipse-outline';
+  return (
+    <Pill
+      label={percent ?? status}
+      accessibilityLabel={t('ring.statusLabel', {
+        status: percent ? t('ring.batteryLevel', { percent }) : status,
+      })}
+      icon={syncProgress ? 'sync' : idleIcon}
+      iconColor={syncProgress ? colors.accent : getRingColor(state)}
+      onPress={() => navigation.navigate('Ring')}
+    />
+  );
+}
