@@ -1,3 +1,66 @@
 import type { heart as english } from '../en/heart';
 
-export const heart: typeof english = {};
+export const heart: typeof english = {
+  minutesAgo: 'hace {{minutes}} min',
+  noRecentReading: 'Sin lectura reciente',
+  chooseDay: 'Elige un día',
+  trends: 'Tendencias',
+  spotCheck: {
+    title: 'Medición puntual',
+    typeLabel: 'Qué medir',
+    types: { hr: 'Pulso', spo2: 'Oxígeno en sangre' },
+    start: 'Empezar',
+    measureAgain: 'Medir de nuevo',
+    disclaimer: 'Solo para bienestar general. No es un dispositivo médico.',
+    idle: {
+      title: 'Cuando quieras',
+      message: 'Siéntate y apoya la mano. Son 30 segundos.',
+    },
+    connecting: { title: 'Conectando con tu anillo', message: 'Mantenlo cerca del teléfono.' },
+    warmingUp: 'Preparando el sensor',
+    warmUpMessages: {
+      hr: 'Buscando tu pulso. El primer valor tarda unos 20 segundos.',
+      spo2: 'Leyendo la luz a través de tu dedo. El primer valor tarda unos 25 segundos.',
+    },
+    secondsLeft_one: 'Queda {{count}} segundo',
+    secondsLeft_other: 'Quedan {{count}} segundos',
+    almostDone: 'Solo un momento más',
+    measuringMessage: 'Apoya la mano y respira con normalidad.',
+    results: {
+      hr: 'Tu pulso es de {{value}} lpm',
+      spo2: 'Tu oxígeno en sangre ronda el {{value}}\u00a0%',
+    },
+    saved: 'Guardado en tus mediciones puntuales.',
+    notStored: 'El almacenamiento está desactivado, así que se borrará al cerrar la app.',
+    saveFailed: 'No se pudo guardar este resultado.',
+    saveAgain: 'Volver a guardar',
+    failures: {
+      poorContact: {
+        title: 'No te muevas y ajusta bien el anillo',
+        message: 'El sensor debe tocar el dedo por el lado de la palma.',
+      },
+      noReading: {
+        title: 'El anillo no obtuvo ninguna lectura',
+        message: 'Caliéntate las manos, apóyalas en una mesa y vuelve a intentarlo.',
+      },
+      disconnected: {
+        title: 'El anillo no está conectado',
+        message: 'Mantenlo cerca del teléfono, con el Bluetooth activado.',
+      },
+      sensorBusy: {
+        title: 'El anillo ya está midiendo',
+        message: 'Inténtalo cuando termine el entrenamiento o el registro de respiración.',
+      },
+      interrupted: {
+        title: 'La medición se interrumpió',
+        message: 'Mantén Dawnring abierta durante los 30 segundos.',
+      },
+    },
+  },
+  history: {
+    title: 'Mediciones puntuales',
+    seeAll: 'Ver todas las mediciones',
+    emptyTitle: 'Aún no hay mediciones',
+    emptyMessage: 'Mide tu pulso o tu oxígeno en sangre en 30 segundos.',
+  },
+};

@@ -1,3 +1,79 @@
 import type { today as english } from '../en/today';
 
-export const today: typeof english = {};
+export const today: typeof english = {
+  recovery: {
+    bands: {
+      high: 'Con energía para todo el día',
+      moderate: 'Mantén un ritmo tranquilo',
+      low: 'Hoy tómatelo con calma',
+    },
+    positiveReasons: {
+      sleepScore: 'dormiste bien',
+      restingHr: 'tu pulso en reposo es bajo',
+      hrv: 'tu VFC está por encima de lo habitual',
+    },
+    negativeReasons: {
+      sleepScore: 'te faltó descanso',
+      restingHr: 'tu pulso en reposo ha subido',
+      hrv: 'tu VFC está por debajo de lo habitual',
+      temperatureDeviation: 'la temperatura de tu piel ha cambiado',
+    },
+    noReason: 'Descansaste bastante bien y no hubo nada fuera de lo normal.',
+    oneReason: '{{first}}.',
+    similarReasons: '{{first}} y {{second}}.',
+    opposingReasons: '{{positive}}, pero {{negative}}.',
+    contributionsTitle: 'De dónde sale tu puntuación',
+    valueOutOfMax: '{{value}} sobre 100',
+    maxPoints: 'de {{maxPoints}}',
+    valueAndUsual: '{{value}} · habitual: {{usual}}',
+    valueFromUsual: '{{value}} respecto a lo habitual',
+    leftOut: 'Faltan lecturas, así que no cuenta',
+    total: 'Total',
+  },
+  learning: {
+    title: 'Te estamos conociendo',
+    message_one: '{{count}} noche más y verás tu puntuación de recuperación.',
+    message_other: '{{count}} noches más y verás tu puntuación de recuperación.',
+    progress: '{{nightCount}} de {{requiredNightCount}} noches registradas',
+  },
+  noSleep: {
+    title: 'Falta una noche de sueño',
+    message: 'Duerme con el anillo. Verás tu recuperación cuando se sincronice la noche.',
+  },
+  syncing: { title: 'Leyendo tu anillo', message: 'Primero llegan los datos de anoche y de hoy.' },
+  vitals: {
+    names: {
+      restingHr: 'Pulso en reposo',
+      hrv: 'VFC',
+      temperatureDeviation: 'Temp. piel',
+      stress: 'Estrés',
+    },
+    aboveUsual: '{{difference}} más de lo habitual',
+    belowUsual: '{{difference}} menos de lo habitual',
+    sameAsUsual: 'Igual que de costumbre',
+    versusBaseline: '{{percent}}\u00a0% frente a tu base de 14 días',
+    usualRange: 'Rango: {{low}} a {{high}}',
+    noReading: 'Aún sin lectura',
+    stressLevels: { relaxed: 'En calma', moderate: 'Medio', high: 'Alto' },
+  },
+  liveReadings: {
+    title: 'Lecturas en directo',
+    waiting: 'Esperando la próxima lectura del anillo',
+  },
+  activity: {
+    title: 'Actividad',
+    stepGoal: 'de {{goal}} pasos',
+    goal: 'de {{goal}}',
+  },
+  bufferExpiry: {
+    expiringTitle: 'Sincroniza pronto para no perder datos',
+    expiringMessage_one:
+      'El anillo solo guarda una semana. En {{count}} día empezará a borrar lecturas sin sincronizar.',
+    expiringMessage_other:
+      'El anillo solo guarda una semana. En {{count}} días empezará a borrar lecturas sin sincronizar.',
+    expiredTitle: 'El anillo está borrando días sin sincronizar',
+    expiredMessage:
+      'Solo guarda una semana. Acércalo al teléfono y sincroniza para conservar el resto.',
+    action: 'Sincronizar ahora',
+  },
+};

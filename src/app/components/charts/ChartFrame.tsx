@@ -4,12 +4,12 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { max } from 'd3-array';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import Svg from 'react-native-svg';
 import { YStack, type TextProps } from 'tamagui';
 
 import { sizes, typography } from '../../../config/tokens';
 import { Text } from '../Text';
 import { estimateLabelWidth, positionAxisLabels, type AxisTick } from './chartGeometry';
+import { PlotSvg } from './PlotSvg';
 import { Scrubber, type ChartSelection } from './Scrubber';
 
 const LABEL_HEIGHT = typography.caption.lineHeight;
@@ -77,9 +77,9 @@ export function ChartFrame({
         width={plotWidth}
         height={height}
       >
-        <Svg width={plotWidth} height={height}>
+        <PlotSvg width={plotWidth} height={height}>
           {children(plotWidth)}
-        </Svg>
+        </PlotSvg>
         {positionAxisLabels(xTicks, plotWidth).map(({ label, left, width: labelWidth }) => (
           <AxisLabel
             key={left}

@@ -4,35 +4,46 @@ import type { ReactElement } from 'react';
 import { least } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { useTranslation } from 'react-i18next';
-import { Line } from 'react-native-svg';
+import { Line, Rect } from 'react-native-svg';
 
 import { colors } from '../../../config/tokens';
 import { useFormatter } from '../../hooks/useFormatter';
 import { ChartFrame } from './ChartFrame';
-import { getValueDomain, type AxisTick, type ChartPoint } from './chartGeometry';
+import {
+  getValueDomain,
+  getValueTicks,
+  type AxisTick,
+  type ChartGap,
+  type ChartPoint,
+  type ValueLimits,
+} from './chartGeometry';
 import { LineSeries, type SeriesProps } from './LineSeries';
 import type { ChartSelection } from './Scrubber';
 
-const VERTICAL_PADDING = 8;
-const Y_TICK_COUNT = 3;
+const VERTICAL_PADDING = 12;
+/** Within this fraction of the width, a point is selected in preference to the gap beside it. */
+const POINT_SNAP_FRACTION = 0.015;
 
-export type LineChartProps = SeriesProps & {
-  /** What a screen reader says in place of the chart. */
-  summary: string;
-  xRange: { start: number; end: number };
-  xTicks: readonly AxisTick[];
-  /** The smallest span of the y axis. */
-  minYSpan: number;
-  formatPoint: (point: ChartPoint) => string;
-  emptyMessage?: string;
-  height?: number;
-};
+export type LineChartProps = SeriesProps &
+  ValueLimits & {
+    /** What a screen reader says in place of the chart. */
+    summary: string;
+    xRange: { start: number; end: number };
+    xTicks: readonly AxisTick[];
+    /** Shaded, and named by the scrubber. */
+    gaps?: readonly ChartGap[];
+    formatPoint: (point: ChartPoint) => string;
+    emptyMessage?: string;
+    height?: number;
+  };
 
 export function LineChart({
   summary,
   xRange,
   xTicks,
   minYSpan,
+  maxY,
+  gaps = [],
   formatPoint,
   emptyMessage,
   height = 116,
@@ -42,11 +53,9 @@ export function LineChart({
   const { formatNumber } = useFormatter();
   const { points, band, color } = series;
   const getFraction = scaleLinear([xRange.start, xRange.end], [0, 1]);
-  const scaleY = scaleLinear(getValueDomain(points, minYSpan, band), [
-    height - VERTICAL_PADDING,
-    VERTICAL_PADDING,
-  ]).nice(Y_TICK_COUNT);
-  const tickValues = points.length > 0 ? scaleY.ticks(Y_TICK_COUNT) : [];
+  const valueDomain = getValueDomain(points, { minYSpan, maxY }, band);
+  const scaleY = scaleLinear(valueDomain, [height - VERTICAL_PADDING, VERTICAL_PADDING]);
+  const tickValues = points.length > 0 ? getValueTicks(valueDomain) : [];
   const fractionDigits = tickValues.every(Number.isInteger) ? 0 : 1;
   const yTicks = tickValues.map((value) => ({
     y: scaleY(value),
@@ -56,6 +65,10 @@ export function LineChart({
   function findSelection(fraction: number): ChartSelection | null {
     const point = least(points, ({ x }) => Math.abs(getFraction(x) - fraction));
     if (!point) return null;
+    const touchX = getFraction.invert(fraction);
+    const gap = gaps.find(({ start, end }) => start <= touchX && touchX <= end);
+    if (gap && Math.abs(getFraction(point.x) - fraction) > POINT_SNAP_FRACTION)
+      return { fraction, label: gap.label };
     return {
       fraction: getFraction(point.x),
       label: formatPoint(point),
@@ -76,6 +89,16 @@ export function LineChart({
         <>
           {yTicks.map(({ y }) => (
             <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.divider} />
+          ))}
+          {gaps.map(({ start, end }) => (
+            <Rect
+              key={start}
+              x={getFraction(start) * width}
+              width={(getFraction(end) - getFraction(start)) * width}
+              height={height}
+              rx={4}
+              fill={colors.cardBottom}
+            />
           ))}
           {points.length > 0 && (
             <LineSeries

@@ -8,12 +8,13 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import Svg, { Circle, Line } from 'react-native-svg';
+import { Circle, Line } from 'react-native-svg';
 import { XStack, YStack } from 'tamagui';
 
 import { colors, radii } from '../../../config/tokens';
 import { Text } from '../Text';
 import { estimateLabelWidth } from './chartGeometry';
+import { PlotSvg } from './PlotSvg';
 
 const DISMISS_DELAY_MS = 3000;
 const TOOLTIP_PADDING = 10;
@@ -74,7 +75,7 @@ function SelectionOverlay({
   const x = fraction * width;
   return (
     <>
-      <Svg width={width} height={height}>
+      <PlotSvg width={width} height={height}>
         <Line
           x1={x}
           x2={x}
@@ -93,7 +94,7 @@ function SelectionOverlay({
             strokeWidth={2}
           />
         )}
-      </Svg>
+      </PlotSvg>
       <XStack position="absolute" top={-10} left={0} right={0}>
         <YStack
           flexShrink={1}

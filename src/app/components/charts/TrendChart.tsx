@@ -17,7 +17,7 @@ export type DatedValue = { date: LocalDate; value: number | null };
 
 type Props = Pick<
   LineChartProps,
-  'summary' | 'color' | 'band' | 'minYSpan' | 'emptyMessage' | 'height'
+  'summary' | 'color' | 'band' | 'minYSpan' | 'maxY' | 'emptyMessage' | 'height'
 > & {
   range: DateRange;
   /** In date order. A null or absent value is a gap. */

@@ -1,15 +1,8 @@
 /** @file The labelled positions of time and date axes. */
 
-import { range } from 'd3-array';
-
 import { listDates, type DateRange, type LocalDate } from '../../../domain/time/localDate';
-import {
-  getDayRange,
-  getInstant,
-  getMinuteOfDayAtOffset,
-  type TimeRange,
-} from '../../../domain/time/timeZone';
-import { MINUTES_PER_HOUR, MS_PER_HOUR, MS_PER_MINUTE } from '../../../domain/time/units';
+import { getDayRange, getInstant, type TimeRange } from '../../../domain/time/timeZone';
+import { MINUTES_PER_HOUR } from '../../../domain/time/units';
 import type { Formatter } from '../../../services/language/formatter';
 import type { AxisTick } from './chartGeometry';
 
@@ -30,26 +23,6 @@ export function getDayTicks(
     fraction: getFraction(getInstant(date, hour * MINUTES_PER_HOUR, timeZone), dayRange),
     label: formatHour(hour),
   }));
-}
-
-/** The start and end times, and the even hours between them. */
-export function getTimeTicks(
-  timeRange: TimeRange,
-  utcOffsetMin: number,
-  { formatHour, formatTime }: Formatter,
-): AxisTick[] {
-  const { start, end } = timeRange;
-  const stepMs = 2 * MS_PER_HOUR;
-  const offsetMs = utcOffsetMin * MS_PER_MINUTE;
-  const firstHourTs = Math.ceil((start + offsetMs) / stepMs) * stepMs - offsetMs;
-  return [
-    { fraction: 0, label: formatTime(start, utcOffsetMin) },
-    ...range(firstHourTs, end, stepMs).map((ts) => ({
-      fraction: getFraction(ts, timeRange),
-      label: formatHour(getMinuteOfDayAtOffset(ts, utcOffsetMin) / MINUTES_PER_HOUR),
-    })),
-    { fraction: 1, label: formatTime(end, utcOffsetMin) },
-  ];
 }
 
 /** Each date has an equal share of the width, with its tick in the middle. */

@@ -1,9 +1,19 @@
 /** @file Scale domains, gaps and label positions of charts. */
 
-import { extent } from 'd3-array';
+import { extent, ticks } from 'd3-array';
 
 export type ChartPoint = { x: number; y: number };
 export type ValueBand = { low: number; high: number };
+
+export type ValueLimits = {
+  /** The smallest span of the y axis, so that noise does not look like change. */
+  minYSpan: number;
+  /** The largest possible value, such as 100 for a percentage. */
+  maxY?: number;
+};
+
+/** An interval of x without points, and the text that explains it. */
+export type ChartGap = { start: number; end: number; label: string };
 
 /** `fraction` is the position along the plot's width, from 0 to 1. */
 export type AxisTick = { fraction: number; label: string };
@@ -11,6 +21,7 @@ export type AxisTick = { fraction: number; label: string };
 export type PositionedLabel = { label: string; left: number; width: number };
 
 const LABEL_SPACING = 4;
+const Y_TICK_COUNT = 3;
 
 /** Splits `points`, which must be in x order, wherever neighbours are more than `maxGap` apart. */
 export function splitAtGaps(points: readonly ChartPoint[], maxGap: number): ChartPoint[][] {
@@ -24,19 +35,25 @@ export function splitAtGaps(points: readonly ChartPoint[], maxGap: number): Char
   return runs;
 }
 
-/** Covers the points and `band` and spans at least `minSpan`, so that noise does not look like change. */
+/** Covers the points and `band`, within `limits`. A non-negative series has a non-negative domain. */
 export function getValueDomain(
   points: readonly ChartPoint[],
-  minSpan: number,
+  { minYSpan, maxY = Infinity }: ValueLimits,
   band?: ValueBand | null,
 ): [number, number] {
   const [min = 0, max = 0] = extent([
     ...points.map(({ y }) => y),
     ...(band ? [band.low, band.high] : []),
   ]);
-  const span = Math.max(max - min, minSpan);
-  const low = (min + max - span) / 2;
-  return min >= 0 && low < 0 ? [0, span] : [low, low + span];
+  const span = Math.max(max - min, minYSpan);
+  const high = Math.min((min + max + span) / 2, Math.max(max, maxY));
+  return min >= 0 && high < span ? [0, span] : [high - span, high];
+}
+
+/** At least two round values inside `domain`. */
+export function getValueTicks([low, high]: [number, number]): number[] {
+  const sparseTicks = ticks(low, high, Y_TICK_COUNT);
+  return sparseTicks.length >= 2 ? sparseTicks : ticks(low, high, Y_TICK_COUNT + 1);
 }
 
 /** At the caption size; a CJK character is about twice as wide as a Latin one. */

@@ -1,4 +1,10 @@
-import { getValueDomain, positionAxisLabels, splitAtGaps } from '../chartGeometry';
+import fc from 'fast-check';
+
+import { getValueDomain, getValueTicks, positionAxisLabels, splitAtGaps } from '../chartGeometry';
+
+function createPoints(...values) {
+  return values.map((y, x) => ({ x, y }));
+}
 
 it('splits a series where points are more than maxGap apart', () => {
   const points = [0, 1, 3].map((x) => ({ x, y: 60 }));
@@ -6,12 +12,47 @@ it('splits a series where points are more than maxGap apart', () => {
   expect(splitAtGaps(points, 1).map((run) => run.length)).toEqual([2, 1]);
 });
 
+it('returns no run for a series without points', () => {
+  expect(splitAtGaps([], 1)).toEqual([]);
+});
+
+it('returns a finite domain for a series without points', () => {
+  expect(getValueDomain([], { minYSpan: 10 })).toEqual([0, 10]);
+});
+
+it('centres a single point in the minimum span', () => {
+  expect(getValueDomain(createPoints(60), { minYSpan: 10 })).toEqual([55, 65]);
+});
+
 it('centres a constant series in the minimum span', () => {
-  expect(getValueDomain([{ x: 0, y: 60 }], 10)).toEqual([55, 65]);
+  expect(getValueDomain(createPoints(60, 60, 60), { minYSpan: 10 })).toEqual([55, 65]);
 });
 
 it('keeps the domain of a non-negative series above zero', () => {
-  expect(getValueDomain([{ x: 0, y: 2 }], 10)).toEqual([0, 10]);
+  expect(getValueDomain(createPoints(2), { minYSpan: 10 })).toEqual([0, 10]);
+});
+
+it('ends the domain of a percentage at maxY', () => {
+  expect(getValueDomain(createPoints(99), { minYSpan: 6, maxY: 100 })).toEqual([94, 100]);
+});
+
+it('extends the domain to the band', () => {
+  expect(getValueDomain(createPoints(60), { minYSpan: 10 }, { low: 40, high: 50 })).toEqual([
+    40, 60,
+  ]);
+});
+
+it('labels any domain with two to six ticks', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: -50, max: 2000 }),
+      fc.integer({ min: 5, max: 2000 }),
+      (low, span) => {
+        expect([2, 3, 4, 5, 6]).toContain(getValueTicks([low / 10, (low + span) / 10]).length);
+      },
+    ),
+    { seed: 1, numRuns: 2000 },
+  );
 });
 
 it('drops a label that overlaps the last label', () => {
