@@ -1,0 +1,13 @@
+/** @file The rows of the More tab, with one array per card. */
+
+import { colors } from '../../../config/tokens';
+
+export const MENU_GROUPS = [
+  [{ routeName: 'Breathing', icon: 'cloudy-night-outline', iconColor: colors.breathing }],
+  [{ routeName: 'Privacy', icon: 'shield-checkmark-outline', iconColor: colors.spo2 }],
+  [
+    { routeName: 'Profile', icon: 'person-outline', iconColor: colors.accent },
+    { routeName: 'Language', icon: 'language-outline', iconColor: colors.positive },
+    { routeName: 'About', icon: 'information-circle-outline', iconColor: colors.textSecondary },
+  ],
+] as const;
