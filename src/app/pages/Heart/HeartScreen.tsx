@@ -1,11 +1,53 @@
 /** @file The Heart tab. */
 
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/screen/Screen';
+import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
+import { NoRingScreen } from '../Ring/NoRingScreen';
+import { RingNotices } from '../Ring/RingNotices';
+import { RingStatusPill } from '../Ring/RingStatusPill';
+import { useIsRingPaired, useRingRefresh } from '../Ring/useRing';
+import { useIsHistoryEmpty } from '../Today/useIsHistoryEmpty';
+import { DayCharts } from './DayCharts';
+import { HeartRateDial } from './HeartRateDial';
+import { HeartTrends } from './HeartTrends';
+import { RecentSpotChecks } from './RecentSpotChecks';
 
 export function HeartScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen isRoot hasBrandRing title={t('common.tabs.heart')} />;
+  const navigation = useNavigation();
+  const refresh = useRingRefresh();
+  const isRingPaired = useIsRingPaired();
+  const isHistoryEmpty = useIsHistoryEmpty();
+  const hasStorageConsent = useHasStorageConsent();
+  const title = t('common.tabs.heart');
+
+  if (!isRingPaired && isHistoryEmpty) return <NoRingScreen title={title} sky="dusk" />;
+
+  return (
+    <Screen
+      isRoot
+      title={title}
+      sky="dusk"
+      headerAction={<RingStatusPill />}
+      hero={<HeartRateDial />}
+      refresh={refresh}
+    >
+      {isRingPaired && (
+        <Button
+          icon="pulse"
+          label={t('heart.spotCheck.title')}
+          onPress={() => navigation.navigate('SpotCheck')}
+        />
+      )}
+      <RingNotices />
+      <DayCharts hasDatePicker={hasStorageConsent} />
+      {hasStorageConsent && <HeartTrends />}
+      <RecentSpotChecks />
+    </Screen>
+  );
 }

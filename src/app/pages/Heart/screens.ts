@@ -1,3 +1,9 @@
 /** @file The stack screens of this feature, by route name. */
 
-export const heartScreens = {};
+import { SpotCheckHistoryScreen } from './SpotCheckHistoryScreen';
+import { SpotCheckScreen } from './SpotCheckScreen';
+
+export const heartScreens = {
+  SpotCheck: SpotCheckScreen,
+  SpotCheckHistory: SpotCheckHistoryScreen,
+};

@@ -1,3 +1,6 @@
 /** @file The stack screens of this feature, by route name. */
 
-export const todayScreens = {};
+import { MetricScreen } from '../Metrics/MetricScreen';
+import { RecoveryScreen } from './RecoveryScreen';
+
+export const todayScreens = { Recovery: RecoveryScreen, Metric: MetricScreen };

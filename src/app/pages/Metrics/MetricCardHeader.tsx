@@ -1,0 +1,61 @@
+/** @file The header of a metric's chart card. It opens the metric's trend or its explanation. */
+
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { YStack } from 'tamagui';
+
+import { colors } from '../../../config/tokens';
+import type { TrendMetric } from '../../../domain/trends/metricTrend';
+import type { FormattedQuantity } from '../../../services/language/formatter';
+import { CardHeader } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Quantity } from '../../components/Quantity';
+import { Touchable } from '../../components/Touchable';
+import { MetricInfoButton } from './MetricInfoButton';
+import { METRIC_STYLES, type Metric } from './metricStyles';
+
+type Props = {
+  metric: Metric;
+  figure: FormattedQuantity | null;
+  /** The trend that a press opens. Without it, the header has a "How this is measured" button. */
+  trendMetric?: TrendMetric;
+};
+
+export function MetricCardHeader({ metric, figure, trendMetric }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { icon, color } = METRIC_STYLES[metric];
+  const title = (
+    <YStack flex={1}>
+      <CardHeader
+        title={t(`metrics.${metric}.name`)}
+        icon={icon}
+        iconColor={color}
+        trailing={figure && <Quantity {...figure} />}
+      />
+    </YStack>
+  );
+
+  return trendMetric ? (
+    <Touchable
+      onPress={() => navigation.navigate('Metric', { metric: trendMetric })}
+      style={[styles.row, styles.link]}
+    >
+      {title}
+      <Icon name="chevron-forward" color={colors.textSecondary} size={18} />
+    </Touchable>
+  ) : (
+    <View style={styles.row}>
+      {title}
+      <MetricInfoButton metric={metric} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  // The touch target extends into the card's padding, so that the header keeps its height.
+  link: { marginVertical: -9, paddingVertical: 9, marginRight: -4 },
+});

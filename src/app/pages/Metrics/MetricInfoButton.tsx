@@ -1,0 +1,50 @@
+/** @file The controls that open a metric's "How this is measured" sheet. */
+
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { YStack } from 'tamagui';
+
+import { colors } from '../../../config/tokens';
+import { IconButton } from '../../components/Button';
+import { ListGroup, ListRow } from '../../components/ListRow';
+import { MetricInfoSheet } from './MetricInfoSheet';
+import type { Metric } from './metricStyles';
+
+/** Lets the touch target extend into the card's padding, so that a header keeps its height. */
+const TOUCH_TARGET_OVERHANG = 11;
+
+type Props = { metric: Metric };
+
+export function MetricInfoButton({ metric }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <YStack margin={-TOUCH_TARGET_OVERHANG}>
+      <IconButton
+        label={t('metrics.howMeasuredFor', { name: t(`metrics.${metric}.name`) })}
+        icon="information-circle-outline"
+        color={colors.textSecondary}
+        onPress={() => setIsOpen(true)}
+      />
+      <MetricInfoSheet metric={metric} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </YStack>
+  );
+}
+
+export function MetricInfoRow({ metric }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <YStack>
+      <ListGroup>
+        <ListRow
+          icon="information-circle-outline"
+          title={t('metrics.howMeasured')}
+          subtitle={t(`metrics.${metric}.meaning`)}
+          onPress={() => setIsOpen(true)}
+        />
+      </ListGroup>
+      <MetricInfoSheet metric={metric} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </YStack>
+  );
+}

@@ -1,0 +1,29 @@
+/** @file A metric's daily values over its usual range. */
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MetricTrend } from '../../../domain/trends/metricTrend';
+import { TrendChart } from '../../components/charts/TrendChart';
+import { Text } from '../../components/Text';
+import { getChartSummary } from './chartSummary';
+import { getTrendSeries } from './trendSeries';
+import { useMetricFormat } from './useMetricFormat';
+
+export function MetricTrendChart({ trend }: { trend: MetricTrend }): ReactElement {
+  const { t } = useTranslation();
+  const format = useMetricFormat(trend.metric);
+  const values = trend.values.map(({ value }) => value);
+  return (
+    <>
+      <TrendChart
+        {...getTrendSeries(trend, format)}
+        summary={getChartSummary(trend.metric, values, format, t)}
+        formatValue={format.formatDisplayValue}
+      />
+      {trend.baseline && values.length > 0 && (
+        <Text variant="caption">{t('metrics.usualRangeNote')}</Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,114 @@
+/** @file A card that charts one metric's samples over a day or a sleep and names its gaps. */
+
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Baseline } from '../../../domain/baseline/baseline';
+import type { Sample } from '../../../domain/samples/sample';
+import type { TimeRange } from '../../../domain/time/timeZone';
+import { MS_PER_MINUTE } from '../../../domain/time/units';
+import type { TrendMetric } from '../../../domain/trends/metricTrend';
+import { Card } from '../../components/Card';
+import type { AxisTick } from '../../components/charts/chartGeometry';
+import { LineChart } from '../../components/charts/LineChart';
+import { Text } from '../../components/Text';
+import { useFormatter } from '../../hooks/useFormatter';
+import { getChartSummary } from './chartSummary';
+import { GapLegend } from './GapLegend';
+import { MetricCardHeader } from './MetricCardHeader';
+import { METRIC_STYLES } from './metricStyles';
+import { convertBand } from './trendSeries';
+import { useGaps } from './useGaps';
+import { useMetricFormat } from './useMetricFormat';
+
+/** Samples further apart form a gap. Each limit tolerates a missed slot of the ring's log. */
+const MAX_INTERVALS_MIN = {
+  heartRate: 20,
+  overnightHr: 20,
+  stress: 75,
+  temperature: 75,
+  hrv: 150,
+  spo2: 150,
+  breathingRate: 150,
+};
+const EMPTY_CHART_HEIGHT = 64;
+
+type Props = {
+  metric: keyof typeof MAX_INTERVALS_MIN;
+  /** In time order and inside `range`. */
+  samples: readonly Sample[];
+  range: TimeRange;
+  xTicks: readonly AxisTick[];
+  /** Defaults to the time in the phone's time zone. */
+  formatTime?: (ts: number) => string;
+  /** Without it, the header shows the lowest and the highest value. */
+  average?: number | null;
+  /** The baseline of `average`, shown as a band. */
+  baseline?: Baseline | null;
+  /** Replaces the chart when there are no samples. */
+  emptyContent?: ReactNode;
+  trendMetric?: TrendMetric;
+  height?: number;
+};
+
+function SampleChart(props: Props): ReactElement {
+  const formatter = useFormatter();
+  const {
+    metric,
+    samples,
+    range,
+    xTicks,
+    baseline,
+    height,
+    formatTime = formatter.formatTime,
+  } = props;
+  const { t } = useTranslation();
+  const format = useMetricFormat(metric);
+  const maxIntervalMs = MAX_INTERVALS_MIN[metric] * MS_PER_MINUTE;
+  const gaps = useGaps(samples, range, maxIntervalMs);
+
+  const { color, limits } = METRIC_STYLES[metric];
+  const values = samples.map(({ value }) => value);
+  const isEmpty = samples.length === 0;
+  const chartGaps = (isEmpty ? [] : gaps).map(({ start, end, cause }) => ({
+    start,
+    end,
+    label: `${t(`metrics.gapCauses.${cause}`)} · ${formatTime(start)}–${formatTime(end)}`,
+  }));
+
+  return (
+    <>
+      <LineChart
+        {...limits}
+        summary={getChartSummary(metric, values, format, t)}
+        points={samples.map(({ ts, value }) => ({ x: ts, y: format.convertValue(value) }))}
+        maxGap={maxIntervalMs}
+        gaps={chartGaps}
+        band={baseline && convertBand(baseline, format)}
+        color={color}
+        isFilled={!baseline}
+        hasEndMarker
+        xRange={range}
+        xTicks={xTicks}
+        formatPoint={({ x, y }) => `${formatTime(x)} · ${format.formatDisplayValue(y)}`}
+        emptyMessage={t(`metrics.gapCauses.${gaps[0]?.cause ?? 'no-readings'}`)}
+        height={isEmpty ? EMPTY_CHART_HEIGHT : height}
+      />
+      <GapLegend gaps={chartGaps} />
+      {baseline && !isEmpty && <Text variant="caption">{t('metrics.usualRangeNote')}</Text>}
+    </>
+  );
+}
+
+export function SampleChartCard(props: Props): ReactElement {
+  const { metric, samples, average = null, emptyContent, trendMetric } = props;
+  const { formatExtent, formatAverage } = useMetricFormat(metric);
+  const figure =
+    average === null ? formatExtent(samples.map(({ value }) => value)) : formatAverage(average);
+  return (
+    <Card>
+      <MetricCardHeader metric={metric} trendMetric={trendMetric} figure={figure} />
+      {samples.length === 0 && emptyContent ? emptyContent : <SampleChart {...props} />}
+    </Card>
+  );
+}

@@ -1,0 +1,109 @@
+/** @file Converts and formats a metric's values in the wearer's language and unit system. */
+
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import type { UnitSystem } from '../../../domain/account/profile';
+import {
+  convertTemperature,
+  convertTemperatureDelta,
+  METERS_PER_DISTANCE_UNIT,
+} from '../../../domain/units/conversion';
+import type { FormattedQuantity } from '../../../services/language/formatter';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useUnitSystem } from '../../hooks/useProfile';
+import type { Metric } from './metricStyles';
+
+type DisplayUnit = {
+  unit: string;
+  fractionDigits?: number;
+  isSigned?: boolean;
+  convertValue?: (storedValue: number) => number;
+};
+
+export type MetricFormat = {
+  /** Empty for a score or a count. */
+  unit: string;
+  /** Converts from the stored unit to the display unit. */
+  convertValue: (storedValue: number) => number;
+  formatValue: (storedValue: number | null) => string;
+  formatWithUnit: (storedValue: number) => string;
+  formatDisplayValue: (displayValue: number) => string;
+  formatAverage: (storedValue: number) => FormattedQuantity;
+  /** The lowest and the highest value, or null without values. */
+  formatExtent: (storedValues: readonly number[]) => FormattedQuantity | null;
+};
+
+function getDisplayUnit(metric: Metric, unitSystem: UnitSystem, t: TFunction): DisplayUnit {
+  switch (metric) {
+    case 'heartRate':
+    case 'overnightHr':
+    case 'restingHr':
+      return { unit: t('common.units.bpm') };
+    case 'hrv':
+      return { unit: t('common.units.ms') };
+    case 'spo2':
+      return { unit: '%' };
+    case 'breathingRate':
+      return { unit: t('common.units.breathsPerMin'), fractionDigits: 1 };
+    case 'calories':
+      return { unit: t('common.units.kcal') };
+    case 'distance':
+      return {
+        unit: t(`common.units.distance.${unitSystem}`),
+        fractionDigits: 1,
+        convertValue: (meters) => meters / METERS_PER_DISTANCE_UNIT[unitSystem],
+      };
+    case 'temperature':
+      return {
+        unit: t(`common.units.temperature.${unitSystem}`),
+        fractionDigits: 1,
+        convertValue: (celsius) => convertTemperature(celsius, unitSystem),
+      };
+    case 'temperatureDeviation':
+      return {
+        unit: t(`common.units.temperature.${unitSystem}`),
+        fractionDigits: 1,
+        isSigned: true,
+        convertValue: (deltaC) => convertTemperatureDelta(deltaC, unitSystem),
+      };
+    default:
+      return { unit: '' };
+  }
+}
+
+export function useMetricFormat(metric: Metric): MetricFormat {
+  const { t } = useTranslation();
+  const { formatNumber, formatSignedNumber } = useFormatter();
+  const {
+    unit,
+    fractionDigits,
+    isSigned,
+    convertValue = (storedValue) => storedValue,
+  } = getDisplayUnit(metric, useUnitSystem(), t);
+  const formatDigits = isSigned ? formatSignedNumber : formatNumber;
+  const formatDisplayValue = (displayValue: number): string =>
+    `${formatDigits(displayValue, fractionDigits)} ${unit}`.trim();
+  const formatValue = (storedValue: number | null): string =>
+    formatDigits(storedValue === null ? null : convertValue(storedValue), fractionDigits);
+
+  return {
+    unit,
+    convertValue,
+    formatValue,
+    formatDisplayValue,
+    formatWithUnit: (storedValue) => formatDisplayValue(convertValue(storedValue)),
+
+    formatAverage: (storedValue) => ({
+      value: formatValue(storedValue),
+      unit: t('metrics.averageUnit', { unit }).trim(),
+    }),
+
+    formatExtent(storedValues) {
+      if (storedValues.length === 0) return null;
+      const lowest = formatValue(Math.min(...storedValues));
+      const highest = formatValue(Math.max(...storedValues));
+      return { value: lowest === highest ? lowest : `${lowest}–${highest}`, unit };
+    },
+  };
+}

@@ -1,0 +1,51 @@
+/** @file The four vitals in two columns, or in one when the text is enlarged. */
+
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { styled, XStack, YStack } from 'tamagui';
+
+import { sizes } from '../../../config/tokens';
+import { VITAL_METRICS, type Vital } from '../../../services/today/readiness';
+import { Skeleton } from '../../components/Skeleton';
+import { useRingState } from '../Ring/useRing';
+import { VitalTile } from './VitalTile';
+
+const MIN_CELL_WIDTH = 128;
+
+const Grid = styled(XStack, { flexWrap: 'wrap', gap: sizes.cardGap });
+
+function Cell({ children }: { children: ReactNode }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <YStack flexGrow={1} flexShrink={1} flexBasis={MIN_CELL_WIDTH * fontScale} minWidth="40%">
+      {children}
+    </YStack>
+  );
+}
+
+export function VitalGridSkeleton(): ReactElement {
+  return (
+    <Grid>
+      {VITAL_METRICS.map((metric) => (
+        <Cell key={metric}>
+          <Skeleton contentHeight={40} />
+        </Cell>
+      ))}
+    </Grid>
+  );
+}
+
+export function VitalGrid({ vitals }: { vitals: readonly Vital[] }): ReactElement {
+  const isSyncing = useRingState(({ syncProgress }) => syncProgress !== null);
+  if (isSyncing && vitals.every(({ trend }) => trend.values.length === 0))
+    return <VitalGridSkeleton />;
+  return (
+    <Grid>
+      {vitals.map((vital) => (
+        <Cell key={vital.metric}>
+          <VitalTile vital={vital} />
+        </Cell>
+      ))}
+    </Grid>
+  );
+}

@@ -1,0 +1,25 @@
+/** @file The current recovery score and vitals. */
+
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { MS_PER_MINUTE } from '../../../domain/time/units';
+import {
+  loadReadiness,
+  READINESS_SOURCES,
+  type Readiness,
+} from '../../../services/today/readiness';
+import { useNow, useTimeZone } from '../../hooks/useNow';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+
+/** Last night expires and the date changes without a write. Every midnight is a multiple of this. */
+const RELOAD_INTERVAL_MS = 15 * MS_PER_MINUTE;
+
+export function useReadiness(): UseQueryResult<Readiness> {
+  const intervalIndex = Math.floor(useNow(RELOAD_INTERVAL_MS) / RELOAD_INTERVAL_MS);
+  const timeZone = useTimeZone();
+  return useStoreQuery({
+    key: ['readiness', intervalIndex, timeZone],
+    sources: READINESS_SOURCES,
+    load: ({ store, platform }) => loadReadiness(store, platform.clock.getNow(), timeZone),
+  });
+}
