@@ -47,7 +47,7 @@ function getAffectedDates(instants: number[]): DateRange | null {
 }
 
 export function createHistoryService(context: HistoryContext): HistoryService {
-  const { store } = context;
+  const { platform, store } = context;
   const sessionRepository = store.getRepository(sleepSessionCollection);
   const outdatedDates = store.getValue(outdatedDatesValue);
   const mutex = new Mutex();
