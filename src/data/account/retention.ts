@@ -12,7 +12,7 @@ export type Retention = {
   requestRecord: (collectionName: string, id: string) => boolean;
   hasPendingRequests: () => boolean;
   fetchRequestedRecords: () => Promise<void>;
-  /** Keeps the requested records, which a screen may be showing, until the next launch. */
+  /** Acts once a day. It keeps the requested records, which a screen may be showing. */
   pruneOldRecords: () => Promise<void>;
 };
 

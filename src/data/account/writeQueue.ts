@@ -45,7 +45,7 @@ export type WriteQueue = {
   list: (status: QueueEntry['status']) => QueueEntry[];
   /** The time until the first entry is due, or null without a pending entry. */
   getDueDelayMs: () => number | null;
-  /** Once an entry is due: the pending entries up to the last one that is due within the hour. */
+  /** Once an entry is due: every pending entry that is due within the hour, in queue order. */
   listDue: () => QueueEntry[];
   /** A record that is already queued moves to the end and keeps its earlier due time. */
   enqueue: (collectionName: string, changes: QueuedChange[], editedAt?: number) => Promise<void>;
@@ -122,11 +122,9 @@ export async function openWriteQueue(
     listDue() {
       if (queue.getDueDelayMs() !== 0) return [];
       const now = clock.getNow();
-      const entries = queue.list('pending');
-      const lastIndex = entries.findLastIndex(
-        (entry) => getDelayMs(entry, now) <= SYNC_UPLOAD_DELAY_MS,
-      );
-      return entries.slice(0, lastIndex + 1);
+      return queue
+        .list('pending')
+        .filter((entry) => getDelayMs(entry, now) <= SYNC_UPLOAD_DELAY_MS);
     },
 
     async enqueue(collectionName, changes, editedAt = Math.max(clock.getNow(), lastEditTime + 1)) {

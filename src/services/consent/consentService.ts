@@ -135,10 +135,6 @@ export function createConsentService(
     refresh: refreshConsent,
     save: saveChoice,
     withdraw: () => localConsent.withdraw('storeHealthData'),
-
-    async start() {
-      await localConsent.restore();
-      void refreshConsent();
-    },
+    start: localConsent.restore,
   };
 }
