@@ -18,7 +18,7 @@ const studyNightSchema = z.object({
 });
 
 export const breathingStudySchema = z.object({
-  /** `startedAt` in ISO 8601 format, so that id order is start order. */
+  /** An ISO 8601 instant. Id order is start order. */
   id: z.string(),
   startedAt: z.number(),
   startDate: localDateSchema,

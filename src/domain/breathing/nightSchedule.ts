@@ -1,0 +1,66 @@
+/** @file The periods in which a study records: the usual sleep hours, or from a chosen bedtime. */
+
+import type { SleepRecord } from '../sleep/sleepSession';
+import { getMedianMinuteOfDay, getSleepMinuteOfDay } from '../sleep/sleepTiming';
+import { addDays } from '../time/localDate';
+import { getInstant, getLocalDate, type TimeRange } from '../time/timeZone';
+import { MINUTES_PER_HOUR } from '../time/units';
+import type { NightRecording } from './nightRecording';
+
+const DEFAULT_MINUTES_OF_DAY = { start: 23 * MINUTES_PER_HOUR, end: 7 * MINUTES_PER_HOUR };
+
+/** The current or next period between the median bedtime and wake time of `mainSleeps`. */
+export function getUsualSleepRange(
+  mainSleeps: readonly SleepRecord[],
+  now: number,
+  timeZone: string,
+): TimeRange {
+  const getUsualMinute = (bound: keyof TimeRange): number =>
+    mainSleeps.length === 0
+      ? DEFAULT_MINUTES_OF_DAY[bound]
+      : getMedianMinuteOfDay(
+          mainSleeps.map((sleep) => getSleepMinuteOfDay(sleep, sleep[bound], timeZone)),
+        );
+  const bedMinute = getUsualMinute('start');
+  const wakeMinute = getUsualMinute('end');
+  const today = getLocalDate(now, timeZone);
+  const wakeDate = getInstant(today, wakeMinute, timeZone) > now ? today : addDays(today, 1);
+  const bedDate = bedMinute < wakeMinute ? wakeDate : addDays(wakeDate, -1);
+  return {
+    start: getInstant(bedDate, bedMinute, timeZone),
+    end: getInstant(wakeDate, wakeMinute, timeZone),
+  };
+}
+
+export function findOpenNight(
+  nights: readonly NightRecording[],
+  now: number,
+): NightRecording | null {
+  return nights.findLast(({ start, end }) => start <= now && now < end) ?? null;
+}
+
+export function wasStoppedDuring(nights: readonly NightRecording[], range: TimeRange): boolean {
+  return nights.some(({ stoppedAt }) => stoppedAt !== null && stoppedAt >= range.start);
+}
+
+/** Adds a night for `range`, or moves the end of the night that has the same wake date. */
+export function openNight(
+  nights: readonly NightRecording[],
+  range: TimeRange,
+  timeZone: string,
+): NightRecording[] {
+  const date = getLocalDate(range.end, timeZone);
+  if (nights.every((night) => night.date !== date)) {
+    const night = { ...range, date, stoppedAt: null, hasReachedBatteryLimit: false, segments: [] };
+    return [...nights, night];
+  }
+  return nights.map((night) =>
+    night.date === date
+      ? { ...night, start: Math.min(night.start, range.start), end: range.end, stoppedAt: null }
+      : night,
+  );
+}
+
+export function stopOpenNights(nights: readonly NightRecording[], now: number): NightRecording[] {
+  return nights.map((night) => (night.end > now ? { ...night, end: now, stoppedAt: now } : night));
+}
