@@ -10,6 +10,7 @@ import {
 } from './accountDeletion/accountDeletionService';
 import type { AccountSyncService } from './accountSync/AccountSync';
 import { createAccountSyncService } from './accountSync/accountSyncService';
+import { createBreathingService, type BreathingService } from './breathing/breathingService';
 import { createConsentService, type ConsentService } from './consent/consentService';
 import { createDataExportService, type DataExportService } from './dataExport/dataExportService';
 import { createHistoryService, type HistoryService } from './history/historyService';
@@ -28,6 +29,7 @@ export type UserServices = UserContext &
     dataExport: DataExportService;
     ring: RingService;
     accountDeletion: AccountDeletionService;
+    breathing: BreathingService;
   };
 
 export function createUserServices(appContext: AppContext, user: SignedInUser): UserServices {
@@ -52,6 +54,7 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
     accountSync,
     cleanupCallbacks: [ring.unpair],
   });
+  const breathing = createBreathingService(context, { consent, ring, history });
 
   const lifecycles: Lifecycle[] = [
     consent,
@@ -60,6 +63,7 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
     history,
     dataExport,
     ring,
+    breathing,
     accountDeletion,
   ];
 
@@ -73,6 +77,7 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
     dataExport,
     ring,
     accountDeletion,
+    breathing,
 
     async start() {
       for (const service of lifecycles) await service.start();
