@@ -3,19 +3,15 @@
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { colors } from '../../../config/tokens';
 import { ListGroup, ListRow } from '../../components/ListRow';
-import { useUserServices } from '../../context/ServicesContext';
+import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
 
 export function StorageOffNotice(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasConsent = useStore(
-    useUserServices().consent.state,
-    ({ consent }) => consent?.storeHealthData,
-  );
+  const hasConsent = useHasStorageConsent();
   if (hasConsent) return null;
 
   return (
