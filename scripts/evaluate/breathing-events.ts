@@ -1,11 +1,12 @@
 /** @file Compares the disturbance rate, from heart rate alone, with sleep laboratory results. */
 
-import { cross, mean, range, sum } from 'd3-array';
+import { cross, mean, range } from 'd3-array';
 import { z } from 'zod';
 
 import { calculateEventsPerHour, getBreathingBand } from '../../src/domain/breathing/breathingBand';
 import { BREATHING_BANDS, type BreathingBand } from '../../src/domain/breathing/breathingStudy';
 import {
+  getUsableMin,
   INTERMITTENT_PERIOD_MS,
   SEGMENT_DURATION_MS,
   type SegmentAnalysis,
@@ -15,7 +16,6 @@ import {
   selectDisturbanceTimes,
   type DisturbanceThresholds,
 } from '../../src/domain/breathing/signal/disturbances';
-import { getDurationMin } from '../../src/domain/sleep/sleepStatistics';
 import { roundToDecimals } from '../../src/domain/summary/sampleStatistics';
 import { MINUTES_PER_HOUR, MS_PER_SECOND } from '../../src/domain/time/units';
 import { calculatePercentage, crossValidate } from './breathing/crossValidation';
@@ -65,7 +65,7 @@ function analyzeNight(heartRateBpm: number[], periodMs: number): SegmentAnalysis
 
 /** A night without usable time has the rate 0, which is the worse error. */
 function calculateRate(segments: SegmentAnalysis[], thresholds?: DisturbanceThresholds): number {
-  const usableMin = sum(segments, ({ usableRanges }) => sum(usableRanges, getDurationMin));
+  const usableMin = getUsableMin(segments);
   const trains = segments.flatMap((segment) => segment.trains);
   const eventTimes = selectDisturbanceTimes(trains, usableMin / MINUTES_PER_HOUR, thresholds);
   return usableMin > 0 ? calculateEventsPerHour(eventTimes.length, usableMin) : 0;

@@ -1,7 +1,9 @@
 /** @file The checkpoints of overnight recordings. They hold results only, never raw samples. */
 
+import { sum } from 'd3-array';
 import { z } from 'zod';
 
+import { getDurationMin } from '../sleep/sleepStatistics';
 import { localDateSchema } from '../time/localDate';
 import { MS_PER_MINUTE } from '../time/units';
 
@@ -41,3 +43,7 @@ export type Segment = z.infer<typeof segmentSchema>;
 export type SegmentAnalysis = Pick<Segment, 'usableRanges' | 'trains'>;
 export type NightRecording = z.infer<typeof nightRecordingSchema>;
 export type RateRecording = z.infer<typeof rateRecordingSchema>;
+
+export function getUsableMin(segments: readonly SegmentAnalysis[]): number {
+  return sum(segments, ({ usableRanges }) => sum(usableRanges, getDurationMin));
+}

@@ -1,3 +1,11 @@
 /** @file The stack screens of this feature, by route name. */
 
-export const breathingScreens = {};
+import { BreathingHistoryScreen } from './BreathingHistoryScreen';
+import { BreathingScreen } from './BreathingScreen';
+import { BreathingStudyScreen } from './BreathingStudyScreen';
+
+export const breathingScreens = {
+  Breathing: BreathingScreen,
+  BreathingHistory: BreathingHistoryScreen,
+  BreathingStudy: BreathingStudyScreen,
+};

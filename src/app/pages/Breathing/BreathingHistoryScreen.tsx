@@ -1,0 +1,70 @@
+/** @file The finished breathing studies, newest first. */
+
+import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { colors } from '../../../config/tokens';
+import { breathingStudyCollection } from '../../../data/collections/breathingStudies';
+import { STUDY_NIGHT_COUNT, type BreathingStudy } from '../../../domain/breathing/breathingStudy';
+import { listStudies } from '../../../services/breathing/breathingReader';
+import { ListGroup, ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { QueryContent } from '../../components/QueryContent';
+import { ListScreen } from '../../components/screen/ListScreen';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { BAND_COLORS } from './bandColors';
+
+const PAGE_SIZE = 12;
+
+function StudyRow({ study }: { study: BreathingStudy }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate, formatNumber } = useFormatter();
+  const { band } = study;
+  const subtitle = band
+    ? t('breathing.past.result', {
+        band: t(`breathing.bands.${band}.name`),
+        rate: formatNumber(study.eventsPerHour, 1),
+      })
+    : t('breathing.past.unfinished', { done: study.nightsDone, total: STUDY_NIGHT_COUNT });
+  return (
+    <ListGroup>
+      <ListRow
+        icon={band ? 'pulse' : 'close'}
+        iconColor={band ? BAND_COLORS[band] : colors.textSecondary}
+        title={formatDate(study.startDate, 'full')}
+        subtitle={subtitle}
+        onPress={() => navigation.navigate('BreathingStudy', { studyId: study.id })}
+      />
+    </ListGroup>
+  );
+}
+
+export function BreathingHistoryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const query = useStoreQuery({
+    key: ['breathingStudies', limit],
+    sources: [breathingStudyCollection],
+    load: ({ store }) => listStudies(store, limit),
+  });
+  const studies = query.data?.filter(({ state }) => state !== 'active') ?? [];
+  return (
+    <ListScreen
+      title={t('breathing.past.title')}
+      sky="night"
+      items={studies}
+      getItemKey={({ id }) => id}
+      renderItem={(study) => <StudyRow study={study} />}
+      onEndReached={() => query.data?.length === limit && setLimit(limit + PAGE_SIZE)}
+    >
+      {studies.length === 0 && (
+        <QueryContent query={query}>
+          {() => <Notice icon="moon-outline" title={t('breathing.past.empty')} />}
+        </QueryContent>
+      )}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,40 @@
+/** @file The link to past studies, and the setting for the overnight breathing rate. */
+
+import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { BreathingOverview } from '../../../services/breathing/breathingOverview';
+import { ListGroup, ListRow } from '../../components/ListRow';
+import { ToggleRow } from '../../components/ToggleRow';
+import { useUserServices } from '../../context/ServicesContext';
+
+type Props = { overview: BreathingOverview };
+
+export function BreathingOptions({ overview }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const rateSetting = useMutation({ mutationFn: useUserServices().breathing.setRateEnabled });
+  const hasRateSetting = overview.support !== 'unsupportedModel';
+  if (!overview.hasPastStudies && !hasRateSetting) return null;
+
+  return (
+    <ListGroup>
+      {overview.hasPastStudies && (
+        <ListRow
+          title={t('breathing.past.title')}
+          onPress={() => navigation.navigate('BreathingHistory')}
+        />
+      )}
+      {hasRateSetting && (
+        <ToggleRow
+          title={t('breathing.rate.title')}
+          subtitle={t('breathing.rate.description')}
+          value={overview.isRateEnabled}
+          onChange={rateSetting.mutate}
+        />
+      )}
+    </ListGroup>
+  );
+}
