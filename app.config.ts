@@ -33,6 +33,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: BACKGROUND_COLOR,
     },
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -51,6 +52,18 @@ const config: ExpoConfig = {
         modes: ['central'],
         neverForLocation: true,
         bluetoothAlwaysPermission: usageDescriptions.NSBluetoothAlwaysUsageDescription,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: usageDescriptions.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        isAndroidBackgroundLocationEnabled: false,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -11,6 +11,7 @@ import type { HapticKind, Platform } from '../src/platform/Platform';
 import { concatenateBytes } from '../src/utils/bytes';
 import type { ControllableClock } from './clock/virtualClock';
 import { EMULATOR_HOST, FIREBASE_OPTIONS } from './firebaseProject';
+import { createLocationSimulator, type LocationSimulator } from './location/locationSimulator';
 import { createRingSimulator, type RingSimulator } from './simulator/ringSimulator';
 
 const DEFAULT_DEVICE_LOCALE: DeviceLocale = {
@@ -23,6 +24,7 @@ const DEFAULT_DEVICE_LOCALE: DeviceLocale = {
 export type DevControls = {
   clock: ControllableClock;
   simulator: RingSimulator;
+  location: LocationSimulator;
   setOnline: (isOnline: boolean) => void;
   setForeground: (isForeground: boolean) => void;
   /** What the app asked of the platform, oldest first. */
@@ -42,6 +44,7 @@ export type DevPlatformOptions = {
   /** Unique by default, so that several phones can run in one process. */
   appName?: string;
   deviceLocale?: DeviceLocale;
+  readBasemap?: Platform['readBasemap'];
 };
 
 function createRandomId(): string {
@@ -55,9 +58,11 @@ export function createDevPlatform({
   authPersistence = inMemoryPersistence,
   appName = createRandomId(),
   deviceLocale = DEFAULT_DEVICE_LOCALE,
+  readBasemap = () => Promise.reject(new Error('options.readBasemap is required to show a map')),
 }: DevPlatformOptions): { platform: Platform; controls: DevControls } {
   const connectivity = createStore(() => ({ isOnline: true }));
   const appState = createStore(() => ({ isForeground: true }));
+  const location = createLocationSimulator(clock);
   const calls: DevControls['calls'] = {
     haptics: [],
     sharedFiles: [],
@@ -83,6 +88,8 @@ export function createDevPlatform({
       bleTransport: simulator.transport,
       connectivity,
       appState,
+      location: location.tracking,
+      readBasemap,
       fileSharing: {
         shareFile,
         async shareStreamedFile({ writeContent, ...metadata }) {
@@ -107,6 +114,7 @@ export function createDevPlatform({
     controls: {
       clock,
       simulator,
+      location,
       setOnline: (isOnline) => connectivity.setState({ isOnline }),
       setForeground: (isForeground) => appState.setState({ isForeground }),
       calls,

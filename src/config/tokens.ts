@@ -41,6 +41,12 @@ export const stageColors = {
 
 export const zoneColors = ['#9DB4FF', '#7FE3D0', '#FFD700', '#FFA45C', '#FF7A8A'] as const;
 
+export const mapColors = {
+  land: '#262358',
+  water: '#27448C',
+  grid: 'rgba(255, 255, 255, 0.06)',
+} as const;
+
 export const SKY_STOP_OFFSETS = [0, 0.42, 0.72, 0.9] as const;
 
 /** `hills` are ordered back to front. */

@@ -9,6 +9,7 @@ import type { DeviceLocale } from './DeviceLocale';
 import type { FileSharing } from './FileSharing';
 import type { FirebaseSettings } from './FirebaseSettings';
 import type { KeyValueStore } from './KeyValueStore';
+import type { LocationTracking } from './LocationTracking';
 import type { TimePickerProps } from './TimePicker';
 
 export type HapticKind = 'selection' | 'success' | 'error';
@@ -23,6 +24,9 @@ export type Platform = {
   bleTransport: BleTransport;
   connectivity: ObservableState<{ isOnline: boolean }>;
   appState: ObservableState<{ isForeground: boolean }>;
+  location: LocationTracking;
+  /** The bytes of assets/basemap.zip. */
+  readBasemap: () => Promise<Uint8Array>;
   fileSharing: FileSharing;
   TimePicker: ComponentType<TimePickerProps>;
   getDeviceLocale: () => DeviceLocale;

@@ -10,6 +10,7 @@ import {
 } from './accountDeletion/accountDeletionService';
 import type { AccountSyncService } from './accountSync/AccountSync';
 import { createAccountSyncService } from './accountSync/accountSyncService';
+import { createBasemapService, type BasemapService } from './basemap/basemapService';
 import { createBreathingService, type BreathingService } from './breathing/breathingService';
 import { createConsentService, type ConsentService } from './consent/consentService';
 import { createDataExportService, type DataExportService } from './dataExport/dataExportService';
@@ -18,6 +19,8 @@ import { createOnboardingService, type OnboardingService } from './onboarding/on
 import { createRingService } from './ring/createRingService';
 import type { RingService } from './ring/RingService';
 import type { AppContext, Lifecycle, SignedInUser, UserContext } from './UserContext';
+import { createWorkoutRecorder } from './workout/createWorkoutRecorder';
+import type { WorkoutRecorder } from './workout/WorkoutRecorder';
 
 export type UserServices = UserContext &
   Required<Lifecycle> & {
@@ -30,6 +33,8 @@ export type UserServices = UserContext &
     ring: RingService;
     accountDeletion: AccountDeletionService;
     breathing: BreathingService;
+    workout: WorkoutRecorder;
+    basemap: BasemapService;
   };
 
 export function createUserServices(appContext: AppContext, user: SignedInUser): UserServices {
@@ -55,6 +60,8 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
     cleanupCallbacks: [ring.unpair],
   });
   const breathing = createBreathingService(context, { consent, ring, history });
+  const workout = createWorkoutRecorder(context, { ring });
+  const basemap = createBasemapService(context);
 
   const lifecycles: Lifecycle[] = [
     consent,
@@ -64,6 +71,7 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
     dataExport,
     ring,
     breathing,
+    workout,
     accountDeletion,
   ];
 
@@ -78,6 +86,8 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
     ring,
     accountDeletion,
     breathing,
+    workout,
+    basemap,
 
     async start() {
       for (const service of lifecycles) await service.start();

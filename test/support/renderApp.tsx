@@ -8,6 +8,7 @@ import { StepperTimePicker } from '../../dev/StepperTimePicker';
 import { App } from '../../src/app';
 import { navigationRef } from '../../src/app/navigation/navigationRef';
 import { createMemoryKeyValueStore } from '../../src/data/store/memoryKeyValueStore';
+import { readBasemap } from './basemap';
 import { onboardUser, startPhone, stopPhone } from './phone';
 
 /**
@@ -23,6 +24,7 @@ export async function renderApp({
   const phoneOptions = {
     appName: randomUUID(),
     authPersistence: getReactNativePersistence(createMemoryKeyValueStore()),
+    readBasemap,
     ...options,
     platformOverrides: { TimePicker: StepperTimePicker, ...options.platformOverrides },
   };

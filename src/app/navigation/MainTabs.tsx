@@ -7,11 +7,19 @@ import { HeartScreen } from '../pages/Heart/HeartScreen';
 import { MoreScreen } from '../pages/More/MoreScreen';
 import { SleepScreen } from '../pages/Sleep/SleepScreen';
 import { TodayScreen } from '../pages/Today/TodayScreen';
+import { ActiveWorkoutBar } from '../pages/Workout/ActiveWorkoutBar';
+import { ResumeWorkoutSheet } from '../pages/Workout/ResumeWorkoutSheet';
 import { TabBar } from './TabBar';
 
 export const MainTabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
-  tabBar: (props) => <TabBar {...props} />,
+  tabBar: (props) => (
+    <>
+      <ActiveWorkoutBar />
+      <ResumeWorkoutSheet />
+      <TabBar {...props} />
+    </>
+  ),
   screens: {
     Today: TodayScreen,
     Sleep: SleepScreen,

@@ -30,6 +30,7 @@ import { ringScreens } from '../pages/Ring/screens';
 import { sleepScreens } from '../pages/Sleep/screens';
 import { todayScreens } from '../pages/Today/screens';
 import { welcomeScreens } from '../pages/Welcome/screens';
+import { ActiveWorkoutLayout } from '../pages/Workout/ActiveWorkoutBar';
 import { workoutScreens } from '../pages/Workout/screens';
 import { MainTabs } from './MainTabs';
 import { navigationRef } from './navigationRef';
@@ -50,6 +51,9 @@ const RootStack = createNativeStackNavigator({
     Pairing: { if: useIsPairingStage, screens: { FirstPairing: FirstPairingScreen } },
     Main: {
       if: useIsMainStage,
+      screenLayout: ({ route, children }) => (
+        <ActiveWorkoutLayout routeName={route.name}>{children}</ActiveWorkoutLayout>
+      ),
       screens: {
         Tabs: MainTabs,
         ...moreScreens,

@@ -12,9 +12,11 @@ import { getDeviceLocale } from './deviceLocale';
 import { observeAppState, observeConnectivity } from './deviceState';
 import { nativeFileSharing } from './fileSharing';
 import { parseFirebaseEnvironment } from './firebaseEnvironment';
+import { createLocationTracking } from './locationTracking';
 import { logError } from './logError';
 import { nativeClock } from './nativeClock';
 import { NativeTimePicker } from './NativeTimePicker';
+import { readBasemap } from './readBasemap';
 import { createSecureAuthStorage } from './secureAuthStorage';
 
 const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
@@ -42,6 +44,8 @@ export function createNativePlatform(): Platform {
     bleTransport: createNativeBleTransport(),
     connectivity: observeConnectivity(),
     appState: observeAppState(),
+    location: createLocationTracking(logError),
+    readBasemap,
     fileSharing: nativeFileSharing,
     TimePicker: NativeTimePicker,
     getDeviceLocale,
