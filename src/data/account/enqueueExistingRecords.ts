@@ -2,33 +2,51 @@
 
 import { z } from 'zod';
 
-import type { StoredRecord } from '../store/collection';
+import type { Collection, StoredRecord } from '../store/collection';
+import { getEditCollection, type Edit } from './editLog';
 import type { SyncSession } from './SyncSession';
 import { getPageSize, type UploadedCollection } from './uploadedCollection';
 import { UPLOADED_COLLECTIONS } from './uploadedCollections';
-import { UNKNOWN_EDIT_TIME } from './writeQueue';
 
 const ENQUEUED_NAMES_KEY = 'enqueuedCollections';
 
-async function enqueueCollection(
+/** For a record that this phone never edited. The rules let it create a document, not replace one. */
+const UNKNOWN_EDIT_TIME = 0;
+
+async function enqueueRows<Row extends StoredRecord>(
   { replica, queue }: SyncSession,
   definition: UploadedCollection,
+  source: Collection<Row>,
+  getEdit: (row: Row) => Edit,
 ): Promise<void> {
   const { name } = definition.collection;
-  const table = replica.getTable(definition.collection);
   const limit = getPageSize(definition);
-  let page: StoredRecord[] = [];
+  let page: Row[] = [];
   do {
     const afterId = page.at(-1)?.id;
     page = await replica.runExclusive(async () => {
-      const records = await table.list({ afterId, limit });
-      const changes = records
+      const rows = await replica.getTable(source).list({ afterId, limit });
+      const changes = rows
         .filter(({ id }) => !queue.find(name, id))
-        .map(({ id }) => ({ recordId: id, delayMs: 0, isDeletion: false }));
-      await queue.enqueue(name, changes, UNKNOWN_EDIT_TIME);
-      return records;
+        .map(getEdit)
+        .map(({ id, ...edit }) => ({ ...edit, recordId: id, delayMs: 0 }));
+      await queue.enqueue(name, changes);
+      return rows;
     });
   } while (page.length === limit);
+}
+
+async function enqueueCollection(
+  session: SyncSession,
+  definition: UploadedCollection,
+): Promise<void> {
+  const { collection } = definition;
+  await enqueueRows(session, definition, getEditCollection(collection), (edit) => edit);
+  await enqueueRows(session, definition, collection, ({ id }) => ({
+    id,
+    editedAt: UNKNOWN_EDIT_TIME,
+    isDeletion: false,
+  }));
 }
 
 /** Runs once per collection and grant. After an interruption it starts again. */

@@ -8,9 +8,6 @@ import type { Collection } from '../store/collection';
 import type { Replica } from '../store/replica';
 import { MAX_UPLOAD_DELAY_MS, SYNC_UPLOAD_DELAY_MS } from './uploadedCollection';
 
-/** The `editedAt` of a record that predates the consent. The rules let it create, not replace. */
-export const UNKNOWN_EDIT_TIME = 0;
-
 const SEQUENCE_DIGIT_COUNT = 10;
 const LAST_EDIT_TIME_KEY = 'lastEditedAt';
 
@@ -37,7 +34,8 @@ const entryCollection: Collection<QueueEntry> = {
   getShardKey: (id) => id.slice(0, -2),
 };
 
-type QueuedChange = { recordId: string; delayMs: number; isDeletion: boolean };
+/** `editedAt` defaults to the present. */
+type QueuedChange = { recordId: string; delayMs: number; isDeletion: boolean; editedAt?: number };
 
 /** The asynchronous methods must run under the replica's write lock. */
 export type WriteQueue = {
@@ -48,7 +46,7 @@ export type WriteQueue = {
   /** Once an entry is due: every pending entry that is due within the hour, in queue order. */
   listDue: () => QueueEntry[];
   /** A record that is already queued moves to the end and keeps its earlier due time. */
-  enqueue: (collectionName: string, changes: QueuedChange[], editedAt?: number) => Promise<void>;
+  enqueue: (collectionName: string, changes: QueuedChange[]) => Promise<void>;
   /** `remove` and `setStatus` ignore an entry that a later edit has replaced. */
   remove: (entries: readonly QueueEntry[]) => Promise<void>;
   setStatus: (entries: readonly QueueEntry[], status: QueueEntry['status']) => Promise<void>;
@@ -127,8 +125,9 @@ export async function openWriteQueue(
         .filter((entry) => getDelayMs(entry, now) <= SYNC_UPLOAD_DELAY_MS);
     },
 
-    async enqueue(collectionName, changes, editedAt = Math.max(clock.getNow(), lastEditTime + 1)) {
-      const entries = changes.map(({ recordId, delayMs, isDeletion }): QueueEntry => {
+    async enqueue(collectionName, changes) {
+      const now = clock.getNow();
+      const entries = changes.map(({ recordId, delayMs, isDeletion, editedAt }): QueueEntry => {
         const replacedEntry = queue.find(collectionName, recordId);
         const replacedDueAt = replacedEntry?.status === 'pending' ? replacedEntry.dueAt : Infinity;
         lastSequence += 1;
@@ -136,8 +135,8 @@ export async function openWriteQueue(
           id: String(lastSequence).padStart(SEQUENCE_DIGIT_COUNT, '0'),
           collectionName,
           recordId,
-          editedAt,
-          dueAt: Math.min(clock.getNow() + delayMs, replacedDueAt),
+          editedAt: editedAt ?? Math.max(now, lastEditTime + 1),
+          dueAt: Math.min(now + delayMs, replacedDueAt),
           isDeletion: isDeletion || (replacedEntry?.isDeletion ?? false),
           status: 'pending',
         };

@@ -19,8 +19,12 @@ export type Replica = {
 };
 
 export type StoreObserver = {
-  /** Runs under the write lock. If it rejects, the records are not written. */
-  beforeWrite: (name: string, changes: RecordChange<StoredRecord>[]) => Promise<void>;
+  /** Runs under the write lock. If it rejects, the records are not written to `jsonStore`. */
+  beforeWrite: (
+    name: string,
+    changes: RecordChange<StoredRecord>[],
+    jsonStore: JsonStore,
+  ) => Promise<void>;
   onMissingRecord: (name: string, id: string) => void;
   onStorageFullChange: (isStorageFull: boolean) => void;
 };

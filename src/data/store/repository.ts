@@ -38,7 +38,7 @@ export function createRepository<Row extends StoredRecord>(
     for (const [shardKey, shardMutations] of group(mutations, ({ id }) => getShardKey(id))) {
       await runWrite(() =>
         getTable().mutateShard(shardKey, shardMutations, async (changes) => {
-          await getObserver()?.beforeWrite(name, changes);
+          await getObserver()?.beforeWrite(name, changes, getJsonStore());
         }),
       );
     }

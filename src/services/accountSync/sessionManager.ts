@@ -3,6 +3,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { openDownloadCursors } from '../../data/account/downloadCursors';
+import { recordEdits } from '../../data/account/editLog';
 import { createRetention, type Retention } from '../../data/account/retention';
 import type { SyncSession } from '../../data/account/SyncSession';
 import { getUploadDelayMs } from '../../data/account/uploadedCollection';
@@ -86,9 +87,10 @@ export function createSessionManager(
     },
 
     observer: {
-      async beforeWrite(name, changes) {
+      async beforeWrite(name, changes, jsonStore) {
         const definition = findUploadedCollection(name);
         if (!definition || definition.writer === 'server') return;
+        await recordEdits(jsonStore, definition.collection, changes, clock.getNow());
         const queuedChanges = changes.map(({ id, previous, next }) => ({
           recordId: id,
           delayMs: getUploadDelayMs(definition, previous, next),
