@@ -64,16 +64,18 @@ export function createRingScanner({
   function restartWhenAvailable(): void {
     controller = new AbortController();
     const { signal } = controller;
-    const restartIfReady = (availability: BleAvailability): void => {
-      if (availability === 'ready' && !signal.aborted) void start();
+    const handleAvailability = (availability: BleAvailability): void => {
+      if (signal.aborted) return;
+      if (availability === 'ready') void start();
+      else state.setState({ status: availability });
     };
     subscriptions.push(
-      bleTransport.onAvailabilityChange(restartIfReady),
+      bleTransport.onAvailabilityChange(handleAvailability),
       appState.subscribe(({ isForeground }) => {
         if (!isForeground) return;
         bleTransport
           .getAvailability()
-          .then(restartIfReady, (error) => logError('read Bluetooth availability', error));
+          .then(handleAvailability, (error) => logError('read Bluetooth availability', error));
       }),
     );
   }

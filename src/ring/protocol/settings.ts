@@ -7,6 +7,7 @@ const PREFIXES = { hr: [0x16], spo2: [0x2c], stress: [0x36], hrv: [0x38], temp: 
 const READ_ACTION = 0x01;
 const WRITE_ACTION = 0x02;
 const ENABLED = 0x01;
+const HEART_RATE_DISABLED = 0x02;
 
 export const HEART_RATE_INTERVAL_MIN = 5;
 
@@ -27,8 +28,23 @@ export function createSettingReadRequest(
 }
 
 /** The reply acknowledges the write. It does not state the new setting. */
-export function createSettingEnableRequest(measurement: PeriodicMeasurement): RingRequest<null> {
+function createWriteRequest(measurement: PeriodicMeasurement, values: number[]): RingRequest<null> {
   const header = [...PREFIXES[measurement], WRITE_ACTION];
-  const parameters = measurement === 'hr' ? [HEART_RATE_INTERVAL_MIN] : [];
-  return createCommandRequest([...header, ENABLED, ...parameters], () => null, header.length);
+  return createCommandRequest([...header, ...values], () => null, header.length);
+}
+
+export function createSettingEnableRequest(measurement: PeriodicMeasurement): RingRequest<null> {
+  return createWriteRequest(
+    measurement,
+    measurement === 'hr' ? [ENABLED, HEART_RATE_INTERVAL_MIN] : [ENABLED],
+  );
+}
+
+export function createHeartRateDisableRequest(): RingRequest<null> {
+  return createWriteRequest('hr', [HEART_RATE_DISABLED, HEART_RATE_INTERVAL_MIN]);
+}
+
+/** Some firmware logs temperature only after this longer form, whose extra bytes are undocumented. */
+export function createLongTemperatureEnableRequest(): RingRequest<null> {
+  return createWriteRequest('temp', [ENABLED, 0x1e, 0x05, 0x0a, 0x00, 0xb9]);
 }

@@ -8,6 +8,7 @@ import { createFindRingRequest } from '../../ring/protocol/findRing';
 import type { RingNotification } from '../../ring/protocol/notification';
 import { createTodayTotalsRequest } from '../../ring/protocol/todayTotals';
 import { createRingDriver } from '../../ring/ringDriver';
+import { RingError } from '../../ring/RingError';
 import { createRingScanner } from '../../ring/scanner';
 import type { Unsubscribe } from '../../types/subscription';
 import { createBatteryMonitor } from './batteryMonitor';
@@ -58,7 +59,7 @@ export function createRingService(
   const battery = createBatteryMonitor(context);
   const totals = createTotalsMonitor(context);
   const modules = { battery, totals, maintenance: createRingMaintenance(context) };
-  const scheduler = createSyncScheduler(createSyncRunner(context, modules));
+  const scheduler = createSyncScheduler(createSyncRunner(context, modules), platform.logError);
   let subscriptions: Unsubscribe[] = [];
   let fullSyncRequestedAt: number | null = null;
   let appliedConsentVersion: number | null = null;
@@ -165,6 +166,7 @@ export function createRingService(
     async pair(ring) {
       await scanner.stop();
       await unpair();
+      if (isDisposed) throw new RingError('cancelled', 'pair requires isDisposed=false');
       await scheduler.runExclusive(() =>
         createPairing(context, modules, ring).catch(async (error) => {
           await removePairing(context, modules);

@@ -1,12 +1,16 @@
 /** @file Creates and removes this phone's pairing. */
 
-import type { ClockPeriod, ClockPeriods } from '../../domain/ring/ringClock';
+import { RING_RETENTION_DAYS } from '../../domain/ring/ring';
+import type { ClockPeriod } from '../../domain/ring/ringClock';
 import { getUtcDate } from '../../domain/time/localDate';
+import { getUtcOffsetMin } from '../../domain/time/timeZone';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../domain/time/units';
 import { createBatteryRequest } from '../../ring/protocol/battery';
+import { createStepsLogRequest } from '../../ring/protocol/stepsLog';
 import type { DiscoveredRing } from '../../ring/scanner';
-import { getBufferStart } from '../../ring/syncPlanner';
-import { loadCheckpoint } from './checkpoints';
+import { applyImportChoice, loadCheckpoint } from './checkpoints';
 import type { RingContext } from './RingContext';
+import { recordGap } from './ringGaps';
 import { findLatestRecord, markRecordUnpaired, writeRingRecord } from './ringRecords';
 import type { RingModules } from './syncRunner';
 
@@ -14,26 +18,29 @@ import type { RingModules } from './syncRunner';
 const CONNECT_ATTEMPT_COUNT = 3;
 
 /** A ring that an earlier pairing synced this week recorded its buffer at that pairing's offset. */
-async function createClockPeriods(
+async function findInheritedPeriod(
   context: RingContext,
   name: string,
-  period: ClockPeriod,
-): Promise<ClockPeriods> {
-  const bufferStart = getBufferStart({ clockPeriods: [period], now: period.start });
-  const previous = await findLatestRecord(
-    context,
-    (record) => record.name === name && (record.lastSyncAt ?? record.pairedAt) >= bufferStart,
+): Promise<ClockPeriod | null> {
+  const previous = await findLatestRecord(context, (record) => record.name === name);
+  if (!previous) return null;
+  const start = previous.lastSyncAt ?? previous.pairedAt;
+  if (context.platform.clock.getNow() - start > RING_RETENTION_DAYS * MS_PER_DAY) return null;
+  return { start, utcOffsetMin: previous.utcOffsetMin, timeZone: null, isConfirmed: true };
+}
+
+/** Whether today's steps rows agree with the clock that the ring is assumed to hold. */
+async function isClockPlausible(
+  { client, platform: { clock } }: RingContext,
+  inherited: ClockPeriod | null,
+): Promise<boolean> {
+  const rows = await client.send(createStepsLogRequest(0));
+  const now = clock.getNow();
+  const utcOffsetMin = inherited?.utcOffsetMin ?? getUtcOffsetMin(now, clock.getTimeZone());
+  const wallNow = now + utcOffsetMin * MS_PER_MINUTE;
+  return rows.every(
+    ({ wallTs }) => wallTs <= wallNow && getUtcDate(wallTs) === getUtcDate(wallNow),
   );
-  if (!previous || previous.utcOffsetMin === period.utcOffsetMin) return [period];
-  return [
-    period,
-    {
-      start: previous.pairedAt,
-      utcOffsetMin: previous.utcOffsetMin,
-      timeZone: null,
-      isConfirmed: true,
-    },
-  ];
 }
 
 export async function createPairing(
@@ -44,7 +51,9 @@ export async function createPairing(
   const { platform, client, connection, pairingStore } = context;
   await connection.connect(bleId, CONNECT_ATTEMPT_COUNT);
   const firmware = await connection.getLink().readFirmware();
-  // Only here is the clock set before the history is read: the reply states which logs exist.
+  const inherited = await findInheritedPeriod(context, name);
+  const isBufferUsable = await isClockPlausible(context, inherited);
+  // Only here is the clock set before the other logs are read: the reply states which of them exist.
   const { period, capabilities } = await maintenance.initializeClock();
   const batteryLevel = await client.send(createBatteryRequest());
 
@@ -57,11 +66,17 @@ export async function createPairing(
     capabilities,
     // This pairing must be the latest even if another phone's clock is ahead.
     pairedAt: Math.max(period.start, (latestRecord?.pairedAt ?? 0) + 1),
-    clockPeriods: await createClockPeriods(context, name, period),
+    clockPeriods:
+      inherited && inherited.utcOffsetMin !== period.utcOffsetMin ? [period, inherited] : [period],
     settingsVerifiedAt: null,
     lastSyncAt: null,
   });
   connection.enableReconnect(bleId);
+  if (!isBufferUsable) {
+    await applyImportChoice(context, false);
+    if (inherited)
+      await recordGap(context.store, 'clock-reset', { start: inherited.start, end: period.start });
+  }
   await battery.record(batteryLevel);
   await maintenance.verifySettingsIfDue();
   await writeRingRecord(context, await loadCheckpoint(context));

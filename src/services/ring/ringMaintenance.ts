@@ -8,6 +8,7 @@ import { enableMeasurements } from '../../ring/measurementSettings';
 import { createSetTimeRequest } from '../../ring/protocol/setTime';
 import type { RingContext } from './RingContext';
 import { recordGap } from './ringGaps';
+import { resetStalledLogs } from './stalledLogs';
 
 const CLOCK_PERIOD_RETENTION_MS = (RING_RETENTION_DAYS + 2) * MS_PER_DAY;
 
@@ -35,13 +36,8 @@ function prependPeriod(periods: ClockPeriods, period: ClockPeriod): ClockPeriods
   ];
 }
 
-export function createRingMaintenance({
-  platform,
-  store,
-  state,
-  client,
-  pairingStore,
-}: RingContext): RingMaintenance {
+export function createRingMaintenance(context: RingContext): RingMaintenance {
+  const { platform, store, state, client, pairingStore } = context;
   const { clock, appState } = platform;
   let clockSetAt: number | null = null;
 
@@ -107,6 +103,9 @@ export function createRingMaintenance({
     async verifySettingsIfDue() {
       const { capabilities, settingsVerifiedAt } = pairingStore.get();
       if (!isDue(settingsVerifiedAt, MS_PER_DAY, clock.getNow())) return;
+      await resetStalledLogs(context).catch((error) =>
+        platform.logError('reset stalled logs', error),
+      );
       const disabledLogTypes = await enableMeasurements(client, capabilities);
       state.setState({ disabledLogTypes });
       if (disabledLogTypes.length === 0)

@@ -4,6 +4,7 @@ import { Mutex } from 'async-mutex';
 import { EventEmitter } from 'eventemitter3';
 
 import type { RingLogType } from '../../domain/ring/ringLog';
+import type { LogError } from '../../platform/Platform';
 import type { RingService, SyncResult } from './RingService';
 import type { SyncRunner } from './syncRunner';
 
@@ -22,7 +23,7 @@ export type SyncScheduler = {
   onCompleted: RingService['onSyncCompleted'];
 };
 
-export function createSyncScheduler(runSync: SyncRunner): SyncScheduler {
+export function createSyncScheduler(runSync: SyncRunner, logError: LogError): SyncScheduler {
   const mutex = new Mutex();
   const events = new EventEmitter<{ completed: [SyncResult] }>();
   let scheduledSyncs: ScheduledSync[] = [];
@@ -62,8 +63,15 @@ export function createSyncScheduler(runSync: SyncRunner): SyncScheduler {
     },
 
     onCompleted(listener) {
-      events.on('completed', listener);
-      return () => events.off('completed', listener);
+      function handleResult(result: SyncResult): void {
+        try {
+          listener(result);
+        } catch (error) {
+          logError('handle sync result', error);
+        }
+      }
+      events.on('completed', handleResult);
+      return () => events.off('completed', handleResult);
     },
   };
 }

@@ -1,0 +1,285 @@
+import { sum } from 'd3-array';
+
+import { createCommandPacket } from '../../../../dev/simulator/packets';
+import { getDayRange } from '../../../domain/time/timeZone';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../../domain/time/units';
+import { createRingFixture, createSyncedFixture } from './ringFixture';
+
+function setHeartRate({ simulator }, time, heartRate) {
+  simulator.wearer.override({
+    start: Date.parse(time),
+    end: Date.parse(time) + MS_PER_MINUTE,
+    heartRate,
+    isWorn: true,
+  });
+}
+
+/** The wearer never takes the ring off, and walks one step a minute. */
+async function createContinuousWearFixture(options = {}) {
+  const fixture = await createRingFixture(options);
+  const now = fixture.clock.getNow();
+  fixture.simulator.wearer.override({
+    start: now - MS_PER_DAY,
+    end: now + 4 * MS_PER_DAY,
+    isWorn: true,
+    stepsPerMinute: 1,
+  });
+  await fixture.pairAndSync();
+  return fixture;
+}
+
+/** The stored readings that differ from the wearer's true value at their instant. */
+async function listWrongSamples({ simulator: { wearer }, listSamples }) {
+  const isWrong =
+    (field) =>
+    ({ ts, value }) =>
+      value !== Math.round(wearer.getState(ts)[field]);
+  return [
+    ...(await listSamples('hr')).filter(isWrong('heartRate')),
+    ...(await listSamples('stress')).filter(isWrong('stress')),
+  ];
+}
+
+async function syncRepeatedly({ clock, sync }, intervalMs, syncCount) {
+  for (let index = 0; index < syncCount; index += 1) {
+    await clock.advance(intervalMs);
+    await sync();
+  }
+}
+
+describe('time zones', () => {
+  it('keeps 18:00 and 20:00 on one local day at UTC-5', async () => {
+    const fixture = await createRingFixture({
+      now: '2027-01-08T21:00:00-05:00',
+      timeZone: 'America/New_York',
+    });
+    setHeartRate(fixture, '2027-01-08T18:00:00-05:00', 201);
+    setHeartRate(fixture, '2027-01-08T20:00:00-05:00', 202);
+
+    await fixture.pairAndSync();
+
+    const samples = await fixture.listSamples('hr', getDayRange('2027-01-08', 'America/New_York'));
+    expect(samples.map(({ value }) => value).filter((bpm) => bpm > 200)).toEqual([201, 202]);
+  });
+
+  it('places slot 82 at 06:50 in Brisbane', async () => {
+    const fixture = await createRingFixture({
+      now: '2026-08-27T08:00:00+10:00',
+      timeZone: 'Australia/Brisbane',
+    });
+    setHeartRate(fixture, '2026-08-27T06:50:00+10:00', 98);
+
+    await fixture.pairAndSync();
+
+    expect(await fixture.listSamples('hr')).toContainEqual(
+      expect.objectContaining({ ts: Date.parse('2026-08-27T06:50:00+10:00'), value: 98 }),
+    );
+  });
+});
+
+describe('midnight', () => {
+  it('reads the end of yesterday at the first sync of a day', async () => {
+    const fixture = await createContinuousWearFixture({ now: '2027-01-08T23:00:00+01:00' });
+
+    await syncRepeatedly(fixture, 2 * MS_PER_HOUR, 1);
+
+    expect(
+      await fixture.listSamples('hr', getDayRange('2027-01-08', 'Europe/Madrid')),
+    ).toHaveLength(288);
+  });
+
+  it('dates every reading correctly when midnight passes during the sync', async () => {
+    const fixture = await createContinuousWearFixture({
+      now: '2027-01-08T23:59:30+01:00',
+      packetLatencyMs: 200,
+    });
+
+    expect(await listWrongSamples(fixture)).toEqual([]);
+    expect(
+      await fixture.listSamples('stress', getDayRange('2027-01-08', 'Europe/Madrid')),
+    ).toHaveLength(48);
+  });
+});
+
+describe.each([
+  {
+    change: 'start',
+    now: '2027-03-27T10:02:00+01:00',
+    sleepStart: '2027-03-27T22:00:00Z',
+    utcOffsetMin: 120,
+  },
+  {
+    change: 'end',
+    now: '2027-10-30T10:02:00+02:00',
+    sleepStart: '2027-10-30T22:00:00Z',
+    utcOffsetMin: 60,
+  },
+])('at the $change of daylight saving', ({ now, sleepStart, utcOffsetMin }) => {
+  it('stores every reading at its true instant', async () => {
+    const fixture = await createContinuousWearFixture({ now });
+
+    await syncRepeatedly(fixture, 12 * MS_PER_HOUR, 4);
+
+    expect(await listWrongSamples(fixture)).toEqual([]);
+    expect(fixture.simulator.ring.getClockOffsetMs()).toBe(utcOffsetMin * MS_PER_MINUTE);
+  });
+
+  it('keeps the length of a night that background syncs span', async () => {
+    const fixture = await createSyncedFixture({ now });
+    const start = Date.parse(sleepStart);
+    fixture.simulator.wearer.setSleep({
+      start,
+      stages: [
+        ['light', 240],
+        ['deep', 240],
+      ],
+    });
+    fixture.setForeground(false);
+
+    await syncRepeatedly(fixture, 3 * MS_PER_HOUR, 8);
+
+    expect((await fixture.listSleeps()).at(-1)).toMatchObject({
+      start,
+      end: start + 8 * MS_PER_HOUR,
+      utcOffsetMin,
+    });
+  });
+});
+
+describe('travel', () => {
+  async function travelTo(fixture, timeZone) {
+    fixture.radio.setInRange(false);
+    await fixture.advanceTo('2027-01-09T01:22:00+01:00');
+    fixture.clock.setTimeZone(timeZone);
+    fixture.radio.setInRange(true);
+    await fixture.sync();
+    await syncRepeatedly(fixture, 4 * MS_PER_HOUR, 9);
+    return fixture;
+  }
+
+  const TRIP = {
+    start: Date.parse('2027-01-08T12:00:00Z'),
+    end: Date.parse('2027-01-10T12:00:00Z'),
+  };
+  const TIME_ZONES = ['Asia/Tokyo', 'Asia/Kolkata', 'America/New_York', 'Pacific/Honolulu'];
+
+  it.each(TIME_ZONES)(
+    'stores every reading at its true instant after a flight to %s',
+    async (timeZone) => {
+      expect(
+        await listWrongSamples(await travelTo(await createContinuousWearFixture(), timeZone)),
+      ).toEqual([]);
+    },
+  );
+
+  it.each(TIME_ZONES)(
+    'does not move or duplicate earlier nights after a flight to %s',
+    async (timeZone) => {
+      const fixture = await createSyncedFixture();
+      const listEarlierBounds = async () =>
+        (await fixture.listSleeps())
+          .filter(({ start }) => start < TRIP.start)
+          .map(({ start, end }) => [start, end]);
+      const expectedBounds = await listEarlierBounds();
+
+      await travelTo(fixture, timeZone);
+
+      expect(await listEarlierBounds()).toEqual(expectedBounds);
+    },
+  );
+
+  it('loses no reading and no step eastward', async () => {
+    const fixture = await travelTo(await createContinuousWearFixture(), 'Asia/Tokyo');
+
+    expect(await fixture.listSamples('hr', TRIP)).toHaveLength(576);
+    expect(sum(await fixture.listSamples('steps', TRIP), ({ value }) => value)).toBe(2880);
+  });
+
+  it('imports a reading that overwrote a repeated slot westward', async () => {
+    const fixture = await createContinuousWearFixture();
+    setHeartRate(fixture, '2027-01-08T21:00:00-05:00', 201);
+
+    await travelTo(fixture, 'America/New_York');
+
+    expect((await fixture.listSamples('hr')).filter(({ value }) => value === 201)).toMatchObject([
+      { ts: Date.parse('2027-01-08T21:00:00-05:00') },
+    ]);
+  });
+
+  it('records the repeated hours as a gap westward', async () => {
+    const fixture = await travelTo(await createContinuousWearFixture(), 'America/New_York');
+
+    expect(await fixture.listGaps()).toMatchObject([
+      {
+        cause: 'clock-change',
+        start: Date.parse('2027-01-08T19:22:00-05:00'),
+        end: Date.parse('2027-01-09T01:22:00-05:00'),
+      },
+    ]);
+  });
+
+  it('stores no wrong reading when the set-time reply is lost', async () => {
+    const fixture = await createContinuousWearFixture();
+    fixture.clock.setTimeZone('America/New_York');
+    fixture.interceptReplies('01', () => []);
+    await fixture.sync();
+
+    fixture.radio.setInterceptor(null);
+    await syncRepeatedly(fixture, 4 * MS_PER_HOUR, 3);
+
+    expect(await listWrongSamples(fixture)).toEqual([]);
+  });
+});
+
+describe('clock reset', () => {
+  async function createResetFixture() {
+    const fixture = await createContinuousWearFixture();
+    fixture.simulator.ring.setClockOffsetMs(-400 * MS_PER_DAY - 5 * MS_PER_HOUR);
+    await syncRepeatedly(fixture, 6 * MS_PER_HOUR, 2);
+    return fixture;
+  }
+
+  it('records the period since the last sync as a gap', async () => {
+    expect(await (await createResetFixture()).listGaps()).toMatchObject([
+      {
+        cause: 'clock-reset',
+        start: Date.parse('2027-01-08T09:30:00+01:00'),
+        end: Date.parse('2027-01-08T15:30:00+01:00'),
+      },
+    ]);
+  });
+
+  it('sets the clock and continues with correct readings', async () => {
+    const fixture = await createResetFixture();
+
+    expect(await listWrongSamples(fixture)).toEqual([]);
+    expect((await fixture.listSamples('hr')).at(-1).ts).toBe(
+      Date.parse('2027-01-08T21:30:00+01:00'),
+    );
+  });
+
+  it('does not take one stale steps reply for a reset', async () => {
+    const fixture = await createSyncedFixture();
+    fixture.interceptReplies('43', () => {
+      fixture.radio.setInterceptor(null);
+      return [
+        createCommandPacket(0x43, 0xf0, 1, 1),
+        createCommandPacket(0x43, 0x24, 0x11, 0x05, 36, 0, 1, 9, 0, 50),
+      ];
+    });
+
+    await syncRepeatedly(fixture, MS_PER_HOUR, 1);
+
+    expect(await fixture.listGaps()).toEqual([]);
+  });
+});
+
+it('reads the whole buffer again when the cursors lie in the future', async () => {
+  const { ring, keyValueStore } = await createSyncedFixture({ now: '2027-01-10T09:30:00+01:00' });
+  await ring.dispose();
+
+  const fixture = await createRingFixture({ now: '2027-01-08T09:30:00+01:00', keyValueStore });
+  await fixture.clock.advance(0);
+
+  expect(fixture.listWrites('15')).toHaveLength(7);
+});

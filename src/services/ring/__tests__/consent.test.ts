@@ -1,0 +1,102 @@
+import { MS_PER_DAY, MS_PER_HOUR } from '../../../domain/time/units';
+import { createRingFixture, createSyncedFixture, restartFixture } from './ringFixture';
+
+async function getFirstSampleTime(fixture) {
+  return new Date((await fixture.listSamples('hr'))[0].ts).toISOString();
+}
+
+describe('import choice', () => {
+  it('stays pending across a restart until it is answered', async () => {
+    const fixture = await createRingFixture();
+    await fixture.ring.pair(fixture.simulator);
+
+    expect((await restartFixture(fixture)).getState().isImportChoicePending).toBe(true);
+  });
+
+  it('is asked once', async () => {
+    const fixture = await restartFixture(await createSyncedFixture());
+
+    expect(fixture.getState().isImportChoicePending).toBe(false);
+  });
+
+  it('discards the records from before pairing when it is declined', async () => {
+    const fixture = await createRingFixture();
+    await fixture.pairAndSync(false);
+    await fixture.clock.advance(MS_PER_HOUR);
+
+    await fixture.sync();
+
+    expect(await getFirstSampleTime(fixture)).toBe('2027-01-08T08:30:00.000Z');
+    expect(await fixture.listSleeps()).toEqual([]);
+  });
+
+  it('imports the whole buffer when it is accepted after a later consent grant', async () => {
+    const fixture = await createSyncedFixture({ storeHealthData: false });
+    await fixture.setStorageConsent(true);
+
+    await fixture.ring.answerImportChoice(true);
+    await fixture.sync();
+
+    expect(await getFirstSampleTime(fixture)).toBe('2027-01-01T23:00:00.000Z');
+  });
+
+  it('restores no withdrawn history before it is answered again', async () => {
+    const fixture = await createSyncedFixture();
+
+    await fixture.setStorageConsent(false);
+    await fixture.setStorageConsent(true);
+    await fixture.sync();
+
+    expect(fixture.getState().isImportChoicePending).toBe(true);
+    expect(await fixture.listSleeps()).toEqual([]);
+  });
+});
+
+describe('without storage consent', () => {
+  it('asks no import question', async () => {
+    const fixture = await createRingFixture({ storeHealthData: false });
+
+    await fixture.ring.pair(fixture.simulator);
+
+    expect(fixture.getState().isImportChoicePending).toBe(false);
+  });
+
+  it('keeps nothing older than the launch', async () => {
+    const firstLaunch = await createSyncedFixture({ storeHealthData: false });
+    await firstLaunch.clock.advance(MS_PER_HOUR);
+
+    const secondLaunch = await restartFixture(firstLaunch, { storeHealthData: false });
+
+    expect(await getFirstSampleTime(secondLaunch)).toBe('2027-01-08T09:30:00.000Z');
+  });
+
+  it('requests neither sleep nor an earlier day', async () => {
+    const fixture = await createSyncedFixture({ storeHealthData: false });
+    await fixture.clock.advance(MS_PER_DAY);
+
+    await fixture.sync();
+
+    expect(fixture.listWrites('bc27')).toEqual([]);
+    expect(fixture.listWrites('15')).toHaveLength(1);
+  });
+
+  it('writes no health key to disk', async () => {
+    const { keyValueStore } = await createSyncedFixture({ storeHealthData: false });
+
+    expect((await keyValueStore.getAllKeys()).filter((key) => key.includes('/health/'))).toEqual(
+      [],
+    );
+  });
+
+  it('stops importing history when consent is withdrawn during a sync', async () => {
+    const fixture = await createRingFixture({ packetLatencyMs: 30 });
+    await fixture.clock.runUntilSettled(fixture.ring.pair(fixture.simulator));
+    await fixture.clock.runUntilSettled(fixture.ring.answerImportChoice(true));
+    await fixture.clock.advance(3000);
+
+    await fixture.setStorageConsent(false);
+    await fixture.sync();
+
+    expect(await fixture.listSamples('hr')).toEqual([]);
+  });
+});

@@ -1,0 +1,333 @@
+import { sum } from 'd3-array';
+
+import {
+  createBulkPacket,
+  createCommandPacket,
+  encodeLittleEndian,
+} from '../../../../dev/simulator/packets';
+import { SAMPLE_TYPES } from '../../../domain/samples/sample';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../../domain/time/units';
+import { createRingFixture, createSyncedFixture } from './ringFixture';
+
+describe('first sync', () => {
+  it('imports seven nights', async () => {
+    const sleeps = await (await createSyncedFixture()).listSleeps();
+
+    expect(sleeps.filter(({ score }) => score !== null)).toHaveLength(7);
+  });
+
+  it('imports every logged sample type of the oldest day', async () => {
+    const { samples } = await createSyncedFixture();
+
+    const oldestDay = await samples.list(SAMPLE_TYPES, {
+      start: Date.parse('2027-01-02T00:00:00+01:00'),
+      end: Date.parse('2027-01-03T00:00:00+01:00'),
+    });
+
+    expect(SAMPLE_TYPES.filter((type) => oldestDay[type].length === 0)).toEqual(['resp']);
+  });
+
+  it('reports progress by day', async () => {
+    const fixture = await createRingFixture();
+    const dayCounts = new Set();
+    fixture.ring.state.subscribe(({ syncProgress }) => {
+      if (syncProgress?.totalDayCount === 7) dayCounts.add(syncProgress.completedDayCount);
+    });
+
+    await fixture.pairAndSync();
+
+    expect([...dayCounts]).toEqual([0, 1, 2, 3, 4, 5, 6, 7]);
+  });
+
+  it('completes without samples when every heart rate day has no data', async () => {
+    const fixture = await createRingFixture();
+    fixture.interceptReplies('15', () => [createCommandPacket(0x15, 0xff)]);
+
+    expect(await fixture.pairAndSync()).toMatchObject({ status: 'completed' });
+    expect(await fixture.listSamples('hr')).toEqual([]);
+  });
+
+  it("requests today's temperature when the past-days reply omits it", async () => {
+    const fixture = await createRingFixture();
+    fixture.interceptReplies('bc2501003f4206', (replies) => replies.slice(0, -1));
+
+    await fixture.pairAndSync();
+
+    expect((await fixture.listSamples('temp')).at(-1).ts).toBe(
+      Date.parse('2027-01-08T09:30:00+01:00'),
+    );
+  });
+});
+
+describe('incremental sync', () => {
+  it('takes 8 writes an hour later', async () => {
+    const fixture = await createSyncedFixture();
+    await fixture.clock.advance(MS_PER_HOUR);
+
+    await fixture.sync();
+
+    expect(fixture.listWrites()).toHaveLength(8);
+  });
+
+  it('takes 9 writes after a reconnect, of which set-time is the last', async () => {
+    const fixture = await createSyncedFixture();
+    await fixture.clock.advance(MS_PER_HOUR);
+
+    fixture.radio.dropLink();
+    await fixture.sync();
+
+    expect(
+      fixture
+        .listWrites()
+        .map((hex) => hex.slice(0, 2))
+        .join(' '),
+    ).toBe('03 43 bc 15 39 bc bc 37 01');
+  });
+
+  it('reads sleep and today before yesterday', async () => {
+    const fixture = await createSyncedFixture();
+    await fixture.advanceTo('2027-01-09T14:00:00+01:00');
+
+    await fixture.sync();
+
+    expect(
+      fixture
+        .listWrites()
+        .slice(1, 9)
+        .map((hex) => hex.slice(0, 4))
+        .join(' '),
+    ).toMatch(/^4300 bc27 15.. 3900 bc2a bc25 3700 4301$/);
+  });
+
+  it('shares one run between concurrent calls', async () => {
+    const { ring, clock, listWrites } = await createSyncedFixture();
+
+    await clock.runUntilSettled(Promise.all([ring.sync(), ring.sync(), ring.sync()]));
+
+    expect(listWrites()).toHaveLength(8);
+  });
+
+  it('runs when the app returns to the foreground', async () => {
+    const fixture = await createSyncedFixture();
+    const listener = jest.fn();
+    fixture.ring.onSyncCompleted(listener);
+
+    fixture.setForeground(false);
+    fixture.setForeground(true);
+    await fixture.clock.advance(0);
+
+    expect(listener.mock.calls).toMatchObject([[{ status: 'completed' }]]);
+  });
+
+  it('reads only the log that a notification names', async () => {
+    const fixture = await createSyncedFixture();
+
+    fixture.radio.emitPacket(createCommandPacket(0x73, 0x03));
+    await fixture.clock.advance(0);
+
+    expect(fixture.listWrites()).toEqual(['bc2a0100ff00ff']);
+  });
+
+  it('verifies the settings again after a day', async () => {
+    const fixture = await createSyncedFixture();
+    fixture.simulator.ring.setSettings({ spo2: false });
+    await fixture.clock.advance(MS_PER_DAY);
+
+    await fixture.sync();
+
+    expect(fixture.simulator.ring.getSettings().spo2).toBe(true);
+  });
+
+  it('counts the steps of two overlapping syncs once', async () => {
+    const fixture = await createRingFixture({ isFactoryNew: true });
+    const rows = [28, 3, 732, 371, 267].map((steps, index) =>
+      createCommandPacket(
+        0x43,
+        0x27,
+        0x01,
+        0x08,
+        4 * index,
+        index,
+        5,
+        0,
+        0,
+        ...encodeLittleEndian(steps, 2),
+      ),
+    );
+    fixture.interceptReplies('4300', () => [createCommandPacket(0x43, 0xf0, 5, 1), ...rows]);
+
+    await fixture.pairAndSync();
+    await fixture.sync();
+
+    expect(sum(await fixture.listSamples('steps'), ({ value }) => value)).toBe(1401);
+  });
+
+  it('keeps ten stored nights when the ring reports fewer or none', async () => {
+    const fixture = await createSyncedFixture();
+    await fixture.clock.advance(3 * MS_PER_DAY);
+    await fixture.sync();
+
+    await fixture.sync();
+    fixture.interceptReplies('bc27', () => [createBulkPacket(0x27, [0])]);
+    await fixture.sync();
+
+    expect((await fixture.listSleeps()).filter(({ score }) => score !== null)).toHaveLength(10);
+  });
+
+  it('records the period that expired before a sync', async () => {
+    const fixture = await createSyncedFixture();
+    await fixture.clock.advance(10 * MS_PER_DAY);
+
+    await fixture.sync();
+
+    expect(await fixture.listGaps()).toMatchObject([
+      {
+        cause: 'expired',
+        start: Date.parse('2027-01-08T09:30:00+01:00'),
+        end: Date.parse('2027-01-12T00:00:00+01:00'),
+      },
+    ]);
+  });
+});
+
+describe('failures', () => {
+  it.each([
+    ['heart rate', '15', createCommandPacket(0x15, 0xff), /^16020205.* 16020105/],
+    ['temperature', 'bc25', createBulkPacket(0x25, [0, 30]), /^3a0302011e050a00b9/],
+  ])(
+    'restarts the %s log after it stayed empty for a day of wear',
+    async (_name, hexPrefix, emptyReply, expectedWrites) => {
+      const fixture = await createSyncedFixture();
+      fixture.interceptReplies(hexPrefix, () => [emptyReply]);
+      await fixture.clock.advance(MS_PER_DAY + MS_PER_HOUR);
+
+      await fixture.sync();
+
+      expect([...fixture.listWrites('1602'), ...fixture.listWrites('3a0302')].join(' ')).toMatch(
+        expectedWrites,
+      );
+    },
+  );
+
+  it('reports a sleep timeout as a failed log, and imports the others', async () => {
+    const fixture = await createRingFixture();
+    fixture.interceptReplies('bc27', () => []);
+
+    expect(await fixture.pairAndSync()).toMatchObject({
+      status: 'partial',
+      failedLogTypes: ['sleep'],
+    });
+    expect(await fixture.listSamples('hr')).not.toEqual([]);
+  });
+
+  it('reads all days of a failed log at the next sync', async () => {
+    const fixture = await createRingFixture();
+    fixture.interceptReplies('15', () => []);
+    await fixture.pairAndSync();
+
+    fixture.radio.setInterceptor(null);
+    await fixture.sync();
+
+    expect((await fixture.listSamples('hr'))[0].ts).toBe(Date.parse('2027-01-02T00:00:00+01:00'));
+    expect(fixture.getState().failedLogTypes).toEqual([]);
+  });
+
+  it('sends the two-byte sleep requests before the one-byte request', async () => {
+    const fixture = await createSyncedFixture();
+    fixture.interceptReplies('bc270200', () => []);
+
+    expect(await fixture.sync()).toMatchObject({ status: 'completed' });
+    expect(fixture.listWrites('bc27').map((hex) => hex.slice(12))).toEqual([
+      '0101',
+      '0101',
+      'ff01',
+      'ff',
+    ]);
+  });
+
+  it('resumes after a disconnect without reading finished days again', async () => {
+    const fixture = await createRingFixture();
+    fixture.interceptReplies('4304', () => {
+      fixture.radio.setInRange(false);
+      return [];
+    });
+    await fixture.pairAndSync();
+    fixture.radio.setInterceptor(null);
+    fixture.radio.writes.length = 0;
+
+    fixture.radio.setInRange(true);
+    await fixture.sync();
+
+    expect(fixture.listWrites('37').map((hex) => hex.slice(2, 4))).toEqual([
+      '00',
+      '04',
+      '05',
+      '06',
+    ]);
+  });
+
+  it('does not advance a cursor when storing fails', async () => {
+    const importRingHistory = jest.fn().mockRejectedValue(new Error('disk is full'));
+    const fixture = await createSyncedFixture({ history: { importRingHistory } });
+
+    await fixture.sync();
+
+    expect(fixture.listWrites('15')).toHaveLength(7);
+  });
+
+  it('reports a ring that is out of range as unreachable', async () => {
+    const fixture = await createSyncedFixture();
+
+    fixture.radio.setInRange(false);
+
+    expect(await fixture.sync()).toMatchObject({ status: 'unreachable' });
+  });
+
+  it('completes although a sync listener throws', async () => {
+    const fixture = await createSyncedFixture();
+    fixture.ring.onSyncCompleted(() => {
+      throw new Error('listener failed');
+    });
+
+    expect(await fixture.sync()).toMatchObject({ status: 'completed' });
+  });
+});
+
+describe('live readings', () => {
+  it('reads a totals notification as big-endian', async () => {
+    const { ring, radio, clock } = await createSyncedFixture();
+
+    radio.emitPacket(
+      createCommandPacket(0x73, 0x12, 0x00, 0x05, 0x85, 0x00, 0xc3, 0x50, 0x00, 0x03, 0xe8),
+    );
+    await clock.advance(0);
+
+    expect(ring.liveTotals.getState().totals).toMatchObject({
+      date: '2027-01-08',
+      steps: 1413,
+      activeKcal: 50,
+      distanceM: 1000,
+    });
+  });
+
+  it('derives the same steps from a sync as the totals request reports', async () => {
+    const { ring } = await createSyncedFixture();
+    const { steps } = ring.liveTotals.getState().totals;
+
+    expect(await ring.refreshTotals()).toMatchObject({ steps });
+  });
+
+  it('appends a battery notification to the log', async () => {
+    const { ring, radio, clock } = await createSyncedFixture();
+    await clock.advance(MS_PER_MINUTE);
+
+    radio.emitPacket(createCommandPacket(0x73, 0x0c, 41, 1));
+    await clock.advance(0);
+
+    expect((await ring.listBatteryReadings()).at(-1)).toEqual({
+      ts: Date.parse('2027-01-08T09:31:00+01:00'),
+      percent: 41,
+      isCharging: true,
+    });
+  });
+});
