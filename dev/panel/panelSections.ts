@@ -2,6 +2,7 @@
 
 import { ClockSection } from './ClockSection';
 import { ErrorSection } from './ErrorSection';
+import { LocationSection } from './LocationSection';
 import { LoginSection } from './LoginSection';
 import { PhoneSection } from './PhoneSection';
 import { RingSection } from './RingSection';
@@ -13,5 +14,6 @@ export const PANEL_SECTIONS = [
   RingSection,
   WearerSection,
   PhoneSection,
+  LocationSection,
   ErrorSection,
 ];

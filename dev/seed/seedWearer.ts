@@ -7,12 +7,17 @@ import type { DevControls } from '../createDevPlatform';
 import type { SeedContext } from './SeedContext';
 import { seedProfile } from './seedProfile';
 import { seedRing } from './seedRing';
+import { seedWorkouts } from './seedWorkouts';
 import { WEARER_HISTORY_DAY_COUNT } from './testLogins';
 
 export type SeedOptions = { dayCount?: number } & Partial<Pick<ConsentChoice, 'aiInsights'>>;
 
 /** They run in order, once per phone. Deterministic record ids keep a second phone from duplicating data. */
-const SEED_FUNCTIONS: ((context: SeedContext) => Promise<void>)[] = [seedProfile, seedRing];
+const SEED_FUNCTIONS: ((context: SeedContext) => Promise<void>)[] = [
+  seedProfile,
+  seedRing,
+  seedWorkouts,
+];
 
 export async function seedWearer(
   services: UserServices,

@@ -1,3 +1,101 @@
 import type { workout as english } from '../en/workout';
 
-export const workout: typeof english = {};
+export const workout: typeof english = {
+  title: 'Entrenamiento',
+  types: { run: 'Carrera', walk: 'Caminata', cycle: 'Ciclismo', strength: 'Fuerza', other: 'Otro' },
+  picker: {
+    title: 'Elige un entrenamiento',
+    outdoor: 'Ruta, distancia y pulso',
+    indoor: 'Tiempo y pulso',
+    locationNote: 'Tu ubicación solo se usa durante un entrenamiento al aire libre.',
+  },
+  status: { recording: 'En curso', paused: 'En pausa', interrupted: 'Interrumpido' },
+  pause: 'Pausar',
+  resume: 'Reanudar',
+  stop: 'Parar',
+  save: 'Guardar entrenamiento',
+  discard: 'Descartar entrenamiento',
+  stopSheet: { title: '¿Terminar el entrenamiento?', message: 'A continuación verás tu resumen.' },
+  discardSheet: { title: '¿Descartar el entrenamiento?', message: 'No se guardará nada de él.' },
+  interrupted: {
+    title: 'Tu entrenamiento se interrumpió',
+    message: 'Dawnring se cerró mientras grababa ({{time}}). Todo lo anterior está a salvo.',
+    resume: 'Reanudar entrenamiento',
+  },
+  notification: { title: 'Entrenamiento en curso', body: 'Dawnring está grabando tu ruta.' },
+  stats: {
+    duration: 'Duración',
+    distance: 'Distancia',
+    stepDistance: 'Distancia por pasos',
+    pace: 'Ritmo medio',
+    speed: 'Vel. media',
+    calories: 'Calorías est.',
+    avgHr: 'Pulso medio',
+    maxHr: 'Pulso máximo',
+  },
+  units: {
+    pace: { metric: '/km', imperial: '/mi' },
+    speed: { metric: 'km/h', imperial: 'mph' },
+    shortDistance: { metric: 'm', imperial: 'ft' },
+  },
+  heartRate: {
+    title: 'Frecuencia cardíaca',
+    measuring: 'Buscando tu pulso…',
+    interrupted: 'Reanuda para volver a medir tu pulso.',
+    disconnected:
+      'Anillo desconectado. El entrenamiento sigue y el pulso se completará al reconectar.',
+    unpaired: 'Vincula tu anillo para ver tu pulso.',
+    summary:
+      'Pulso durante el entrenamiento: media de {{average}} y máximo de {{highest}} latidos por minuto.',
+    empty: 'El anillo no envió tu pulso durante este entrenamiento.',
+    partial:
+      'Hay pulso en el {{percent}} del entrenamiento. Las zonas y las calorías solo cuentan ese tiempo.',
+    fromLog: 'Para el tiempo sin conexión con el anillo se usan sus lecturas de cada 5 minutos.',
+  },
+  zones: {
+    title: 'Zonas de pulso',
+    number: 'Zona {{number}}',
+    below: 'Bajo la zona 1',
+    names: {
+      warmUp: 'Muy suave',
+      easy: 'Suave',
+      aerobic: 'Aeróbica',
+      threshold: 'Umbral',
+      maximum: 'Máxima',
+    },
+    note: 'Las zonas usan un máximo estimado de {{maxHr}} lpm (220 menos tu edad). Las calorías se estiman con tu pulso y tu perfil.',
+  },
+  gps: { good: 'GPS listo', searching: 'Buscando GPS', off: 'Sin GPS' },
+  location: {
+    searching: 'Tu ruta aparecerá cuando el GPS te encuentre. A cielo abierto es más rápido.',
+    title: 'Grabando sin ruta',
+    denied: 'Dawnring no tiene permiso para usar tu ubicación.',
+    approximate: 'La ruta necesita la ubicación exacta y solo se permite la aproximada.',
+    disabled: 'La ubicación está desactivada en este teléfono.',
+    failed: 'No se pudo iniciar el GPS.',
+    stepDistance: 'La distancia se estima con tus pasos.',
+    noDistance: 'Sin GPS no hay distancia en bici.',
+  },
+  map: {
+    summary: 'Mapa de tu ruta, {{distance}}',
+    zoomIn: 'Acercar',
+    zoomOut: 'Alejar',
+    fit: 'Ver toda la ruta',
+    north: 'N',
+    attribution: '© OpenStreetMap · GeoNames',
+  },
+  splits: { title: 'Parciales', fastest: 'El más rápido' },
+  summary: {
+    stepCount: 'Pasos: {{steps}}',
+    noRoute: 'No se grabó la ruta, así que la distancia se estima con tus pasos y tu estatura.',
+    shareGpx: 'Compartir como GPX',
+    delete: 'Eliminar entrenamiento',
+    deleteTitle: '¿Eliminar el entrenamiento?',
+    deleteMessage: 'Se eliminará de este teléfono y de tu cuenta. No se puede deshacer.',
+    deleted: 'Entrenamiento eliminado',
+    missing: {
+      title: 'Este entrenamiento ya no está',
+      message: 'Puede que se haya eliminado en otro teléfono.',
+    },
+  },
+};

@@ -1,3 +1,29 @@
 import type { activity as english } from '../en/activity';
 
-export const activity: typeof english = {};
+export const activity: typeof english = {
+  stepGoal: '目标 {{goal}} 步',
+  goal: '目标 {{goal}}',
+  startWorkout: '开始锻炼',
+  returnToWorkout: '返回锻炼',
+  hourly: {
+    title: '每小时步数',
+    peak: '{{time}} 最多',
+    summary: '今天的每小时步数。{{time}} 起的一小时最活跃，共 {{steps}} 步。',
+    empty: '今天还没有同步步数',
+  },
+  history: {
+    title: '历史记录',
+    perDay: '步/天',
+    goalDays: '有记录的 {{measured}} 天中，{{reached}} 天达成目标',
+    totalSteps: '总步数',
+    totalDistance: '总距离',
+    totalCalories: '活动热量',
+  },
+  workouts: {
+    title: '锻炼记录',
+    empty: {
+      title: '开始你的第一次锻炼',
+      message: '实时查看心率和心率区间，在户外还能记录路线。',
+    },
+  },
+};

@@ -1,3 +1,9 @@
 /** @file The stack screens of this feature, by route name. */
 
-export const workoutScreens = {};
+import { LiveWorkoutScreen } from './LiveWorkoutScreen';
+import { WorkoutSummaryScreen } from './WorkoutSummaryScreen';
+
+export const workoutScreens = {
+  LiveWorkout: LiveWorkoutScreen,
+  WorkoutSummary: WorkoutSummaryScreen,
+};

@@ -1,0 +1,105 @@
+import { test, type Page } from '@playwright/test';
+
+import { pairRing, signInNewUser, signInWearer } from './accounts';
+import { openApp } from './appDriver';
+import { captureScreen } from './captureScreen';
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+function openActivityTab(page: Page): Promise<void> {
+  return page.getByRole('tab', { name: 'Activity' }).click();
+}
+
+async function startWorkout(page: Page, typeName: string): Promise<void> {
+  await openActivityTab(page);
+  await pressButton(page, 'Start workout');
+  await pressButton(page, new RegExp(`^${typeName}, (Route|Time)`));
+  await page.getByRole('button', { name: 'Pause' }).waitFor();
+}
+
+/** Heart rates are timed on arrival, so the clock moves in short steps. */
+function advanceWorkout(page: Page, durationSec: number): Promise<void> {
+  return page.evaluate(async (stepCount) => {
+    for (let step = 0; step < stepCount; step += 1) await dawnring.controls.clock.advance(8000);
+  }, durationSec / 8);
+}
+
+test('activity, history and saved workouts', async ({ page }) => {
+  await openApp(page);
+  await signInWearer(page, { dayCount: 10 });
+  await openActivityTab(page);
+  await page.getByText('Steps by hour').waitFor();
+  await captureScreen(page, 'activity');
+
+  for (const typeName of ['Run', 'Strength', 'Ride']) {
+    await pressButton(page, new RegExp(`^${typeName},`));
+    await page.getByText('Heart rate zones').waitFor();
+    await page.waitForLoadState('networkidle');
+    await captureScreen(page, `workout-summary-${typeName.toLowerCase()}`);
+    if (typeName !== 'Ride') await pressButton(page, 'Back');
+  }
+  await page.getByRole('button', { name: 'Zoom out' }).click({ clickCount: 5, delay: 50 });
+  await captureScreen(page, 'workout-map-wide');
+  await pressButton(page, 'Delete workout');
+  await captureScreen(page, 'workout-delete');
+});
+
+test('a live run, its interruptions and its end', async ({ page }) => {
+  await openApp(page);
+  await signInNewUser(page);
+  await pairRing(page);
+  await openActivityTab(page);
+  await pressButton(page, 'Start workout');
+  await captureScreen(page, 'workout-picker');
+  await pressButton(page, /^Run, Route/);
+  await page.getByRole('button', { name: 'Pause' }).waitFor();
+  await advanceWorkout(page, 1440);
+  await captureScreen(page, 'workout-live');
+
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'activity-during-workout');
+  await page.evaluate(() => dawnring.navigation.navigate('Language'));
+  await captureScreen(page, 'workout-bar');
+  await pressButton(page, 'Run, In progress');
+
+  await page.evaluate(() => dawnring.controls.simulator.radio.setInRange(false));
+  await pressButton(page, 'Pause');
+  await captureScreen(page, 'workout-paused-disconnected');
+  await pressButton(page, 'Stop');
+  await captureScreen(page, 'workout-stop');
+
+  await page.reload();
+  await page.getByText('Your workout was interrupted').waitFor();
+  await captureScreen(page, 'workout-interrupted');
+});
+
+test('workouts without storage: inland, without location, and indoors', async ({ page }) => {
+  await openApp(page);
+  await signInNewUser(page, { storeHealthData: false, aiInsights: false });
+  await pairRing(page);
+  await openActivityTab(page);
+  await page.getByText('Start your first workout').waitFor();
+  await captureScreen(page, 'activity-storage-off');
+
+  const scenes = [
+    { name: 'inland', typeName: 'Run', access: 'precise', durationSec: 800 },
+    { name: 'no-location', typeName: 'Walk', access: 'approximate', durationSec: 240 },
+    { name: 'indoor', typeName: 'Strength', access: 'denied', durationSec: 240 },
+  ] as const;
+  for (const { name, typeName, access, durationSec } of scenes) {
+    await page.evaluate((settings) => dawnring.controls.location.settings.setState(settings), {
+      access,
+      routeName: 'inland' as const,
+    });
+    await startWorkout(page, typeName);
+    await advanceWorkout(page, durationSec);
+    await captureScreen(page, `workout-live-${name}`);
+    await pressButton(page, 'Stop');
+    await pressButton(page, 'Save workout');
+    await page.getByRole('button', { name: 'Delete workout' }).waitFor();
+    if (name === 'no-location') await captureScreen(page, 'workout-summary-no-location');
+    await pressButton(page, 'Back');
+  }
+});

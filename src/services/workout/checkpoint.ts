@@ -1,0 +1,131 @@
+/** @file Persists a recording's events in fixed-size chunks, so that a write never grows with the workout. */
+
+import { Mutex } from 'async-mutex';
+import { max, range } from 'd3-array';
+import { z } from 'zod';
+
+import type { LocalStore, StoredValue } from '../../data/store/localStore';
+import { bodySchema } from '../../domain/workout/body';
+import { compressJson, decompressJson } from '../../domain/workout/compressedJson';
+import { recordingEventSchema, type RecordingEvent } from '../../domain/workout/recordingEvent';
+import { workoutHeaderSchema } from '../../domain/workout/workout';
+import type { LogError } from '../../platform/Platform';
+
+const EVENTS_PER_CHUNK = 200;
+
+const manifestSchema = z.object({
+  header: workoutHeaderSchema,
+  body: bodySchema,
+  chunkCount: z.int(),
+});
+const chunkSchema = z.object({ workoutId: z.string(), savedAt: z.number(), events: z.string() });
+const eventsSchema = z.array(recordingEventSchema);
+
+type Manifest = z.infer<typeof manifestSchema>;
+type Chunk = z.infer<typeof chunkSchema>;
+
+export type Checkpoint = Manifest & {
+  events: readonly RecordingEvent[];
+  /** The last time at which the recording is known to have been running. */
+  savedAt: number;
+};
+
+export type CheckpointWriter = {
+  appendEvent: (event: RecordingEvent) => void;
+  /** A failed flush is repeated by the next one. */
+  flush: (now: number) => Promise<void>;
+  /** Makes the next flush write everything, after the store has switched between memory and disk. */
+  invalidate: () => void;
+  waitForFlush: () => Promise<void>;
+};
+
+function getManifestValue(store: LocalStore): StoredValue<Manifest> {
+  return store.getValue({
+    name: 'workoutCheckpoint/manifest',
+    schema: manifestSchema,
+    requiresConsent: true,
+  });
+}
+
+function getChunkValue(store: LocalStore, index: number): StoredValue<Chunk> {
+  return store.getValue({
+    name: `workoutCheckpoint/${index}`,
+    schema: chunkSchema,
+    requiresConsent: true,
+  });
+}
+
+/** An unreadable chunk is skipped, which leaves a gap in the workout. */
+export async function readCheckpoint(
+  store: LocalStore,
+  logError: LogError,
+): Promise<Checkpoint | null> {
+  const manifest = await getManifestValue(store).read();
+  if (!manifest) return null;
+  const { header, body, chunkCount } = manifest;
+  const chunks = (
+    await Promise.all(range(chunkCount).map((index) => getChunkValue(store, index).read()))
+  )
+    .filter((chunk) => chunk !== null)
+    .filter(({ workoutId }) => workoutId === header.id);
+  const events = chunks.flatMap((chunk) => {
+    try {
+      return eventsSchema.parse(decompressJson(chunk.events));
+    } catch (error) {
+      logError('read workout checkpoint', error);
+      return [];
+    }
+  });
+  return {
+    header,
+    body,
+    events,
+    savedAt: max(chunks, ({ savedAt }) => savedAt) ?? header.start,
+    chunkCount,
+  };
+}
+
+export async function removeCheckpoint(store: LocalStore): Promise<void> {
+  const manifest = await getManifestValue(store).read();
+  for (const index of range(manifest?.chunkCount ?? 0)) await getChunkValue(store, index).remove();
+  await getManifestValue(store).remove();
+}
+
+/** Appends chunks after the `storedChunkCount` that an earlier process wrote. */
+export function createCheckpointWriter(
+  store: LocalStore,
+  { header, body, chunkCount: storedChunkCount }: Manifest,
+): CheckpointWriter {
+  const mutex = new Mutex();
+  const events: RecordingEvent[] = [];
+  let written = { eventCount: 0, chunkCount: 0 };
+
+  async function writeChunks(savedAt: number): Promise<void> {
+    const eventCount = events.length;
+    const chunkCount = Math.floor(eventCount / EVENTS_PER_CHUNK) + 1;
+    // The manifest is written first, so that no chunk exists that `removeCheckpoint` would miss.
+    if (chunkCount > written.chunkCount)
+      await getManifestValue(store).write({
+        header,
+        body,
+        chunkCount: storedChunkCount + chunkCount,
+      });
+    for (const index of range(Math.floor(written.eventCount / EVENTS_PER_CHUNK), chunkCount)) {
+      await getChunkValue(store, storedChunkCount + index).write({
+        workoutId: header.id,
+        savedAt,
+        events: compressJson(
+          events.slice(index * EVENTS_PER_CHUNK, (index + 1) * EVENTS_PER_CHUNK),
+        ),
+      });
+    }
+    written = { eventCount, chunkCount };
+  }
+
+  return {
+    appendEvent: (event) => void events.push(event),
+    flush: (now) => mutex.runExclusive(() => writeChunks(now)),
+    invalidate: () => void mutex.runExclusive(() => (written = { eventCount: 0, chunkCount: 0 })),
+    waitForFlush: () => mutex.runExclusive(() => undefined),
+  };
+}

@@ -1,0 +1,139 @@
+/** @file Begins, pauses, restores and saves workouts. */
+
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+
+import { createWorkoutRepository } from '../../data/repositories/workoutRepository';
+import { MS_PER_SECOND } from '../../domain/time/units';
+import { getBody } from '../../domain/workout/body';
+import { createWorkoutHeader, isOutdoorType, type WorkoutType } from '../../domain/workout/workout';
+import type { Unsubscribe } from '../../types/subscription';
+import { applyTimeout } from '../../utils/timers';
+import { readCheckpoint, removeCheckpoint, type Checkpoint } from './checkpoint';
+import { requestLocationAccess, stopLocationUpdates } from './locationFeed';
+import { createRecordingSession, type RecordingSession } from './recordingSession';
+import { createRingCompletion } from './ringCompletion';
+import type { WorkoutContext, WorkoutRecorder, WorkoutRing, WorkoutState } from './WorkoutRecorder';
+
+const IDLE_STATE: WorkoutState = {
+  status: 'idle',
+  snapshot: null,
+  bpm: null,
+  locationStatus: null,
+};
+const FINAL_STEPS_TIMEOUT_MS = 2 * MS_PER_SECOND;
+
+export function createWorkoutRecorder(
+  context: WorkoutContext,
+  { ring }: { ring: WorkoutRing },
+): WorkoutRecorder {
+  const { platform, store, profile } = context;
+  const { clock, logError } = platform;
+  const workouts = createWorkoutRepository(store);
+  const state = createStore<WorkoutState>(() => IDLE_STATE);
+  const mutex = new Mutex();
+  let session: RecordingSession | null = null;
+  let unsubscribeFromRing: Unsubscribe | null = null;
+  const completion = createRingCompletion(context, {
+    client: ring.client,
+    isRecorderIdle: () => session === null,
+  });
+
+  function openSession(checkpoint: Checkpoint): RecordingSession {
+    session = createRecordingSession(
+      context,
+      { ring, onChange: (changes) => state.setState(changes) },
+      checkpoint,
+    );
+    return session;
+  }
+
+  async function closeSession(closingSession: RecordingSession): Promise<void> {
+    await closingSession.close();
+    try {
+      await removeCheckpoint(store);
+      await completion.enqueue(closingSession.recording.header);
+    } catch (error) {
+      logError('close workout', error);
+    }
+    session = null;
+    state.setState(IDLE_STATE);
+    completion.processQueue();
+  }
+
+  async function beginWorkout(type: WorkoutType): Promise<void> {
+    if (session) return;
+    if (isOutdoorType(type)) await requestLocationAccess(platform);
+    const header = createWorkoutHeader(type, clock.getNow(), clock.getTimeZone());
+    const body = getBody(await profile.read(), header.date);
+    openSession({ header, body, events: [], savedAt: header.start, chunkCount: 0 }).startSensors();
+    state.setState({ status: 'recording' });
+  }
+
+  async function pauseWorkout(): Promise<void> {
+    if (state.getState().status !== 'recording') return;
+    state.setState({ status: 'paused' });
+    await session?.setPaused(true);
+  }
+
+  async function finishWorkout(): Promise<string> {
+    if (!session) throw new Error('finish requires a workout, but status=idle');
+    await applyTimeout(pauseWorkout(), clock, FINAL_STEPS_TIMEOUT_MS).catch((error: unknown) =>
+      logError('read final workout steps', error),
+    );
+    const detail = session.recording.getResult(clock.getNow());
+    await workouts.save(detail);
+    await closeSession(session);
+    return detail.workout.id;
+  }
+
+  async function restoreWorkout(): Promise<void> {
+    const checkpoint = await readCheckpoint(store, logError);
+    if (!checkpoint) return;
+    if (await workouts.get(checkpoint.header.id)) {
+      // The process ended after the save.
+      await removeCheckpoint(store);
+      await completion.enqueue(checkpoint.header);
+      return;
+    }
+    openSession(checkpoint);
+    state.setState({ status: 'interrupted' });
+  }
+
+  return {
+    state,
+    begin: (type) => mutex.runExclusive(() => beginWorkout(type)),
+    finish: () => mutex.runExclusive(finishWorkout),
+
+    discard: () =>
+      mutex.runExclusive(async () => {
+        if (session) await closeSession(session);
+      }),
+
+    pause() {
+      if (!mutex.isLocked()) void pauseWorkout();
+    },
+
+    resume() {
+      const { status } = state.getState();
+      if (!session || status === 'recording' || mutex.isLocked()) return;
+      void session.setPaused(false);
+      if (status === 'interrupted') session.startSensors();
+      state.setState({ status: 'recording' });
+    },
+
+    async start() {
+      // The location task outlives the process that started it.
+      await stopLocationUpdates(platform);
+      await restoreWorkout();
+      unsubscribeFromRing = ring.client.onConnect(completion.processQueue);
+      completion.processQueue();
+    },
+
+    async dispose() {
+      unsubscribeFromRing?.();
+      completion.dispose();
+      await mutex.runExclusive(() => session?.close());
+    },
+  };
+}

@@ -1,0 +1,98 @@
+/** @file After a workout, ends it on the ring and back-fills its gaps: at once, or at the next connection. */
+
+import { Mutex } from 'async-mutex';
+import { z } from 'zod';
+
+import { createWorkoutRepository } from '../../data/repositories/workoutRepository';
+import { MS_PER_SECOND } from '../../domain/time/units';
+import { getBody } from '../../domain/workout/body';
+import { backfillWorkout, hasHeartRateGap } from '../../domain/workout/savedBackfill';
+import { workoutHeaderSchema, type WorkoutHeader } from '../../domain/workout/workout';
+import { createWorkoutControlRequest } from '../../ring/protocol/workout';
+import type { RingClient } from '../../ring/RingClient';
+import type { Unsubscribe } from '../../types/subscription';
+import { getSportType } from './heartRateStream';
+import { createRingErrorHandler } from './ringErrors';
+import { readRingHistory } from './ringHistory';
+import type { WorkoutContext } from './WorkoutRecorder';
+
+/** The ring stores a workout after it has acknowledged the end. */
+const RING_STORE_DELAY_MS = 2 * MS_PER_SECOND;
+/** The ring keeps no more workouts than this. */
+const MAX_PENDING_COUNT = 10;
+
+export type RingCompletion = {
+  /** Stores `header` durably, so that the work survives process termination. */
+  enqueue: (header: WorkoutHeader) => Promise<void>;
+  /** Processes the queue in the background if the ring is connected. */
+  processQueue: () => void;
+  dispose: () => void;
+};
+
+type Dependencies = { client: RingClient; isRecorderIdle: () => boolean };
+
+export function createRingCompletion(
+  { store, profile, platform }: WorkoutContext,
+  { client, isRecorderIdle }: Dependencies,
+): RingCompletion {
+  const workouts = createWorkoutRepository(store);
+  const queue = store.getValue({
+    name: 'workoutsAwaitingRing',
+    schema: z.array(workoutHeaderSchema),
+    requiresConsent: true,
+  });
+  const handleError = createRingErrorHandler(platform.logError, 'complete ring workout');
+  const backfillMutex = new Mutex();
+  let cancelTimer: Unsubscribe | null = null;
+  let isDisposed = false;
+
+  async function backfillSavedWorkout(id: string): Promise<void> {
+    const detail = await workouts.getDetail(id);
+    if (!detail) return;
+    const { workout, track } = detail;
+    if (!hasHeartRateGap(workout) && track.heartRates.every(({ source }) => source === 'stream'))
+      return;
+    const history = await readRingHistory(client, workout);
+    const backfilled = backfillWorkout(
+      detail,
+      history,
+      getBody(await profile.read(), workout.date),
+    );
+    // The wearer can delete the workout while the ring is being read.
+    if (!isDisposed && (await workouts.get(id))) await workouts.save(backfilled);
+  }
+
+  async function backfillQueuedWorkouts(): Promise<void> {
+    for (const { id } of (await queue.read()) ?? []) {
+      await backfillSavedWorkout(id);
+      if (isDisposed) return;
+      await queue.update((headers) => (headers ?? []).filter((header) => header.id !== id));
+    }
+  }
+
+  async function endRingWorkout(): Promise<void> {
+    const latest = (await queue.read())?.at(-1);
+    if (!latest) return;
+    if (isRecorderIdle())
+      await client.send(createWorkoutControlRequest('end', getSportType(latest.type)));
+    cancelTimer?.();
+    if (isDisposed) return;
+    cancelTimer = platform.clock.setTimer(() => {
+      backfillMutex.runExclusive(backfillQueuedWorkouts).catch(handleError);
+    }, RING_STORE_DELAY_MS);
+  }
+
+  return {
+    enqueue: (header) =>
+      queue.update((headers) => [...(headers ?? []), header].slice(-MAX_PENDING_COUNT)),
+
+    processQueue() {
+      endRingWorkout().catch(handleError);
+    },
+
+    dispose() {
+      isDisposed = true;
+      cancelTimer?.();
+    },
+  };
+}
