@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { test, type Page } from '@playwright/test';
+
+import type { BleAvailability } from '../../src/platform/BleTransport';
+import { pairRing, signInNewUser } from './accounts';
+import { openApp } from './appDriver';
+import { captureScreen } from './captureScreen';
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function captureAfterText(page: Page, text: string, name: string): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  await captureScreen(page, name);
+}
+
+function setAvailability(page: Page, availability: BleAvailability): Promise<void> {
+  return page.evaluate(
+    (value) => dawnring.controls.simulator.radio.setAvailability(value),
+    availability,
+  );
+}
+
+function setInRange(page: Page, isInRange: boolean): Promise<void> {
+  return page.evaluate((value) => dawnring.controls.simulator.radio.setInRange(value), isInRange);
+}
+
+test('pairing during onboarding', async ({ page }) => {
+  await openApp(page);
+  await setAvailability(page, 'permission-denied');
+  await setInRange(page, false);
+  await page.evaluate(async (id) => {
+    await dawnring.services.auth.signUp({ email: `${id}@example.com`, password: id });
+    const services = await dawnring.services.resolveSession();
+    await services?.consent.save({ storeHealthData: true, aiInsights: false });
+  }, randomUUID());
+  await captureAfterText(page, 'Allow Bluetooth access', 'pair-denied');
+  await setAvailability(page, 'powered-off');
+  await pressButton(page, 'Can’t find your ring?');
+  await captureAfterText(page, 'Wake it up', 'pair-help');
+  await pressButton(page, 'Close');
+  await captureAfterText(page, 'Turn on Bluetooth', 'pair-bluetooth-off');
+
+  await setAvailability(page, 'ready');
+  await page.getByText('Looking for rings…').waitFor();
+  await page.evaluate(() => dawnring.controls.clock.advance(20_000));
+  await captureAfterText(page, 'No ring found', 'pair-not-found');
+
+  await setInRange(page, true);
+  await page.evaluate(() =>
+    dawnring.controls.simulator.radio.addAdvertisement({
+      bleId: 'other',
+      name: 'R02_A7F0',
+      rssi: -88,
+    }),
+  );
+  await pressButton(page, 'Search again');
+  await captureAfterText(page, 'Weak signal', 'pair-scanning');
+
+  await page.evaluate(() => dawnring.controls.simulator.radio.failNextConnections(3));
+  await pressButton(page, /^R09_/);
+  await captureAfterText(page, 'Couldn’t connect', 'pair-failed');
+  await pressButton(page, /^R09_/);
+  await captureAfterText(page, 'Import my days', 'pair-success');
+});
+
+test('pairing without storage consent', async ({ page }) => {
+  await openApp(page);
+  await signInNewUser(page, { storeHealthData: false, aiInsights: false });
+  await captureAfterText(page, 'Pair your ring', 'no-ring');
+  await pressButton(page, 'Pair ring');
+  await page.getByText('Strong signal').waitFor();
+  await setInRange(page, false);
+  await pressButton(page, /^R09_/);
+  await captureAfterText(page, 'Pairing with', 'pair-connecting');
+  await setInRange(page, true);
+  await captureAfterText(page, 'Your ring is ready', 'pair-success-no-storage');
+});
+
+test('ring screen', async ({ page }) => {
+  await openApp(page);
+  await signInNewUser(page);
+  await pairRing(page);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await captureAfterText(page, 'R09_4F2A', 'ring-summary');
+  await pressButton(page, /R09_4F2A/);
+  await captureAfterText(page, 'Sync now', 'ring');
+
+  await page.evaluate(() =>
+    dawnring.controls.simulator.radio.setInterceptor(({ bytes }, replies) =>
+      replies.filter((_, index) => bytes[0] !== 0x15 || index !== 1),
+    ),
+  );
+  await pressButton(page, 'Sync now');
+  await captureAfterText(page, 'Some data didn’t sync', 'ring-sync-failed');
+  await page.evaluate(() => dawnring.controls.simulator.radio.setInterceptor(null));
+  await pressButton(page, 'Try again');
+
+  await setInRange(page, false);
+  await captureAfterText(page, 'Your ring isn’t in reach', 'ring-disconnected');
+  await pressButton(page, 'Unpair ring');
+  await captureAfterText(page, 'Unpair this ring?', 'ring-unpair');
+});
