@@ -21,11 +21,10 @@ function listPendingBackfills({ cursors }: SyncSession): PendingBackfill[] {
   });
 }
 
-/** Resolves to the number of downloaded documents. */
 async function downloadPages(
   session: SyncSession,
   requests: (PendingBackfill & { pageSize: number })[],
-): Promise<number> {
+): Promise<void> {
   const pages = await Promise.all(
     requests.map(async ({ definition, range, pageSize }) => {
       const options = { ...range, direction: 'desc', pageSize } as const;
@@ -35,12 +34,13 @@ async function downloadPages(
   );
   for (const { definition, documents, isLast } of pages) {
     await applyDocuments(session, definition, documents);
-    await session.cursors.update(definition.collection.name, {
+    const { name } = definition.collection;
+    await session.cursors.update(name, {
       oldestId: documents.at(-1)?.id ?? null,
+      backfilledCount: (session.cursors.find(name)?.backfilledCount ?? 0) + documents.length,
       isBackfilled: isLast,
     });
   }
-  return sum(pages, ({ documents }) => documents.length);
 }
 
 export function isBackfillPending(session: SyncSession): boolean {
@@ -48,7 +48,7 @@ export function isBackfillPending(session: SyncSession): boolean {
 }
 
 /** Downloads the few records that the Today screen reads. */
-export function downloadInitialRecords(session: SyncSession): Promise<number> {
+export function downloadInitialRecords(session: SyncSession): Promise<void> {
   const requests = listPendingBackfills(session)
     .map((backfill) => ({ ...backfill, pageSize: backfill.definition.initialRecordCount ?? 0 }))
     .filter(({ range, pageSize }) => pageSize > 0 && range.beforeId === undefined);
@@ -56,12 +56,19 @@ export function downloadInitialRecords(session: SyncSession): Promise<number> {
 }
 
 /** Downloads one page of each collection, so that all of them fill from the present backwards. */
-export function downloadOlderRecords(session: SyncSession): Promise<number> {
+export function downloadOlderRecords(session: SyncSession): Promise<void> {
   const requests = listPendingBackfills(session).map((backfill) => ({
     ...backfill,
     pageSize: getPageSize(backfill.definition),
   }));
   return downloadPages(session, requests);
+}
+
+export function countDownloadedRecords({ cursors }: SyncSession): number {
+  return sum(
+    UPLOADED_COLLECTIONS,
+    ({ collection }) => cursors.find(collection.name)?.backfilledCount,
+  );
 }
 
 export async function countRemainingRecords(session: SyncSession): Promise<number> {

@@ -23,6 +23,7 @@ async function createMissingCursors(
     missingCursors[name] = {
       ...(revisions[name] ?? { revision: 0, updatedAt: 0 }),
       oldestId: null,
+      backfilledCount: 0,
       isBackfilled: !revisions[name],
       retainedFromId: getRetentionStartId(definition, clock.getNow()),
     };

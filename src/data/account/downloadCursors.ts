@@ -14,6 +14,7 @@ const cursorSchema = z.object({
   updatedAt: z.number(),
   /** The backfill walks from the newest id to the oldest. Null until its first page. */
   oldestId: z.string().nullable(),
+  backfilledCount: z.int(),
   isBackfilled: z.boolean(),
   /** Records with a smaller id may exist in the account only. */
   retainedFromId: z.string(),

@@ -93,6 +93,7 @@ export function createAccountDeletionService(
       if (scope === 'account') await deleteServerData();
       await markers.remove(user.id);
       if (!isDisposed) await auth.signOut();
+      task?.dispose();
     } catch (error) {
       state.setState({ status: 'pending' });
       throw error;

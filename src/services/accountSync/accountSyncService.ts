@@ -4,6 +4,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import {
+  countDownloadedRecords,
   countRemainingRecords,
   downloadInitialRecords,
   downloadOlderRecords,
@@ -31,10 +32,10 @@ const EMPTY_SESSION_STATE = {
 
 /** It must start after `consent` and before any service that writes records. */
 export function createAccountSyncService(
-  context: Pick<UserContext, 'platform' | 'firebase' | 'user' | 'store'>,
+  context: Pick<UserContext, 'platform' | 'firebase' | 'language' | 'user' | 'store'>,
   { consent }: { consent: ConsentService },
 ): AccountSyncService {
-  const { platform, store } = context;
+  const { platform, language, store } = context;
   const state = createStore<AccountSyncState>(() => ({
     ...EMPTY_SESSION_STATE,
     isUnreachable: false,
@@ -43,7 +44,8 @@ export function createAccountSyncService(
   const sessions = createSessionManager(context, state, () => task?.reschedule());
   const sessionMutex = new Mutex();
   let task: RetryingTask | null = null;
-  let unsubscribe: Unsubscribe | undefined;
+  let hasLastRunSucceeded = false;
+  let subscriptions: Unsubscribe[] = [];
 
   /** Downloading first resolves most conflicts before the rules have to refuse a write. */
   function exchangeChanges(scope: 'due' | 'all'): Promise<ActiveSession | null> {
@@ -64,14 +66,16 @@ export function createAccountSyncService(
   }
 
   async function backfillHistory(session: ActiveSession): Promise<void> {
-    state.setState({ download: { downloadedCount: 0, totalCount: null } });
-    let downloadedCount = await sessionMutex.runExclusive(() => downloadInitialRecords(session));
-    const totalCount = downloadedCount + (await countRemainingRecords(session));
+    state.setState(({ download }) => ({
+      download: download ?? { downloadedCount: 0, totalCount: null },
+    }));
+    await sessionMutex.runExclusive(() => downloadInitialRecords(session));
+    const totalCount = countDownloadedRecords(session) + (await countRemainingRecords(session));
     while (isBackfillPending(session)) {
+      const downloadedCount = Math.min(countDownloadedRecords(session), totalCount);
       state.setState({ download: { downloadedCount, totalCount } });
       if (session.queue.getDueDelayMs() === 0) await exchangeChanges('due');
-      const pageCount = await sessionMutex.runExclusive(() => downloadOlderRecords(session));
-      downloadedCount = Math.min(downloadedCount + pageCount, totalCount);
+      await sessionMutex.runExclusive(() => downloadOlderRecords(session));
     }
     state.setState({ download: null });
   }
@@ -87,8 +91,10 @@ export function createAccountSyncService(
       const session = await exchangeChanges('due');
       if (session && isBackfillPending(session)) await backfillHistory(session);
       if (session) await applyRetention(session);
+      hasLastRunSucceeded = true;
       state.setState({ isUnreachable: false });
     } catch (error) {
+      hasLastRunSucceeded = false;
       // A change of consent closed the session and has requested the next run.
       if (error instanceof StoreClosedError) {
         state.setState({ download: null });
@@ -103,11 +109,6 @@ export function createAccountSyncService(
 
   async function syncDueChanges(): Promise<void> {
     await task?.run();
-  }
-
-  function isPhoneCurrent(): boolean {
-    const { isUnreachable, isStorageFull } = state.getState();
-    return platform.connectivity.getState().isOnline && !isUnreachable && !isStorageFull;
   }
 
   return {
@@ -128,7 +129,7 @@ export function createAccountSyncService(
     async readAllRecords(onPage) {
       await syncDueChanges();
       const session = await sessions.getSession();
-      const isCurrent = !session || isPhoneCurrent();
+      const isCurrent = !session || hasLastRunSucceeded;
       const isAccountRead = await readAllRecords(context, isCurrent ? session : null, onPage);
       return { isComplete: isCurrent && isAccountRead };
     },
@@ -141,16 +142,19 @@ export function createAccountSyncService(
         execute: syncAccount,
         getDelayMs: sessions.getWorkDelayMs,
       });
-      unsubscribe = consent.state.subscribe((current, previous) => {
-        if (current.consent === previous.consent) return;
-        if (!current.consent?.storeHealthData) state.setState(EMPTY_SESSION_STATE);
-        void syncDueChanges();
-      });
+      subscriptions = [
+        language.state.subscribe(() => void syncDueChanges()),
+        consent.state.subscribe((current, previous) => {
+          if (current.consent === previous.consent) return;
+          if (!current.consent?.storeHealthData) state.setState(EMPTY_SESSION_STATE);
+          void syncDueChanges();
+        }),
+      ];
       void syncDueChanges();
     },
 
     dispose() {
-      unsubscribe?.();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
       task?.dispose();
     },
   };

@@ -55,6 +55,8 @@ export function createLocalConsent(
 
   async function saveRecord(next: ConsentRecord): Promise<void> {
     if (isEqual(next, record)) return;
+    // If the deletion of a withdrawal failed, its data and queue must not enter the new grant.
+    if (next.storeHealthData && record?.storeHealthData === false) await store.deleteHealthData();
     try {
       await storedRecord.write(next);
     } catch (error) {

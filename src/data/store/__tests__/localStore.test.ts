@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { getMonthShardKey } from '../collection';
+import { getTrailingRange, listDates } from '../../../domain/time/localDate';
+import { getMonthShardKey, getRecordShardKey } from '../collection';
 import { createLocalStore } from '../localStore';
 import { createMemoryKeyValueStore } from '../memoryKeyValueStore';
 
@@ -58,6 +59,16 @@ describe('consent gate', () => {
     expect(await keyValueStore.getAllKeys()).toEqual(['user/a/general/goal']);
   });
 
+  it("keeps another user's records when all data is deleted", async () => {
+    const { store, keyValueStore } = await openStore();
+    const other = await openStore({ userId: 'ab', keyValueStore });
+    await other.repository.put([RECORD]);
+
+    await store.deleteAllData();
+
+    expect(await other.repository.list()).toEqual([RECORD]);
+  });
+
   it("hides one user's records from another user", async () => {
     const { repository, keyValueStore } = await openStore();
     await repository.put([RECORD]);
@@ -81,9 +92,77 @@ describe('list', () => {
   it('returns the newest records up to the limit', async () => {
     expect(await listIds(ids, { order: 'descending', limit: 1 })).toEqual(['2027-02-02_a']);
   });
+
+  it('continues after afterId', async () => {
+    expect(await listIds(ids, { afterId: '2027-01-15_a', limit: 1 })).toEqual(['2027-02-01_a']);
+  });
+
+  it('reads under 2 KB for the newest of ten years of record shards', async () => {
+    const { store, keyValueStore } = await openStore();
+    const repository = store.getRepository({ ...collection, getShardKey: getRecordShardKey });
+    const dates = listDates(getTrailingRange('2027-01-31', 3650));
+    await repository.put(dates.map((id) => ({ id, score: 1 })));
+    const getItem = jest.spyOn(keyValueStore, 'getItem');
+
+    await repository.list({ order: 'descending', limit: 1 });
+
+    const texts = await Promise.all(getItem.mock.results.map(({ value }) => value));
+    expect(texts.join('').length).toBeLessThan(2048);
+  });
+});
+
+describe('late writes', () => {
+  it('keeps a write after a withdrawal off the disk', async () => {
+    const { store, repository, keyValueStore } = await openStore();
+
+    await Promise.all([
+      repository.put([RECORD, { id: '2027-02-05', score: 70 }]),
+      store.setHealthStorageEnabled(false),
+      store.deleteHealthData(),
+    ]);
+
+    expect(await keyValueStore.getAllKeys()).toEqual([]);
+  });
+
+  it('keeps a write after the deletion of all data off the disk', async () => {
+    const { store, repository, keyValueStore } = await openStore();
+    await store.deleteAllData();
+
+    await store.setHealthStorageEnabled(true);
+    await repository.put([RECORD]);
+
+    expect(await keyValueStore.getAllKeys()).toEqual([]);
+  });
+
+  it('rejects a write after close', async () => {
+    const { store, repository } = await openStore();
+
+    await store.close();
+
+    await expect(repository.put([RECORD])).rejects.toThrow('name=scores written after close');
+  });
+
+  it('rejects a download that started under an earlier grant', async () => {
+    const { store } = await openStore();
+    const replica = store.getReplica();
+
+    await store.setHealthStorageEnabled(false);
+    await store.setHealthStorageEnabled(true);
+
+    await expect(replica.runExclusive(jest.fn())).rejects.toThrow('the replica is closed');
+  });
 });
 
 describe('writes', () => {
+  it('leaves no key after the last record is removed', async () => {
+    const { repository, keyValueStore } = await openStore();
+    await repository.put([RECORD]);
+
+    await repository.remove(RECORD.id);
+
+    expect(await keyValueStore.getAllKeys()).toEqual([]);
+  });
+
   it('reports no change for an identical record', async () => {
     const { store, repository } = await openStore();
     const listener = jest.fn();
