@@ -18,8 +18,13 @@ const manifestSchema = z.object({
   body: bodySchema,
   chunkCount: z.int(),
 });
-const chunkSchema = z.object({ workoutId: z.string(), savedAt: z.number(), events: z.string() });
 const eventsSchema = z.array(recordingEventSchema);
+const chunkSchema = z.object({
+  workoutId: z.string(),
+  savedAt: z.number(),
+  /** A chunk is compressed once, when it is full. */
+  events: z.union([z.string(), eventsSchema]),
+});
 
 type Manifest = z.infer<typeof manifestSchema>;
 type Chunk = z.infer<typeof chunkSchema>;
@@ -69,6 +74,7 @@ export async function readCheckpoint(
     .filter((chunk) => chunk !== null)
     .filter(({ workoutId }) => workoutId === header.id);
   const events = chunks.flatMap((chunk) => {
+    if (Array.isArray(chunk.events)) return chunk.events;
     try {
       return eventsSchema.parse(decompressJson(chunk.events));
     } catch (error) {
@@ -111,12 +117,11 @@ export function createCheckpointWriter(
         chunkCount: storedChunkCount + chunkCount,
       });
     for (const index of range(Math.floor(written.eventCount / EVENTS_PER_CHUNK), chunkCount)) {
+      const chunkEvents = events.slice(index * EVENTS_PER_CHUNK, (index + 1) * EVENTS_PER_CHUNK);
       await getChunkValue(store, storedChunkCount + index).write({
         workoutId: header.id,
         savedAt,
-        events: compressJson(
-          events.slice(index * EVENTS_PER_CHUNK, (index + 1) * EVENTS_PER_CHUNK),
-        ),
+        events: chunkEvents.length === EVENTS_PER_CHUNK ? compressJson(chunkEvents) : chunkEvents,
       });
     }
     written = { eventCount, chunkCount };

@@ -1,0 +1,138 @@
+import {
+  BODY,
+  createFix,
+  createHeartRateEvents,
+  createRunFixes,
+  recordWorkout,
+} from '../../../../test/support/workout';
+import { createRecording } from '../recording';
+import { createWorkoutHeader } from '../workout';
+
+const createPause = (second) => ({ kind: 'pause', ts: second * 1000 });
+const createResume = (second) => ({ kind: 'resume', ts: second * 1000 });
+const createStepTotal = (second, steps) => ({ kind: 'stepTotal', ts: second * 1000, steps });
+
+describe('pauses', () => {
+  it('counts the paused time', () => {
+    expect(recordWorkout([createPause(10), createResume(40)], 100).workout.pausedSec).toBe(30);
+  });
+
+  it('ends a paused workout at the start of the pause', () => {
+    expect(recordWorkout([createPause(10)], 100).workout).toMatchObject({
+      end: 10_000,
+      pausedSec: 0,
+    });
+  });
+
+  it('adds no distance for movement during a pause', () => {
+    const events = [
+      ...createRunFixes(0, 50),
+      createPause(50),
+      ...createRunFixes(51, 99),
+      createResume(100),
+      ...createRunFixes(100, 150),
+    ];
+
+    expect(recordWorkout(events, 150).workout.distanceM).toBeCloseTo(300);
+  });
+
+  it('judges a late batch of fixes by their own times', () => {
+    const events = [createPause(50), createResume(100), ...createRunFixes(0, 150)];
+
+    expect(recordWorkout(events, 150).workout.distanceM).toBeCloseTo(300);
+  });
+
+  it('leaves the heart rates of a pause out of the totals', () => {
+    const events = [
+      ...createHeartRateEvents(0, 60, 150),
+      createPause(60),
+      ...createHeartRateEvents(61, 90, 190),
+      createResume(90),
+    ];
+
+    expect(recordWorkout(events, 90).workout).toMatchObject({ maxHr: 150, heartRateSec: 60 });
+  });
+});
+
+describe('heart rate', () => {
+  it('sums the seconds of each zone, and none under 50%', () => {
+    const events = [
+      ...createHeartRateEvents(0, 10, 90),
+      ...createHeartRateEvents(10, 40, 130),
+      ...createHeartRateEvents(40, 100, 185),
+    ];
+
+    expect(recordWorkout(events, 100).workout.zoneSec).toEqual([0, 30, 0, 0, 60]);
+  });
+
+  it('estimates calories from the heart rate', () => {
+    expect(recordWorkout(createHeartRateEvents(0, 600, 150), 600).workout.calories).toBe(137);
+  });
+
+  it('does not extend a reading through a gap', () => {
+    expect(recordWorkout(createHeartRateEvents(0, 1, 150), 600).workout.heartRateSec).toBe(10);
+  });
+
+  it('reports null instead of zero without readings', () => {
+    expect(recordWorkout([], 600).workout).toMatchObject({
+      avgHr: null,
+      maxHr: null,
+      calories: null,
+      distanceM: null,
+    });
+  });
+});
+
+describe('distance without a route', () => {
+  it.each([
+    ['run', 1300],
+    ['walk', 830],
+    ['cycle', null],
+    ['strength', null],
+  ])('of a %s of 1,000 steps is %s m', (type, expectedM) => {
+    const events = [createStepTotal(0, 4000), createStepTotal(600, 5000)];
+
+    expect(recordWorkout(events, 600, { type }).workout.distanceM).toBe(expectedM);
+  });
+
+  it('continues when the daily total restarts at midnight', () => {
+    const events = [createStepTotal(0, 9000), createStepTotal(60, 9150), createStepTotal(70, 20)];
+
+    expect(recordWorkout(events, 70).workout.steps).toBe(170);
+  });
+
+  it('leaves out the steps of a pause', () => {
+    const events = [
+      createStepTotal(0, 0),
+      createPause(60),
+      createStepTotal(60, 100),
+      createResume(120),
+      createStepTotal(120, 400),
+    ];
+
+    expect(recordWorkout(events, 120).workout.steps).toBe(100);
+  });
+});
+
+it('prefers the route to the steps', () => {
+  const events = [createStepTotal(0, 0), ...createRunFixes(0, 100), createStepTotal(100, 999)];
+
+  expect(recordWorkout(events, 100).workout.distanceSource).toBe('gps');
+});
+
+it('ignores a cached fix from before the start', () => {
+  expect(
+    recordWorkout([createFix(-600, -500), ...createRunFixes(0, 100)], 100).workout.distanceM,
+  ).toBeCloseTo(300);
+});
+
+it('bounds the live preview of a long route', () => {
+  const recording = createRecording(createWorkoutHeader('run', 0, 'UTC'), BODY);
+
+  const pointCounts = createRunFixes(0, 6000).map((fix) => {
+    recording.applyEvent(fix);
+    return recording.getSnapshot(fix.ts).routePreview.length;
+  });
+
+  expect(Math.max(...pointCounts)).toBeLessThanOrEqual(602);
+});

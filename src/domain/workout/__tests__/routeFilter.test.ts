@@ -1,0 +1,103 @@
+import { range } from 'd3-array';
+
+import { createFix, createRunFixes } from '../../../../test/support/workout';
+import { createRouteFilter } from '../routeFilter';
+
+function filterRoute(fixes, type = 'run') {
+  const filter = createRouteFilter(type);
+  fixes.forEach(filter.addFix);
+  filter.endSegment();
+  return filter.route;
+}
+
+function measureDistanceM(fixes, type = 'run') {
+  return Math.round(filterRoute(fixes, type).at(-1)?.distanceM ?? 0);
+}
+
+function createJitter(firstSecond, endSecond, northM) {
+  return range(firstSecond, endSecond).map((second) =>
+    createFix(second, northM + 4 * Math.sin(second ** 2), 4 * Math.cos(3 * second ** 2)),
+  );
+}
+
+it('measures a straight run', () => {
+  expect(measureDistanceM(createRunFixes(0, 101))).toBe(303);
+});
+
+it.each([
+  [30, 300],
+  [30.1, 0],
+  [null, 0],
+  [-1, 0],
+])('with accuracyM=%s measures %s m', (accuracyM, expectedM) => {
+  expect(measureDistanceM(createRunFixes(0, 100).map((fix) => ({ ...fix, accuracyM })))).toBe(
+    expectedM,
+  );
+});
+
+it('records no route for ten minutes of standing still', () => {
+  expect(filterRoute(createJitter(0, 600, 0))).toEqual([]);
+});
+
+it('records no route for a slow drift of 40 m', () => {
+  expect(filterRoute(range(400).map((second) => createFix(second, second / 10)))).toEqual([]);
+});
+
+it.each([20, 600])('adds no distance for a stop of %s s within a run', (stopSec) => {
+  const secondLeg = createRunFixes(100, 200).map((fix) => ({
+    ...fix,
+    ts: fix.ts + stopSec * 1000,
+  }));
+  const fixes = [...createRunFixes(0, 100), ...createJitter(101, 100 + stopSec, 300), ...secondLeg];
+
+  expect(measureDistanceM(fixes)).toBeCloseTo(600, -1);
+});
+
+it('measures a walk with 2 m of zigzag noise by its progress', () => {
+  const fixes = range(501).map((second) => createFix(second, 1.4 * second, 2 * (second % 2)));
+
+  expect(measureDistanceM(fixes) / 700).toBeCloseTo(1, 1);
+});
+
+it('bridges a single-fix jump', () => {
+  const fixes = [...createRunFixes(0, 49), createFix(50, 150, 400), ...createRunFixes(51, 100)];
+
+  expect(measureDistanceM(fixes)).toBe(300);
+});
+
+it('does not count a jump that persists', () => {
+  expect(measureDistanceM([...createRunFixes(0, 50), ...createRunFixes(51, 101, 80)])).toBe(300);
+});
+
+it('discards a wrong first fix', () => {
+  expect(measureDistanceM([createFix(0, 0, 900), ...createRunFixes(1, 101)])).toBe(300);
+});
+
+it('bridges a signal loss with a straight line', () => {
+  expect(measureDistanceM([...createRunFixes(0, 20), ...createRunFixes(180, 200)])).toBe(600);
+});
+
+it('accepts a descent of 25 m/s on a ride', () => {
+  expect(
+    measureDistanceM(
+      range(21).map((second) => createFix(second, 25 * second)),
+      'cycle',
+    ),
+  ).toBe(500);
+});
+
+it('ignores repeated fixes', () => {
+  expect(measureDistanceM([...createRunFixes(0, 60), ...createRunFixes(40, 100)])).toBe(300);
+});
+
+it('measures a sparsely sampled circle by its arcs', () => {
+  const fixes = range(13).map((index) =>
+    createFix(
+      10 * index,
+      100 * Math.sin((index * Math.PI) / 6),
+      100 * Math.cos((index * Math.PI) / 6),
+    ),
+  );
+
+  expect(measureDistanceM(fixes)).toBe(628);
+});

@@ -1,0 +1,86 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { createWorkoutRepository } from '../../src/data/repositories/workoutRepository';
+import { openScreen, pressControl, restartApp } from '../support/renderApp';
+import { createHeartRateEvents, createRunFixes, recordWorkout } from '../support/workout';
+import { advanceSeconds, renderActivityTab, startWorkout } from '../support/workoutScreens';
+
+async function runForOneMinute() {
+  const app = await renderActivityTab();
+  await startWorkout('Run');
+  await advanceSeconds(app, 60);
+  return app;
+}
+
+async function openSavedRun() {
+  const events = [...createRunFixes(0, 800), ...createHeartRateEvents(0, 800, 150)];
+  const run = recordWorkout(events, 800, { start: Date.parse('2027-01-07T17:00:00Z') });
+  const app = await renderActivityTab(({ userServices }) =>
+    createWorkoutRepository(userServices.store).save(run),
+  );
+  await pressControl('Run, Yesterday · 2.4 km · 13:20');
+  await screen.findByRole('img', { name: 'Map of your route, 2.40 km' });
+  return app;
+}
+
+it('shows no heart rate after the ring disconnects', async () => {
+  const { controls } = await runForOneMinute();
+  await screen.findByLabelText(/^Heart rate: \d+ bpm$/);
+
+  await act(() => controls.simulator.radio.setInRange(false));
+
+  expect(await screen.findByLabelText('Heart rate: Not measured')).toHaveTextContent('— bpm');
+});
+
+it('returns to a paused workout through the bar of another screen', async () => {
+  await runForOneMinute();
+  await pressControl('Pause');
+  await pressControl('Back');
+  await openScreen('Language');
+
+  await pressControl('Run, Paused');
+
+  expect(await screen.findByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+});
+
+it('offers to save a workout after process termination', async () => {
+  await restartApp(await runForOneMinute());
+
+  await pressControl('Save workout');
+
+  expect(await screen.findByLabelText('Duration 1:00')).toBeOnTheScreen();
+});
+
+it('changes the scale bar when the map is zoomed', async () => {
+  await openSavedRun();
+  await screen.findByText('500 m');
+
+  await pressControl('Zoom in');
+
+  expect(await screen.findByText('200 m')).toBeOnTheScreen();
+});
+
+it('shares a route as GPX', async () => {
+  const { controls } = await openSavedRun();
+
+  await pressControl('Share as GPX');
+
+  await waitFor(() =>
+    expect(controls.calls.sharedFiles).toEqual([
+      {
+        name: 'dawnring-run-2027-01-07.gpx',
+        mimeType: 'application/gpx+xml',
+        content: expect.stringContaining('<trkpt'),
+      },
+    ]),
+  );
+});
+
+it('invites a first workout after the only one is deleted', async () => {
+  await openSavedRun();
+
+  await pressControl('Delete workout');
+  await pressControl('Delete');
+
+  expect(await screen.findByText('Start your first workout')).toBeOnTheScreen();
+});

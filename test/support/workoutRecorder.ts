@@ -1,0 +1,37 @@
+/** @file A workout recorder with the production ring service, the simulated ring and a virtual clock. */
+
+import { createWorkoutRepository } from '../../src/data/repositories/workoutRepository';
+import { createWorkoutRecorder } from '../../src/services/workout/createWorkoutRecorder';
+import { startPairedRing } from './ring';
+import { createTestContext } from './userContext';
+
+/** Launches a recorder. After `dispose`, which writes nothing, a second call simulates process termination. */
+export async function launchRecorder({ context, ring }) {
+  const recorder = createWorkoutRecorder(context, { ring });
+  await recorder.start();
+  return recorder;
+}
+
+export async function beginWorkout(type, { storeHealthData = true, prepare = undefined } = {}) {
+  const { context, controls, clock } = await createTestContext({ storeHealthData });
+  const ring = await startPairedRing({ context, clock }, { storeHealthData, shouldImport: false });
+  const recorder = await launchRecorder({ context, ring });
+  await prepare?.({ context, controls, ring });
+  await recorder.begin(type);
+  await clock.advance(0);
+  return {
+    context,
+    controls,
+    ring,
+    recorder,
+    radio: controls.simulator.radio,
+    workouts: createWorkoutRepository(context.store),
+    advanceSeconds: (seconds) => clock.advance(seconds * 1000),
+    getLiveWorkout: () => recorder.state.getState().snapshot.workout,
+    async reconnectRing() {
+      controls.simulator.radio.setInRange(true);
+      await clock.runUntilSettled(ring.sync());
+      await clock.advance(3000);
+    },
+  };
+}
