@@ -54,13 +54,12 @@ const externalNights = readRecordings('spo2', 'ucddb-', nightSchema);
 /** Analyses one segment of every `periodMs`. */
 function analyzeNight(heartRateBpm: number[], periodMs: number): SegmentAnalysis[] {
   const readings = heartRateBpm.map((bpm, index) => ({ ts: index * MS_PER_SECOND, bpm }));
-  return range(0, readings.length, periodMs / MS_PER_SECOND).map((startIndex) =>
-    analyzeSegment(
-      readings
-        .slice(startIndex, startIndex + SEGMENT_DURATION_MS / MS_PER_SECOND)
-        .filter(({ bpm }) => bpm > 0),
-    ),
+  const segments = range(0, readings.length, periodMs / MS_PER_SECOND).map((startIndex) =>
+    readings
+      .slice(startIndex, startIndex + SEGMENT_DURATION_MS / MS_PER_SECOND)
+      .filter(({ bpm }) => bpm > 0),
   );
+  return segments.map((segment, index) => analyzeSegment(segment, segments[index - 1]));
 }
 
 /** A night without usable time has the rate 0, which is the worse error. */

@@ -16,6 +16,8 @@ const MIN_SLEEP_MIN = 240;
 const MIN_USABLE_MIN = 60;
 /** A sleep record that starts within this time continues the previous one. */
 const SLEEP_CONTINUATION_MS = MS_PER_HOUR;
+/** The ring reports a sleep in progress as ending at about the time of the sync. */
+const MIN_TIME_AWAKE_MS = 2 * MS_PER_MINUTE;
 
 export type NightResult = {
   night: StudyNight;
@@ -28,7 +30,7 @@ type SyncedData = {
   sleeps: readonly Sleep[];
   recordings: readonly NightRecording[];
   syncedAt: number;
-  isWearerAwake: boolean;
+  isAppInUse: boolean;
 };
 
 function getOverlapMin(ranges: readonly TimeRange[], otherRanges: readonly TimeRange[]): number {
@@ -72,13 +74,13 @@ function evaluateNight(
 
 /**
  * Returns at most one result per wake date, for its longest sleep. A sleep that may still continue
- * has no result, unless it already counts and the wearer is awake.
+ * has no result, unless it already counts and the wearer has opened the app.
  */
 export function listNightResults({
   sleeps,
   recordings,
   syncedAt,
-  isWearerAwake,
+  isAppInUse,
 }: SyncedData): NightResult[] {
   const listRecordings = (sleep: Sleep): NightRecording[] =>
     recordings.filter((recording) => hasOverlap(recording, sleep));
@@ -96,6 +98,7 @@ export function listNightResults({
     const sleep = greatest(sleepsOfDate, (candidate) => getDurationMin(candidate));
     if (!sleep) return evaluateNight(date, [], sleeplessRecordings);
     const result = evaluateNight(date, sleep.stages.filter(isAsleep), listRecordings(sleep));
-    return isFinal(sleep) || (isWearerAwake && result.night.outcome === 'counted') ? result : [];
+    const hasWoken = isAppInUse && syncedAt - sleep.end >= MIN_TIME_AWAKE_MS;
+    return isFinal(sleep) || (hasWoken && result.night.outcome === 'counted') ? result : [];
   });
 }

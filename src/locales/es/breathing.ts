@@ -1,7 +1,7 @@
 import type { breathing as english } from '../en/breathing';
 
 export const breathing: typeof english = {
-  title: 'Control de respiración',
+  title: 'Seguimiento respiratorio',
   intro: {
     title: '¿Es regular tu respiración por la noche?',
     message: 'Tres noches con tu anillo muestran con qué frecuencia se altera tu respiración.',
@@ -18,7 +18,7 @@ export const breathing: typeof english = {
       message:
         'Una noche puede gastar casi toda la batería del anillo, y el teléfono debe estar cerca.',
     },
-    needsStorage: 'El control de respiración necesita el almacenamiento para guardar tus noches.',
+    needsStorage: 'El seguimiento respiratorio necesita el almacenamiento para guardar tus noches.',
   },
   start: 'Empezar las 3 noches',
   startAgain: 'Empezar otra sesión',
@@ -123,7 +123,7 @@ export const breathing: typeof english = {
     title: 'Frecuencia respiratoria nocturna',
     description:
       'La estima con tu pulso durante 2 minutos por cada hora de reposo. Gasta algo de batería del anillo.',
-    openSettings: 'Abrir control de respiración',
+    openSettings: 'Abrir seguimiento respiratorio',
     missing: {
       unsupportedModel:
         'La frecuencia respiratoria necesita la señal de pulso detallada del Colmi R09.',

@@ -5,12 +5,12 @@ import { Mutex } from 'async-mutex';
 import { breathingStudyCollection } from '../../data/collections/breathingStudies';
 import { breathingSettingsValue } from '../../data/collections/breathingValues';
 import { sleepCorrectionCollection } from '../../data/collections/sleepCorrections';
+import type { Consent } from '../../domain/account/consent';
 import { openNight, stopOpenNights } from '../../domain/breathing/nightSchedule';
 import { isStreamMissing, type StreamSupport } from '../../domain/breathing/streamSupport';
 import { createStudy } from '../../domain/breathing/studyProgress';
 import { MS_PER_HOUR } from '../../domain/time/units';
 import type { Unsubscribe } from '../../types/subscription';
-import type { ConsentService } from '../consent/consentService';
 import type { SyncResult } from '../ring/RingService';
 import type { Lifecycle, UserContext } from '../UserContext';
 import type { BreathingContext } from './BreathingContext';
@@ -34,7 +34,12 @@ export type BreathingService = Required<Lifecycle> & {
 };
 
 type Dependencies = Pick<BreathingContext, 'ring' | 'history'> & {
-  consent: Pick<ConsentService, 'state'>;
+  consent: {
+    state: {
+      getState: () => { consent: Consent | null };
+      subscribe: (listener: () => void) => Unsubscribe;
+    };
+  };
 };
 
 export function createBreathingService(

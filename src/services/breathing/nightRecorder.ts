@@ -7,11 +7,7 @@ import {
   getNextSegmentStart,
   isFullSegment,
 } from '../../domain/breathing/batteryBudget';
-import {
-  SEGMENT_DURATION_MS,
-  type NightRecording,
-  type Segment,
-} from '../../domain/breathing/nightRecording';
+import { SEGMENT_DURATION_MS, type NightRecording } from '../../domain/breathing/nightRecording';
 import { findOpenNight, openNight, wasStoppedDuring } from '../../domain/breathing/nightSchedule';
 import { estimateBreathingRate } from '../../domain/breathing/signal/breathingRate';
 import { analyzeSegment } from '../../domain/breathing/signal/cyclicVariation';
@@ -32,6 +28,20 @@ import { appendRateRecording, updateNight, updateNights } from './checkpointWrit
 import { requestPulseFrames } from './pulseRequest';
 
 const REQUESTS_PER_SEGMENT = SEGMENT_DURATION_MS / (REQUEST_DURATION_SEC * MS_PER_SECOND);
+
+type SegmentMeasurements = {
+  pulseRates: PulseRateReading[];
+  batteryUsedPct: number;
+  breathsPerMin: number | null;
+};
+
+type NightRecorder = {
+  /**
+   * Records and stores the next segment of `night` if it is due. Resolves to the instant at which
+   * to call again, or to null if the next ring notification is early enough.
+   */
+  continueNight: (night: NightRecording, signal: AbortSignal) => Promise<number | null>;
+};
 
 /** The night that an active study may record now. It opens by itself during the usual sleep hours. */
 export async function resolveOpenNight({
@@ -64,9 +74,7 @@ async function recordSegment(
   context: BreathingContext,
   initialBatteryPct: number,
   signal: AbortSignal,
-): Promise<{ segment: Segment; breathsPerMin: number | null }> {
-  const { clock } = context.platform;
-  const start = clock.getNow();
+): Promise<SegmentMeasurements> {
   const pulseRates: PulseRateReading[] = [];
   const breathingRates: (number | null)[] = [];
   let batteryUsedPct = 0;
@@ -77,40 +85,41 @@ async function recordSegment(
     if (!wave) break;
     const beats = findCleanBeats(wave);
     pulseRates.push(...listPulseRates(wave.start, beats));
-
-    const battery = await readBattery(context);
     breathingRates.push(estimateBreathingRate(beats));
+
+    const battery = signal.aborted ? null : await readBattery(context);
     if (battery) batteryUsedPct = initialBatteryPct - battery.percent;
     if (!battery || !canRecordOnBattery(battery)) break;
   }
-  return {
-    segment: { start, end: clock.getNow(), batteryUsedPct, ...analyzeSegment(pulseRates) },
-    breathsPerMin: median(breathingRates) ?? null,
-  };
+  return { pulseRates, batteryUsedPct, breathsPerMin: median(breathingRates) ?? null };
 }
 
-/**
- * Records and stores the next segment of `night` if it is due. Resolves to the instant at which to
- * call again, or to null if the next ring notification is early enough.
- */
-export async function continueNight(
-  context: BreathingContext,
-  night: NightRecording,
-  signal: AbortSignal,
-): Promise<number | null> {
+export function createNightRecorder(context: BreathingContext): NightRecorder {
   const { store, platform } = context;
-  const battery = await readBattery(context);
-  if (!battery || battery.isCharging) return null;
-  if (!canRecordOnBattery(battery)) {
-    await updateNight(store, night.date, () => ({ hasReachedBatteryLimit: true }));
-    return null;
-  }
-  const now = platform.clock.getNow();
-  const segmentStart = getNextSegmentStart(night, battery.percent, now);
-  if (segmentStart > now) return segmentStart;
+  let previousPulseRates: PulseRateReading[] = [];
 
-  const { segment, breathsPerMin } = await recordSegment(context, battery.percent, signal);
-  await updateNight(store, night.date, ({ segments }) => ({ segments: [...segments, segment] }));
-  if (await readIsRateEnabled(store)) await appendRateRecording(store, segment, breathsPerMin);
-  return isFullSegment(segment) ? segment.end : null;
+  return {
+    async continueNight(night, signal) {
+      const battery = await readBattery(context);
+      if (!battery || battery.isCharging) return null;
+      if (!canRecordOnBattery(battery)) {
+        await updateNight(store, night.date, () => ({ hasReachedBatteryLimit: true }));
+        return null;
+      }
+      const start = platform.clock.getNow();
+      const dueAt = getNextSegmentStart(night, battery.percent, start);
+      if (dueAt > start) return dueAt;
+
+      const measurements = await recordSegment(context, battery.percent, signal);
+      const { pulseRates, batteryUsedPct, breathsPerMin } = measurements;
+      const analysis = analyzeSegment(pulseRates, previousPulseRates);
+      const segment = { start, end: platform.clock.getNow(), batteryUsedPct, ...analysis };
+      previousPulseRates = pulseRates;
+      await updateNight(store, night.date, ({ segments }) => ({
+        segments: [...segments, segment],
+      }));
+      if (await readIsRateEnabled(store)) await appendRateRecording(store, segment, breathsPerMin);
+      return isFullSegment(segment) ? segment.end : null;
+    },
+  };
 }

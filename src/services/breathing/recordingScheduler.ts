@@ -10,7 +10,7 @@ import type { StreamSupport } from '../../domain/breathing/streamSupport';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../domain/time/units';
 import type { Unsubscribe } from '../../types/subscription';
 import type { BreathingContext } from './BreathingContext';
-import { continueNight, resolveOpenNight } from './nightRecorder';
+import { createNightRecorder, resolveOpenNight } from './nightRecorder';
 import { isRateRecordingDue, recordBreathingRate } from './rateRecorder';
 import { runSensorTask } from './sensorTask';
 import { probeStreamSupport } from './streamProbe';
@@ -33,6 +33,7 @@ type RecordingScheduler = {
 export function createRecordingScheduler(context: BreathingContext): RecordingScheduler {
   const { ring, platform } = context;
   const { clock } = platform;
+  const recorder = createNightRecorder(context);
   const mutex = new Mutex();
   const controllers = new Set<AbortController>();
   let rest: RestPeriod | null = null;
@@ -64,7 +65,7 @@ export function createRecordingScheduler(context: BreathingContext): RecordingSc
     if (support !== 'supported' || signal.aborted) return null;
 
     if (night)
-      return runSensorTask(context, controller, () => continueNight(context, night, signal));
+      return runSensorTask(context, controller, () => recorder.continueNight(night, signal));
     await runSensorTask(context, controller, () => recordBreathingRate(context, signal));
     return null;
   }

@@ -52,7 +52,7 @@ async function importNights(
       sleeps: sleeps.filter(({ end }) => end > study.startedAt),
       recordings,
       syncedAt,
-      isWearerAwake: platform.appState.getState().isForeground,
+      isAppInUse: platform.appState.getState().isForeground,
     });
     await store.getRepository(breathingStudyCollection).put([applyNightResults(study, results)]);
   }

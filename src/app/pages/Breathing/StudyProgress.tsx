@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { canRecordOnBattery } from '../../../domain/breathing/batteryBudget';
 import { STUDY_NIGHT_COUNT, type BreathingStudy } from '../../../domain/breathing/breathingStudy';
 import { wasStoppedDuring } from '../../../domain/breathing/nightSchedule';
+import { listCountedNights } from '../../../domain/breathing/studyProgress';
 import type { BreathingOverview } from '../../../services/breathing/breathingOverview';
 import type { RingState } from '../../../services/ring/RingService';
 import { Headline } from '../../components/Headline';
@@ -35,11 +36,12 @@ export function StudyProgress({ study, overview }: Props): ReactElement {
   const { formatTime } = useFormatter();
   const status = useRingState((ringState) => getStatus(overview, ringState));
   const { openNight, usualSleepRange } = overview;
+  const earlierNights = listCountedNights(study).filter(({ date }) => date !== openNight?.date);
   return (
     <>
       <Headline
         title={t('breathing.progress.title', {
-          night: study.nightsDone + 1,
+          night: earlierNights.length + 1,
           total: STUDY_NIGHT_COUNT,
         })}
         message={t(`breathing.progress.status.${status}`, {

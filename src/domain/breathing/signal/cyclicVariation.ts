@@ -30,6 +30,10 @@ const MIN_PROMINENCE_BPM = 1;
 const MIN_RELATIVE_PROMINENCE = 1.5;
 /** A train is scored by its most similar four consecutive surges, which form three pairs. */
 const SCORED_PAIR_COUNT = 3;
+/** Keeps a train that crosses a segment boundary from being cut into parts too short to count. */
+const SEGMENT_OVERLAP_MS = 180_000;
+/** The overlap lengthens trains, which raises the best similarity that occurs by chance. */
+const OVERLAP_SIMILARITY_PENALTY = 0.05;
 
 /** The largest drop from the peak in `direction` before a higher value occurs. */
 function measureDrop(values: number[], peakIndex: number, direction: 1 | -1): number {
@@ -86,13 +90,24 @@ function findSurgeTrains({ start, bpmBySecond }: PulseRateRun): SurgeTrain[] {
     }));
 }
 
-export function analyzeSegment(readings: readonly PulseRateReading[]): SegmentAnalysis {
-  const runs = buildPulseRateRuns(readings);
+/** The trains can repeat surges of the previous segment. The usable ranges never overlap it. */
+export function analyzeSegment(
+  readings: readonly PulseRateReading[],
+  previousReadings: readonly PulseRateReading[] = [],
+): SegmentAnalysis {
+  const segmentStart = readings[0]?.ts ?? Infinity;
+  const overlap = previousReadings.filter(({ ts }) => ts >= segmentStart - SEGMENT_OVERLAP_MS);
+  const runs = buildPulseRateRuns([...overlap, ...readings]);
+  const penalty = overlap.length > 0 ? OVERLAP_SIMILARITY_PENALTY : 0;
   return {
-    usableRanges: runs.map(({ start, bpmBySecond }) => ({
-      start,
-      end: start + bpmBySecond.length * MS_PER_SECOND,
-    })),
-    trains: runs.flatMap(findSurgeTrains),
+    usableRanges: runs
+      .map(({ start, bpmBySecond }) => ({
+        start: Math.max(start, segmentStart),
+        end: start + bpmBySecond.length * MS_PER_SECOND,
+      }))
+      .filter(({ start, end }) => start < end),
+    trains: runs
+      .flatMap(findSurgeTrains)
+      .map((train) => ({ ...train, similarity: train.similarity - penalty })),
   };
 }

@@ -1,5 +1,7 @@
 /** @file Decides which of a night's pulse surges count as breathing disturbances. */
 
+import { sort } from 'd3-array';
+
 import type { SurgeTrain } from '../nightRecording';
 
 export type DisturbanceThresholds = {
@@ -9,13 +11,16 @@ export type DisturbanceThresholds = {
   relaxation: number;
 };
 
-const DEFAULT_THRESHOLDS: DisturbanceThresholds = { strictSimilarity: 0.59, relaxation: 0.01 };
+const DEFAULT_THRESHOLDS: DisturbanceThresholds = { strictSimilarity: 0.6, relaxation: 0.015 };
 const MIN_SIMILARITY = 0.45;
+/** Closer surges are one surge, found in two overlapping segments. */
+const MIN_EVENT_INTERVAL_MS = 20_000;
 
 function listSurgeTimes(trains: readonly SurgeTrain[], minSimilarity: number): number[] {
-  return trains.flatMap(({ similarity, surgeTimes }) =>
-    similarity >= minSimilarity ? surgeTimes : [],
+  const times = sort(
+    trains.flatMap(({ similarity, surgeTimes }) => (similarity >= minSimilarity ? surgeTimes : [])),
   );
+  return times.filter((ts, index) => ts - (times[index - 1] ?? -Infinity) >= MIN_EVENT_INTERVAL_MS);
 }
 
 /**
