@@ -1,5 +1,6 @@
 /** @file The panel's sections, from top to bottom. */
 
+import { BreathingSection } from './BreathingSection';
 import { ClockSection } from './ClockSection';
 import { ErrorSection } from './ErrorSection';
 import { LocationSection } from './LocationSection';
@@ -13,6 +14,7 @@ export const PANEL_SECTIONS = [
   ClockSection,
   RingSection,
   WearerSection,
+  BreathingSection,
   PhoneSection,
   LocationSection,
   ErrorSection,

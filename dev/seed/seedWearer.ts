@@ -4,6 +4,7 @@ import type { ConsentChoice } from '../../src/domain/account/consent';
 import { MS_PER_DAY } from '../../src/domain/time/units';
 import type { UserServices } from '../../src/services/createUserServices';
 import type { DevControls } from '../createDevPlatform';
+import { seedBreathingStudy } from './seedBreathingStudy';
 import type { SeedContext } from './SeedContext';
 import { seedProfile } from './seedProfile';
 import { seedRing } from './seedRing';
@@ -16,6 +17,7 @@ export type SeedOptions = { dayCount?: number } & Partial<Pick<ConsentChoice, 'a
 const SEED_FUNCTIONS: ((context: SeedContext) => Promise<void>)[] = [
   seedProfile,
   seedRing,
+  seedBreathingStudy,
   seedWorkouts,
 ];
 

@@ -1,0 +1,76 @@
+import { screen } from '@testing-library/react-native';
+
+import { listUserDocuments } from '../support/firestore';
+import { openScreen, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { pairRing } from '../support/ring';
+
+async function openActiveStudy() {
+  const app = await renderApp({
+    async prepare(phone) {
+      await pairRing(phone, { shouldImport: false });
+      await phone.userServices.breathing.startStudy();
+      await phone.userServices.accountSync.syncNow();
+    },
+  });
+  await openScreen('Breathing');
+  return app;
+}
+
+it('offers pairing instead of the start button without a ring', async () => {
+  await renderApp();
+
+  await openScreen('Breathing');
+
+  await screen.findByRole('heading', { name: 'How steady is your breathing at night?' });
+  expect(screen.getByRole('button', { name: 'Pair ring' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Start 3-night session' })).not.toBeOnTheScreen();
+});
+
+it('says that a study needs storage when consent is off', async () => {
+  await renderApp({ consent: { storeHealthData: false, aiInsights: false } });
+
+  await openScreen('Breathing');
+
+  expect(await screen.findByText(/needs storage to keep its nights/)).toBeOnTheScreen();
+});
+
+it('shows until when it monitors after the wearer goes to bed', async () => {
+  await openActiveStudy();
+
+  await pressControl('I’m going to bed now');
+
+  expect(await screen.findByText(/^Monitoring until 17:3\d/)).toBeOnTheScreen();
+});
+
+it('lists a cancelled study without a result', async () => {
+  await openActiveStudy();
+
+  await pressControl('Cancel session');
+  await pressControl('End session');
+  await pressControl('Past sessions');
+  await pressControl('Jan 8, 2027, Ended after 0 of 3 nights');
+
+  expect(await screen.findByRole('heading', { name: 'No result' })).toBeOnTheScreen();
+});
+
+it('keeps the overnight breathing rate off after a restart', async () => {
+  const app = await renderApp();
+  await openScreen('Breathing');
+  await pressControl('Overnight breathing rate', 'switch');
+  await screen.findByRole('switch', { checked: false });
+
+  await restartApp(app);
+  await openScreen('Breathing');
+
+  expect(await screen.findByRole('switch', { name: 'Overnight breathing rate' })).not.toBeChecked();
+});
+
+it('uploads the study to the account of its owner', async () => {
+  const { userServices } = await openActiveStudy();
+
+  const documents = await listUserDocuments(userServices.user.id);
+
+  expect(documents.filter(({ path }) => path.includes('breathingStudies/'))).toMatchObject([
+    { data: { state: 'active' } },
+  ]);
+});
