@@ -1,7 +1,8 @@
 /** @file Renders the whole app on stand-ins and the Firebase emulators. */
 
 import { randomUUID } from 'node:crypto';
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { getReactNativePersistence } from 'firebase/auth';
 
 import { StepperTimePicker } from '../../dev/StepperTimePicker';
@@ -10,6 +11,8 @@ import { navigationRef } from '../../src/app/navigation/navigationRef';
 import { createMemoryKeyValueStore } from '../../src/data/store/memoryKeyValueStore';
 import { readBasemap } from './basemap';
 import { onboardUser, startPhone, stopPhone } from './phone';
+
+const TAB_SWITCH_DELAY_MS = 100;
 
 /**
  * Signs a new user in with `consent`, unless `isSignedOut` is set. `prepare` receives the app before
@@ -52,8 +55,11 @@ export async function fillField(label, text) {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
-export function openTab(name) {
-  return pressControl(name, 'tab');
+export async function openTab(name) {
+  const tab = await screen.findByRole('tab', { name });
+  await fireEvent.press(tab);
+  // The tab navigator updates its state in a timer after each switch.
+  await act(() => setTimeout(TAB_SWITCH_DELAY_MS));
 }
 
 export async function openScreen(routeName, params = undefined) {
