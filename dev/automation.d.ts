@@ -3,6 +3,7 @@
 import type { navigationRef } from '../src/app/navigation/navigationRef';
 import type { Services } from '../src/services/createServices';
 import type { DevControls } from './createDevPlatform';
+import type { skipStudyNight } from './seed/skipStudyNight';
 import type { WearerSeeder } from './seed/wearerSeeder';
 
 declare global {
@@ -15,5 +16,6 @@ declare global {
     controls: DevControls;
     navigation: typeof navigationRef;
     seeder: WearerSeeder;
+    skipStudyNight: typeof skipStudyNight;
   };
 }

@@ -13,12 +13,15 @@ import { createServices } from '../src/services/createServices';
 import { mountPanel } from './browser/mountPanel';
 import { registerFontWeights } from './browser/registerFontWeights';
 import { rejectRequestsWhileOffline } from './browser/rejectRequestsWhileOffline';
+import { resetButtonAlignment } from './browser/resetButtonAlignment';
 import { loadSimulation, saveSimulationOnPageHide } from './browser/savedSimulation';
 import { createRunningClock } from './clock/runningClock';
 import { createDevPlatform } from './createDevPlatform';
+import { fetchBasemap } from './location/fetchBasemap';
 import { DevPanel } from './panel/DevPanel';
 import { PANEL_SECTIONS } from './panel/panelSections';
 import { SeedingScreen } from './seed/SeedingScreen';
+import { skipStudyNight } from './seed/skipStudyNight';
 import { startWearerSeeder } from './seed/wearerSeeder';
 import { createRingSimulator } from './simulator/ringSimulator';
 import { StepperTimePicker } from './StepperTimePicker';
@@ -37,14 +40,16 @@ const { platform, controls } = createDevPlatform({
   keyValueStore: AsyncStorage,
   authPersistence: isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),
   appName: 'dev',
+  readBasemap: fetchBasemap,
 });
 const services = createServices({ ...platform, TimePicker: StepperTimePicker });
 const seeder = startWearerSeeder(services, controls);
 
-globalThis.dawnring = { services, controls, navigation: navigationRef, seeder };
+globalThis.dawnring = { services, controls, navigation: navigationRef, seeder, skipStudyNight };
 
 if (isBrowser) {
   registerFontWeights();
+  resetButtonAlignment();
   rejectRequestsWhileOffline(platform.connectivity);
   saveSimulationOnPageHide(controls);
   if (!globalThis.dawnringHidesPanel) mountPanel({ controls, services });

@@ -13,7 +13,8 @@ const PANEL_ROOT_ID = 'dev-panel';
 
 // The body is the frame because modals are appended to it. Containment confines their fixed position.
 const STYLE_SHEET = `
-  #${PANEL_ROOT_ID} { position: fixed; inset: 0; z-index: 10000; display: flex; pointer-events: none; }
+  #${PANEL_ROOT_ID} { position: fixed; inset: 0; z-index: 10000; pointer-events: none; }
+  #${PANEL_ROOT_ID} > * { pointer-events: auto; }
   @media (min-width: ${MIN_DOCKED_WINDOW_WIDTH}px) {
     html {
       width: ${PHONE.width}px;

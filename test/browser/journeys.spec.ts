@@ -1,0 +1,54 @@
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { expect, test } from '@playwright/test';
+
+import { TEST_LOGINS } from '../../dev/seed/testLogins';
+import { openApp } from '../../scripts/screenshots/appDriver';
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function fillCredentials(page, { email, password }) {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('textbox', { name: 'Password' }).fill(password);
+}
+
+test('a new user signs up, consents, pairs a ring and sees last night', async ({ page }) => {
+  await openApp(page);
+
+  await pressButton(page, 'Create an account');
+  await page.getByRole('button', { name: 'Create account' }).waitFor();
+  await fillCredentials(page, { email: `${randomUUID()}@example.com`, password: randomUUID() });
+  await pressButton(page, 'Create account');
+  await page.getByRole('switch', { name: 'Store health data' }).click();
+  await pressButton(page, 'Continue');
+  await pressButton(page, /^R09_4F2A/);
+  await pressButton(page, 'Import my days');
+  await page.getByRole('tab', { name: 'Sleep' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Stages' })).toBeVisible();
+  await expect(page.getByLabel('Sleep stages from 23:06 to 07:09').last()).toBeVisible();
+});
+
+test("the wearer login shows a night older than the ring's log, also after a reload", async ({
+  page,
+}) => {
+  async function expectHistoryAndConnectedRing() {
+    await page.getByRole('tab', { name: 'Sleep' }).click();
+    for (let dayCount = 0; dayCount < 8; dayCount += 1) await pressButton(page, 'Previous day');
+    await expect(page.getByLabel('Sleep stages from 22:38 to 07:12').last()).toBeVisible();
+    await page.getByRole('tab', { name: 'Today' }).click();
+    await expect(page.getByRole('button', { name: 'Ring: 70% battery' })).toBeVisible();
+  }
+
+  execFileSync('npm', ['run', '-s', 'dev:logins']);
+  await openApp(page);
+
+  await fillCredentials(page, TEST_LOGINS.wearer);
+  await pressButton(page, 'Sign in');
+  await expectHistoryAndConnectedRing();
+
+  await page.reload();
+  await expectHistoryAndConnectedRing();
+});
