@@ -1,11 +1,106 @@
 /** @file The Sleep tab. */
 
-import type { ReactElement } from 'react';
+import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import type { LocalDate } from '../../../domain/time/localDate';
+import { MISSING_VALUE } from '../../../services/language/formatter';
+import { loadSleepDay, SLEEP_DAY_SOURCES } from '../../../services/sleep/sleepDay';
+import { Dial } from '../../components/Dial';
+import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/screen/Screen';
+import { useToday } from '../../hooks/useNow';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { NoRingScreen } from '../Ring/NoRingScreen';
+import { RingNotices } from '../Ring/RingNotices';
+import { RingStatusPill } from '../Ring/RingStatusPill';
+import { useIsRingPaired, useRingRefresh } from '../Ring/useRing';
+import { NightPicker } from './NightPicker';
+import { NoSleepContent } from './NoSleepContent';
+import { RoutineSection } from './RoutineSection';
+import { SleepDetailCards } from './SleepDetailCards';
+import { SleepDial } from './SleepOverview';
+import { TrendsSection } from './TrendsSection';
+import { useSelectedDate, type SleepRouteParams } from './useSelectedDate';
 
-export function SleepScreen(): ReactElement {
+type Props = StaticScreenProps<SleepRouteParams>;
+
+export function SleepScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
-  return <Screen isRoot hasBrandRing title={t('common.tabs.sleep')} />;
+  const today = useToday();
+  const isPaired = useIsRingPaired();
+  const refresh = useRingRefresh();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [selectedSleepId, setSelectedSleepId] = useState<string>();
+  const [selectedDate, setSelectedDate] = useSelectedDate(route.params);
+  const query = useStoreQuery({
+    key: ['sleepDay', today, selectedDate],
+    sources: SLEEP_DAY_SOURCES,
+    load: (services) => loadSleepDay(services, selectedDate),
+  });
+
+  const title = t('common.tabs.sleep');
+  const day = query.data;
+  const detail =
+    day?.details.find(({ sleep }) => sleep.id === selectedSleepId) ??
+    day?.details.find(({ sleep }) => sleep.id === day.brief?.sleep.id) ??
+    day?.details[0];
+
+  function selectDate(date: LocalDate): void {
+    setSelectedSleepId(undefined);
+    setSelectedDate(date);
+  }
+
+  function selectSleep(sleepId: string): void {
+    setSelectedSleepId(sleepId);
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  if (!isPaired && day?.recordedDates === null) return <NoRingScreen title={title} sky="night" />;
+
+  return (
+    <Screen
+      isRoot
+      sky="night"
+      title={title}
+      refresh={refresh}
+      scrollRef={scrollRef}
+      hasBrandRing={!detail && !query.isPending}
+      hero={
+        detail ? (
+          <SleepDial sleep={detail.sleep} />
+        ) : (
+          query.isPending && <Dial value={MISSING_VALUE} label={t('sleep.score')} progress={0} />
+        )
+      }
+      headerAction={
+        day?.recordedDates ? (
+          <NightPicker date={day.date} recordedDates={day.recordedDates} onChange={selectDate} />
+        ) : (
+          <RingStatusPill />
+        )
+      }
+    >
+      <QueryContent query={query}>
+        {(loadedDay) =>
+          detail ? (
+            <>
+              <RingNotices />
+              <SleepDetailCards day={loadedDay} detail={detail} onSelectSleep={selectSleep} />
+            </>
+          ) : (
+            <NoSleepContent day={loadedDay} onSelectDate={selectDate} />
+          )
+        }
+      </QueryContent>
+      {day?.recordedDates && (
+        <>
+          <RoutineSection />
+          <TrendsSection />
+        </>
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,98 @@
+/** @file Explains why a date has no sleep and offers the next step. */
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { colors } from '../../../config/tokens';
+import type { LocalDate } from '../../../domain/time/localDate';
+import { getLocalDate } from '../../../domain/time/timeZone';
+import type { SleepDay } from '../../../services/sleep/sleepDay';
+import { Button } from '../../components/Button';
+import { Headline } from '../../components/Headline';
+import { Notice } from '../../components/Notice';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
+import { useTimeZone, useToday } from '../../hooks/useNow';
+import { RingNotices } from '../Ring/RingNotices';
+import { useIsRingPaired, useRingState } from '../Ring/useRing';
+import { DeletedSleepNotice } from './SleepRows';
+
+const MIN_NIGHT_BATTERY_PCT = 20;
+
+function ChargeNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatter();
+  const battery = useRingState((state) =>
+    state.connection === 'connected' ? state.battery : null,
+  );
+  if (!battery) return null;
+
+  const isEnough = battery.percent >= MIN_NIGHT_BATTERY_PCT;
+  return (
+    <Notice
+      icon={isEnough ? 'battery-half-outline' : 'battery-dead-outline'}
+      iconColor={isEnough ? colors.positive : colors.warning}
+      title={t(isEnough ? 'sleep.empty.enoughCharge' : 'sleep.empty.lowCharge')}
+      message={t('sleep.empty.battery', { percent: formatPercent(battery.percent) })}
+    />
+  );
+}
+
+function NoSleepReason({ date }: { date: LocalDate }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const timeZone = useTimeZone();
+  const hasStorageConsent = useHasStorageConsent();
+  const isPaired = useIsRingPaired();
+  const isSyncing = useRingState(({ syncProgress }) => syncProgress !== null);
+  const isUnread = useRingState(
+    ({ lastSyncAt, failedLogTypes }) =>
+      failedLogTypes.includes('sleep') ||
+      lastSyncAt === null ||
+      getLocalDate(lastSyncAt, timeZone) < date,
+  );
+
+  if (!hasStorageConsent)
+    return (
+      <Headline title={t('sleep.empty.storageTitle')} message={t('sleep.empty.storageMessage')} />
+    );
+  if (isPaired && isUnread) {
+    const state = isSyncing ? 'syncing' : 'unread';
+    return (
+      <Headline title={t(`sleep.empty.${state}Title`)} message={t(`sleep.empty.${state}Message`)} />
+    );
+  }
+  if (date < today)
+    return <Headline title={t('sleep.empty.pastTitle')} message={t('sleep.empty.pastMessage')} />;
+  return (
+    <>
+      <Headline title={t('sleep.empty.title')} message={t('sleep.empty.message')} />
+      <ChargeNotice />
+    </>
+  );
+}
+
+type Props = { day: SleepDay; onSelectDate: (date: LocalDate) => void };
+
+export function NoSleepContent({
+  day: { date, recordedDates, deletedSessions },
+  onSelectDate,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {deletedSessions.length === 0 && <NoSleepReason date={date} />}
+      {deletedSessions.map((session) => (
+        <DeletedSleepNotice key={session.id} session={session} />
+      ))}
+      <RingNotices />
+      {recordedDates && recordedDates.to < date && (
+        <Button
+          variant="secondary"
+          label={t('sleep.empty.showLatest')}
+          onPress={() => onSelectDate(recordedDates.to)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+/** @file The heart rate, HRV, blood oxygen and breathing rate of one sleep. */
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SleepDay, SleepDetail } from '../../../services/sleep/sleepDay';
+import { useSleepClock } from '../../components/charts/useSleepClock';
+import { SectionTitle } from '../../components/Headline';
+import { SampleChartCard } from '../Metrics/SampleChartCard';
+
+type Props = SleepDetail & Pick<SleepDay, 'baselines'>;
+
+export function OvernightCharts({ sleep, samples, baselines }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime, xTicks } = useSleepClock(sleep);
+  const timeAxis = { range: { start: sleep.start, end: sleep.end }, formatTime, xTicks };
+  // A nap often falls between two hourly readings, which is not worth an empty chart.
+  const isShown = (type: keyof typeof samples): boolean =>
+    sleep.score !== null || samples[type].length > 0;
+
+  return (
+    <>
+      <SectionTitle title={t('sleep.vitals')} />
+      <SampleChartCard
+        {...timeAxis}
+        metric="overnightHr"
+        samples={samples.hr}
+        average={sleep.avgHr}
+      />
+      {isShown('hrv') && (
+        <SampleChartCard
+          {...timeAxis}
+          metric="hrv"
+          samples={samples.hrv}
+          average={sleep.avgHrv}
+          baseline={baselines.hrv}
+        />
+      )}
+      {isShown('spo2') && (
+        <SampleChartCard
+          {...timeAxis}
+          metric="spo2"
+          samples={samples.spo2}
+          average={sleep.avgSpo2}
+        />
+      )}
+      {isShown('resp') && (
+        <SampleChartCard
+          {...timeAxis}
+          metric="breathingRate"
+          samples={samples.resp}
+          average={sleep.avgResp}
+          baseline={baselines.resp}
+        />
+      )}
+    </>
+  );
+}
