@@ -138,7 +138,7 @@ describe('network failures', () => {
     await expect(phone.accountSync.syncNow()).rejects.toThrow('timeoutMs=30000');
   });
 
-  it('does not repeat a commit whose response was lost', async () => {
+  async function loseCommitResponse() {
     const phone = await signUpPhone();
     await phone.samples.put([RING_SAMPLE]);
     const requests = interceptRequests(async (request, sendRequest) => {
@@ -146,6 +146,17 @@ describe('network failures', () => {
       return isCommit(request) ? Promise.reject(new TypeError('fetch failed')) : response;
     });
     await expect(phone.accountSync.syncNow()).rejects.toThrow();
+    return { phone, requests };
+  }
+
+  it('logs an upload whose response was lost', async () => {
+    const { phone } = await loseCommitResponse();
+
+    expect((await phone.uploadLog.list())[0]).toMatchObject({ kind: 'samples', count: 1 });
+  });
+
+  it('does not repeat a commit whose response was lost', async () => {
+    const { phone, requests } = await loseCommitResponse();
 
     await phone.accountSync.syncNow();
 

@@ -58,14 +58,17 @@ async function commitBatch(
   consentVersion: number,
 ): Promise<boolean> {
   const recordCounts = countByCollection(batch);
+  for (const [collectionName, recordCount] of recordCounts) {
+    await uploadLog.record(collectionName, recordCount);
+  }
+  replica.assertOpen();
   try {
     if (batch.writes.length > 0) await documents.commit(batch.writes, consentVersion);
   } catch (error) {
     if (isRefusal(error)) return false;
     throw error;
   }
-  for (const [collectionName, recordCount] of recordCounts) {
-    await uploadLog.record(collectionName, recordCount);
+  for (const collectionName of recordCounts.keys()) {
     // Counting its own commit keeps the phone from downloading what it has just sent.
     const revision = (cursors.find(collectionName)?.revision ?? 0) + 1;
     await cursors.update(collectionName, { revision });
@@ -76,8 +79,7 @@ async function commitBatch(
 
 /** A later edit or a tombstone in the account settles `entry`. Otherwise the write is invalid. */
 async function handleRefusal(session: SyncSession, entry: QueueEntry): Promise<void> {
-  const { replica, queue, documents, uploadLog } = session;
-  await uploadLog.record(entry.collectionName);
+  const { replica, queue, documents } = session;
   const definition = findUploadedCollection(entry.collectionName);
   const document = await documents.read(entry.collectionName, entry.recordId).catch((error) => {
     if (isRefusal(error)) return null;

@@ -27,7 +27,7 @@ export const uploadLogValue: ValueDefinition<UploadLogEntry[]> = {
 };
 
 export type UploadLog = {
-  /** Never rejects, so that a logging failure does not repeat a request. */
+  /** Call it before the request, so that a lost response hides nothing. It never rejects. */
   record: (kind: string, count?: number) => Promise<void>;
   /** Newest first. */
   list: () => Promise<UploadLogEntry[]>;

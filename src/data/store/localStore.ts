@@ -83,9 +83,12 @@ export function createLocalStore(
       jsonStore: healthDiskStore,
       getTable: (collection) =>
         createTable(collection, collection.requiresConsent ? healthDiskStore : generalDiskStore),
+      assertOpen() {
+        if (replica !== createdReplica) throw new StoreClosedError('the replica is closed');
+      },
       runExclusive: (operation) =>
         writeMutex.runExclusive(() => {
-          if (replica !== createdReplica) throw new StoreClosedError('the replica is closed');
+          createdReplica.assertOpen();
           return operation();
         }),
       emitChange: (name) => void events.emit('change', name),

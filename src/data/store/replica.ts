@@ -15,6 +15,7 @@ export type Replica = {
   getTable: <Row extends StoredRecord>(collection: Collection<Row>) => Table<Row>;
   /** Holds the store's write lock. It rejects with `StoreClosedError` once the replica is closed. */
   runExclusive: <Result>(operation: () => Promise<Result>) => Promise<Result>;
+  assertOpen: () => void;
   emitChange: (name: string) => void;
 };
 

@@ -58,14 +58,14 @@ export function createConsentService(
   const requestMutex = new Mutex();
 
   async function writeConsent(consent: Consent): Promise<void> {
-    await documents.writeConsent(consent);
     await uploadLog.record('consent');
+    await documents.writeConsent(consent);
   }
 
   async function sendWithdrawal({ scope, consentVersion }: PendingWithdrawal): Promise<void> {
     if (scope === 'storeHealthData') {
-      await functions.withdrawConsent({ consentVersion });
       await uploadLog.record('withdrawal');
+      await functions.withdrawConsent({ consentVersion });
     } else {
       const document = await documents.readConsent();
       if (document?.aiInsights) await writeConsent({ ...document, aiInsights: false });

@@ -24,8 +24,8 @@ export function createUserDocumentSync(
 
   async function uploadLocale(writeDocument: (locale: Locale) => Promise<void>): Promise<void> {
     const { locale } = language.state.getState();
-    await writeDocument(locale);
     await uploadLog.record('account');
+    await writeDocument(locale);
     await uploadedLocale.write(locale);
   }
 
