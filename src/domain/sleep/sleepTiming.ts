@@ -4,9 +4,12 @@ import { least, sum } from 'd3-array';
 import { median } from 'simple-statistics';
 
 import { getMinuteOfDayAtOffset, getUtcOffsetMin } from '../time/timeZone';
-import { MINUTES_PER_DAY, MS_PER_MINUTE } from '../time/units';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE } from '../time/units';
 import type { SleepRecord } from './sleepSession';
 import { getSleepStatistics } from './sleepStatistics';
+
+const DAYTIME_START_MINUTE = 6 * MINUTES_PER_HOUR;
+const DAYTIME_END_MINUTE = 18 * MINUTES_PER_HOUR;
 
 /**
  * A sleep stores only the offset at its end. If `timeZone` agrees with it, the zone supplies the
@@ -24,6 +27,11 @@ export function getSleepMinuteOfDay(sleep: SleepRecord, ts: number, timeZone: st
 export function getSleepOnset({ start, stages }: SleepRecord): number {
   const { latencyMin } = getSleepStatistics(stages);
   return stages[0] && latencyMin !== null ? stages[0].start + latencyMin * MS_PER_MINUTE : start;
+}
+
+export function isDaytimeSleep({ start, utcOffsetMin }: SleepRecord): boolean {
+  const startMinute = getMinuteOfDayAtOffset(start, utcOffsetMin);
+  return startMinute >= DAYTIME_START_MINUTE && startMinute < DAYTIME_END_MINUTE;
 }
 
 export function wrapMinuteOfDay(minutes: number): number {

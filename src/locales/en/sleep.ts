@@ -90,7 +90,7 @@ export const sleep = {
     debt: 'Sleep debt',
     noDebt: 'None',
     debtMessage:
-      'What your last {{nightCount}} nights fell short of your {{goal}} goal. Longer nights and naps pay it back.',
+      'The total you fell short of your {{goal}} goal over your last {{nightCount}} nights. Longer nights and naps pay it back.',
     noDebtMessage: 'You’re caught up with your {{goal}} goal over your last {{nightCount}} nights.',
     regularity: 'Regularity',
     regularityBands: { regular: 'Steady', fair: 'Fairly steady', irregular: 'Varied' },

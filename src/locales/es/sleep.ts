@@ -5,7 +5,7 @@ export const sleep: typeof english = {
   pickNight: 'Elige una noche',
   recorded: 'Sueño registrado',
   score: 'Puntuación',
-  asleep: 'Durmiendo',
+  asleep: 'Sueño total',
   fellAsleep: 'Te dormiste',
   wokeUp: 'Despertaste',
   lowestHr: 'FC mínima',

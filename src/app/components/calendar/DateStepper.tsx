@@ -2,16 +2,21 @@
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { XStack } from 'tamagui';
 
 import { colors, radii } from '../../../config/tokens';
 import { addDays, type LocalDate } from '../../../domain/time/localDate';
 import { IconButton } from '../Button';
+import { Icon } from '../Icon';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import type { CalendarDayOptions, DayMark } from './CalendarDay';
 import { MonthCalendar } from './MonthCalendar';
+
+/** On a narrower screen, the label needs the calendar icon's space. */
+const MIN_ICON_SCREEN_WIDTH = 375;
 
 type Props = Pick<CalendarDayOptions, 'minDate' | 'maxDate' | 'getMark'> & {
   date: LocalDate;
@@ -33,6 +38,7 @@ export function DateStepper({
   onMonthChange,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const hasIcon = useSafeAreaFrame().width >= MIN_ICON_SCREEN_WIDTH;
   const [isOpen, setIsOpen] = useState(false);
   const [month, setMonth] = useState(date);
   const selectedMark: DayMark = {
@@ -70,9 +76,10 @@ export function DateStepper({
       <Touchable
         aria-label={`${sheetTitle}, ${label}`}
         onPress={() => showMonth(date)}
-        style={{ flexGrow: 1, flexShrink: 1 }}
+        style={{ flexDirection: 'row', alignItems: 'center', gap: 6, flexGrow: 1, flexShrink: 1 }}
       >
-        <Text variant="label" textAlign="center">
+        {hasIcon && <Icon name="calendar-outline" size={16} />}
+        <Text variant="label" textAlign="center" flexShrink={1}>
           {label}
         </Text>
       </Touchable>

@@ -5,7 +5,7 @@ import { range } from 'd3-array';
 import type { SleepRecord } from '../../../domain/sleep/sleepSession';
 import { getSleepMinuteOfDay } from '../../../domain/sleep/sleepTiming';
 import type { TimeRange } from '../../../domain/time/timeZone';
-import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../../../domain/time/units';
+import { MS_PER_MINUTE } from '../../../domain/time/units';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTimeZone } from '../../hooks/useNow';
 import type { AxisTick } from './chartGeometry';
@@ -22,7 +22,7 @@ type SleepClock = {
 };
 
 export function useSleepClock(sleep: SleepRecord): SleepClock {
-  const { formatHour, formatMinuteOfDay } = useFormatter();
+  const { formatMinuteOfDay } = useFormatter();
   const timeZone = useTimeZone();
   const { start, end } = sleep;
   const getMinuteOfDay = (ts: number): number => getSleepMinuteOfDay(sleep, ts, timeZone);
@@ -31,7 +31,7 @@ export function useSleepClock(sleep: SleepRecord): SleepClock {
     .filter((ts) => getMinuteOfDay(ts) % TICK_INTERVAL_MIN === 0)
     .map((ts) => ({
       fraction: (ts - start) / (end - start),
-      label: formatHour(getMinuteOfDay(ts) / MINUTES_PER_HOUR),
+      label: formatTime(ts),
     }));
 
   return {

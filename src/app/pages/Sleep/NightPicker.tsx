@@ -5,6 +5,8 @@ import { max, min } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 
 import { stageColors } from '../../../config/tokens';
+import type { SleepRecord } from '../../../domain/sleep/sleepSession';
+import { isDaytimeSleep } from '../../../domain/sleep/sleepTiming';
 import { addDays, type DateRange, type LocalDate } from '../../../domain/time/localDate';
 import { readSleeps, SLEEP_SOURCES } from '../../../services/sleep/sleepReader';
 import type { DayMark } from '../../components/calendar/CalendarDay';
@@ -14,9 +16,15 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 
-type Props = { date: LocalDate; recordedDates: DateRange; onChange: (date: LocalDate) => void };
+type Props = {
+  date: LocalDate;
+  /** The sleep that the screen shows. */
+  shownSleep?: SleepRecord;
+  recordedDates: DateRange;
+  onChange: (date: LocalDate) => void;
+};
 
-export function NightPicker({ date, recordedDates, onChange }: Props): ReactElement {
+export function NightPicker({ date, shownSleep, recordedDates, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const today = useToday();
@@ -28,12 +36,15 @@ export function NightPicker({ date, recordedDates, onChange }: Props): ReactElem
   });
   const mark: DayMark = { shape: 'dot', color: stageColors.light, label: t('sleep.recorded') };
   const isCurrentYear = date.startsWith(today.slice(0, 'YYYY'.length));
+  const todayLabel = t(
+    shownSleep && isDaytimeSleep(shownSleep) ? 'common.today' : 'sleep.lastNight',
+  );
   const dateLabel = formatDate(date, isCurrentYear ? 'weekdayMonthDay' : 'full');
 
   return (
     <DateStepper
       date={date}
-      label={date === today ? t('sleep.lastNight') : dateLabel}
+      label={date === today ? todayLabel : dateLabel}
       sheetTitle={t('sleep.pickNight')}
       minDate={min([recordedDates.from, today])}
       maxDate={max([recordedDates.to, today])}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { SleepDay, SleepDetail } from '../../../services/sleep/sleepDay';
 import { useSleepClock } from '../../components/charts/useSleepClock';
 import { SectionTitle } from '../../components/Headline';
+import { BreathingRateEmptyState } from '../Breathing/BreathingRateEmptyState';
 import { SampleChartCard } from '../Metrics/SampleChartCard';
 
 type Props = SleepDetail & Pick<SleepDay, 'baselines'>;
@@ -51,6 +52,7 @@ export function OvernightCharts({ sleep, samples, baselines }: Props): ReactElem
           samples={samples.resp}
           average={sleep.avgResp}
           baseline={baselines.resp}
+          emptyContent={<BreathingRateEmptyState sleep={sleep} />}
         />
       )}
     </>

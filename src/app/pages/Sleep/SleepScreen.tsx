@@ -77,7 +77,12 @@ export function SleepScreen({ route }: Props): ReactElement {
       }
       headerAction={
         day?.recordedDates ? (
-          <NightPicker date={day.date} recordedDates={day.recordedDates} onChange={selectDate} />
+          <NightPicker
+            date={day.date}
+            shownSleep={detail?.sleep}
+            recordedDates={day.recordedDates}
+            onChange={selectDate}
+          />
         ) : (
           <RingStatusPill />
         )

@@ -1,11 +1,11 @@
 /** @file The hypnogram of a sleep with the total of each stage. */
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
-import { radii, stageColors } from '../../../config/tokens';
+import { radii, stageColors, typography } from '../../../config/tokens';
 import {
   SLEEP_STAGES,
   type SleepRecord,
@@ -13,6 +13,7 @@ import {
 } from '../../../domain/sleep/sleepSession';
 import { getDurationMin, getSleepStatistics } from '../../../domain/sleep/sleepStatistics';
 import { Card, CardHeader } from '../../components/Card';
+import { estimateLabelWidth } from '../../components/charts/chartGeometry';
 import { Hypnogram } from '../../components/charts/Hypnogram';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -20,14 +21,17 @@ import { MetricInfoButton } from '../Metrics/MetricInfoButton';
 
 /** The totals wrap in pairs, so that a narrow card shows a grid of two by two. */
 const STAGE_PAIRS = [SLEEP_STAGES.slice(0, 2), SLEEP_STAGES.slice(2)];
+const LABEL_TO_CAPTION_RATIO = typography.label.fontSize / typography.caption.fontSize;
 
-function StageTotal({ stage, totalMin }: { stage: SleepStage; totalMin: number }): ReactElement {
+type StageTotalProps = { stage: SleepStage; totalMin: number; textWidth: number };
+
+function StageTotal({ stage, totalMin, textWidth }: StageTotalProps): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   return (
     <View accessible style={{ flexDirection: 'row', flexGrow: 1, gap: 7 }}>
       <YStack width={3} borderRadius={radii.round} backgroundColor={stageColors[stage]} />
-      <YStack>
+      <YStack minWidth={textWidth}>
         <Text variant="caption">{t(`common.stages.${stage}`)}</Text>
         <Text variant="label">{formatDuration(totalMin)}</Text>
       </YStack>
@@ -40,8 +44,14 @@ type Props = { sleep: SleepRecord };
 export function StagesCard({ sleep }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const { stageMin, stagedMin } = getSleepStatistics(sleep.stages);
   const unstagedMin = getDurationMin(sleep) - stagedMin;
+  // A common width aligns the columns of the grid.
+  const captionWidths = SLEEP_STAGES.map((stage) =>
+    estimateLabelWidth(formatDuration(stageMin[stage])),
+  );
+  const textWidth = Math.max(...captionWidths) * LABEL_TO_CAPTION_RATIO * fontScale;
 
   return (
     <Card>
@@ -54,7 +64,12 @@ export function StagesCard({ sleep }: Props): ReactElement {
         {STAGE_PAIRS.map((stages) => (
           <XStack key={stages.join()} flexGrow={1} gap={6}>
             {stages.map((stage) => (
-              <StageTotal key={stage} stage={stage} totalMin={stageMin[stage]} />
+              <StageTotal
+                key={stage}
+                stage={stage}
+                totalMin={stageMin[stage]}
+                textWidth={textWidth}
+              />
             ))}
           </XStack>
         ))}

@@ -1,0 +1,85 @@
+import { test, type Page } from '@playwright/test';
+
+import { pairRing, signInNewUser, signInWearer } from './accounts';
+import { openApp } from './appDriver';
+import { captureScreen } from './captureScreen';
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function openSleepTab(page: Page, expectedText: string): Promise<void> {
+  await page.getByRole('tab', { name: 'Sleep' }).click();
+  await waitForText(page, expectedText);
+}
+
+function waitForText(page: Page, text: string): Promise<void> {
+  return page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
+}
+
+test('a night, the calendar, editing and deletion', async ({ page }) => {
+  await openApp(page);
+  await signInWearer(page);
+  await openSleepTab(page, 'Sleep debt');
+  await page.getByRole('img', { name: /^Sleep stages/ }).click();
+  await captureScreen(page, 'sleep');
+
+  await pressButton(page, /^Pick a night/);
+  await captureScreen(page, 'sleep-calendar');
+  await pressButton(page, /^Jan 5, 2027/);
+  await page.getByRole('radio', { name: '90 days' }).click();
+  await captureScreen(page, 'sleep-earlier-night');
+
+  await pressButton(page, /^Edit sleep/);
+  await pressButton(page, /^Fell asleep/);
+  await pressButton(page, '−1h');
+  await pressButton(page, /^Fell asleep/);
+  await captureScreen(page, 'sleep-edit');
+
+  await pressButton(page, 'I wasn’t asleep');
+  await captureScreen(page, 'sleep-delete');
+  await pressButton(page, 'Delete sleep');
+  await waitForText(page, 'Undo');
+  await captureScreen(page, 'sleep-deleted');
+});
+
+test('no ring, no night and a first nap', async ({ page }) => {
+  await openApp(page);
+  await signInNewUser(page);
+  await openSleepTab(page, 'Pair your ring');
+  await captureScreen(page, 'sleep-no-ring');
+
+  await page.evaluate(async () => {
+    const services = await dawnring.services.resolveSession();
+    await services?.ring.pair(dawnring.controls.simulator);
+    await services?.ring.answerImportChoice(false);
+    await services?.ring.sync();
+  });
+  await waitForText(page, 'Wear your ring tonight');
+  await captureScreen(page, 'sleep-empty');
+
+  await page.evaluate(async () => {
+    const { clock, simulator } = dawnring.controls;
+    simulator.wearer.setSleep({
+      start: Date.parse('2027-01-08T17:10+01:00'),
+      stages: [
+        ['light', 25],
+        ['deep', 20],
+        ['light', 22],
+        ['rem', 8],
+      ],
+    });
+    await clock.advance(Date.parse('2027-01-08T19:00+01:00') - clock.getNow());
+    await (await dawnring.services.resolveSession())?.ring.sync();
+  });
+  await waitForText(page, 'A short rest');
+  await captureScreen(page, 'sleep-nap');
+});
+
+test('storage off', async ({ page }) => {
+  await openApp(page);
+  await signInNewUser(page, { storeHealthData: false, aiInsights: false });
+  await pairRing(page);
+  await openSleepTab(page, 'Your nights, stage by stage');
+  await captureScreen(page, 'sleep-storage-off');
+});
