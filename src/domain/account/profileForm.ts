@@ -153,20 +153,30 @@ function parseProfileForm(values: ProfileFormValues): ProfileFields {
   };
 }
 
+function listInvalidFields(values: ProfileFormValues, currentYear: number): string[] {
+  const limits = getProfileLimits(values.unitSystem, currentYear);
+
+  function isWithinLimits(field: ProfileNumberField, value: number | null): boolean {
+    const { min, max, isInteger } = limits[field];
+    return (isInteger ? z.int() : z.number()).min(min).max(max).safeParse(value).success;
+  }
+
+  const hasInvalidFeet =
+    values.unitSystem === 'imperial' &&
+    !isWithinLimits('height', parseHeight({ ...values, height: '' }));
+  return PROFILE_NUMBER_FIELDS.filter(
+    (field) => !isFieldEmpty(values, field) && !isWithinLimits(field, parseField(values, field)),
+  ).map((field) => (field === 'height' && hasInvalidFeet ? 'heightFeet' : field));
+}
+
 export function createProfileFormSchema(
   currentYear: number,
 ): z.ZodType<ProfileFields, ProfileFormValues> {
   return z
     .custom<ProfileFormValues>()
     .superRefine((values, context) => {
-      const limits = getProfileLimits(values.unitSystem, currentYear);
-      for (const field of PROFILE_NUMBER_FIELDS) {
-        if (isFieldEmpty(values, field)) continue;
-        const { min, max, isInteger } = limits[field];
-        const numberSchema = (isInteger ? z.int() : z.number()).min(min).max(max);
-        if (numberSchema.safeParse(parseField(values, field)).success) continue;
-        const message = `${field} must be a number from ${min} to ${max}`;
-        context.addIssue({ code: 'custom', path: [field], message });
+      for (const field of listInvalidFields(values, currentYear)) {
+        context.addIssue({ code: 'custom', path: [field] });
       }
     })
     .transform(parseProfileForm);

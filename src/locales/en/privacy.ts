@@ -19,7 +19,7 @@ export const privacy = {
     exportFirst: 'Export my data first',
     headline: 'Take your history with you',
     message: 'One ZIP file with everything in your account. You choose where it goes.',
-    csv: { title: 'CSV for spreadsheets', subtitle: 'Readings, sleep, workouts, doses and more' },
+    csv: { title: 'CSV for spreadsheets', subtitle: 'Readings, sleep, workouts and more' },
     json: { title: 'JSON for other apps', subtitle: 'Your records, with every field' },
     cycle: { title: 'No cycle data', subtitle: 'It never leaves this phone' },
     storageOff: {
@@ -77,7 +77,8 @@ export const privacy = {
     field: 'Type {{word}} to confirm',
     mismatch: 'Type the word {{word}} to continue.',
     confirm: 'Delete everything',
-    offline: 'Connect to the internet to delete your account.',
+    offline:
+      'If you continue, your data is erased from this phone now, and your account when you’re back online.',
     done: 'Your account and data were deleted',
     running: { title: 'Deleting your account', message: 'This can take a minute.' },
     pending: {

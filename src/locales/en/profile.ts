@@ -9,8 +9,8 @@ export const profile = {
     birthYear: 'Birth year',
     sex: 'Sex',
     height: 'Height',
-    heightFeet: 'Height, ft',
-    heightInches: 'Inches',
+    heightFeet: 'Height (feet)',
+    heightInches: 'Height (inches)',
     weight: 'Weight',
     steps: 'Steps',
     distance: 'Distance',
@@ -23,7 +23,7 @@ export const profile = {
   errors: {
     integer: 'Enter a whole number from {{min}} to {{max}}.',
     decimal: 'Enter a number from {{min}} to {{max}}.',
-    imperialHeight: 'Enter {{min}} to {{max}} whole feet, then inches.',
+    imperialHeight: 'Enter whole feet plus inches, from {{min}} to {{max}} feet in total.',
   },
   about: {
     version: 'Version {{version}}',

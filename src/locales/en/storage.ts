@@ -45,6 +45,7 @@ export const storage = {
     profile: 'Profile and goals',
     ring: 'Ring details',
     samples: 'Ring readings, by day',
+    spotChecks: 'Spot checks',
     sleepSessions: 'Sleep',
     sleepCorrections: 'Sleep corrections',
     dailySummaries: 'Daily summaries',

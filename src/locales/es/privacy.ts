@@ -22,7 +22,7 @@ export const privacy: typeof english = {
     message: 'Un archivo ZIP con todo lo que hay en tu cuenta. Tú eliges adónde va.',
     csv: {
       title: 'CSV para hojas de cálculo',
-      subtitle: 'Lecturas, sueño, entrenamientos, tomas y más',
+      subtitle: 'Lecturas, sueño, entrenamientos y más',
     },
     json: { title: 'JSON para otras apps', subtitle: 'Tus registros, con todos sus campos' },
     cycle: { title: 'Sin datos del ciclo', subtitle: 'Nunca salen de este teléfono' },
@@ -81,7 +81,8 @@ export const privacy: typeof english = {
     field: 'Escribe {{word}}',
     mismatch: 'Escribe la palabra {{word}} para continuar.',
     confirm: 'Eliminar todo',
-    offline: 'Conéctate a internet para eliminar tu cuenta.',
+    offline:
+      'Si continúas, tus datos se borran ya de este teléfono, y la cuenta, al volver la conexión.',
     done: 'Se eliminaron tu cuenta y tus datos',
     running: { title: 'Eliminando tu cuenta', message: 'Puede tardar un minuto.' },
     pending: {

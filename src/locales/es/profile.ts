@@ -14,8 +14,8 @@ export const profile: typeof english = {
     birthYear: 'Año de nacimiento',
     sex: 'Sexo',
     height: 'Estatura',
-    heightFeet: 'Pies',
-    heightInches: 'Pulg.',
+    heightFeet: 'Estatura (pies)',
+    heightInches: 'Estatura (pulgadas)',
     weight: 'Peso',
     steps: 'Pasos',
     distance: 'Distancia',
@@ -28,7 +28,7 @@ export const profile: typeof english = {
   errors: {
     integer: 'Escribe un número entero entre {{min}} y {{max}}.',
     decimal: 'Escribe un número entre {{min}} y {{max}}.',
-    imperialHeight: 'Escribe de {{min}} a {{max}} pies enteros y las pulgadas.',
+    imperialHeight: 'Escribe pies enteros más pulgadas, entre {{min}} y {{max}} pies en total.',
   },
   about: {
     version: 'Versión {{version}}',
@@ -36,7 +36,7 @@ export const profile: typeof english = {
     wellnessAdvice:
       'Las lecturas son estimaciones. Consulta a un profesional de la salud antes de tomar decisiones médicas.',
     libraries: 'Licencias de software',
-    libraryCount: '{{libraryCount}} bibliotecas de código abierto',
+    libraryCount: '{{libraryCount}} bibliotecas',
     licenseOnly: 'Se distribuye con esta licencia: {{license}}.',
     creditsTitle: 'Créditos',
     credits: {

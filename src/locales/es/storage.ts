@@ -48,6 +48,7 @@ export const storage: typeof english = {
     profile: 'Perfil y metas',
     ring: 'Datos del anillo',
     samples: 'Lecturas, por día',
+    spotChecks: 'Mediciones puntuales',
     sleepSessions: 'Sueño',
     sleepCorrections: 'Correcciones del sueño',
     dailySummaries: 'Resúmenes diarios',

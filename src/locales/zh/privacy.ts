@@ -19,7 +19,7 @@ export const privacy: typeof english = {
     exportFirst: '先导出我的数据',
     headline: '带走你的历史记录',
     message: '账户中的所有数据打包为一个 ZIP 文件，存到哪里由你决定。',
-    csv: { title: 'CSV，用于电子表格', subtitle: '读数、睡眠、运动、服药记录等' },
+    csv: { title: 'CSV，用于电子表格', subtitle: '读数、睡眠、运动记录等' },
     json: { title: 'JSON，用于其他应用', subtitle: '包含每条记录的全部字段' },
     cycle: { title: '不含经期数据', subtitle: '经期数据绝不离开这部手机' },
     storageOff: { title: '存储已关闭', message: '导出内容包括个人资料、药物、设置和当前读数。' },
@@ -61,7 +61,7 @@ export const privacy: typeof english = {
     field: '输入“{{word}}”以确认',
     mismatch: '请输入“{{word}}”后继续。',
     confirm: '全部删除',
-    offline: '请连接网络后再删除账户。',
+    offline: '如果继续，手机上的数据会立即清除，账户将在联网后删除。',
     done: '你的账户和数据已删除',
     running: { title: '正在删除你的账户', message: '可能需要一分钟。' },
     pending: {

@@ -8,8 +8,8 @@ export const profile: typeof english = {
     birthYear: '出生年份',
     sex: '性别',
     height: '身高',
-    heightFeet: '身高英尺',
-    heightInches: '英寸',
+    heightFeet: '身高（英尺）',
+    heightInches: '身高（英寸）',
     weight: '体重',
     steps: '步数',
     distance: '距离',
@@ -22,7 +22,7 @@ export const profile: typeof english = {
   errors: {
     integer: '请输入 {{min}} 到 {{max}} 之间的整数。',
     decimal: '请输入 {{min}} 到 {{max}} 之间的数字。',
-    imperialHeight: '英尺请填 {{min}} 到 {{max}} 的整数，再填英寸。',
+    imperialHeight: '请输入整数英尺加英寸，总计在 {{min}} 到 {{max}} 英尺之间。',
   },
   about: {
     version: '版本 {{version}}',

@@ -43,6 +43,7 @@ export const storage: typeof english = {
     profile: '个人资料与目标',
     ring: '戒指信息',
     samples: '戒指读数（按天）',
+    spotChecks: '即时测量',
     sleepSessions: '睡眠',
     sleepCorrections: '睡眠修正',
     dailySummaries: '每日汇总',

@@ -15,7 +15,7 @@ import { createRecordEntry, createSleepEntry } from './exportEntry';
 import { createZipWriter, type ZipWriter } from './zipWriter';
 
 /** After this much uninterrupted work, the export yields to the event loop. */
-const TIME_SLICE_MS = 20;
+const TIME_SLICE_MS = 10;
 const SLEEP_PAGE_DAY_COUNT = 14;
 
 export type ExportOptions = {

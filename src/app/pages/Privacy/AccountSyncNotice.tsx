@@ -13,6 +13,7 @@ import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useUserServices } from '../../context/ServicesContext';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { WithdrawalPendingNotice } from './WithdrawalPendingNotice';
 
@@ -57,9 +58,9 @@ function ConnectionNotice(): ReactElement | null {
 
 export function AccountSyncNotice(): ReactElement {
   const { t } = useTranslation();
-  const { accountSync, consent } = useUserServices();
+  const { accountSync } = useUserServices();
   const { isStorageFull, refusedWriteCount } = useStore(accountSync.state);
-  const isStorageOn = useStore(consent.state, (state) => state.consent?.storeHealthData === true);
+  const hasStorageConsent = useHasStorageConsent();
   const dismissal = useMutation({ mutationFn: accountSync.dismissRefusedWrites });
 
   return (
@@ -81,7 +82,7 @@ export function AccountSyncNotice(): ReactElement {
           action={{ label: t('storage.refused.dismiss'), onPress: dismissal.mutate }}
         />
       )}
-      {isStorageOn ? <ConnectionNotice /> : <WithdrawalPendingNotice />}
+      {hasStorageConsent ? <ConnectionNotice /> : <WithdrawalPendingNotice />}
     </>
   );
 }

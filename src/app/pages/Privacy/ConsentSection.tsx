@@ -13,6 +13,7 @@ import { showToast } from '../../components/Toast';
 import { useUserServices } from '../../context/ServicesContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { ConsentToggles } from '../Consent/ConsentToggles';
+import { ImportChoiceCard } from '../Ring/ImportChoiceCard';
 import { WithdrawalPendingNotice } from './WithdrawalPendingNotice';
 
 const NO_CONSENT: ConsentChoice = { storeHealthData: false, aiInsights: false };
@@ -35,9 +36,10 @@ export function ConsentSection(): ReactElement {
   });
 
   function changeChoice(choice: ConsentChoice): void {
-    if (savedChoice.storeHealthData && !choice.storeHealthData) setIsConfirming(true);
-    else if (isOnline) save.mutate(choice);
-    else showToast('error', t('common.needsConnection'));
+    const isGrant = choice.aiInsights || !savedChoice.storeHealthData;
+    if (!choice.storeHealthData) setIsConfirming(true);
+    else if (isGrant && !isOnline) showToast('error', t('common.needsConnection'));
+    else save.mutate(choice);
   }
 
   function openExport(): void {
@@ -53,6 +55,7 @@ export function ConsentSection(): ReactElement {
         isDisabled={save.isPending}
         onChange={changeChoice}
       />
+      <ImportChoiceCard />
       <ConfirmSheet
         title={t('privacy.withdrawal.title')}
         message={t('privacy.withdrawal.message')}

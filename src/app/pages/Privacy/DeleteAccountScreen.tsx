@@ -24,7 +24,7 @@ const CONSEQUENCES = [
 ] as const;
 
 /** It is the screen's footer, which stays above the keyboard. */
-function ConfirmationForm({ isOnline }: { isOnline: boolean }): ReactElement {
+function ConfirmationForm(): ReactElement {
   const { t } = useTranslation();
   const { deleteAccount, isPending } = useAccountDeletion();
   const word = t('privacy.deletion.word');
@@ -49,7 +49,6 @@ function ConfirmationForm({ isOnline }: { isOnline: boolean }): ReactElement {
         variant="destructive"
         label={t('privacy.deletion.confirm')}
         isBusy={isPending}
-        isDisabled={!isOnline}
         onPress={() => void handleSubmit(deleteAccount)()}
       />
     </>
@@ -62,17 +61,13 @@ export function DeleteAccountScreen(): ReactElement {
   const isOnline = useIsOnline();
 
   return (
-    <Screen
-      title={t('privacy.deletion.title')}
-      sky="dusk"
-      footer={<ConfirmationForm isOnline={isOnline} />}
-    >
+    <Screen title={t('privacy.deletion.title')} sky="dusk" footer={<ConfirmationForm />}>
       <Headline title={t('privacy.deletion.headline')} />
       {!isOnline && (
         <Notice
           icon="cloud-offline-outline"
           iconColor={colors.warning}
-          title={t('common.needsConnection')}
+          title={t('storage.offline.title')}
           message={t('privacy.deletion.offline')}
         />
       )}

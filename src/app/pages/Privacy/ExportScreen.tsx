@@ -2,7 +2,6 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { colors } from '../../../config/tokens';
 import { Button } from '../../components/Button';
@@ -13,8 +12,8 @@ import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
-import { useUserServices } from '../../context/ServicesContext';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDataExport } from './useDataExport';
 
@@ -59,8 +58,7 @@ function ExportProgress({ percent }: { percent: number }): ReactElement {
 
 export function ExportScreen(): ReactElement {
   const { t } = useTranslation();
-  const { consent } = useUserServices();
-  const isStorageOn = useStore(consent.state, (state) => state.consent?.storeHealthData === true);
+  const hasStorageConsent = useHasStorageConsent();
   const isOnline = useIsOnline();
   const { status, percent, startExport, cancelExport } = useDataExport();
 
@@ -76,9 +74,11 @@ export function ExportScreen(): ReactElement {
       <Headline title={t('privacy.export.headline')} message={t('privacy.export.message')} />
       {status === 'running' && <ExportProgress percent={percent} />}
       {status === 'failed' && <ExportNotice kind="failed" />}
-      {(status === 'partial' || (isStorageOn && !isOnline)) && <ExportNotice kind="partial" />}
+      {(status === 'partial' || (hasStorageConsent && !isOnline)) && (
+        <ExportNotice kind="partial" />
+      )}
       {(status === 'complete' || status === 'partial') && <ExportNotice kind="complete" />}
-      {!isStorageOn && <ExportNotice kind="storageOff" />}
+      {!hasStorageConsent && <ExportNotice kind="storageOff" />}
       <ListGroup>
         {CONTENTS.map(({ name, ...iconProps }) => (
           <ListRow

@@ -6,9 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { colors } from '../../../config/tokens';
 import { Card, CardHeader } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { UnpairButton } from '../Ring/UnpairButton';
+import { useIsRingPaired } from '../Ring/useRing';
 
 export function RingSection(): ReactElement {
   const { t } = useTranslation();
+  const isRingPaired = useIsRingPaired();
   return (
     <Card>
       <CardHeader
@@ -17,6 +20,7 @@ export function RingSection(): ReactElement {
         title={t('privacy.ringLink.title')}
       />
       <Text variant="secondary">{t('privacy.ringLink.message')}</Text>
+      {isRingPaired && <UnpairButton />}
     </Card>
   );
 }

@@ -12,6 +12,12 @@ export function useAccountDeletion(): { deleteAccount: () => void; isPending: bo
   const { mutate, isPending } = useMutation({
     mutationFn: accountDeletion.deleteAccount,
     onSuccess: () => showToast('success', t('privacy.deletion.done')),
+    onError() {
+      // Once the deletion has started, DeletionStatusScreen reports the failure.
+      const hasStarted = accountDeletion.state.getState().status !== 'idle';
+      if (!hasStarted) showToast('error', t('common.actionFailed'));
+    },
+    meta: { hasOwnErrorMessage: true },
   });
   return { deleteAccount: () => mutate(), isPending };
 }

@@ -2,7 +2,6 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import type { ProfileLimits } from '../../../domain/account/profileLimits';
 import { INCHES_PER_FOOT } from '../../../domain/units/conversion';
@@ -20,23 +19,19 @@ export function ImperialHeightInput({ control, limits }: Props): ReactElement {
   const sharedProps = { control, errorMessage, icon: 'body-outline' } as const;
 
   return (
-    <XStack gap={8}>
-      <YStack flex={1}>
-        <TextField
-          {...sharedProps}
-          name="heightFeet"
-          label={t('profile.fields.heightFeet')}
-          inputMode="numeric"
-        />
-      </YStack>
-      <YStack flex={1}>
-        <TextField
-          {...sharedProps}
-          name="height"
-          label={t('profile.fields.heightInches')}
-          inputMode="decimal"
-        />
-      </YStack>
-    </XStack>
+    <>
+      <TextField
+        {...sharedProps}
+        name="heightFeet"
+        label={t('profile.fields.heightFeet')}
+        inputMode="numeric"
+      />
+      <TextField
+        {...sharedProps}
+        name="height"
+        label={t('profile.fields.heightInches')}
+        inputMode="decimal"
+      />
+    </>
   );
 }

@@ -69,8 +69,14 @@ it.each([
   expect(error.issues.map(({ path }) => path)).toEqual([[field]]);
 });
 
-it('rejects fractional feet', () => {
-  expect(schema.safeParse({ ...IMPERIAL_FORM, heightFeet: '5.10' }).success).toBe(false);
+it.each([
+  ['5.10', '', 'heightFeet'],
+  ['50', '7', 'heightFeet'],
+  ['5', '70', 'height'],
+])('reports %s ft %s in on the field %s', (heightFeet, height, expectedField) => {
+  const { error } = schema.safeParse({ ...IMPERIAL_FORM, heightFeet, height });
+
+  expect(error.issues.map(({ path }) => path)).toEqual([[expectedField]]);
 });
 
 it('stores null for a cleared weight', () => {
