@@ -7,6 +7,7 @@ import { LOCALES, type Locale } from '../../src/domain/account/locale';
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
+const MAX_HEIGHT = 4000;
 const LAYOUT_DELAY_MS = 200;
 
 /** Limits the output, as in `SCREENSHOT_VARIANTS=en-390,es-320`. */
@@ -38,7 +39,11 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
       if (selectedVariants && !selectedVariants.includes(variant)) continue;
       await setLocale(page, locale);
       await resizeViewport(page, width, height);
-      await resizeViewport(page, width, height + (await measureOverflow(page)));
+      await resizeViewport(
+        page,
+        width,
+        Math.min(height + (await measureOverflow(page)), MAX_HEIGHT),
+      );
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${variant}.png` });
     }
   }
