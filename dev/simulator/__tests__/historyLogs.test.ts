@@ -1,5 +1,5 @@
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../../src/domain/time/units';
-import { connectRing, MIDNIGHT, NOW, parseHex } from './connectRing';
+import { connectRing, MIDNIGHT, parseHex } from './connectRing';
 
 const TODAY = { start: MIDNIGHT, end: MIDNIGHT + MS_PER_DAY };
 const TODAY_HEART_RATE_REQUEST = '15 00 aa 45 6a';
