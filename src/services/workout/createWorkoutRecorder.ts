@@ -66,6 +66,7 @@ export function createWorkoutRecorder(
     if (isOutdoorType(type)) await requestLocationAccess(platform);
     const header = createWorkoutHeader(type, clock.getNow(), clock.getTimeZone());
     const body = getBody(await profile.read(), header.date);
+    completion.markWorkoutOpen();
     openSession({ header, body, events: [], savedAt: header.start, chunkCount: 0 }).startSensors();
     state.setState({ status: 'recording' });
   }

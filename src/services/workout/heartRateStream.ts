@@ -74,8 +74,8 @@ export function startHeartRateStream({
     }
     // A workout that was left paused must not keep the sensor on beyond the ring's own time limit.
     if (isPaused()) return SILENCE_TIMEOUT_MS;
-    // Ending first makes the ring store a workout that is still open.
-    await sendAction('end');
+    // Ending first makes the ring store a workout that is still open. Without one, it may refuse.
+    await sendAction('end').catch(() => undefined);
     await sendAction('start');
     hasStarted = true;
     return START_TIMEOUT_MS;

@@ -3,7 +3,11 @@
 import { Mutex } from 'async-mutex';
 
 import type { LocationFix } from '../../domain/workout/route';
+import type { Unsubscribe } from '../../types/subscription';
 import type { LocationStatus, WorkoutContext } from './WorkoutRecorder';
+
+/** Turning location on in Android's quick settings causes no app state change. */
+const DISABLED_POLL_INTERVAL_MS = 5000;
 
 type Listeners = {
   /** Receives each batch in time order. */
@@ -16,11 +20,15 @@ export function startLocationFeed(
   { platform, language }: WorkoutContext,
   { onFixes, onStatus }: Listeners,
 ): () => Promise<void> {
-  const { location, appState, logError } = platform;
+  const { location, appState, clock, logError } = platform;
   const mutex = new Mutex();
   let status: LocationStatus | null = null;
+  let cancelPoll: Unsubscribe | null = null;
+  let isStopped = false;
 
   async function updateStatus(): Promise<void> {
+    cancelPoll?.();
+    if (isStopped) return;
     try {
       const access = await location.getAccess();
       if (access === 'precise' && status !== 'precise') {
@@ -35,20 +43,30 @@ export function startLocationFeed(
       status = 'failed';
     }
     onStatus(status);
+    if (status === 'disabled')
+      cancelPoll = clock.setTimer(enqueueUpdate, DISABLED_POLL_INTERVAL_MS);
+  }
+
+  function enqueueUpdate(): void {
+    void mutex.runExclusive(updateStatus);
   }
 
   const subscriptions = [
     location.onFixes((fixes) => onFixes([...fixes].sort((a, b) => a.ts - b.ts))),
     // The wearer may return from the system settings, and Android starts updates only in the foreground.
     appState.subscribe(({ isForeground }) => {
-      if (isForeground) void mutex.runExclusive(updateStatus);
+      if (isForeground) enqueueUpdate();
     }),
   ];
-  void mutex.runExclusive(updateStatus);
+  enqueueUpdate();
 
   return () => {
+    isStopped = true;
     subscriptions.forEach((unsubscribe) => unsubscribe());
-    return mutex.runExclusive(() => stopLocationUpdates(platform));
+    return mutex.runExclusive(() => {
+      cancelPoll?.();
+      return stopLocationUpdates(platform);
+    });
   };
 }
 

@@ -22,6 +22,8 @@ const RING_STORE_DELAY_MS = 2 * MS_PER_SECOND;
 const MAX_PENDING_COUNT = 10;
 
 export type RingCompletion = {
+  /** Records that the ring's sensor must be switched off later. */
+  markWorkoutOpen: () => void;
   /** Stores `header` durably, so that the work survives process termination. */
   enqueue: (header: WorkoutHeader) => Promise<void>;
   /** Processes the queue in the background if the ring is connected. */
@@ -40,6 +42,12 @@ export function createRingCompletion(
     name: 'workoutsAwaitingRing',
     schema: z.array(workoutHeaderSchema),
     requiresConsent: true,
+  });
+  // It holds no health data, so it outlives a process that ends without storage consent.
+  const openMarker = store.getValue({
+    name: 'isRingWorkoutOpen',
+    schema: z.literal(true),
+    requiresConsent: false,
   });
   const handleError = createRingErrorHandler(platform.logError, 'complete ring workout');
   const backfillMutex = new Mutex();
@@ -72,17 +80,22 @@ export function createRingCompletion(
 
   async function endRingWorkout(): Promise<void> {
     const latest = (await queue.read())?.at(-1);
-    if (!latest) return;
-    if (isRecorderIdle())
-      await client.send(createWorkoutControlRequest('end', getSportType(latest.type)));
+    if ((latest || (await openMarker.read())) && isRecorderIdle()) {
+      await client.send(createWorkoutControlRequest('end', getSportType(latest?.type ?? 'other')));
+      if (!isDisposed && isRecorderIdle()) await openMarker.remove();
+    }
+    if (!latest || isDisposed) return;
     cancelTimer?.();
-    if (isDisposed) return;
     cancelTimer = platform.clock.setTimer(() => {
       backfillMutex.runExclusive(backfillQueuedWorkouts).catch(handleError);
     }, RING_STORE_DELAY_MS);
   }
 
   return {
+    markWorkoutOpen() {
+      openMarker.write(true).catch(handleError);
+    },
+
     enqueue: (header) =>
       queue.update((headers) => [...(headers ?? []), header].slice(-MAX_PENDING_COUNT)),
 

@@ -1,4 +1,5 @@
 import { beginWorkout, launchRecorder } from '../../../../test/support/workoutRecorder';
+import { createLocalStore } from '../../../data/store/localStore';
 import { getActiveSec } from '../../../domain/workout/workout';
 
 async function terminateAndRelaunch(run, downtimeSec = 0) {
@@ -124,4 +125,17 @@ it('checkpoints the whole workout when consent is granted during it', async () =
   const recorder = await terminateAndRelaunch(run);
 
   expect(recorder.state.getState().snapshot.workout.heartRateSec).toBe(189);
+});
+
+it('ends the workout on the ring after a termination without storage consent', async () => {
+  const run = await beginWorkout('run', { storeHealthData: false });
+  await run.recorder.dispose();
+
+  await launchRecorder({
+    ...run,
+    context: { ...run.context, store: createLocalStore('user-1', run.context.platform) },
+  });
+  await run.advanceSeconds(1);
+
+  expect(run.controls.simulator.ring.getState().workouts).toMatchObject([{ status: 'ended' }]);
 });

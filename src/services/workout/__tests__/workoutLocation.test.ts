@@ -112,3 +112,12 @@ it('stops the updates that a terminated process left running', async () => {
 
   expect(run.controls.location.isUpdating()).toBe(false);
 });
+
+it('starts the updates when location services are turned on during the workout', async () => {
+  const { controls, advanceSeconds } = await beginRunWithLocation({ access: 'disabled' });
+
+  controls.location.settings.setState({ access: 'precise' });
+  await advanceSeconds(5);
+
+  expect(controls.location.isUpdating()).toBe(true);
+});
