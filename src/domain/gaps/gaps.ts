@@ -12,7 +12,7 @@ const MIN_CHARGE_RISE_PERCENT = 10;
 /** A rise is attributed to a gap only if both battery readings are at most this far from it. */
 const MAX_READING_DISTANCE_MS = MS_PER_HOUR;
 
-type GapCause = RingGap['cause'] | 'charging' | 'not-synced' | 'no-readings';
+type GapCause = RingGap['cause'] | 'charging' | 'not-stored' | 'not-synced' | 'no-readings';
 
 export type Gap = TimeRange & { cause: GapCause };
 
@@ -20,6 +20,8 @@ export type GapEvidence = {
   /** In time order. */
   batteryReadings: readonly BatteryReading[];
   lostPeriods: readonly Omit<RingGap, 'id'>[];
+  /** The sync discards earlier readings. Null without a ring. */
+  historyStartAt: number | null;
   /** Null without a ring or before its first sync. */
   lastSyncAt: number | null;
 };
@@ -44,10 +46,12 @@ function wasCharging(gap: TimeRange, batteryReadings: readonly BatteryReading[])
 }
 
 function getGapCause(gap: TimeRange, maxIntervalMs: number, evidence: GapEvidence): GapCause {
-  const { lostPeriods, batteryReadings, lastSyncAt } = evidence;
+  const { lostPeriods, batteryReadings, historyStartAt, lastSyncAt } = evidence;
   const lostPeriod = lostPeriods.find(({ start, end }) => start < gap.end && end > gap.start);
   if (lostPeriod) return lostPeriod.cause;
   if (wasCharging(gap, batteryReadings)) return 'charging';
+  if (historyStartAt !== null && historyStartAt > gap.start && historyStartAt <= gap.end)
+    return 'not-stored';
   if (lastSyncAt !== null && lastSyncAt <= gap.start + maxIntervalMs) return 'not-synced';
   return 'no-readings';
 }

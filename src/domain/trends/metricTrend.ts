@@ -13,6 +13,12 @@ import type { DailySummary } from '../summary/dailySummary';
 import { roundToDecimals } from '../summary/sampleStatistics';
 import type { DateRange, LocalDate } from '../time/localDate';
 
+export const TOTAL_FIELDS = {
+  steps: 'steps',
+  distance: 'distanceM',
+  calories: 'activeKcal',
+} as const;
+
 const SUMMARY_FIELDS = {
   sleepScore: 'sleepScore',
   restingHr: 'restingHr',
@@ -20,9 +26,7 @@ const SUMMARY_FIELDS = {
   breathingRate: 'respAvg',
   temperatureDeviation: 'tempDevC',
   stress: 'stress',
-  steps: 'steps',
-  distance: 'distanceM',
-  calories: 'activeKcal',
+  ...TOTAL_FIELDS,
 } as const;
 
 /** For the metrics that `getBaseline` does not cover. */
@@ -30,6 +34,13 @@ const MIN_SPREADS = { recovery: 4, distance: 750, calories: 40 };
 const MAX_SCORE = 100;
 
 export type TrendMetric = keyof typeof SUMMARY_FIELDS | 'recovery';
+export type DailyTotalMetric = keyof typeof TOTAL_FIELDS;
+
+/** A total that was not measured is null. */
+export type DailyTotals = Pick<DailySummary, 'steps' | 'distanceM' | 'activeKcal'> & {
+  date: LocalDate;
+};
+
 type DailyValue = { date: LocalDate; value: number };
 
 export type MetricTrend = {
@@ -47,8 +58,8 @@ export function getTrendSourceRange({ from, to }: DateRange): DateRange {
 }
 
 /** A total grows until midnight, so today's cannot be compared with those of whole days. */
-export function isDailyTotal(metric: TrendMetric): boolean {
-  return metric === 'steps' || metric === 'distance' || metric === 'calories';
+export function isDailyTotal(metric: TrendMetric): metric is DailyTotalMetric {
+  return metric in TOTAL_FIELDS;
 }
 
 /** Values and bounds have the displayed precision, so that a comparison agrees with the screen. */
@@ -127,6 +138,15 @@ export function buildMetricTrend(
   const values = listDailyValues(summaries, metric, range);
   const baseline = getMetricBaseline(summaries, metric, values.at(-1)?.date ?? range.to);
   return { metric, range, values, baseline: baseline && fitBaseline(metric, baseline) };
+}
+
+/** `totals` must be those of the trend's last date. The trend of a vital is returned unchanged. */
+export function includeLiveTotal(trend: MetricTrend, totals: DailyTotals | undefined): MetricTrend {
+  if (!totals || !isDailyTotal(trend.metric)) return trend;
+  const value = totals[TOTAL_FIELDS[trend.metric]];
+  if (value === null) return trend;
+  const earlierValues = trend.values.filter(({ date }) => date < totals.date);
+  return { ...trend, values: [...earlierValues, { date: totals.date, value }] };
 }
 
 /** Leaves out the unfinished total of `today`. Null if no value remains. */

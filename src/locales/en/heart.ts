@@ -12,7 +12,7 @@ export const heart = {
     disclaimer: 'For general wellness only. Not a medical device.',
     idle: {
       title: 'Ready when you are',
-      message: 'Sit down and rest your hand. It takes 30 seconds.',
+      message: 'Sit down and rest your hand. It takes 30\u00a0seconds.',
     },
     connecting: { title: 'Connecting to your ring', message: 'Keep it close to your phone.' },
     warmingUp: 'Warming up',

@@ -9,7 +9,7 @@ export const metrics = {
   averageUnit: '{{unit}} avg',
   trend: 'Trend',
   usualRangeNote: 'The shaded band is your usual range.',
-  usualRangeSentence: 'Your usual range is {{low}} to {{high}}, from the 14 days before.',
+  usualRangeSentence: 'Your usual range is {{low}} to {{high}}, based on the previous 14 days.',
   usualRangePending: 'It appears after three days of readings.',
   dayInProgress: 'So far today',
   emptyTitle: 'No readings yet',
@@ -25,6 +25,7 @@ export const metrics = {
   gapCauses: {
     charging: 'Charging',
     'no-readings': 'No readings',
+    'not-stored': 'Earlier readings not kept',
     'not-synced': 'Not synced yet',
     expired: 'Not synced in time',
     'clock-change': 'Clock change',

@@ -13,7 +13,10 @@ export const today = {
       temperatureDeviation: 'your skin temperature has shifted',
     },
     noReason: 'Your sleep was fine and nothing unusual stood out overnight.',
-    oneReason: '{{first}}.',
+    oneReason: {
+      positive: '{{first}}, and nothing unusual stood out overnight.',
+      negative: '{{first}}. Nothing else stood out overnight.',
+    },
     similarReasons: '{{first}} and {{second}}.',
     opposingReasons: '{{positive}}, but {{negative}}.',
     contributionsTitle: 'What made your score',

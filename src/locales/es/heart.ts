@@ -10,14 +10,14 @@ export const heart: typeof english = {
     typeLabel: 'Qué medir',
     types: { hr: 'Pulso', spo2: 'Oxígeno en sangre' },
     start: 'Empezar',
-    measureAgain: 'Medir de nuevo',
+    measureAgain: 'Repetir',
     disclaimer: 'Solo para bienestar general. No es un dispositivo médico.',
     idle: {
       title: 'Cuando quieras',
       message: 'Siéntate y apoya la mano. Son 30 segundos.',
     },
     connecting: { title: 'Conectando con tu anillo', message: 'Mantenlo cerca del teléfono.' },
-    warmingUp: 'Preparando el sensor',
+    warmingUp: 'Preparando',
     warmUpMessages: {
       hr: 'Buscando tu pulso. El primer valor tarda unos 20 segundos.',
       spo2: 'Leyendo la luz a través de tu dedo. El primer valor tarda unos 25 segundos.',

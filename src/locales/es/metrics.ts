@@ -27,6 +27,7 @@ export const metrics: typeof english = {
   gapCauses: {
     charging: 'En carga',
     'no-readings': 'Sin lecturas',
+    'not-stored': 'Lecturas anteriores no guardadas',
     'not-synced': 'Aún sin sincronizar',
     expired: 'No se sincronizó a tiempo',
     'clock-change': 'Cambio de hora',

@@ -3,7 +3,7 @@ import type { today as english } from '../en/today';
 export const today: typeof english = {
   recovery: {
     bands: {
-      high: 'Con energía para todo el día',
+      high: 'Hoy puedes con todo',
       moderate: 'Mantén un ritmo tranquilo',
       low: 'Hoy tómatelo con calma',
     },
@@ -19,7 +19,10 @@ export const today: typeof english = {
       temperatureDeviation: 'la temperatura de tu piel ha cambiado',
     },
     noReason: 'Descansaste bastante bien y no hubo nada fuera de lo normal.',
-    oneReason: '{{first}}.',
+    oneReason: {
+      positive: '{{first}} y no hubo nada fuera de lo habitual.',
+      negative: '{{first}}. Por lo demás, nada destacable.',
+    },
     similarReasons: '{{first}} y {{second}}.',
     opposingReasons: '{{positive}}, pero {{negative}}.',
     contributionsTitle: 'De dónde sale tu puntuación',
@@ -43,7 +46,7 @@ export const today: typeof english = {
   syncing: { title: 'Leyendo tu anillo', message: 'Primero llegan los datos de anoche y de hoy.' },
   vitals: {
     names: {
-      restingHr: 'Pulso en reposo',
+      restingHr: 'FC reposo',
       hrv: 'VFC',
       temperatureDeviation: 'Temp. piel',
       stress: 'Estrés',

@@ -27,6 +27,7 @@ export const metrics: typeof english = {
   gapCauses: {
     charging: '充电中',
     'no-readings': '没有读数',
+    'not-stored': '此前的读数未保存',
     'not-synced': '尚未同步',
     expired: '未及时同步',
     'clock-change': '时间调整',

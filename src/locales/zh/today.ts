@@ -14,8 +14,11 @@ export const today: typeof english = {
       hrv: '心率变异性低于平时',
       temperatureDeviation: '皮肤温度与平时不同',
     },
-    noReason: '睡得还不错，夜间没有异常。',
-    oneReason: '{{first}}。',
+    noReason: '睡得还不错，夜间没有明显变化。',
+    oneReason: {
+      positive: '{{first}}，夜间也没有明显变化。',
+      negative: '{{first}}，其他方面没有明显变化。',
+    },
     similarReasons: '{{first}}，{{second}}。',
     opposingReasons: '{{positive}}，但{{negative}}。',
     contributionsTitle: '得分构成',

@@ -4,7 +4,7 @@ import { dailySummaryCollection } from '../../data/collections/dailySummaries';
 import type { LocalStore } from '../../data/store/localStore';
 import { BASELINE_DAY_COUNT } from '../../domain/baseline/baseline';
 import { calculateRecovery, type RecoveryState } from '../../domain/recovery/recoveryScore';
-import { getTrailingRange, type LocalDate } from '../../domain/time/localDate';
+import { getTrailingRange } from '../../domain/time/localDate';
 import { getLocalDate } from '../../domain/time/timeZone';
 import {
   buildMetricTrend,
@@ -20,6 +20,8 @@ export type Vital = {
   metric: (typeof VITAL_METRICS)[number];
   /** Today's value of stress, and last night's value of the other metrics. */
   value: number | null;
+  /** The temperature deviation has no value until it has a baseline, although it was measured. */
+  isMeasured: boolean;
   trend: MetricTrend;
 };
 
@@ -31,7 +33,7 @@ export async function loadReadiness(
   timeZone: string,
 ): Promise<Readiness> {
   const today = getLocalDate(now, timeZone);
-  const wakeDate: LocalDate | null = (await readLastNight(store, now))?.date ?? null;
+  const wakeDate = (await readLastNight(store, now))?.date ?? null;
   // After westward travel, the wake date can be later than the phone's date.
   const lastDate = wakeDate !== null && wakeDate > today ? wakeDate : today;
   const range = getTrailingRange(lastDate, BASELINE_DAY_COUNT);
@@ -39,11 +41,13 @@ export async function loadReadiness(
     .getRepository(dailySummaryCollection)
     .list(getTrendSourceRange(range));
 
+  const hasTemperature = summaries.some(({ id, tempC }) => id === wakeDate && tempC !== null);
   const vitals = VITAL_METRICS.map((metric) => {
     const trend = buildMetricTrend(summaries, metric, range);
     const valueDate = metric === 'stress' ? today : wakeDate;
     const value = trend.values.find(({ date }) => date === valueDate)?.value ?? null;
-    return { metric, value, trend };
+    const isMeasured = metric === 'temperatureDeviation' ? hasTemperature : value !== null;
+    return { metric, value, isMeasured, trend };
   });
   return { recoveryState: calculateRecovery(summaries, wakeDate), vitals };
 }

@@ -14,7 +14,7 @@ function formatReason({ effect, input }: RecoveryReason, t: TFunction): string {
 function joinReasons([firstReason, secondReason]: RecoveryReason[], t: TFunction): string {
   if (!firstReason) return t('today.recovery.noReason');
   const first = formatReason(firstReason, t);
-  if (!secondReason) return t('today.recovery.oneReason', { first });
+  if (!secondReason) return t(`today.recovery.oneReason.${firstReason.effect}`, { first });
   const second = formatReason(secondReason, t);
   return firstReason.effect === secondReason.effect
     ? t('today.recovery.similarReasons', { first, second })

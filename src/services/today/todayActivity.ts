@@ -4,22 +4,17 @@ import { max } from 'd3-array';
 
 import { dailySummaryCollection } from '../../data/collections/dailySummaries';
 import type { Profile } from '../../domain/account/profile';
-import type { DailySummary } from '../../domain/summary/dailySummary';
 import type { LocalDate } from '../../domain/time/localDate';
+import type { DailyTotals } from '../../domain/trends/metricTrend';
 import type { UserContext } from '../UserContext';
 
-/** A total that was not measured is null. */
-type ActivityTotals = Pick<DailySummary, 'steps' | 'distanceM' | 'activeKcal'> & {
-  date: LocalDate;
-};
-
-export type TodayActivity = { totals: ActivityTotals; goals: Profile['goals'] };
+export type TodayActivity = { totals: DailyTotals; goals: Profile['goals'] };
 
 /** Ignores the `sources` of other dates. Totals only grow during a day, so the largest is the latest. */
 export function mergeActivityTotals(
   date: LocalDate,
-  sources: readonly (ActivityTotals | null)[],
-): ActivityTotals {
+  sources: readonly (DailyTotals | null)[],
+): DailyTotals {
   const currentSources = sources.filter((source) => source?.date === date);
   return {
     date,

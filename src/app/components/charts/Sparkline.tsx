@@ -33,7 +33,7 @@ export function Sparkline({ range, values, color, band, ...limits }: Props): Rea
       style={{ height: HEIGHT }}
     >
       <PlotSvg width={width} height={HEIGHT}>
-        {points.length === 0 ? (
+        {!band && (
           <Line
             x2={width}
             y1={HEIGHT / 2}
@@ -43,7 +43,8 @@ export function Sparkline({ range, values, color, band, ...limits }: Props): Rea
             strokeDasharray={[2, 6]}
             strokeLinecap="round"
           />
-        ) : (
+        )}
+        {points.length > 0 && (
           <LineSeries
             points={points}
             maxGap={1}

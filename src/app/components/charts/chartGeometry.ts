@@ -21,7 +21,7 @@ export type AxisTick = { fraction: number; label: string };
 export type PositionedLabel = { label: string; left: number; width: number };
 
 const LABEL_SPACING = 4;
-const Y_TICK_COUNT = 3;
+const MAX_Y_TICK_COUNT = 4;
 
 /** Splits `points`, which must be in x order, wherever neighbours are more than `maxGap` apart. */
 export function splitAtGaps(points: readonly ChartPoint[], maxGap: number): ChartPoint[][] {
@@ -50,10 +50,10 @@ export function getValueDomain(
   return min >= 0 && high < span ? [0, span] : [high - span, high];
 }
 
-/** At least two round values inside `domain`. */
+/** Two to four round values inside `domain`. */
 export function getValueTicks([low, high]: [number, number]): number[] {
-  const sparseTicks = ticks(low, high, Y_TICK_COUNT);
-  return sparseTicks.length >= 2 ? sparseTicks : ticks(low, high, Y_TICK_COUNT + 1);
+  const values = ticks(low, high, MAX_Y_TICK_COUNT);
+  return values.length <= MAX_Y_TICK_COUNT ? values : values.filter((_, index) => index % 2 === 0);
 }
 
 /** At the caption size; a CJK character is about twice as wide as a Latin one. */

@@ -92,7 +92,9 @@ export function SpotCheckScreen(): ReactElement {
         </>
       }
     >
-      <SpotCheckHeadline type={type} state={state} />
+      <YStack paddingTop={sizes.cardGap}>
+        <SpotCheckHeadline type={type} state={state} />
+      </YStack>
     </Screen>
   );
 }

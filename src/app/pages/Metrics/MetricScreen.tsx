@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getRangePosition } from '../../../domain/baseline/baseline';
 import {
+  includeLiveTotal,
   isDailyTotal,
   type MetricTrend,
   type TrendMetric,
@@ -14,7 +15,10 @@ import { Dial } from '../../components/Dial';
 import { Headline } from '../../components/Headline';
 import { Screen } from '../../components/screen/Screen';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
 import { useToday } from '../../hooks/useNow';
+import { StorageOffNotice } from '../Ring/StorageOffNotice';
+import { useTodayActivity } from '../Today/useTodayActivity';
 import { MetricInfoRow } from './MetricInfoButton';
 import { METRIC_STYLES } from './metricStyles';
 import { MetricTrendSection } from './MetricTrendSection';
@@ -67,15 +71,18 @@ type Props = StaticScreenProps<{ metric: TrendMetric }>;
 export function MetricScreen({ route }: Props): ReactElement {
   const { metric } = route.params;
   const { t } = useTranslation();
-  const { data: trend } = useMetricTrend(metric, DEFAULT_TREND_DAY_COUNT);
+  const hasStorageConsent = useHasStorageConsent();
+  const activity = useTodayActivity();
+  const { data: storedTrend } = useMetricTrend(metric, DEFAULT_TREND_DAY_COUNT);
+  const trend = storedTrend && includeLiveTotal(storedTrend, activity?.totals);
   return (
     <Screen
       title={t(`metrics.${metric}.name`)}
       sky={isDailyTotal(metric) ? 'day' : 'dusk'}
       hero={<LatestValueDial metric={metric} trend={trend} />}
     >
-      {trend && <UsualRangeHeadline trend={trend} />}
-      <MetricTrendSection metric={metric} />
+      {hasStorageConsent && trend && <UsualRangeHeadline trend={trend} />}
+      {hasStorageConsent ? <MetricTrendSection metric={metric} /> : <StorageOffNotice />}
       <MetricInfoRow metric={metric} />
     </Screen>
   );

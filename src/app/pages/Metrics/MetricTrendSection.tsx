@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  isDailyTotal,
   summarizeTrend,
   type MetricTrend,
   type TrendMetric,
@@ -14,6 +15,7 @@ import { SectionTitle } from '../../components/Headline';
 import { StatRow } from '../../components/Quantity';
 import { QueryContent } from '../../components/QueryContent';
 import { useToday } from '../../hooks/useNow';
+import { DailyTotalChart } from './DailyTotalChart';
 import { MetricTrendChart } from './MetricTrendChart';
 import { useMetricFormat } from './useMetricFormat';
 import { DEFAULT_TREND_DAY_COUNT, useMetricTrend } from './useMetricTrend';
@@ -45,7 +47,11 @@ export function MetricTrendSection({ metric }: { metric: TrendMetric }): ReactEl
         {(trend) => (
           <Card>
             <TrendStatistics trend={trend} />
-            <MetricTrendChart trend={trend} />
+            {isDailyTotal(metric) ? (
+              <DailyTotalChart metric={metric} trend={trend} />
+            ) : (
+              <MetricTrendChart trend={trend} />
+            )}
           </Card>
         )}
       </QueryContent>

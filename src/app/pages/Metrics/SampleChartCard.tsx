@@ -20,6 +20,7 @@ import { METRIC_STYLES } from './metricStyles';
 import { convertBand } from './trendSeries';
 import { useGaps } from './useGaps';
 import { useMetricFormat } from './useMetricFormat';
+import { useSampleDownloadMessage } from './useSampleDownloadMessage';
 
 /** Samples further apart form a gap. Each limit tolerates a missed slot of the ring's log. */
 const MAX_INTERVALS_MIN = {
@@ -66,6 +67,7 @@ function SampleChart(props: Props): ReactElement {
   const format = useMetricFormat(metric);
   const maxIntervalMs = MAX_INTERVALS_MIN[metric] * MS_PER_MINUTE;
   const gaps = useGaps(samples, range, maxIntervalMs);
+  const downloadMessage = useSampleDownloadMessage(range);
 
   const { color, limits } = METRIC_STYLES[metric];
   const values = samples.map(({ value }) => value);
@@ -91,7 +93,7 @@ function SampleChart(props: Props): ReactElement {
         xRange={range}
         xTicks={xTicks}
         formatPoint={({ x, y }) => `${formatTime(x)} · ${format.formatDisplayValue(y)}`}
-        emptyMessage={t(`metrics.gapCauses.${gaps[0]?.cause ?? 'no-readings'}`)}
+        emptyMessage={downloadMessage ?? t(`metrics.gapCauses.${gaps[0]?.cause ?? 'no-readings'}`)}
         height={isEmpty ? EMPTY_CHART_HEIGHT : height}
       />
       <GapLegend gaps={chartGaps} />

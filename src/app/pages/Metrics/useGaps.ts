@@ -18,7 +18,7 @@ export function useGaps(
   const { data: evidence, isPlaceholderData } = useStoreQuery({
     key: ['gapEvidence', start, end],
     sources: GAP_EVIDENCE_SOURCES,
-    load: ({ ring }) => loadGapEvidence(ring, { start, end }),
+    load: (services) => loadGapEvidence(services, { start, end }),
   });
   if (!evidence || isPlaceholderData) return [];
 

@@ -53,10 +53,14 @@ function ContributionRow({ input, contribution }: ContributionRowProps): ReactEl
       <XStack alignItems="center" gap={12}>
         <IconBadge name={icon} color={color} />
         <YStack flex={1}>
-          <Text variant="bodyStrong">{t(`metrics.${input}.name`)}</Text>
+          <XStack alignItems="center" gap={8}>
+            <Text variant="bodyStrong" flex={1}>
+              {t(`metrics.${input}.name`)}
+            </Text>
+            {contribution ? <Points {...contribution} /> : <Quantity value={MISSING_VALUE} />}
+          </XStack>
           <Text variant="secondary">{formatDetail()}</Text>
         </YStack>
-        {contribution ? <Points {...contribution} /> : <Quantity value={MISSING_VALUE} />}
       </XStack>
       {contribution && (
         <ProgressBar progress={contribution.points / contribution.maxPoints} color={color} />

@@ -23,12 +23,12 @@ import { getTrendSeries } from '../Metrics/trendSeries';
 import { useMetricFormat } from '../Metrics/useMetricFormat';
 
 function formatComparison(
-  { metric, value, trend: { baseline } }: Vital,
+  { metric, value, isMeasured, trend: { baseline } }: Vital,
   t: TFunction,
   { formatSignedNumber }: Formatter,
 ): string {
-  if (value === null) return t('today.vitals.noReading');
-  if (!baseline) return t('metrics.learningRange');
+  if (!isMeasured) return t('today.vitals.noReading');
+  if (value === null || !baseline) return t('metrics.learningRange');
 
   const difference = value - baseline.median;
   if (metric === 'hrv') {

@@ -1,7 +1,7 @@
-/** @file Whether the phone holds no daily summary and no spot check. */
+/** @file Whether the phone holds no daily summary and no sample. */
 
 import { dailySummaryCollection } from '../../../data/collections/dailySummaries';
-import { spotCheckCollection } from '../../../data/collections/spotChecks';
+import { sampleCollection } from '../../../data/collections/samples';
 import { hasStoredHistory } from '../../../services/today/storedHistory';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 
@@ -9,7 +9,7 @@ import { useStoreQuery } from '../../hooks/useStoreQuery';
 export function useIsHistoryEmpty(): boolean {
   const { data: hasHistory, isPending } = useStoreQuery({
     key: ['hasStoredHistory'],
-    sources: [dailySummaryCollection, spotCheckCollection],
+    sources: [dailySummaryCollection, sampleCollection],
     load: ({ store }) => hasStoredHistory(store),
   });
   return isPending || hasHistory === false;

@@ -1,7 +1,12 @@
 import { findGaps } from '../gaps';
 
 const MINUTE = 60_000;
-const NO_EVIDENCE = { batteryReadings: [], lostPeriods: [], lastSyncAt: null };
+const NO_EVIDENCE = {
+  batteryReadings: [],
+  lostPeriods: [],
+  historyStartAt: null,
+  lastSyncAt: null,
+};
 
 /** The range covers minutes 0 to 120, and samples more than 15 minutes apart form a gap. */
 function findGapsInMinutes(sampleMinutes, evidence = {}) {
@@ -61,6 +66,12 @@ it('gives a gap the cause of the lost period that it overlaps', () => {
   const lostPeriods = [{ start: -600 * MINUTE, end: 100 * MINUTE, cause: 'expired' }];
 
   expect(findGapsInMinutes([110], { lostPeriods })).toEqual([[0, 110, 'expired']]);
+});
+
+it('reports the gap in which the history starts as not stored', () => {
+  expect(findGapsInMinutes([110], { historyStartAt: 108 * MINUTE })).toEqual([
+    [0, 110, 'not-stored'],
+  ]);
 });
 
 it('reports the time after the last sync as not synced yet', () => {

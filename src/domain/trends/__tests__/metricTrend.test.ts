@@ -1,5 +1,10 @@
 import { createSummaries } from '../../../../test/support/summaries';
-import { buildMetricTrend, getTrendSourceRange, summarizeTrend } from '../metricTrend';
+import {
+  buildMetricTrend,
+  getTrendSourceRange,
+  includeLiveTotal,
+  summarizeTrend,
+} from '../metricTrend';
 
 const TODAY = '2027-01-08';
 const RANGE = { from: '2027-01-06', to: TODAY };
@@ -51,6 +56,14 @@ it("leaves today's unfinished total out of the statistics", () => {
   const trend = buildTrend('steps', [{ steps: 6000 }, { steps: 10_000 }, { steps: 300 }]);
 
   expect(summarizeTrend(trend, TODAY)).toEqual({ lowest: 6000, average: 8000, highest: 10_000 });
+});
+
+it("replaces today's stored total with the live one", () => {
+  const trend = buildTrend('steps', [{ steps: 6000 }, { steps: 300 }]);
+
+  const { values } = includeLiveTotal(trend, { date: TODAY, steps: 450 });
+
+  expect(values.map(({ value }) => value)).toEqual([6000, 450]);
 });
 
 it('has no statistics without values', () => {

@@ -11,7 +11,8 @@ function formatSentence(lastNight, locale = 'en') {
 
 it.each([
   [{}, 'Your sleep was fine and nothing unusual stood out overnight.'],
-  [{ sleepScore: 91 }, 'You slept well.'],
+  [{ sleepScore: 91 }, 'You slept well, and nothing unusual stood out overnight.'],
+  [{ sleepScore: 55 }, 'Your sleep fell short. Nothing else stood out overnight.'],
   [
     { restingHr: 53, hrvAvg: 44 },
     'Your resting heart rate is low and your HRV is above your usual.',

@@ -42,13 +42,13 @@ it('extends the domain to the band', () => {
   ]);
 });
 
-it('labels any domain with two to six ticks', () => {
+it('labels any domain with two to four ticks', () => {
   fc.assert(
     fc.property(
       fc.integer({ min: -50, max: 2000 }),
       fc.integer({ min: 5, max: 2000 }),
       (low, span) => {
-        expect([2, 3, 4, 5, 6]).toContain(getValueTicks([low / 10, (low + span) / 10]).length);
+        expect([2, 3, 4]).toContain(getValueTicks([low / 10, (low + span) / 10]).length);
       },
     ),
     { seed: 1, numRuns: 2000 },

@@ -1,0 +1,79 @@
+import { test, type Page } from '@playwright/test';
+
+import { MS_PER_DAY } from '../../src/domain/time/units';
+import { pairRing, signInNewUser, signInWearer } from './accounts';
+import { openApp } from './appDriver';
+import { captureScreen } from './captureScreen';
+
+function pressButton(page: Page, name: RegExp): Promise<void> {
+  return page.getByRole('button', { name }).click();
+}
+
+test('today, recovery and metric details', async ({ page }) => {
+  await openApp(page);
+  await signInWearer(page, { dayCount: 45 });
+  await page.getByText('Morning brief').waitFor();
+  await captureScreen(page, 'today');
+
+  await pressButton(page, /^\d+ Recovery$/);
+  await page.getByText('What made your score').waitFor();
+  await captureScreen(page, 'recovery');
+  await pressButton(page, /^Back$/);
+
+  await pressButton(page, /^Steps,/);
+  await captureScreen(page, 'metric-steps');
+  await pressButton(page, /^Back$/);
+
+  await pressButton(page, /^HRV/);
+  await captureScreen(page, 'metric-hrv');
+  await pressButton(page, /^How this is measured/);
+  await captureScreen(page, 'metric-info');
+  await pressButton(page, /^Close$/);
+  await pressButton(page, /^Back$/);
+
+  await page.evaluate((durationMs) => {
+    dawnring.controls.simulator.radio.setInRange(false);
+    return dawnring.controls.clock.advance(durationMs);
+  }, 5 * MS_PER_DAY);
+  await page.getByText('Sync soon to keep your data').waitFor();
+  await captureScreen(page, 'today-buffer-expiry');
+});
+
+test('today while learning and offline', async ({ page }) => {
+  await openApp(page);
+  await signInWearer(page, { dayCount: 2 });
+  await page.evaluate(() => dawnring.controls.setOnline(false));
+  await page.getByText('Getting to know you').waitFor();
+  await captureScreen(page, 'today-learning-offline');
+});
+
+test('today during the first sync', async ({ page }) => {
+  await openApp(page);
+  await signInNewUser(page);
+  await captureScreen(page, 'today-no-ring');
+
+  await page.evaluate(async () => {
+    const { simulator } = dawnring.controls;
+    // Unanswered bulk requests keep the sync running.
+    simulator.radio.setInterceptor(({ channel }, replies) => (channel === 'bulk' ? [] : replies));
+    const services = await dawnring.services.resolveSession();
+    await services?.ring.pair(simulator);
+    void services?.ring.answerImportChoice(true);
+  });
+  await page.getByText('Reading your ring').waitFor();
+  await captureScreen(page, 'today-syncing');
+});
+
+test('today without storage consent', async ({ page }) => {
+  await openApp(page);
+  await signInNewUser(page, { storeHealthData: false, aiInsights: false });
+  await pairRing(page);
+  await page.evaluate(async () => {
+    await dawnring.controls.clock.advance(12 * 60_000);
+    await (await dawnring.services.resolveSession())?.ring.sync();
+  });
+  await captureScreen(page, 'today-storage-off');
+
+  await page.getByRole('tab', { name: 'Heart' }).click();
+  await captureScreen(page, 'heart-storage-off');
+});

@@ -1,0 +1,153 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { MS_PER_DAY, MS_PER_HOUR } from '../../src/domain/time/units';
+import { openScreen, openTab, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { pairRing } from '../support/ring';
+import { createSampleSeries, createSleepRecord } from '../support/sleep';
+import { runSpotCheck, startSpotCheck } from '../support/spotCheck';
+
+const STOP_OPCODE = 0x6a;
+
+function renderWithHistory(history) {
+  return renderApp({
+    prepare: ({ userServices }) =>
+      userServices.history.importRingHistory({ samples: [], sleepRecords: [], ...history }),
+  });
+}
+
+/** One night per resting heart rate; the last night ends today, on 2027-01-08. */
+function renderWithNights(restingHeartRates) {
+  const nights = restingHeartRates.map((bpm, index) => ({
+    bpm,
+    startTime: `2027-01-0${9 - restingHeartRates.length + index}T00:00+01:00`,
+  }));
+  return renderWithHistory({
+    sleepRecords: nights.map(({ startTime }) => createSleepRecord(startTime)),
+    samples: nights.flatMap(({ startTime, bpm }) =>
+      createSampleSeries('hr', startTime, 5, Array(84).fill(bpm)),
+    ),
+  });
+}
+
+function renderWithRing() {
+  return renderApp({ prepare: (app) => pairRing(app, { shouldImport: false }) });
+}
+
+async function advanceOutOfRange({ controls }, durationMs) {
+  await act(async () => {
+    controls.simulator.radio.setInRange(false);
+    await controls.clock.advance(durationMs);
+  });
+}
+
+describe('Today', () => {
+  it('counts the nights that remain until the first recovery score', async () => {
+    await renderWithNights([55, 55]);
+
+    expect(
+      await screen.findByText('2 more nights and your recovery score appears.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens the contributions from the recovery dial', async () => {
+    await renderWithNights([55, 55, 55, 60]);
+
+    await pressControl(/^\d+ Recovery$/);
+
+    expect(await screen.findByRole('button', { name: /60 bpm · usually 55/ })).toHaveTextContent(
+      /17 of 43/,
+    );
+  });
+
+  it('opens the usual range of a vital from its tile', async () => {
+    await renderWithNights([55, 55, 55, 60]);
+
+    await pressControl(/5 above your usual/);
+
+    expect(await screen.findByText(/Your usual range is 52 to 58 bpm/)).toBeOnTheScreen();
+  });
+
+  it('explains how a metric is measured', async () => {
+    await renderWithNights([55]);
+    await openScreen('Metric', { metric: 'restingHr' });
+
+    await pressControl(/^How this is measured/);
+
+    expect(await screen.findByText(/lowest 30-minute average/)).toBeOnTheScreen();
+  });
+
+  it('clears the activity totals at midnight', async () => {
+    const app = await renderWithRing();
+    await screen.findByRole('button', { name: /^Steps, [\d,]+ of/ });
+
+    await advanceOutOfRange(app, 15 * MS_PER_HOUR);
+
+    expect(
+      await screen.findByRole('button', { name: 'Steps, — of 8,000 steps' }),
+    ).toBeOnTheScreen();
+  });
+
+  it("warns before unsynced days expire from the ring's buffer", async () => {
+    const app = await renderWithRing();
+
+    await advanceOutOfRange(app, 5 * MS_PER_DAY);
+
+    expect(await screen.findByText(/In 2 days it starts erasing/)).toBeOnTheScreen();
+  });
+});
+
+describe('Heart', () => {
+  it('names a gap in the day chart', async () => {
+    await renderWithHistory({
+      samples: [
+        ...createSampleSeries('hr', '2027-01-08T00:00+01:00', 5, Array(25).fill(60)),
+        ...createSampleSeries('hr', '2027-01-08T03:00+01:00', 5, Array(78).fill(60)),
+      ],
+    });
+
+    await openTab('Heart');
+
+    expect(await screen.findByText('No readings · 02:00–03:00')).toBeOnTheScreen();
+  });
+
+  it('charts an earlier day', async () => {
+    await renderWithNights([52, 58]);
+    await openTab('Heart');
+
+    await pressControl('Previous day');
+
+    expect(
+      await screen.findByRole('img', { name: /^Heart rate chart. Lowest 52 bpm/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('lists a spot check after a restart', async () => {
+    const app = await renderWithRing();
+    await runSpotCheck(app, { heartRate: 67 });
+    await screen.findByText('Saved to your spot checks.');
+
+    await restartApp(app);
+    await openScreen('SpotCheckHistory');
+
+    expect(await screen.findByText('67 bpm')).toBeOnTheScreen();
+  });
+
+  it('offers a retry after poor contact', async () => {
+    const app = await renderWithRing();
+
+    await runSpotCheck(app, { isWorn: false });
+
+    await screen.findByRole('heading', { name: 'Keep still and wear the ring snugly' });
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
+  it('stops the sensor when the wearer leaves the spot check', async () => {
+    const { controls } = await renderWithRing();
+    await startSpotCheck();
+
+    await pressControl('Back');
+
+    const listOpcodes = () => controls.simulator.radio.writes.map(({ bytes }) => bytes[0]);
+    await waitFor(() => expect(listOpcodes()).toContain(STOP_OPCODE));
+  });
+});
