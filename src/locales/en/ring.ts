@@ -8,9 +8,9 @@ export const ring = {
   },
   statusLabel: 'Ring: {{status}}',
   batteryLevel: '{{percent}} battery',
-  battery: 'Battery',
-  lastBattery: 'Last known battery',
-  charging: 'Charging',
+  battery: '% battery',
+  lastBattery: '% when last seen',
+  charging: '% · charging',
   firmware: 'Firmware',
   outOfRange: {
     title: 'Your ring isn’t in reach',
@@ -128,7 +128,7 @@ export const ring = {
   listSeparator: ', ',
   find: {
     title: 'Find ring',
-    message: 'Flashes its green light for 10 seconds',
+    message: 'Flashes its green light',
     started: 'Look for the green light',
   },
   unpair: {

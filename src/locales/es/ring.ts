@@ -10,13 +10,13 @@ export const ring: typeof english = {
   },
   statusLabel: 'Anillo: {{status}}',
   batteryLevel: '{{percent}} de batería',
-  battery: 'Batería',
-  lastBattery: 'Última carga conocida',
-  charging: 'Cargando',
+  battery: '% de batería',
+  lastBattery: '% la última vez',
+  charging: '% · cargando',
   firmware: 'Firmware',
   outOfRange: {
     title: 'Tu anillo no está al alcance',
-    message: 'Se reconecta solo cuando está cargado y cerca. Guarda 7 días de lecturas.',
+    message: 'Se reconecta automáticamente cuando está cargado y cerca. Guarda 7 días de lecturas.',
   },
   pair: {
     title: 'Vincula tu anillo',
@@ -127,7 +127,7 @@ export const ring: typeof english = {
   listSeparator: ', ',
   find: {
     title: 'Encontrar anillo',
-    message: 'Su luz verde parpadea 10 segundos',
+    message: 'Enciende su luz verde',
     started: 'Busca la luz verde',
   },
   unpair: {

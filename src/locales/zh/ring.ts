@@ -10,9 +10,9 @@ export const ring: typeof english = {
   },
   statusLabel: '戒指：{{status}}',
   batteryLevel: '电量 {{percent}}',
-  battery: '电量',
-  lastBattery: '上次电量',
-  charging: '正在充电',
+  battery: '% 电量',
+  lastBattery: '% 上次电量',
+  charging: '% · 正在充电',
   firmware: '固件',
   outOfRange: {
     title: '戒指不在附近',
@@ -101,12 +101,12 @@ export const ring: typeof english = {
     stress: '压力',
   },
   listSeparator: '、',
-  find: { title: '查找戒指', message: '绿灯会闪烁 10 秒', started: '请留意绿色灯光' },
+  find: { title: '查找戒指', message: '让戒指闪烁绿灯', started: '请留意绿色灯光' },
   unpair: {
-    action: '取消配对戒指',
-    title: '取消配对这枚戒指？',
+    action: '解除戒指配对',
+    title: '解除这枚戒指的配对？',
     message:
       '戒指将不再与这部手机同步，已保存的历史记录会保留。如果手机的蓝牙设置中有这枚戒指，也请在那里忽略它。',
-    confirm: '取消配对',
+    confirm: '解除配对',
   },
 };

@@ -2,6 +2,7 @@
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { colors } from '../../../config/tokens';
 import type { PairedRing } from '../../../domain/ring/ring';
@@ -14,10 +15,14 @@ import { ImportQuestion } from './ImportChoiceCard';
 import { FirmwareRow } from './RingDetails';
 import { useRingState } from './useRing';
 
+/** On a shorter screen the illustration would push the import buttons out of view. */
+const BRAND_RING_MIN_HEIGHT = 800;
+
 type Props = { ring: PairedRing; isRoot?: boolean; onDone: () => void };
 
 export function PairingSuccess({ ring, isRoot, onDone }: Props): ReactElement {
   const { t } = useTranslation();
+  const { height } = useSafeAreaFrame();
   const { formatPercent } = useFormatter();
   const percent = useRingState((state) => state.battery?.percent ?? null);
   // The initial value is kept, so that the layout does not change while the screen closes.
@@ -26,7 +31,7 @@ export function PairingSuccess({ ring, isRoot, onDone }: Props): ReactElement {
   return (
     <Screen
       isRoot={isRoot}
-      hasBrandRing={!hasImportQuestion}
+      hasBrandRing={!hasImportQuestion || height >= BRAND_RING_MIN_HEIGHT}
       title={t('ring.pair.success.title')}
       footer={!hasImportQuestion && <Button label={t('common.continue')} onPress={onDone} />}
     >

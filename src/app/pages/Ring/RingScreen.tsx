@@ -20,7 +20,7 @@ import { useRingRefresh, useRingState } from './useRing';
 
 export function RingScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatter();
+  const { formatNumber } = useFormatter();
   const { isRefreshing, onRefresh } = useRingRefresh();
   const state = useRingState((ringState) => ringState);
   const { ring, connection, connectionProblem, battery, syncProgress, disabledLogTypes } = state;
@@ -39,7 +39,7 @@ export function RingScreen(): ReactElement {
       title={t('ring.title')}
       hero={
         <Dial
-          value={formatPercent(battery?.percent ?? null)}
+          value={formatNumber(battery?.percent ?? null)}
           label={connection === 'connected' ? connectedLabel : t('ring.lastBattery')}
           progress={(battery?.percent ?? 0) / 100}
           color={getRingColor(state)}
