@@ -32,19 +32,23 @@ export function getSummaryDayRange(calendar: SummaryCalendar, date: LocalDate): 
   return { start: getDayStart(calendar, date), end: getDayStart(calendar, addDays(date, 1)) };
 }
 
-/**
- * The boundary between a stored day and an unstored next day moves with the time zone. Widens the
- * range so that both sides of such a boundary are recomputed together.
- */
+/** The boundary between a stored day and an unstored next day moves with the time zone. */
+function hasMovableEnd({ storedByDate }: SummaryCalendar, date: LocalDate): boolean {
+  return storedByDate.has(date) && !storedByDate.has(addDays(date, 1));
+}
+
+export function hasMovableBoundary(calendar: SummaryCalendar, date: LocalDate): boolean {
+  return hasMovableEnd(calendar, date) || hasMovableEnd(calendar, addDays(date, -1));
+}
+
+/** Both sides of a movable boundary must be recomputed together. */
 export function widenToFixedBoundaries(
-  { storedByDate }: SummaryCalendar,
+  calendar: SummaryCalendar,
   { from, to }: DateRange,
 ): DateRange {
-  const hasMovableEnd = (date: LocalDate): boolean =>
-    storedByDate.has(date) && !storedByDate.has(addDays(date, 1));
   const previousDate = addDays(from, -1);
   return {
-    from: hasMovableEnd(previousDate) ? previousDate : from,
-    to: hasMovableEnd(to) ? addDays(to, 1) : to,
+    from: hasMovableEnd(calendar, previousDate) ? previousDate : from,
+    to: hasMovableEnd(calendar, to) ? addDays(to, 1) : to,
   };
 }

@@ -9,6 +9,7 @@ import type { LocalStore } from '../../data/store/localStore';
 import { BASELINE_DAY_COUNT } from '../../domain/baseline/baseline';
 import { SAMPLE_TYPES } from '../../domain/samples/sample';
 import { listMainSleeps, resolveSleeps, type Sleep } from '../../domain/sleep/resolveSleeps';
+import { hasOverlap } from '../../domain/sleep/sleepRecord';
 import {
   calculateSessionVitals,
   hasOvernightSamples,
@@ -17,6 +18,7 @@ import {
 import type { DailySummary } from '../../domain/summary/dailySummary';
 import {
   getSummaryDayRange,
+  hasMovableBoundary,
   widenToFixedBoundaries,
   type SummaryCalendar,
 } from '../../domain/summary/summaryDays';
@@ -27,17 +29,45 @@ import {
   createEmptySummary,
   hasMeasuredValue,
 } from '../../domain/summary/summaryValues';
-import { addDays, getUtcMidnight, listDates, type DateRange } from '../../domain/time/localDate';
+import {
+  addDays,
+  getUtcMidnight,
+  listDates,
+  type DateRange,
+  type LocalDate,
+} from '../../domain/time/localDate';
+import type { TimeRange } from '../../domain/time/timeZone';
 import { readStoredSleeps } from '../sleep/sleepReader';
 import type { UserContext } from '../UserContext';
 
 export type HistoryContext = Pick<UserContext, 'platform' | 'store' | 'samples'>;
 
-/** `sleep` leaves the daytime totals as stored, because their samples may not be on the phone. */
-type Scope = 'all' | 'sleep';
+/**
+ * Limits what is recomputed. Values outside it are kept, because a new phone downloads summaries
+ * before their samples, and old samples are pruned.
+ */
+type Change =
+  | { kind: 'correction' }
+  | { kind: 'import'; sampleRange: TimeRange | null; sleepRanges: readonly TimeRange[] };
 
 export function widenDateRange({ from, to }: DateRange, dayCount: number): DateRange {
   return { from: addDays(from, -dayCount), to: addDays(to, dayCount) };
+}
+
+function affectsSleep(change: Change, sleep: TimeRange): boolean {
+  return (
+    change.kind === 'correction' ||
+    [change.sampleRange, ...change.sleepRanges].some((range) => range && hasOverlap(range, sleep))
+  );
+}
+
+function affectsDaytime(change: Change, calendar: SummaryCalendar, date: LocalDate): boolean {
+  if (change.kind === 'correction') return false;
+  if (hasMovableBoundary(calendar, date)) return true;
+  return (
+    change.sampleRange !== null &&
+    hasOverlap(change.sampleRange, getSummaryDayRange(calendar, date))
+  );
 }
 
 /** Returns the sleeps of `dates`. */
@@ -45,6 +75,7 @@ async function updateSessionVitals(
   store: LocalStore,
   dates: DateRange,
   samples: OvernightSamples,
+  change: Change,
 ): Promise<Sleep[]> {
   const { sessions, corrections } = await readStoredSleeps(store, dates);
   const sleeps = resolveSleeps(sessions, corrections).filter(
@@ -53,7 +84,7 @@ async function updateSessionVitals(
   const sleepsById = index(sleeps, ({ id }) => id);
   const changedSessions = sessions.flatMap((session) => {
     const sleep = sleepsById.get(session.id);
-    if (!sleep || !hasOvernightSamples(samples, sleep)) return [];
+    if (!sleep || !affectsSleep(change, sleep) || !hasOvernightSamples(samples, sleep)) return [];
     const updated = { ...session, ...calculateSessionVitals(samples, sleep) };
     return isEqual(updated, session) ? [] : updated;
   });
@@ -86,7 +117,7 @@ async function writeSummaries(
 export async function updateDerivedRecords(
   { platform, store, samples: sampleRepository }: HistoryContext,
   affectedDates: DateRange,
-  scope: Scope,
+  change: Change,
 ): Promise<void> {
   const storedSummaries = await store
     .getRepository(dailySummaryCollection)
@@ -104,14 +135,18 @@ export async function updateDerivedRecords(
     'ring',
   );
 
-  const sleeps = await updateSessionVitals(store, dates, samples);
+  const sleeps = await updateSessionVitals(store, dates, samples, change);
   const mainSleepsByDate = index(listMainSleeps(sleeps), ({ date }) => date);
   const summaries = listDates(dates).map((date) => {
     const day = getSummaryDayRange(calendar, date);
+    const summary = calendar.storedByDate.get(date) ?? createEmptySummary(date, day);
+    const mainSleep = mainSleepsByDate.get(date);
+    const isSleepCurrent =
+      mainSleep?.score === summary.sleepScore && !affectsSleep(change, mainSleep);
     return {
-      ...(calendar.storedByDate.get(date) ?? createEmptySummary(date, day)),
-      ...calculateSleepValues(samples, mainSleepsByDate.get(date)),
-      ...(scope === 'all' && calculateDaytimeValues(samples, day)),
+      ...summary,
+      ...(!isSleepCurrent && calculateSleepValues(samples, mainSleep)),
+      ...(affectsDaytime(change, calendar, date) && calculateDaytimeValues(samples, day)),
     };
   });
   await writeSummaries(store, calendar, dates, summaries);

@@ -39,9 +39,14 @@ const outdatedDatesValue: ValueDefinition<DateRange> = {
   requiresConsent: true,
 };
 
-/** The local dates and wake dates that `instants` can belong to in any time zone. */
-function getAffectedDates(instants: number[]): DateRange | null {
-  const [first, last] = extent(instants);
+function getSampleRange(samples: readonly Sample[]): TimeRange | null {
+  const [first, last] = extent(samples, ({ ts }) => ts);
+  return first === undefined ? null : { start: first, end: last + 1 };
+}
+
+/** The local dates and wake dates that `ranges` can belong to in any time zone. */
+function getAffectedDates(ranges: TimeRange[]): DateRange | null {
+  const [first, last] = extent(ranges.flatMap(({ start, end }) => [start, end]));
   if (first === undefined) return null;
   return widenDateRange({ from: getUtcDate(first), to: getUtcDate(last) }, 1);
 }
@@ -53,10 +58,10 @@ export function createHistoryService(context: HistoryContext): HistoryService {
   const mutex = new Mutex();
 
   async function importHistory({ samples, sleepRecords }: RingHistory): Promise<void> {
-    const dates = getAffectedDates([
-      ...samples.map(({ ts }) => ts),
-      ...sleepRecords.flatMap(({ start, end }) => [start, end]),
-    ]);
+    const sampleRange = getSampleRange(samples);
+    const dates = getAffectedDates(
+      [sampleRange, ...sleepRecords].filter((range) => range !== null),
+    );
     if (!dates) return;
 
     await context.samples.put(samples);
@@ -64,13 +69,17 @@ export function createHistoryService(context: HistoryContext): HistoryService {
       const { sessions } = await readStoredSleeps(store, dates);
       await sessionRepository.put(mergeSleepRecords(sessions, sleepRecords));
     }
-    await updateDerivedRecords(context, dates, 'all');
+    await updateDerivedRecords(context, dates, {
+      kind: 'import',
+      sampleRange,
+      sleepRanges: sleepRecords,
+    });
   }
 
   async function updateOutdatedDates(): Promise<void> {
     const dates = await outdatedDates.read();
     if (!dates) return;
-    await updateDerivedRecords(context, dates, 'sleep');
+    await updateDerivedRecords(context, dates, { kind: 'correction' });
     await outdatedDates.remove();
   }
 

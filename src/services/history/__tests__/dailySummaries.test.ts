@@ -79,6 +79,17 @@ it('counts each step once for any order of batches in zones up to 24 hours apart
   );
 });
 
+it('keeps the downloaded totals of an adjacent day whose samples are not on the phone', async () => {
+  const firstPhone = await startHistory();
+  await firstPhone.importSamples(createHourlySteps('2027-01-07T00:00+01:00', 30));
+  const { importSamples, summaries } = await startHistory();
+  await summaries.put(await firstPhone.summaries.list());
+
+  await importSamples(createHourlySteps('2027-01-08T00:00+01:00', 9));
+
+  expect((await summaries.list()).map(({ steps }) => steps)).toEqual([2400, 900]);
+});
+
 it('updates tempDevC when the nights of its baseline arrive later', async () => {
   const { history, summaries } = await startHistory();
 
