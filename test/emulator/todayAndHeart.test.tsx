@@ -1,10 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createRunningClock } from '../../dev/clock/runningClock';
+import { createRingSimulator } from '../../dev/simulator/ringSimulator';
 import { MS_PER_DAY, MS_PER_HOUR } from '../../src/domain/time/units';
 import { openScreen, openTab, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { pairRing } from '../support/ring';
 import { createSampleSeries, createSleepRecord } from '../support/sleep';
-import { runSpotCheck, startSpotCheck } from '../support/spotCheck';
+import { completeSpotCheck, startSpotCheck } from '../support/spotCheck';
+import { DEFAULT_NOW, DEFAULT_TIME_ZONE } from '../support/time';
 
 const STOP_OPCODE = 0x6a;
 
@@ -29,8 +32,8 @@ function renderWithNights(restingHeartRates) {
   });
 }
 
-function renderWithRing() {
-  return renderApp({ prepare: (app) => pairRing(app, { shouldImport: false }) });
+function renderWithRing(options = {}) {
+  return renderApp({ ...options, prepare: (app) => pairRing(app, { shouldImport: false }) });
 }
 
 async function advanceOutOfRange({ controls }, durationMs) {
@@ -74,6 +77,16 @@ describe('Today', () => {
     await pressControl(/^How this is measured/);
 
     expect(await screen.findByText(/lowest 30-minute average/)).toBeOnTheScreen();
+  });
+
+  it('says when the ring cannot measure a vital', async () => {
+    const clock = createRunningClock(Date.parse(DEFAULT_NOW), DEFAULT_TIME_ZONE);
+
+    await renderWithRing({ clock, simulator: createRingSimulator({ clock, model: 'R02' }) });
+
+    expect(await screen.findByRole('button', { name: /Skin temp/ })).toHaveTextContent(
+      /Your ring doesn’t measure this/,
+    );
   });
 
   it('clears the activity totals at midnight', async () => {
@@ -123,7 +136,7 @@ describe('Heart', () => {
 
   it('lists a spot check after a restart', async () => {
     const app = await renderWithRing();
-    await runSpotCheck(app, { heartRate: 67 });
+    await completeSpotCheck(app, 67);
     await screen.findByText('Saved to your spot checks.');
 
     await restartApp(app);
@@ -133,9 +146,11 @@ describe('Heart', () => {
   });
 
   it('offers a retry after poor contact', async () => {
-    const app = await renderWithRing();
+    const { controls } = await renderWithRing();
+    await startSpotCheck();
 
-    await runSpotCheck(app, { isWorn: false });
+    controls.simulator.ring.setPoorContact(true);
+    await act(() => controls.clock.advance(5000));
 
     await screen.findByRole('heading', { name: 'Keep still and wear the ring snugly' });
     expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();

@@ -13,10 +13,11 @@ export async function startSpotCheck() {
   await screen.findByText('Warming up');
 }
 
-/** `wearerState` overrides the simulated wearer during the measurement. */
-export async function runSpotCheck({ controls: { clock, simulator } }, wearerState) {
+/** Ends on the result, once the Heart tab behind it lists the spot check. */
+export async function completeSpotCheck({ controls: { clock, simulator } }, heartRate) {
   await startSpotCheck();
   const start = clock.getNow();
-  simulator.wearer.override({ start, end: start + MS_PER_HOUR, ...wearerState });
+  simulator.wearer.override({ start, end: start + MS_PER_HOUR, heartRate });
   await act(() => clock.advance(SPOT_CHECK_DURATION_MS));
+  await screen.findByText(/^Today · \d\d:\d\d$/, { includeHiddenElements: true });
 }

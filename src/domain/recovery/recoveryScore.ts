@@ -5,6 +5,7 @@ import { scaleLinear } from 'd3-scale';
 
 import { getBaseline, listBaselineValues, MIN_BASELINE_DAY_COUNT } from '../baseline/baseline';
 import type { DailySummary } from '../summary/dailySummary';
+import { roundToDecimals } from '../summary/sampleStatistics';
 import type { LocalDate } from '../time/localDate';
 
 export const MAX_RECOVERY_SCORE = 100;
@@ -42,6 +43,7 @@ const rateHeartRateChangeBpm = scaleLinear([-3, 0, 10], [100, 80, 0]).clamp(true
 const rateHrvRatio = scaleLinear([0.6, 1, 1.15], [0, 80, 100]).clamp(true);
 const rateTemperatureDistanceC = scaleLinear([0.2, 1], [100, 0]).clamp(true);
 
+/** Rates the values at their displayed precision, so that the screen reproduces the rating. */
 function rateInput(
   input: RecoveryInput,
   { id: date, sleepScore, restingHr, hrvAvg, tempDevC }: DailySummary,
@@ -52,20 +54,21 @@ function rateInput(
       if (sleepScore === null) return null;
       return { input, value: sleepScore, baseline: null, rating: sleepScore };
     case 'restingHr': {
-      const baseline = getBaseline(summaries, 'restingHr', date)?.median;
-      if (restingHr === null || baseline === undefined) return null;
-      const rating = rateHeartRateChangeBpm(restingHr - baseline);
-      return { input, value: restingHr, baseline, rating };
+      const median = getBaseline(summaries, 'restingHr', date)?.median;
+      if (restingHr === null || median === undefined) return null;
+      const [value, baseline] = [Math.round(restingHr), Math.round(median)];
+      return { input, value, baseline, rating: rateHeartRateChangeBpm(value - baseline) };
     }
     case 'hrv': {
-      const baseline = getBaseline(summaries, 'hrvAvg', date)?.median;
-      if (hrvAvg === null || baseline === undefined) return null;
-      return { input, value: hrvAvg, baseline, rating: rateHrvRatio(hrvAvg / baseline) };
+      const median = getBaseline(summaries, 'hrvAvg', date)?.median;
+      if (hrvAvg === null || median === undefined) return null;
+      const [value, baseline] = [Math.round(hrvAvg), Math.round(median)];
+      return { input, value, baseline, rating: rateHrvRatio(value / baseline) };
     }
     case 'temperatureDeviation': {
       if (tempDevC === null) return null;
-      const rating = rateTemperatureDistanceC(Math.abs(tempDevC));
-      return { input, value: tempDevC, baseline: null, rating };
+      const value = roundToDecimals(tempDevC, 1);
+      return { input, value, baseline: null, rating: rateTemperatureDistanceC(Math.abs(value)) };
     }
   }
 }

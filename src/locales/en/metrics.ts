@@ -12,6 +12,7 @@ export const metrics = {
   usualRangeSentence: 'Your usual range is {{low}} to {{high}}, based on the previous 14 days.',
   usualRangePending: 'It appears after three days of readings.',
   dayInProgress: 'So far today',
+  unsupported: 'Your ring doesn’t measure this',
   emptyTitle: 'No readings yet',
   emptyMessage: 'Wear your ring day and night, and this fills in after a sync.',
   rangePositions: {
@@ -43,7 +44,7 @@ export const metrics = {
     name: 'Sleep score',
     meaning: 'How long and how well you slept, from 0 to 100.',
     source:
-      'Duration makes up 35%. Efficiency, deep sleep and REM sleep make up 15% each. Time to fall asleep and restfulness make up 10% each. Sleep under three hours is a nap and has no score.',
+      'Duration makes up 35%. Efficiency, deep sleep and REM sleep make up 15% each. Time to fall asleep and restfulness (your longest stretch without waking) make up 10% each. Sleep under three hours is a nap and has no score.',
     limits:
       'The score relies on the ring’s estimate of your sleep stages. The ring rarely reports how long you took to fall asleep; that part then takes the weighted average of the other five.',
   },

@@ -14,6 +14,7 @@ export const metrics: typeof english = {
   usualRangeSentence: 'Tu rango habitual va de {{low}} a {{high}}, según los 14 días anteriores.',
   usualRangePending: 'Aparece tras tres días de lecturas.',
   dayInProgress: 'En lo que va de día',
+  unsupported: 'Tu anillo no mide este dato',
   emptyTitle: 'Aún no hay lecturas',
   emptyMessage: 'Lleva el anillo de día y de noche y verás tus datos al sincronizar.',
   rangePositions: {
@@ -45,7 +46,7 @@ export const metrics: typeof english = {
     name: 'Puntuación de sueño',
     meaning: 'Cuánto y cómo dormiste, de 0 a 100.',
     source:
-      'La duración cuenta un 35 %. La eficiencia, el sueño profundo y el sueño REM, un 15 % cada uno. El tiempo en dormirte y la tranquilidad, un 10 % cada uno. Menos de tres horas es una siesta y no se puntúa.',
+      'La duración cuenta un 35 %. La eficiencia, el sueño profundo y el sueño REM, un 15 % cada uno. El tiempo en dormirte y la continuidad (tu tramo más largo sin despertar), un 10 % cada uno. Menos de tres horas es una siesta y no se puntúa.',
     limits:
       'La puntuación depende de las fases que estima el anillo. El anillo rara vez indica cuánto tardaste en dormirte; esa parte toma entonces la media ponderada de las otras cinco.',
   },

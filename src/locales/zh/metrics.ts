@@ -14,6 +14,7 @@ export const metrics: typeof english = {
   usualRangeSentence: '根据此前 14 天，你的平时范围是 {{low}} 至 {{high}}。',
   usualRangePending: '积累三天的读数后即可显示。',
   dayInProgress: '今天到目前为止',
+  unsupported: '你的戒指不支持此项测量',
   emptyTitle: '还没有读数',
   emptyMessage: '请日夜佩戴戒指，同步后这里就会显示数据。',
   rangePositions: {
@@ -44,7 +45,7 @@ export const metrics: typeof english = {
     name: '睡眠得分',
     meaning: '你睡了多久、睡得多好，范围 0 到 100。',
     source:
-      '时长占 35%，效率、深睡和快速眼动睡眠各占 15%，入睡用时和安稳度各占 10%。不足三小时算作小睡，不计分。',
+      '时长占 35%，效率、深睡和快速眼动睡眠各占 15%，入睡用时和安稳度（最长的连续睡眠）各占 10%。不足三小时算作小睡，不计分。',
     limits: '得分依赖戒指对睡眠阶段的估算。戒指很少报告入睡用时，此时该项取其余五项的加权平均值。',
   },
   sleepStages: {

@@ -92,7 +92,10 @@ export function SpotCheckScreen(): ReactElement {
         </>
       }
     >
-      <YStack paddingTop={sizes.cardGap}>
+      <YStack
+        paddingTop={sizes.cardGap}
+        aria-live={state.status === 'measuring' ? 'off' : 'polite'}
+      >
         <SpotCheckHeadline type={type} state={state} />
       </YStack>
     </Screen>

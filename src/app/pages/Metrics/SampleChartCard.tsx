@@ -19,6 +19,7 @@ import { MetricCardHeader } from './MetricCardHeader';
 import { METRIC_STYLES } from './metricStyles';
 import { convertBand } from './trendSeries';
 import { useGaps } from './useGaps';
+import { useIsMetricSupported } from './useIsMetricSupported';
 import { useMetricFormat } from './useMetricFormat';
 import { useSampleDownloadMessage } from './useSampleDownloadMessage';
 
@@ -68,6 +69,9 @@ function SampleChart(props: Props): ReactElement {
   const maxIntervalMs = MAX_INTERVALS_MIN[metric] * MS_PER_MINUTE;
   const gaps = useGaps(samples, range, maxIntervalMs);
   const downloadMessage = useSampleDownloadMessage(range);
+  const emptyMessage = useIsMetricSupported(metric)
+    ? t(`metrics.gapCauses.${gaps[0]?.cause ?? 'no-readings'}`)
+    : t('metrics.unsupported');
 
   const { color, limits } = METRIC_STYLES[metric];
   const values = samples.map(({ value }) => value);
@@ -93,7 +97,7 @@ function SampleChart(props: Props): ReactElement {
         xRange={range}
         xTicks={xTicks}
         formatPoint={({ x, y }) => `${formatTime(x)} · ${format.formatDisplayValue(y)}`}
-        emptyMessage={downloadMessage ?? t(`metrics.gapCauses.${gaps[0]?.cause ?? 'no-readings'}`)}
+        emptyMessage={downloadMessage ?? emptyMessage}
         height={isEmpty ? EMPTY_CHART_HEIGHT : height}
       />
       <GapLegend gaps={chartGaps} />

@@ -13,6 +13,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useLatestReadings } from '../Heart/useHeartReadings';
 import { MetricInfoSheet } from '../Metrics/MetricInfoSheet';
 import { METRIC_STYLES, type Metric } from '../Metrics/metricStyles';
+import { useIsMetricSupported } from '../Metrics/useIsMetricSupported';
 import { useMetricFormat } from '../Metrics/useMetricFormat';
 
 function ReadingRow({ metric, sample }: { metric: Metric; sample: Sample | null }): ReactElement {
@@ -20,6 +21,9 @@ function ReadingRow({ metric, sample }: { metric: Metric; sample: Sample | null 
   const { formatTime } = useFormatter();
   const { formatValue, unit } = useMetricFormat(metric);
   const [isInfoOpen, setIsInfoOpen] = useState(false);
+  const emptyMessage = t(
+    useIsMetricSupported(metric) ? 'today.liveReadings.waiting' : 'metrics.unsupported',
+  );
   const { icon, color } = METRIC_STYLES[metric];
   return (
     <>
@@ -28,7 +32,7 @@ function ReadingRow({ metric, sample }: { metric: Metric; sample: Sample | null 
           icon={icon}
           iconColor={color}
           title={t(`metrics.${metric}.name`)}
-          subtitle={sample ? formatTime(sample.ts) : t('today.liveReadings.waiting')}
+          subtitle={sample ? formatTime(sample.ts) : emptyMessage}
           trailing={
             <Quantity value={formatValue(sample?.value ?? null)} unit={sample ? unit : ''} />
           }

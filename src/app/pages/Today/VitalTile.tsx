@@ -20,6 +20,7 @@ import { Touchable } from '../../components/Touchable';
 import { useFormatter } from '../../hooks/useFormatter';
 import { METRIC_STYLES } from '../Metrics/metricStyles';
 import { getTrendSeries } from '../Metrics/trendSeries';
+import { useIsMetricSupported } from '../Metrics/useIsMetricSupported';
 import { useMetricFormat } from '../Metrics/useMetricFormat';
 
 function formatComparison(
@@ -50,6 +51,7 @@ export function VitalTile({ vital }: { vital: Vital }): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const format = useMetricFormat(metric);
+  const isSupported = useIsMetricSupported(metric);
   const { icon, color } = METRIC_STYLES[metric];
 
   function getUnitLabel(): string {
@@ -72,7 +74,7 @@ export function VitalTile({ vital }: { vital: Vital }): ReactElement {
         <Sparkline {...getTrendSeries(trend, format)} />
         <YStack gap={2}>
           <Text variant="caption" color={colors.text}>
-            {formatComparison(vital, t, formatter)}
+            {isSupported ? formatComparison(vital, t, formatter) : t('metrics.unsupported')}
           </Text>
           {trend.baseline && (
             <Text variant="caption">
