@@ -12,7 +12,12 @@ import { createMemoryKeyValueStore } from '../../src/data/store/memoryKeyValueSt
 import { readBasemap } from './basemap';
 import { onboardUser, startPhone, stopPhone } from './phone';
 
-const TAB_SWITCH_DELAY_MS = 100;
+const TAB_TRANSITION_MS = 100;
+
+/** The tab navigator updates its state in a timer after it mounts and after each switch. */
+function waitForTabTransition() {
+  return act(() => setTimeout(TAB_TRANSITION_MS));
+}
 
 /**
  * Signs a new user in with `consent`, unless `isSignedOut` is set. `prepare` receives the app before
@@ -35,6 +40,7 @@ export async function renderApp({
   const app = { ...phone, ...(isSignedOut ? {} : await onboardUser(phone.services, consent)) };
   await prepare?.(app);
   await render(<App services={app.services} />);
+  await waitForTabTransition();
   return app;
 }
 
@@ -44,6 +50,7 @@ export async function restartApp(app) {
   await stopPhone(app);
   const { services, userServices } = await startPhone({ platformOverrides: app.services.platform });
   await render(<App services={services} />);
+  await waitForTabTransition();
   return { ...app, services, userServices };
 }
 
@@ -58,8 +65,7 @@ export async function fillField(label, text) {
 export async function openTab(name) {
   const tab = await screen.findByRole('tab', { name });
   await fireEvent.press(tab);
-  // The tab navigator updates its state in a timer after each switch.
-  await act(() => setTimeout(TAB_SWITCH_DELAY_MS));
+  await waitForTabTransition();
 }
 
 export async function openScreen(routeName, params = undefined) {

@@ -1,5 +1,7 @@
 /** @file Installs the test doubles that the UI libraries publish for Jest. */
 
+import './disableKeepAlive';
+
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
