@@ -32,6 +32,8 @@ test('activity, history and saved workouts', async ({ page }) => {
   await openActivityTab(page);
   await page.getByText('Steps by hour').waitFor();
   await captureScreen(page, 'activity');
+  await page.getByText('30 days').click();
+  await captureScreen(page, 'activity-30-days');
 
   for (const typeName of ['Run', 'Strength', 'Ride']) {
     await pressButton(page, new RegExp(`^${typeName},`));
@@ -40,6 +42,12 @@ test('activity, history and saved workouts', async ({ page }) => {
     await captureScreen(page, `workout-summary-${typeName.toLowerCase()}`);
     if (typeName !== 'Ride') await pressButton(page, 'Back');
   }
+  await page.getByRole('img', { name: /^Map of your route/ }).hover();
+  await page.mouse.down();
+  await page.mouse.move(80, 380, { steps: 8 });
+  await page.mouse.up();
+  await page.getByRole('button', { name: 'Show the whole route' }).waitFor();
+  await captureScreen(page, 'workout-map-panned');
   await page.getByRole('button', { name: 'Zoom out' }).click({ clickCount: 5, delay: 50 });
   await captureScreen(page, 'workout-map-wide');
   await pressButton(page, 'Delete workout');

@@ -12,10 +12,10 @@ export const activity = {
   history: {
     title: 'History',
     perDay: 'a day',
-    goalDays: 'Goal reached on {{reached}} of {{measured}} days with readings',
+    goalDays: 'Goal reached on {{reached}} of {{measured}} days',
     totalSteps: 'Total steps',
-    totalDistance: 'Total distance',
-    totalCalories: 'Active calories',
+    totalDistance: 'Distance',
+    totalCalories: 'Active kcal',
   },
   workouts: {
     title: 'Workouts',

@@ -14,10 +14,10 @@ export const activity: typeof english = {
   history: {
     title: 'Historial',
     perDay: 'al día',
-    goalDays: 'Objetivo cumplido en {{reached}} de {{measured}} días con lecturas',
-    totalSteps: 'Pasos totales',
-    totalDistance: 'Distancia total',
-    totalCalories: 'Calorías activas',
+    goalDays: 'Meta cumplida {{reached}} de {{measured}} días',
+    totalSteps: 'Pasos',
+    totalDistance: 'Distancia',
+    totalCalories: 'kcal activas',
   },
   workouts: {
     title: 'Entrenamientos',

@@ -14,10 +14,10 @@ export const activity: typeof english = {
   history: {
     title: '历史记录',
     perDay: '步/天',
-    goalDays: '有记录的 {{measured}} 天中，{{reached}} 天达成目标',
+    goalDays: '{{measured}} 天中有 {{reached}} 天达成目标',
     totalSteps: '总步数',
     totalDistance: '总距离',
-    totalCalories: '活动热量',
+    totalCalories: '活动千卡',
   },
   workouts: {
     title: '锻炼记录',

@@ -1,33 +1,48 @@
-/** @file A workout's duration in large digits over the sky. */
+/** @file A workout's duration in large digits. A dial-coloured plate keeps them legible over the sky. */
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
+import { XStack, YStack } from 'tamagui';
 
-import { colors } from '../../../config/tokens';
-import type { IconName } from '../../components/Icon';
-import { Pill } from '../../components/Pill';
+import { colors, radii } from '../../../config/tokens';
+import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { formatStopwatch } from './stopwatch';
 
-/** Keeps the digits on the dark top of the sky, and leaves room for the caption whether or not it shows. */
-const LAYOUT = { marginTop: -26, marginBottom: -22, minHeight: 112 };
+type Props = { durationSec: number; icon: IconName; caption: string; isMuted?: boolean };
 
-type Props = { durationSec: number; caption: { icon: IconName; label: string } | null };
-
-export function DurationHero({ durationSec, caption }: Props): ReactElement {
+export function DurationHero({ durationSec, icon, caption, isMuted = false }: Props): ReactElement {
   const { t } = useTranslation();
   const duration = formatStopwatch(durationSec);
   return (
-    <YStack alignItems="center" gap={2} {...LAYOUT}>
+    <YStack
+      alignItems="center"
+      minWidth={232}
+      marginTop={-16}
+      marginBottom={-18}
+      paddingHorizontal={20}
+      paddingTop={6}
+      paddingBottom={10}
+      borderRadius={radii.sheet}
+      borderWidth={2}
+      borderColor={isMuted ? colors.muted : colors.accent}
+      backgroundColor={colors.dial}
+    >
       <Text
         variant="dial"
+        fontSize={duration.length > 'mm:ss'.length ? 48 : 60}
+        color={isMuted ? colors.textSecondary : colors.text}
         hasTabularDigits
         aria-label={`${t('workout.stats.duration')} ${duration}`}
       >
         {duration}
       </Text>
-      {caption && <Pill {...caption} iconColor={colors.accent} />}
+      <XStack alignItems="center" gap={6}>
+        <Icon name={icon} color={colors.accent} size={15} />
+        <Text variant="label" flexShrink={1}>
+          {caption}
+        </Text>
+      </XStack>
     </YStack>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
 import { resampleHeartRates } from '../../../domain/workout/heartRates';
+import { hasHeartRateGap } from '../../../domain/workout/savedBackfill';
 import type { WorkoutDetail } from '../../../domain/workout/trackCodec';
 import { getActiveSec, isOutdoorType } from '../../../domain/workout/workout';
 import { Card, CardHeader } from '../../components/Card';
@@ -16,7 +17,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useWorkoutFormat } from './useWorkoutFormat';
 
 const POINT_COUNT = 180;
-const MIN_COMPLETE_COVERAGE_PCT = 95;
 
 export function HeartRateChartCard({ workout, track }: WorkoutDetail): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function HeartRateChartCard({ workout, track }: WorkoutDetail): ReactElem
       ),
     [track, start, end, stepMs],
   );
-  const coveragePct = (100 * workout.heartRateSec) / getActiveSec(workout);
+  const coveragePct = Math.floor((100 * workout.heartRateSec) / getActiveSec(workout));
   const xTicks = [0, 0.5, 1].map((fraction) => ({
     fraction,
     label: formatTime(start + fraction * (end - start), utcOffsetMin),
@@ -54,7 +54,7 @@ export function HeartRateChartCard({ workout, track }: WorkoutDetail): ReactElem
           `${formatTime(x, utcOffsetMin)} · ${formatNumber(y)} ${t('common.units.bpm')}`
         }
       />
-      {coveragePct < MIN_COMPLETE_COVERAGE_PCT && (
+      {hasHeartRateGap(workout) && (
         <Text variant="caption">
           {t('workout.heartRate.partial', { percent: formatPercent(coveragePct) })}
         </Text>

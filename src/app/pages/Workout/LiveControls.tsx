@@ -6,9 +6,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
-import { sizes } from '../../../config/tokens';
+import { colors, sizes } from '../../../config/tokens';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
 import { useUserServices } from '../../context/ServicesContext';
 import { useWorkoutState } from './useWorkoutState';
 
@@ -32,16 +33,17 @@ function StopSheet({ onClose }: { onClose: () => void }): ReactElement {
   const sheetKey = isDiscarding ? 'discardSheet' : 'stopSheet';
 
   return (
-    <ConfirmSheet
-      isOpen
-      title={t(`workout.${sheetKey}.title`)}
-      message={t(`workout.${sheetKey}.message`)}
-      confirmLabel={t(isDiscarding ? 'workout.discard' : 'workout.save')}
-      variant={isDiscarding ? 'destructive' : 'primary'}
-      isBusy={request.isPending}
-      onConfirm={request.mutate}
-      onClose={onClose}
-    >
+    <Sheet isOpen title={t(`workout.${sheetKey}.title`)} onClose={onClose}>
+      <Text color={colors.textSecondary} marginBottom={8}>
+        {t(`workout.${sheetKey}.message`)}
+      </Text>
+      <Button
+        label={t(isDiscarding ? 'workout.discard' : 'workout.save')}
+        variant={isDiscarding ? 'destructive' : 'primary'}
+        isBusy={request.isPending}
+        onPress={request.mutate}
+      />
+      <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
       {!isDiscarding && (
         <Button
           label={t('workout.discard')}
@@ -50,7 +52,7 @@ function StopSheet({ onClose }: { onClose: () => void }): ReactElement {
           onPress={() => setIsDiscarding(true)}
         />
       )}
-    </ConfirmSheet>
+    </Sheet>
   );
 }
 

@@ -76,6 +76,7 @@ export function LiveHeartRateCard(): ReactElement {
             variant="dial"
             fontSize={44}
             lineHeight={50}
+            color={bpm === null ? colors.muted : colors.text}
             hasTabularDigits
             aria-label={`${t('workout.heartRate.title')}: ${spokenValue}`}
           >

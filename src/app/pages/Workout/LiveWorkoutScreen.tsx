@@ -14,14 +14,18 @@ import { useWorkoutFormat } from './useWorkoutFormat';
 import { useElapsedSec, useWorkoutState } from './useWorkoutState';
 import { ZonesCard } from './ZonesCard';
 
-function LiveTimer(): ReactElement {
+function LiveTimer(): ReactElement | null {
   const { t } = useTranslation();
   const status = useWorkoutState((state) => state.status);
-  const isHalted = status === 'paused' || status === 'interrupted';
+  const durationSec = useElapsedSec();
+  if (status === 'idle') return null;
+  const isRecording = status === 'recording';
   return (
     <DurationHero
-      durationSec={useElapsedSec()}
-      caption={isHalted ? { icon: 'pause', label: t(`workout.status.${status}`) } : null}
+      durationSec={durationSec}
+      icon={isRecording ? 'stopwatch' : 'pause'}
+      caption={t(`workout.status.${status}`)}
+      isMuted={!isRecording}
     />
   );
 }

@@ -31,7 +31,8 @@ function SummaryHero({ workout }: { workout: Workout }): ReactElement {
   return (
     <DurationHero
       durationSec={getActiveSec(workout)}
-      caption={{ icon: WORKOUT_ICONS[workout.type].icon, label }}
+      icon={WORKOUT_ICONS[workout.type].icon}
+      caption={label}
     />
   );
 }

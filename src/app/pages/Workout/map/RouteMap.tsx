@@ -23,7 +23,7 @@ import { useMapCamera } from './useMapCamera';
 
 const MAP_HEIGHT = 300;
 /** Keeps the fitted route clear of the controls and the footer. */
-const FIT_PADDING = { x: 52, y: 46 };
+const FIT_PADDING = { x: 60, y: 46 };
 
 type Props = {
   route: readonly RoutePoint[];
