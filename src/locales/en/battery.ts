@@ -1,1 +1,31 @@
-export const battery = {};
+export const battery = {
+  learning: 'Forecast after a day of wear',
+  charging: 'charging',
+  empty: 'charge it now',
+  left: {
+    hours_one: 'about {{count}} hour left',
+    hours_other: 'about {{count}} hours left',
+    days_one: 'about {{count}} day left',
+    days_other: 'about {{count}} days left',
+  },
+  forecast: {
+    title: 'Battery forecast',
+    hours_one: 'About {{count}} hour',
+    hours_other: 'About {{count}} hours',
+    days_one: 'About {{count}} day',
+    days_other: 'About {{count}} days',
+    empty: 'Charge it now',
+    detail: 'Estimated to run out on {{date}}, using about {{rate}} a day.',
+    emptyDetail: 'At its recent rate, the battery is nearly or already empty.',
+    learningDetail: 'Dawnring is learning how quickly your ring uses its charge.',
+    charging: 'Charging',
+    chargingDetail: 'The forecast returns when you take the ring off its charger.',
+    unknown: 'No recent battery reading',
+    unknownDetail: 'Sync your ring to update the forecast.',
+  },
+  chart: {
+    summary: 'Ring battery over the last 7 days, between {{min}} and {{max}}.',
+    empty: 'No readings in the last 7 days',
+  },
+  night: { enough: 'Enough charge for tonight', low: 'Charge your ring before bed' },
+};

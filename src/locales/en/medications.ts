@@ -1,1 +1,67 @@
-export const medications = {};
+export const medications = {
+  add: 'Add',
+  addMedication: 'Add medication',
+  yourMedications: 'Your medications',
+  paused: 'Paused',
+  timeSeparator: ', ',
+  moreDue_one: '{{count}} more dose is due',
+  moreDue_other: '{{count}} more doses are due',
+  empty: {
+    title: 'Keep track of every dose',
+    message: 'Add a medication or supplement to get a reminder and log each dose with one tap.',
+  },
+  noDoses: { title: 'Nothing due today', message: 'Your next dose appears here on its day.' },
+  missing: { title: 'This medication was deleted', message: 'Go back to see your current list.' },
+  actions: {
+    taken: 'Taken',
+    skip: 'Skip',
+    snooze: 'Snooze {{minutes}} min',
+    undo: 'Undo',
+  },
+  status: {
+    upcoming: 'at {{time}}',
+    pending: 'due at {{time}}',
+    taken: '{{time}} dose taken',
+    takenAt: 'taken at {{time}}',
+    skipped: '{{time}} dose skipped',
+    autoSkipped: '{{time}} dose skipped automatically',
+  },
+  autoSkipNote:
+    'A dose that isn’t marked within 12 hours counts as skipped. If you took it, correct it here.',
+  form: {
+    editTitle: 'Edit medication',
+    name: 'Name',
+    dose: 'Dose (optional)',
+    dosePlaceholder: 'For example, 25 mg',
+    times: 'Times',
+    time: 'Dose {{number}}',
+    addTime: 'Add a time',
+    removeTime: 'Remove dose {{number}}',
+    days: 'Days',
+    pause: 'Pause',
+    pauseHint: 'No doses or reminders until you resume. Your history stays.',
+    addNote: 'Reminders start with the next dose and follow local time when you travel.',
+    editNote:
+      'Changes apply from now on. Past doses stay as they are, and one that was already due today isn’t repeated.',
+    nameError: 'Enter a name of up to {{max}} characters.',
+    doseError: 'Use up to {{max}} characters.',
+    timesError: 'Two doses have the same time. Change or remove one.',
+  },
+  deletion: {
+    action: 'Delete medication',
+    title: 'Delete this medication?',
+    message:
+      'Its reminders and dose history are deleted too. To keep the history, pause it instead.',
+  },
+  history: {
+    title: 'Dose history',
+    hint: 'Adherence and past doses',
+    dial: 'Taken',
+    headline_one: '{{takenCount}} of {{count}} dose taken',
+    headline_other: '{{takenCount}} of {{count}} doses taken',
+    skips: 'Skipped by you: {{skippedCount}} · Not marked: {{autoSkippedCount}}',
+    ratio: '{{takenCount}} of {{settledCount}}',
+    emptyTitle: 'No doses yet',
+    emptyMessage: 'Doses that you take or skip in this period appear here.',
+  },
+};

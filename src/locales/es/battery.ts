@@ -1,3 +1,33 @@
 import type { battery as english } from '../en/battery';
 
-export const battery: typeof english = {};
+export const battery: typeof english = {
+  learning: 'Previsión tras un día de uso',
+  charging: 'cargando',
+  empty: 'cárgalo ahora',
+  left: {
+    hours_one: 'queda cerca de {{count}} hora',
+    hours_other: 'quedan unas {{count}} horas',
+    days_one: 'queda cerca de {{count}} día',
+    days_other: 'quedan unos {{count}} días',
+  },
+  forecast: {
+    title: 'Previsión de batería',
+    hours_one: 'Cerca de {{count}} hora',
+    hours_other: 'Unas {{count}} horas',
+    days_one: 'Cerca de {{count}} día',
+    days_other: 'Unos {{count}} días',
+    empty: 'Cárgalo ahora',
+    detail: 'Se estima que se agotará el {{date}}, con un consumo diario de un {{rate}}.',
+    emptyDetail: 'Al ritmo reciente, la batería está agotada o a punto de agotarse.',
+    learningDetail: 'Dawnring está aprendiendo a qué ritmo se descarga tu anillo.',
+    charging: 'Cargando',
+    chargingDetail: 'La previsión volverá cuando quites el anillo del cargador.',
+    unknown: 'Sin lecturas recientes de batería',
+    unknownDetail: 'Sincroniza el anillo para actualizar la previsión.',
+  },
+  chart: {
+    summary: 'Batería del anillo en los últimos 7 días, entre {{min}} y {{max}}.',
+    empty: 'Sin lecturas en los últimos 7 días',
+  },
+  night: { enough: 'Hay carga para esta noche', low: 'Carga el anillo antes de dormir' },
+};

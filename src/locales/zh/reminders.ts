@@ -1,3 +1,105 @@
 import type { reminders as english } from '../en/reminders';
 
-export const reminders: typeof english = {};
+export const reminders: typeof english = {
+  channels: {
+    dose: '服药提醒',
+    heartRate: '心率提醒',
+    move: '久坐提醒',
+    battery: '电量提醒',
+    morningBrief: '晨间简报',
+    sync: '同步提醒',
+    connection: '戒指连接',
+  },
+  notifications: {
+    dose: { title: '该服药了' },
+    openApp: {
+      title: '打开 Dawnring 以继续接收提醒',
+      body: '有一次服药已到时间。请打开应用查看，并安排后续提醒。',
+    },
+    heartRate: { title: '心率提醒' },
+    move: { title: '该活动一下了', body: '你已经有一阵子没动了，起来走一走吧。' },
+    battery: { title: '今天记得给戒指充电', body: '电量预计在{{weekday}}耗尽。' },
+    batteryNight: { title: '睡前请给戒指充电', body: '根据最近一次读数，电量不够用一整晚。' },
+    morningBrief: {
+      title: '你的晨间简报',
+      body: '打开 Dawnring，看看昨晚睡得怎么样。',
+      summary: '睡眠得分 {{score}} · 睡了 {{duration}}。{{highlight}}',
+    },
+    sync: {
+      title: '戒指已有两天未同步',
+      body: '戒指只能保存一周的读数。请在戒指附近打开 Dawnring 进行保存。',
+    },
+  },
+  service: {
+    connection: { title: '正在保持戒指连接', body: '用于及时提醒和夜间呼吸监测。' },
+    workout: { title: '运动进行中', body: '正在保持戒指连接以记录心率。' },
+  },
+  offer: {
+    title: '重要时刻，及时提醒',
+    message: '接收晨间简报、心率提醒，以及戒指电量耗尽前的充电提醒。',
+    accept: '开启',
+  },
+  access: {
+    off: {
+      title: '这部手机尚未开启通知',
+      message: '开启后，不打开 Dawnring 也能收到提醒。',
+      action: '开启通知',
+    },
+    denied: {
+      title: '通知已被禁止',
+      message: '你将收不到提醒。请在手机设置中允许 Dawnring 发送通知。',
+    },
+    blocked: { title: '部分通知已被禁止', message: '已在手机设置中关闭：{{channels}}。' },
+    inexact: {
+      title: '提醒可能会延迟',
+      message: '请为 Dawnring 开启“闹钟和提醒”权限，以便准时提醒。',
+    },
+  },
+  settings: {
+    morningBrief: '昨晚的数据同步后，告诉你睡得怎么样。',
+    needsStorage: '需要开启存储，请前往“隐私与数据”。',
+    briefTime: '发送时间',
+    hrAlerts: '静息时心率连续 10 分钟超出以下范围时提醒。',
+    hrHigh: '高于此值时提醒',
+    hrLow: '低于此值时提醒',
+    moveReminder: '工作期间一段时间内少于 {{stepCount}} 步时提醒。',
+    workStart: '上班时间',
+    workEnd: '下班时间',
+    workDays: '工作日',
+    overnightShift: '次日下班。请选择班次开始的那一天。',
+    inactivityMin: '久坐时长',
+    minuteUnit: '分钟',
+    batteryReminder: '在电量耗尽前一天早上提醒；不够用一整晚时，晚间也会提醒。',
+    workEndError: '下班时间不能与上班时间相同。',
+    numberError: '请输入 {{min}} 到 {{max}} 之间的整数。',
+    timingNote: '心率提醒和久坐提醒需要戒指保持连接，可能延迟或遗漏。紧急情况下请勿依赖这些提醒。',
+  },
+  weekdays: { everyDay: '每天', error: '请至少选择一天。' },
+  connection: {
+    section: '后台运行',
+    title: '保持戒指连接',
+    message: '用于及时提醒和夜间呼吸监测。会显示一条静音通知，并增加耗电。',
+    batteryTitle: '电池优化',
+    batteryMessage: '如果戒指经常断开，请为 Dawnring 关闭此项。',
+    automaticTitle: '让 Dawnring 留在后台',
+    automaticMessage: '只要不上滑关闭应用，戒指就可以在后台同步。',
+    lastSync: '上次同步戒指',
+  },
+  alerts: {
+    high: {
+      title: '静息时心率偏高',
+      message: '静息时心率连续 10 分钟高于 {{threshold}} 次/分，平均 {{bpm}} 次/分。',
+    },
+    low: {
+      title: '静息时心率偏低',
+      message: '静息时心率连续 10 分钟低于 {{threshold}} 次/分，平均 {{bpm}} 次/分。',
+    },
+    advice: '这不是诊断结果。如有不适，请及时就医。',
+    dismiss: '知道了',
+    seeAll: '查看全部提醒',
+    none: '暂无提醒',
+    limits: '静息时低于 {{hrLow}} 或高于 {{hrHigh}} 次/分会提醒',
+    off: '心率提醒已关闭',
+    offHint: '可在“提醒”中开启',
+  },
+};

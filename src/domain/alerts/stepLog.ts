@@ -1,0 +1,34 @@
+/** @file Counts recent steps from the ring's running totals. Its own steps log is only hourly. */
+
+import { pairs, sum } from 'd3-array';
+
+import type { LocalDate } from '../time/localDate';
+import { MS_PER_HOUR, MS_PER_SECOND } from '../time/units';
+
+/** Longer than the longest inactivity setting. */
+const RETENTION_MS = 4 * MS_PER_HOUR;
+/** A total arrives slightly after the instant that it describes. */
+const ARRIVAL_TOLERANCE_MS = 15 * MS_PER_SECOND;
+
+/** `steps` is the total of `date`, received at `ts`. */
+export type StepTotal = { date: LocalDate; ts: number; steps: number };
+
+export function appendStepTotal(log: readonly StepTotal[], total: StepTotal): StepTotal[] {
+  const previous = log.at(-1);
+  if (!previous) return [total];
+  const isReset =
+    total.ts < previous.ts || (total.date === previous.date && total.steps < previous.steps);
+  if (isReset) return [total];
+  // The last expired total stays as the baseline of the oldest interval.
+  const baselineIndex = log.findLastIndex(({ ts }) => ts <= total.ts - RETENTION_MS);
+  return [...log.slice(Math.max(0, baselineIndex)), total];
+}
+
+/** Counts from the last total before `start`, so it never undercounts. Null without such a total. */
+export function countStepsSince(log: readonly StepTotal[], start: number): number | null {
+  const baselineIndex = log.findLastIndex(({ ts }) => ts <= start + ARRIVAL_TOLERANCE_MS);
+  if (baselineIndex === -1) return null;
+  return sum(pairs(log.slice(baselineIndex)), ([first, second]) =>
+    first.date === second.date ? second.steps - first.steps : second.steps,
+  );
+}

@@ -1,0 +1,55 @@
+/** @file A dose, which is derived from a schedule, and the wearer's stored choices about it. */
+
+import { z } from 'zod';
+
+import type { ClockTime } from '../reminders/clockTime';
+import type { LocalDate } from '../time/localDate';
+import { MS_PER_HOUR } from '../time/units';
+
+export const AUTO_SKIP_DELAY_MS = 12 * MS_PER_HOUR;
+export const SNOOZE_MIN = 10;
+
+export const doseLogSchema = z.object({
+  /** The id of the dose. */
+  id: z.string(),
+  medicationId: z.string(),
+  scheduledAt: z.number(),
+  /** `pending` is an undone choice. The record stays, because a deletion would be final. */
+  status: z.enum(['pending', 'taken', 'skipped']),
+  loggedAt: z.number().nullable(),
+});
+
+export const snoozeSchema = z.object({ doseId: z.string(), until: z.number() });
+
+export type DoseLog = z.infer<typeof doseLogSchema>;
+export type DoseChoice = DoseLog['status'];
+export type Snooze = z.infer<typeof snoozeSchema>;
+export type DoseStatus = DoseChoice | 'upcoming' | 'autoSkipped';
+
+export type Dose = Omit<DoseLog, 'status'> & {
+  status: DoseStatus;
+  name: string;
+  /** The `dose` text of the schedule that applied. */
+  amount: string;
+  date: LocalDate;
+  time: ClockTime;
+};
+
+/** The id holds the wall clock and no instant, so a change of time zone cannot duplicate a dose. */
+export function createDoseId(date: LocalDate, time: ClockTime, medicationId: string): string {
+  return `${date}T${time}_${medicationId}`;
+}
+
+export function getDoseDate(doseId: string): LocalDate {
+  return doseId.slice(0, 'YYYY-MM-DD'.length);
+}
+
+export function getDoseStatus(choice: DoseChoice, scheduledAt: number, now: number): DoseStatus {
+  if (choice !== 'pending') return choice;
+  if (now < scheduledAt) return 'upcoming';
+  return now < scheduledAt + AUTO_SKIP_DELAY_MS ? 'pending' : 'autoSkipped';
+}
+
+export function isDoseOpen({ status }: Dose): boolean {
+  return status === 'upcoming' || status === 'pending';
+}

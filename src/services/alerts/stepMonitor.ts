@@ -1,0 +1,45 @@
+/** @file Follows the ring's running step total, to tell whether the wearer has moved recently. */
+
+import { appendStepTotal, countStepsSince, type StepTotal } from '../../domain/alerts/stepLog';
+import { getLocalDate } from '../../domain/time/timeZone';
+import type { Clock } from '../../platform/Clock';
+import type { Unsubscribe } from '../../types/subscription';
+import type { RingService } from '../ring/RingService';
+
+export type StepMonitor = {
+  subscribe: () => Unsubscribe[];
+  /** Reads a first total if the ring has sent none, as on a day without steps. */
+  ensureBaseline: () => Promise<void>;
+  /** False if the count is unknown. A true result is confirmed by a new total from the ring. */
+  hasFewerStepsSince: (stepLimit: number, start: number) => Promise<boolean>;
+};
+
+export function createStepMonitor(ring: RingService, clock: Clock): StepMonitor {
+  let log: StepTotal[] = [];
+
+  /** The ring resets its total at midnight, so steps taken while disconnected before it are unknown. */
+  function discardEarlierDates(): void {
+    const today = getLocalDate(clock.getNow(), clock.getTimeZone());
+    log = log.filter(({ date }) => date === today);
+  }
+
+  return {
+    subscribe: () => [
+      ring.client.onConnect(discardEarlierDates),
+      ring.liveTotals.subscribe(({ totals }) => {
+        log = totals ? appendStepTotal(log, totals) : [];
+      }),
+    ],
+
+    async ensureBaseline() {
+      if (log.length === 0) await ring.refreshTotals();
+    },
+
+    async hasFewerStepsSince(stepLimit, start) {
+      const isBelowLimit = (): boolean => (countStepsSince(log, start) ?? Infinity) < stepLimit;
+      if (!isBelowLimit()) return false;
+      await ring.refreshTotals();
+      return isBelowLimit();
+    },
+  };
+}

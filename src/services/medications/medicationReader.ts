@@ -1,0 +1,94 @@
+/** @file Reads medications, doses, adherence and schedule history, for screens and reports. */
+
+import { sort } from 'd3-array';
+
+import {
+  doseLogCollection,
+  medicationCollection,
+  timeZoneLogValue,
+} from '../../data/collections/medications';
+import type { LocalStore } from '../../data/store/localStore';
+import { getAdherence, type Adherence } from '../../domain/medications/adherence';
+import { AUTO_SKIP_DELAY_MS, type Dose } from '../../domain/medications/dose';
+import { listDoses } from '../../domain/medications/doseSchedule';
+import { getCreationTime, type Medication } from '../../domain/medications/medication';
+import { listScheduleChanges, type ScheduleChange } from '../../domain/medications/scheduleChanges';
+import { appendTimeZone } from '../../domain/medications/timeZoneLog';
+import { addDays, type DateRange } from '../../domain/time/localDate';
+import { getLocalDate } from '../../domain/time/timeZone';
+import type { Clock } from '../../platform/Clock';
+
+/** What the functions of this module read. */
+export const DOSE_SOURCES = [medicationCollection, doseLogCollection, timeZoneLogValue];
+
+/** After travel across the date line, a pending dose can be this many dates away from today. */
+export const PENDING_DOSE_DAY_COUNT = 2;
+
+export type AdherenceReport = {
+  total: Adherence;
+  /** The medications that have a settled dose in the range. */
+  medications: { medication: Medication; adherence: Adherence }[];
+  doses: Dose[];
+};
+
+/** In the order of their creation. */
+export async function loadMedications(store: LocalStore): Promise<Medication[]> {
+  return sort(await store.getRepository(medicationCollection).list(), getCreationTime);
+}
+
+export async function loadDoses(
+  store: LocalStore,
+  clock: Clock,
+  dateRange: DateRange,
+): Promise<Dose[]> {
+  const [medications, logs, storedZones] = await Promise.all([
+    loadMedications(store),
+    store
+      .getRepository(doseLogCollection)
+      .list({ from: dateRange.from, to: addDays(dateRange.to, 1) }),
+    store.getValue(timeZoneLogValue).read(),
+  ]);
+  const now = clock.getNow();
+  const timeZoneLog = appendTimeZone(storedZones, clock.getTimeZone(), now);
+  return listDoses(medications, dateRange, { logs, timeZoneLog, now });
+}
+
+/** Today's doses, and those of other dates that became due within the last 12 hours. */
+export async function loadTodayDoses(store: LocalStore, clock: Clock): Promise<Dose[]> {
+  const today = getLocalDate(clock.getNow(), clock.getTimeZone());
+  const doses = await loadDoses(store, clock, {
+    from: addDays(today, -PENDING_DOSE_DAY_COUNT),
+    to: addDays(today, PENDING_DOSE_DAY_COUNT),
+  });
+  const now = clock.getNow();
+  return doses.filter(
+    ({ date, scheduledAt }) =>
+      date === today || (scheduledAt <= now && now < scheduledAt + AUTO_SKIP_DELAY_MS),
+  );
+}
+
+export async function loadAdherence(
+  store: LocalStore,
+  clock: Clock,
+  dateRange: DateRange,
+): Promise<AdherenceReport> {
+  const doses = await loadDoses(store, clock, dateRange);
+  const medications = (await loadMedications(store))
+    .map((medication) => ({
+      medication,
+      adherence: getAdherence(doses.filter(({ medicationId }) => medicationId === medication.id)),
+    }))
+    .filter(({ adherence }) => adherence.settledCount > 0);
+  return { total: getAdherence(doses), medications, doses };
+}
+
+/** The starts, pauses and changes within `dateRange`, oldest first. */
+export async function loadScheduleChanges(
+  store: LocalStore,
+  { from, to }: DateRange,
+): Promise<ScheduleChange[]> {
+  const changes = (await loadMedications(store))
+    .flatMap(listScheduleChanges)
+    .filter(({ date }) => date >= from && date <= to);
+  return sort(changes, ({ schedule }) => schedule.effectiveFrom);
+}
