@@ -21,7 +21,7 @@ it('offers pairing instead of the start button without a ring', async () => {
 
   await openScreen('Breathing');
 
-  await screen.findByRole('heading', { name: 'How steady is your breathing at night?' });
+  await screen.findByRole('heading', { name: 'How steady is your breathing?' });
   expect(screen.getByRole('button', { name: 'Pair ring' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Start 3-night session' })).not.toBeOnTheScreen();
 });
@@ -45,7 +45,7 @@ it('shows until when it monitors after the wearer goes to bed', async () => {
 it('lists a cancelled study without a result', async () => {
   await openActiveStudy();
 
-  await pressControl('Cancel session');
+  await pressControl('End session early');
   await pressControl('End session');
   await pressControl('Past sessions');
   await pressControl('Jan 8, 2027, Ended after 0 of 3 nights');

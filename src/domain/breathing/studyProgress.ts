@@ -41,12 +41,16 @@ function listStoredNights({ nights, events }: BreathingStudy): NightEvents[] {
   return nights.map((night) => ({ night, eventTimes: remainingTimes.splice(0, night.eventCount) }));
 }
 
-/** A result without a recording never replaces a stored night, which another phone may have recorded. */
+/** The checkpoint of a stored night may have expired or be on another phone. */
+function shouldReplaceNight(stored: StudyNight | undefined, result: NightResult): boolean {
+  return result.hasRecording || !stored || stored.outcome === 'shortSleep';
+}
+
 function mergeNights(study: BreathingStudy, results: readonly NightResult[]): NightEvents[] {
   const entriesByDate = new Map(listStoredNights(study).map((entry) => [entry.night.date, entry]));
   for (const result of results) {
     const { date } = result.night;
-    if (result.hasRecording || !entriesByDate.has(date)) entriesByDate.set(date, result);
+    if (shouldReplaceNight(entriesByDate.get(date)?.night, result)) entriesByDate.set(date, result);
   }
   const entries = sort(entriesByDate.values(), ({ night }) => night.date);
   const keptEntries = [

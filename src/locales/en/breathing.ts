@@ -1,7 +1,7 @@
 export const breathing = {
   title: 'Breathing monitoring',
   intro: {
-    title: 'How steady is your breathing at night?',
+    title: 'How steady is your breathing?',
     message: 'Three nights with your ring show how often your breathing is disturbed.',
     pulse: {
       title: 'Read from your pulse',
@@ -13,7 +13,7 @@ export const breathing = {
     },
     battery: {
       title: 'Charge before bed',
-      message: 'A night can use most of your ring’s battery, and your phone must stay nearby.',
+      message: 'A night can use most of your ring’s battery. Keep your phone nearby.',
     },
     needsStorage: 'Breathing monitoring needs storage to keep its nights.',
   },
@@ -73,7 +73,7 @@ export const breathing = {
     firstUpdate: 'Updates after every 10 minutes of recording',
     pending: 'Waiting for your ring’s sleep record. Check back an hour after waking.',
     outcomes: {
-      counted: 'Counted · {{duration}} analysed',
+      counted: 'Counted · {{duration}} analyzed',
       shortSleep: 'Didn’t count: under 4 hours of sleep.',
       lowBattery: 'Didn’t count: the ring’s battery ran low. Charge it before bed.',
       poorSignal: 'Didn’t count: under an hour of clear signal. Wear your ring snugly.',
@@ -81,7 +81,7 @@ export const breathing = {
     },
   },
   cancel: {
-    action: 'Cancel session',
+    action: 'End session early',
     title: 'End this session?',
     message: 'It ends without a result. A new session starts again from night 1.',
     confirm: 'End session',
@@ -89,8 +89,8 @@ export const breathing = {
   result: {
     unit: 'events per hour',
     perHour: '/h',
-    summary_one: '{{count}} disturbance in {{duration}} of analysed sleep',
-    summary_other: '{{count}} disturbances in {{duration}} of analysed sleep',
+    summary_one: '{{count}} disturbance in {{duration}} analyzed',
+    summary_other: '{{count}} disturbances in {{duration}} analyzed',
     scaleLabel: '{{band}}: {{range}} events per hour',
     advice: {
       normal:
@@ -117,8 +117,7 @@ export const breathing = {
   },
   rate: {
     title: 'Overnight breathing rate',
-    description:
-      'Estimates it from your pulse for 2 minutes each hour you rest. Uses some ring battery.',
+    description: 'Reads your pulse for 2 minutes each hour you rest. Uses some ring battery.',
     openSettings: 'Open breathing monitoring',
     missing: {
       unsupportedModel: 'Breathing rate needs the detailed pulse signal of the Colmi R09.',

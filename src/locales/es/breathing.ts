@@ -85,7 +85,7 @@ export const breathing: typeof english = {
     },
   },
   cancel: {
-    action: 'Cancelar la sesión',
+    action: 'Terminar antes de tiempo',
     title: '¿Terminar esta sesión?',
     message: 'Terminará sin resultado. Una sesión nueva empieza otra vez desde la noche 1.',
     confirm: 'Terminar la sesión',

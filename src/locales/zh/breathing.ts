@@ -28,7 +28,7 @@ export const breathing: typeof english = {
     dialLabel: '晚有效，共 {{total}} 晚',
     title: '第 {{night}}/{{total}} 晚',
     status: {
-      scheduled: '{{time}} 起，你休息后会自动开始记录。',
+      scheduled: '{{time}} 起，休息后自动记录。',
       stopped: '今晚的记录已停止。',
       monitoring: '将在你休息时监测至 {{time}}。现在可以锁屏。',
       disconnected: '已暂停，戒指重新连接后继续。',
@@ -71,7 +71,7 @@ export const breathing: typeof english = {
     },
   },
   cancel: {
-    action: '取消本次监测',
+    action: '提前结束监测',
     title: '结束本次监测？',
     message: '结束后不会生成结果。新的监测将从第 1 晚重新开始。',
     confirm: '结束监测',

@@ -1,7 +1,5 @@
 /** @file Records a study's night in segments. Only one request's samples are in memory at a time. */
 
-import { median } from 'd3-array';
-
 import {
   canRecordOnBattery,
   getNextSegmentStart,
@@ -76,7 +74,7 @@ async function recordSegment(
   signal: AbortSignal,
 ): Promise<SegmentMeasurements> {
   const pulseRates: PulseRateReading[] = [];
-  const breathingRates: (number | null)[] = [];
+  let breathsPerMin: number | null = null;
   let batteryUsedPct = 0;
 
   for (let requestIndex = 0; requestIndex < REQUESTS_PER_SEGMENT; requestIndex++) {
@@ -85,13 +83,13 @@ async function recordSegment(
     if (!wave) break;
     const beats = findCleanBeats(wave);
     pulseRates.push(...listPulseRates(wave.start, beats));
-    breathingRates.push(estimateBreathingRate(beats));
+    breathsPerMin ??= estimateBreathingRate(beats);
 
     const battery = signal.aborted ? null : await readBattery(context);
     if (battery) batteryUsedPct = initialBatteryPct - battery.percent;
     if (!battery || !canRecordOnBattery(battery)) break;
   }
-  return { pulseRates, batteryUsedPct, breathsPerMin: median(breathingRates) ?? null };
+  return { pulseRates, batteryUsedPct, breathsPerMin };
 }
 
 export function createNightRecorder(context: BreathingContext): NightRecorder {

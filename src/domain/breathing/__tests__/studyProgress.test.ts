@@ -149,6 +149,14 @@ describe('applyNightResults', () => {
     expect(applyNightResults(study, [result]).nightsDone).toBe(1);
   });
 
+  it('revises shortSleep when a full sleep follows a stopped recording', () => {
+    const study = applyNightResults(newStudy, [createResult(0, { outcome: 'shortSleep' })]);
+
+    const result = createResult(0, { outcome: 'notRecorded', hasRecording: false });
+
+    expect(applyNightResults(study, [result]).nights).toMatchObject([{ outcome: 'notRecorded' }]);
+  });
+
   it('uses the first three of four counted nights', () => {
     const { nights } = applyNightResults(
       newStudy,
