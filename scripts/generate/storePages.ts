@@ -64,7 +64,7 @@ function renderPage(locale: Locale, { key, fileName }: (typeof PAGE_FILES)[numbe
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escapeHtml(title)} · Dawnring</title>
-<style>${STYLE}</style>
+<link rel="stylesheet" href="../style.css">
 </head>
 <body>
 <header><div>
@@ -85,3 +85,4 @@ for (const locale of LOCALES) {
     writeFileSync(`${OUTPUT_DIRECTORY}/${locale}/${page.fileName}`, renderPage(locale, page));
   }
 }
+writeFileSync(`${OUTPUT_DIRECTORY}/style.css`, STYLE.trimStart());

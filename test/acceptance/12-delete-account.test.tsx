@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { hasAuthUser, listUserDocuments } from '../support/firestore';
 import { fillField, openScreen, pressControl, renderApp } from '../support/renderApp';
@@ -24,12 +24,12 @@ async function deleteAccountAndWaitForSignOut() {
 it('signs the user out and leaves no document or auth user on the server', async () => {
   const { userServices } = await renderApp({ prepare: uploadRingHistory });
   const userId = userServices.user.id;
-  const uploadedPaths = (await listUserDocuments(userId)).map(({ path }) => path);
+  const uploadedPaths = (await act(() => listUserDocuments(userId))).map(({ path }) => path);
   expect(uploadedPaths).toContain(`users/${userId}/samples/2027-01-07`);
 
   await deleteAccountAndWaitForSignOut();
 
-  expect(await listUserDocuments(userId)).toEqual([]);
+  expect(await act(() => listUserDocuments(userId))).toEqual([]);
   expect(await hasAuthUser(userId)).toBe(false);
 });
 

@@ -81,6 +81,12 @@ it('says what an export lacks while offline', async () => {
   expect(await screen.findByText(/lacks detailed readings older than 90 days/)).toBeOnTheScreen();
 });
 
+it('shows the offline notice on Today', async () => {
+  await renderApp({ prepare: disconnectNetwork });
+
+  expect(await screen.findByText('Saved here. It uploads when you’re back.')).toBeOnTheScreen();
+});
+
 it('lists an upload in the upload log', async () => {
   await renderApp({ prepare: uploadOldSample });
 

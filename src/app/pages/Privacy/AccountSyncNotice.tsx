@@ -41,7 +41,9 @@ function DownloadCard({ downloadedCount, totalCount }: DownloadProgress): ReactE
 
 function ConnectionNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const { isUnreachable, download } = useStore(useUserServices().accountSync.state);
+  const { accountSync } = useUserServices();
+  const isUnreachable = useStore(accountSync.state, (state) => state.isUnreachable);
+  const download = useStore(accountSync.state, (state) => state.download);
   const isOnline = useIsOnline();
   if (isOnline && !isUnreachable) return download && <DownloadCard {...download} />;
 
@@ -59,7 +61,8 @@ function ConnectionNotice(): ReactElement | null {
 export function AccountSyncNotice(): ReactElement {
   const { t } = useTranslation();
   const { accountSync } = useUserServices();
-  const { isStorageFull, refusedWriteCount } = useStore(accountSync.state);
+  const isStorageFull = useStore(accountSync.state, (state) => state.isStorageFull);
+  const refusedWriteCount = useStore(accountSync.state, (state) => state.refusedWriteCount);
   const hasStorageConsent = useHasStorageConsent();
   const dismissal = useMutation({ mutationFn: accountSync.dismissRefusedWrites });
 

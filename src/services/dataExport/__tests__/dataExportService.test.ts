@@ -126,6 +126,18 @@ it('reports progress after each page', async () => {
   expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
 });
 
+it('waits for a timer when its time slice has elapsed', async () => {
+  const { controls, runExport } = await setUpExport(NOTE_PAGES);
+  let now = controls.clock.getNow();
+  jest.spyOn(controls.clock, 'getNow').mockImplementation(() => (now += 10));
+
+  const status = runExport();
+  await new Promise(setImmediate);
+
+  expect(controls.calls.sharedFiles).toEqual([]);
+  expect(await controls.clock.runUntilSettled(status)).toBe('complete');
+});
+
 it('shares nothing after cancellation', async () => {
   const { controls, runExport } = await setUpExport(NOTE_PAGES);
   const controller = new AbortController();
