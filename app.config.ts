@@ -33,8 +33,15 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: BACKGROUND_COLOR,
     },
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    permissions: [
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.FOREGROUND_SERVICE_CONNECTED_DEVICE',
+      'android.permission.POST_NOTIFICATIONS',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
     blockedPermissions: [
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -44,7 +51,17 @@ const config: ExpoConfig = {
     // Manifest modifications run in reverse order, so this one sees the Bluetooth plugin's entries.
     './plugins/withSingleLocationPermission',
     ['./plugins/withAsyncStorageSize', { sizeMb: 1024 }],
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['./plugins/withNotifications', { iconPath: './assets/notification-icon.png' }],
+    [
+      'expo-build-properties',
+      {
+        android: {
+          minSdkVersion: 26,
+          // Notifee ships its core library in a local Maven repository. The path is relative to android/app.
+          extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'],
+        },
+      },
+    ],
     [
       'react-native-ble-plx',
       {
@@ -71,6 +88,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BACKGROUND_COLOR },
     ],
+    'expo-background-task',
     'expo-font',
     'expo-localization',
     '@react-native-community/datetimepicker',

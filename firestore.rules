@@ -54,6 +54,14 @@ service cloud.firestore {
       return value is string && value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}');
     }
 
+    function isClockTime(value) {
+      return value is string && value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
+    }
+
+    function isWeekdayList(value) {
+      return isList(value, 7) && value.hasOnly([0, 1, 2, 3, 4, 5, 6]);
+    }
+
     function isNullableNumber(value) {
       return value == null || value is number;
     }
@@ -308,6 +316,82 @@ service cloud.firestore {
           && isString(data.route, 500000)
           && isString(data.heartRates, 500000)
           && isString(data.pauses, 500000);
+      }
+
+      allow read: if isOwner();
+      allow create, update: if isPermittedEdit(recordId)
+        && (isTombstone() || isValid(request.resource.data));
+    }
+
+    match /medications/{recordId} {
+      function isValid(data) {
+        return hasOnlyFields(data, [
+            'name', 'dose', 'times', 'days', 'active', 'effectiveFrom', 'utcOffsetMin',
+            'previousSchedules'
+          ])
+          && isString(data.name, 512)
+          && isString(data.dose, 512)
+          && isList(data.times, 12)
+          && isWeekdayList(data.days)
+          && data.active is bool
+          && data.effectiveFrom is number
+          && data.utcOffsetMin is number
+          && isList(data.previousSchedules, 2000);
+      }
+
+      allow read: if isOwner();
+      allow create, update: if isPermittedEdit(recordId)
+        && (isTombstone() || isValid(request.resource.data));
+    }
+
+    match /doseLogs/{recordId} {
+      function isValid(data) {
+        return hasOnlyFields(data, ['medicationId', 'scheduledAt', 'status', 'loggedAt'])
+          && isString(data.medicationId, 200)
+          && data.scheduledAt is number
+          && data.status in ['pending', 'taken', 'skipped']
+          && isNullableNumber(data.loggedAt);
+      }
+
+      allow read: if isOwner();
+      allow create, update: if isPermittedEdit(recordId)
+        && (isTombstone() || isValid(request.resource.data));
+    }
+
+    match /reminderSettings/{recordId} {
+      function isValid(data) {
+        return hasOnlyFields(data, [
+            'moveReminder', 'workStart', 'workEnd', 'workDays', 'inactivityMin', 'hrAlerts',
+            'hrHigh', 'hrLow', 'batteryReminder', 'morningBrief', 'briefTime'
+          ])
+          && data.id == 'current'
+          && data.moveReminder is bool
+          && isClockTime(data.workStart)
+          && isClockTime(data.workEnd)
+          && isWeekdayList(data.workDays)
+          && data.inactivityMin is number
+          && data.hrAlerts is bool
+          && data.hrHigh is number
+          && data.hrLow is number
+          && data.batteryReminder is bool
+          && data.morningBrief is bool
+          && isClockTime(data.briefTime);
+      }
+
+      allow read: if isOwner();
+      allow create, update: if isPermittedEdit(recordId)
+        && (isTombstone() || isValid(request.resource.data));
+    }
+
+    match /heartRateAlerts/{recordId} {
+      function isValid(data) {
+        return hasOnlyFields(data, ['kind', 'start', 'end', 'utcOffsetMin', 'meanBpm', 'thresholdBpm'])
+          && data.kind in ['high', 'low']
+          && data.start is number
+          && data.end is number
+          && data.utcOffsetMin is number
+          && data.meanBpm is number
+          && data.thresholdBpm is number;
       }
 
       allow read: if isOwner();

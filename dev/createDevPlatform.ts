@@ -10,6 +10,13 @@ import type { KeyValueStore } from '../src/platform/KeyValueStore';
 import type { HapticKind, Platform } from '../src/platform/Platform';
 import { concatenateBytes } from '../src/utils/bytes';
 import type { ControllableClock } from './clock/virtualClock';
+import {
+  createFakeBackgroundTask,
+  createFakeForegroundService,
+  type FakeBackgroundTask,
+  type FakeForegroundService,
+} from './fakeBackgroundExecution';
+import { createFakePushService, type FakePushService } from './FakePushService';
 import { EMULATOR_HOST, FIREBASE_OPTIONS } from './firebaseProject';
 import { createLocationSimulator, type LocationSimulator } from './location/locationSimulator';
 import { createRingSimulator, type RingSimulator } from './simulator/ringSimulator';
@@ -25,6 +32,9 @@ export type DevControls = {
   clock: ControllableClock;
   simulator: RingSimulator;
   location: LocationSimulator;
+  push: FakePushService;
+  backgroundTask: FakeBackgroundTask;
+  foregroundService: FakeForegroundService;
   setOnline: (isOnline: boolean) => void;
   setForeground: (isForeground: boolean) => void;
   /** What the app asked of the platform, oldest first. */
@@ -39,6 +49,7 @@ export type DevControls = {
 export type DevPlatformOptions = {
   clock: ControllableClock;
   simulator?: RingSimulator;
+  push?: FakePushService;
   keyValueStore?: KeyValueStore;
   authPersistence?: Persistence;
   /** Unique by default, so that several phones can run in one process. */
@@ -54,6 +65,7 @@ function createRandomId(): string {
 export function createDevPlatform({
   clock,
   simulator = createRingSimulator({ clock }),
+  push = createFakePushService(clock),
   keyValueStore = createMemoryKeyValueStore(),
   authPersistence = inMemoryPersistence,
   appName = createRandomId(),
@@ -63,6 +75,8 @@ export function createDevPlatform({
   const connectivity = createStore(() => ({ isOnline: true }));
   const appState = createStore(() => ({ isForeground: true }));
   const location = createLocationSimulator(clock);
+  const backgroundTask = createFakeBackgroundTask();
+  const foregroundService = createFakeForegroundService(appState);
   const calls: DevControls['calls'] = {
     haptics: [],
     sharedFiles: [],
@@ -90,6 +104,9 @@ export function createDevPlatform({
       appState,
       location: location.tracking,
       readBasemap,
+      push,
+      backgroundTask,
+      foregroundService,
       fileSharing: {
         shareFile,
         async shareStreamedFile({ writeContent, ...metadata }) {
@@ -115,6 +132,9 @@ export function createDevPlatform({
       clock,
       simulator,
       location,
+      push,
+      backgroundTask,
+      foregroundService,
       setOnline: (isOnline) => connectivity.setState({ isOnline }),
       setForeground: (isForeground) => appState.setState({ isForeground }),
       calls,

@@ -17,6 +17,7 @@ import { resetButtonAlignment } from './browser/resetButtonAlignment';
 import { loadSimulation, saveSimulationOnPageHide } from './browser/savedSimulation';
 import { createRunningClock } from './clock/runningClock';
 import { createDevPlatform } from './createDevPlatform';
+import { createFakePushService } from './FakePushService';
 import { fetchBasemap } from './location/fetchBasemap';
 import { DevPanel } from './panel/DevPanel';
 import { PANEL_SECTIONS } from './panel/panelSections';
@@ -37,6 +38,7 @@ const clock = createRunningClock(
 const { platform, controls } = createDevPlatform({
   clock,
   simulator: createRingSimulator({ clock, ringState: savedSimulation?.ringState }),
+  push: createFakePushService(clock, savedSimulation?.pushState),
   keyValueStore: AsyncStorage,
   authPersistence: isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),
   appName: 'dev',

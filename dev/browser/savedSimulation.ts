@@ -1,9 +1,15 @@
-/** @file Keeps the simulated clock and ring across page reloads. */
+/** @file Keeps the simulated clock, ring and notifications across page reloads. */
 
 import type { DevControls } from '../createDevPlatform';
+import type { FakePushState } from '../FakePushService';
 import type { RingState } from '../simulator/firmware/ringState';
 
-type SavedSimulation = { clockOffsetMs: number; timeZone: string; ringState: RingState };
+type SavedSimulation = {
+  clockOffsetMs: number;
+  timeZone: string;
+  pushState: FakePushState;
+  ringState: RingState;
+};
 
 const STORAGE_KEY = 'dev/simulation';
 
@@ -13,13 +19,14 @@ export function loadSimulation(): SavedSimulation | null {
   return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? 'null') as SavedSimulation | null;
 }
 
-export function saveSimulationOnPageHide({ clock, simulator }: DevControls): void {
+export function saveSimulationOnPageHide({ clock, push, simulator }: DevControls): void {
   addEventListener('pagehide', () => {
     if (!isSavingEnabled) return;
     const simulation: SavedSimulation = {
       clockOffsetMs: clock.getNow() - Date.now(),
       timeZone: clock.getTimeZone(),
       ringState: simulator.ring.getState(),
+      pushState: push.getState(),
     };
     localStorage.setItem(STORAGE_KEY, JSON.stringify(simulation));
   });

@@ -3,13 +3,16 @@
 import type { ComponentType } from 'react';
 
 import type { ObservableState } from '../types/observableState';
+import type { BackgroundTask } from './BackgroundTask';
 import type { BleTransport } from './BleTransport';
 import type { Clock } from './Clock';
 import type { DeviceLocale } from './DeviceLocale';
 import type { FileSharing } from './FileSharing';
 import type { FirebaseSettings } from './FirebaseSettings';
+import type { ForegroundService } from './ForegroundService';
 import type { KeyValueStore } from './KeyValueStore';
 import type { LocationTracking } from './LocationTracking';
+import type { PushService } from './PushService';
 import type { TimePickerProps } from './TimePicker';
 
 export type HapticKind = 'selection' | 'success' | 'error';
@@ -27,6 +30,10 @@ export type Platform = {
   location: LocationTracking;
   /** The bytes of assets/basemap.zip. */
   readBasemap: () => Promise<Uint8Array>;
+  push: PushService;
+  backgroundTask: BackgroundTask;
+  /** Null on iOS, where Bluetooth events wake the app. */
+  foregroundService: ForegroundService | null;
   fileSharing: FileSharing;
   TimePicker: ComponentType<TimePickerProps>;
   getDeviceLocale: () => DeviceLocale;

@@ -10,6 +10,10 @@ import { createJsonStore } from '../data/store/jsonStore';
 import type { Platform } from '../platform/Platform';
 import type { ObservableState } from '../types/observableState';
 import { createAuthService } from './auth/authService';
+import {
+  registerBackgroundHandlers,
+  stopBackgroundActivity,
+} from './background/backgroundHandlers';
 import { createUserServices, type UserServices } from './createUserServices';
 import { createLanguageService } from './language/languageService';
 import type { AppContext } from './UserContext';
@@ -52,9 +56,11 @@ export function createServices(platform: Platform): Services {
     if (status !== 'ready') await language.restoreLocale();
     await firebase.auth.authStateReady();
     const { currentUser } = firebase.auth;
-    if (currentUser?.uid === previousServices?.user.id) return previousServices;
+    if (currentUser && currentUser.uid === previousServices?.user.id) return previousServices;
 
     await disposeUserServices();
+    // It also runs at a signed-out launch, in case the process ended during the sign-out.
+    if (previousServices || !currentUser) await stopBackgroundActivity(platform);
     if (!currentUser) return null;
     const userServices = createUserServices(appContext, {
       id: currentUser.uid,
@@ -82,6 +88,7 @@ export function createServices(platform: Platform): Services {
   }
 
   const unsubscribe = onAuthStateChanged(firebase.auth, () => void resolveSession());
+  const unregisterHandlers = registerBackgroundHandlers(platform, resolveSession);
 
   return {
     ...appContext,
@@ -90,6 +97,7 @@ export function createServices(platform: Platform): Services {
 
     async dispose() {
       unsubscribe();
+      unregisterHandlers();
       await sessionMutex.runExclusive(disposeUserServices);
       await deleteApp(firebase.auth.app);
     },

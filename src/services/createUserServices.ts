@@ -10,12 +10,17 @@ import {
 } from './accountDeletion/accountDeletionService';
 import type { AccountSyncService } from './accountSync/AccountSync';
 import { createAccountSyncService } from './accountSync/accountSyncService';
+import { createAlertService, type AlertService } from './alerts/alertService';
+import { createBackgroundService, type BackgroundService } from './background/backgroundService';
 import { createBasemapService, type BasemapService } from './basemap/basemapService';
 import { createBreathingService, type BreathingService } from './breathing/breathingService';
 import { createConsentService, type ConsentService } from './consent/consentService';
 import { createDataExportService, type DataExportService } from './dataExport/dataExportService';
 import { createHistoryService, type HistoryService } from './history/historyService';
+import { createMedicationService, type MedicationService } from './medications/medicationService';
 import { createOnboardingService, type OnboardingService } from './onboarding/onboardingService';
+import { createReminderService } from './reminders/createReminderService';
+import type { ReminderService } from './reminders/ReminderService';
 import { createRingService } from './ring/createRingService';
 import type { RingService } from './ring/RingService';
 import type { AppContext, Lifecycle, SignedInUser, UserContext } from './UserContext';
@@ -35,6 +40,10 @@ export type UserServices = UserContext &
     breathing: BreathingService;
     workout: WorkoutRecorder;
     basemap: BasemapService;
+    medications: MedicationService;
+    reminders: ReminderService;
+    alerts: AlertService;
+    background: BackgroundService;
   };
 
 export function createUserServices(appContext: AppContext, user: SignedInUser): UserServices {
@@ -54,13 +63,17 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
   const uploadLog = createUploadLog(store, context.platform);
   const dataExport = createDataExportService(context, { accountSync });
   const ring = createRingService(context, { consent, history });
+  const workout = createWorkoutRecorder(context, { ring });
+  const medications = createMedicationService(context);
+  const reminders = createReminderService(context, { consent, medications, ring });
+  const alerts = createAlertService(context, { ring, workout, reminders });
+  const background = createBackgroundService(context, { ring, workout });
   const accountDeletion = createAccountDeletionService(context, {
     consent,
     accountSync,
-    cleanupCallbacks: [ring.unpair],
+    cleanupCallbacks: [reminders.shutDown, background.shutDown, ring.unpair],
   });
   const breathing = createBreathingService(context, { consent, ring, history });
-  const workout = createWorkoutRecorder(context, { ring });
   const basemap = createBasemapService(context);
 
   const lifecycles: Lifecycle[] = [
@@ -72,6 +85,10 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
     ring,
     breathing,
     workout,
+    medications,
+    reminders,
+    alerts,
+    background,
     accountDeletion,
   ];
 
@@ -88,6 +105,10 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
     breathing,
     workout,
     basemap,
+    medications,
+    reminders,
+    alerts,
+    background,
 
     async start() {
       for (const service of lifecycles) await service.start();

@@ -1,8 +1,12 @@
 /** @file The registry of the collections that the account holds. Nothing else is ever uploaded. */
 
+import { mergeMedicationEdits } from '../../domain/medications/medication';
+import { heartRateAlertCollection } from '../collections/alerts';
 import { breathingStudyCollection } from '../collections/breathingStudies';
 import { dailySummaryCollection } from '../collections/dailySummaries';
+import { doseLogCollection, medicationCollection } from '../collections/medications';
 import { profileCollection } from '../collections/profile';
+import { reminderSettingsCollection } from '../collections/reminders';
 import { sleepCorrectionCollection } from '../collections/sleepCorrections';
 import { sleepSessionCollection } from '../collections/sleepSessions';
 import { spotCheckCollection } from '../collections/spotChecks';
@@ -21,6 +25,16 @@ export const UPLOADED_COLLECTIONS: readonly UploadedCollection[] = [
   { collection: workoutTrackCollection, writer: 'user' },
   { collection: workoutCollection, writer: 'user' },
   { collection: breathingStudyCollection, writer: 'user' },
+  // The logs precede the medications, so that a new phone does not show a taken dose as due.
+  { collection: doseLogCollection, writer: 'user', initialRecordCount: 30 },
+  {
+    collection: medicationCollection,
+    writer: 'user',
+    initialRecordCount: 30,
+    mergeEdits: mergeMedicationEdits,
+  },
+  { collection: reminderSettingsCollection, writer: 'user', initialRecordCount: 1 },
+  { collection: heartRateAlertCollection, writer: 'sync' },
 ];
 
 export function findUploadedCollection(name: string): UploadedCollection | undefined {

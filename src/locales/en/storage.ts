@@ -55,6 +55,7 @@ export const storage = {
     medications: 'Medications',
     doseLogs: 'Dose log',
     reminderSettings: 'Reminder settings',
+    heartRateAlerts: 'Heart rate alerts',
     syncSettings: 'Health store settings',
     other: 'Other records',
   },

@@ -58,6 +58,7 @@ export const storage: typeof english = {
     medications: 'Medicamentos',
     doseLogs: 'Registro de tomas',
     reminderSettings: 'Ajustes de recordatorios',
+    heartRateAlerts: 'Alertas de pulso',
     syncSettings: 'Ajustes de la app de salud',
     other: 'Otros registros',
   },

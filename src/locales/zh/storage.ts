@@ -53,6 +53,7 @@ export const storage: typeof english = {
     medications: '药物',
     doseLogs: '服药记录',
     reminderSettings: '提醒设置',
+    heartRateAlerts: '心率提醒',
     syncSettings: '健康应用同步设置',
     other: '其他记录',
   },

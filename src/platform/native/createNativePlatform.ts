@@ -7,6 +7,7 @@ import { openSettings } from 'expo-linking';
 import { getReactNativePersistence } from 'firebase/auth';
 
 import type { HapticKind, Platform } from '../Platform';
+import { createNativeBackgroundTask } from './backgroundTask';
 import { createNativeBleTransport } from './bleTransport';
 import { getDeviceLocale } from './deviceLocale';
 import { observeAppState, observeConnectivity } from './deviceState';
@@ -16,6 +17,8 @@ import { createLocationTracking } from './locationTracking';
 import { logError } from './logError';
 import { nativeClock } from './nativeClock';
 import { NativeTimePicker } from './NativeTimePicker';
+import { createNativeForegroundService } from './notifee/foregroundService';
+import { createNativePushService } from './notifee/pushService';
 import { readBasemap } from './readBasemap';
 import { createSecureAuthStorage } from './secureAuthStorage';
 
@@ -46,6 +49,9 @@ export function createNativePlatform(): Platform {
     appState: observeAppState(),
     location: createLocationTracking(logError),
     readBasemap,
+    push: createNativePushService(nativeClock, logError),
+    backgroundTask: createNativeBackgroundTask(logError),
+    foregroundService: createNativeForegroundService(),
     fileSharing: nativeFileSharing,
     TimePicker: NativeTimePicker,
     getDeviceLocale,
