@@ -383,6 +383,28 @@ service cloud.firestore {
         && (isTombstone() || isValid(request.resource.data));
     }
 
+    match /customTags/{recordId} {
+      function isValid(data) {
+        return hasOnlyFields(data, ['name', 'createdAt'])
+          && isString(data.name, 24)
+          && data.createdAt is number;
+      }
+
+      allow read: if isOwner();
+      allow create, update: if isPermittedEdit(recordId)
+        && (isTombstone() || isValid(request.resource.data));
+    }
+
+    match /nightTags/{recordId} {
+      function isValid(data) {
+        return hasOnlyFields(data, ['tagIds']) && isDate(data.id) && isList(data.tagIds, 40);
+      }
+
+      allow read: if isOwner();
+      allow create, update: if isPermittedEdit(recordId)
+        && (isTombstone() || isValid(request.resource.data));
+    }
+
     match /heartRateAlerts/{recordId} {
       function isValid(data) {
         return hasOnlyFields(data, ['kind', 'start', 'end', 'utcOffsetMin', 'meanBpm', 'thresholdBpm'])

@@ -10,6 +10,7 @@ import { reminderSettingsCollection } from '../collections/reminders';
 import { sleepCorrectionCollection } from '../collections/sleepCorrections';
 import { sleepSessionCollection } from '../collections/sleepSessions';
 import { spotCheckCollection } from '../collections/spotChecks';
+import { customTagCollection, nightTagsCollection } from '../collections/tags';
 import { workoutCollection, workoutTrackCollection } from '../collections/workouts';
 import type { UploadedCollection } from './uploadedCollection';
 import { uploadedRing, uploadedSamples } from './uploadPolicies';
@@ -35,6 +36,8 @@ export const UPLOADED_COLLECTIONS: readonly UploadedCollection[] = [
   },
   { collection: reminderSettingsCollection, writer: 'user', initialRecordCount: 1 },
   { collection: heartRateAlertCollection, writer: 'sync' },
+  { collection: customTagCollection, writer: 'user' },
+  { collection: nightTagsCollection, writer: 'user' },
 ];
 
 export function findUploadedCollection(name: string): UploadedCollection | undefined {

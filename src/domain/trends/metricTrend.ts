@@ -41,7 +41,7 @@ export type DailyTotals = Pick<DailySummary, 'steps' | 'distanceM' | 'activeKcal
   date: LocalDate;
 };
 
-type DailyValue = { date: LocalDate; value: number };
+export type DailyValue = { date: LocalDate; value: number };
 
 export type MetricTrend = {
   metric: TrendMetric;
@@ -78,7 +78,7 @@ function getDailyValue(
   return state.status === 'ready' ? state.recovery.score : null;
 }
 
-function listDailyValues(
+export function listDailyValues(
   summaries: readonly DailySummary[],
   metric: TrendMetric,
   { from, to }: DateRange,

@@ -55,6 +55,8 @@ export const storage = {
     medications: 'Medications',
     doseLogs: 'Dose log',
     reminderSettings: 'Reminder settings',
+    customTags: 'Your own tags',
+    nightTags: 'Tagged evenings',
     heartRateAlerts: 'Heart rate alerts',
     syncSettings: 'Health store settings',
     other: 'Other records',

@@ -58,6 +58,8 @@ export const storage: typeof english = {
     medications: 'Medicamentos',
     doseLogs: 'Registro de tomas',
     reminderSettings: 'Ajustes de recordatorios',
+    customTags: 'Tus etiquetas',
+    nightTags: 'Noches etiquetadas',
     heartRateAlerts: 'Alertas de pulso',
     syncSettings: 'Ajustes de la app de salud',
     other: 'Otros registros',

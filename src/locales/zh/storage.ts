@@ -53,6 +53,8 @@ export const storage: typeof english = {
     medications: '药物',
     doseLogs: '服药记录',
     reminderSettings: '提醒设置',
+    customTags: '自定义标签',
+    nightTags: '每晚的标签',
     heartRateAlerts: '心率提醒',
     syncSettings: '健康应用同步设置',
     other: '其他记录',

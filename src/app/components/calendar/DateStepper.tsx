@@ -22,6 +22,8 @@ type Props = Pick<CalendarDayOptions, 'minDate' | 'maxDate' | 'getMark'> & {
   date: LocalDate;
   label: string;
   sheetTitle: string;
+  /** What the arrows do. They move by one day by default. */
+  step?: { dayCount: number; previousLabel: string; nextLabel: string };
   onChange: (date: LocalDate) => void;
   /** Receives a date of the month for which `getMark` will be called. */
   onMonthChange?: (month: LocalDate) => void;
@@ -31,6 +33,7 @@ export function DateStepper({
   date,
   label,
   sheetTitle,
+  step,
   minDate,
   maxDate,
   getMark,
@@ -41,6 +44,8 @@ export function DateStepper({
   const hasIcon = useSafeAreaFrame().width >= MIN_ICON_SCREEN_WIDTH;
   const [isOpen, setIsOpen] = useState(false);
   const [month, setMonth] = useState(date);
+  const previousDate = addDays(date, -(step?.dayCount ?? 1));
+  const followingDate = addDays(date, step?.dayCount ?? 1);
   const selectedMark: DayMark = {
     shape: 'filled',
     color: colors.accent,
@@ -68,10 +73,10 @@ export function DateStepper({
       backgroundColor={colors.inset}
     >
       <IconButton
-        label={t('common.calendar.previousDay')}
+        label={step?.previousLabel ?? t('common.calendar.previousDay')}
         icon="chevron-back"
-        isDisabled={minDate !== undefined && date <= minDate}
-        onPress={() => onChange(addDays(date, -1))}
+        isDisabled={minDate !== undefined && previousDate < minDate}
+        onPress={() => onChange(previousDate)}
       />
       <Touchable
         aria-label={`${sheetTitle}, ${label}`}
@@ -84,10 +89,10 @@ export function DateStepper({
         </Text>
       </Touchable>
       <IconButton
-        label={t('common.calendar.nextDay')}
+        label={step?.nextLabel ?? t('common.calendar.nextDay')}
         icon="chevron-forward"
-        isDisabled={maxDate !== undefined && date >= maxDate}
-        onPress={() => onChange(addDays(date, 1))}
+        isDisabled={maxDate !== undefined && followingDate > maxDate}
+        onPress={() => onChange(followingDate)}
       />
       <Sheet title={sheetTitle} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <MonthCalendar

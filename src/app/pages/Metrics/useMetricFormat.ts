@@ -34,7 +34,7 @@ export type MetricFormat = {
   formatExtent: (storedValues: readonly number[]) => FormattedQuantity | null;
 };
 
-function getDisplayUnit(metric: Metric, unitSystem: UnitSystem, t: TFunction): DisplayUnit {
+export function getDisplayUnit(metric: Metric, unitSystem: UnitSystem, t: TFunction): DisplayUnit {
   switch (metric) {
     case 'heartRate':
     case 'overnightHr':
