@@ -69,6 +69,8 @@ test('heart on a 25 hour day, with a constant series and one-point trends', asyn
 });
 
 test('spot check', async ({ page }) => {
+  // Reduced motion hides the halo of the warm-up state.
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   await openApp(page);
   await signInNewUser(page);
   await pairRing(page);

@@ -8,13 +8,15 @@ import { Line, Rect } from 'react-native-svg';
 
 import { colors } from '../../../config/tokens';
 import { ChartFrame } from './ChartFrame';
-import type { AxisTick } from './chartGeometry';
+import { getValueTicks, type AxisTick } from './chartGeometry';
 import type { ChartSelection } from './Scrubber';
 
 const TOP_PADDING = 8;
 const BAR_WIDTH_FRACTION = 0.64;
 const MIN_BAR_HEIGHT = 2;
 const MIN_TICK_DISTANCE = 16;
+/** The smallest span whose ticks are all integers. */
+const MIN_Y_SPAN = 3;
 
 type Props = {
   summary: string;
@@ -44,10 +46,11 @@ export function BarChart({
   const { t } = useTranslation();
   const maxValue = max(values, (value) => value);
   const isEmpty = maxValue === undefined;
-  const scaleY = scaleLinear([0, Math.max(maxValue ?? 0, goal ?? 0, 1)], [height, TOP_PADDING]);
+  const maxY = Math.max(maxValue ?? 0, goal ?? 0, MIN_Y_SPAN);
+  const scaleY = scaleLinear([0, maxY], [height, TOP_PADDING]);
   const goalTicks =
     goal === undefined || isEmpty ? [] : [{ y: scaleY(goal), label: t('common.goal') }];
-  const valueTicks = (isEmpty ? [] : scaleY.ticks(2))
+  const valueTicks = (isEmpty ? [] : getValueTicks([0, maxY]))
     .map((value) => ({ y: scaleY(value), label: formatAxisValue(value) }))
     .filter(({ y }) =>
       goalTicks.every((goalTick) => Math.abs(goalTick.y - y) >= MIN_TICK_DISTANCE),

@@ -47,7 +47,7 @@ export function DailyTotalChart({ metric, trend }: Props): ReactElement {
       xTicks={getDateTicks(range, formatter)}
       color={METRIC_STYLES[metric].color}
       goal={activity ? format.convertValue(activity.goals[TOTAL_FIELDS[metric]]) : undefined}
-      formatAxisValue={(value) => formatter.formatNumber(value, Number.isInteger(value) ? 0 : 1)}
+      formatAxisValue={(value) => formatter.formatNumber(value)}
       formatBar={formatBar}
     />
   );
