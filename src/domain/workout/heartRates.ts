@@ -18,7 +18,7 @@ export type HeartRateReading = {
 };
 
 /** A reading lasts until the next one, and at most this long. */
-export const READING_VALIDITY_MS = { stream: 10 * MS_PER_SECOND, log: 5 * MS_PER_MINUTE };
+const READING_VALIDITY_MS = { stream: 10 * MS_PER_SECOND, log: 5 * MS_PER_MINUTE };
 
 export type HeartRateTotals = Pick<
   Workout,

@@ -1,6 +1,7 @@
 import { beginWorkout, launchRecorder } from '../../../../test/support/workoutRecorder';
 import { createLocalStore } from '../../../data/store/localStore';
 import { getActiveSec } from '../../../domain/workout/workout';
+import { isWorkoutActive } from '../WorkoutRecorder';
 
 async function terminateAndRelaunch(run, downtimeSec = 0) {
   await run.recorder.dispose();
@@ -138,4 +139,13 @@ it('ends the workout on the ring after a termination without storage consent', a
   await run.advanceSeconds(1);
 
   expect(run.controls.simulator.ring.getState().workouts).toMatchObject([{ status: 'ended' }]);
+});
+
+it('treats an interrupted workout as active only once it resumes', async () => {
+  const recorder = await terminateAndRelaunch(await beginWorkout('run'));
+  const interruptedState = recorder.state.getState();
+
+  recorder.resume();
+
+  expect([interruptedState, recorder.state.getState()].map(isWorkoutActive)).toEqual([false, true]);
 });
