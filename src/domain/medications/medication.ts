@@ -4,7 +4,14 @@ import { sort } from 'd3-array';
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
-import { clockTimeSchema, weekdaysSchema } from '../reminders/clockTime';
+import {
+  ALL_WEEKDAYS,
+  clockTimeSchema,
+  formatClockTime,
+  weekdaysSchema,
+  type ClockTime,
+} from '../reminders/clockTime';
+import { MINUTES_PER_HOUR } from '../time/units';
 
 export const MEDICATION_LIMITS = { nameLength: 80, doseLength: 60, timeCount: 12 };
 /** Keeps the record below Firestore's document size limit. */
@@ -49,6 +56,21 @@ export const medicationFormSchema = z.object({
 
 export type MedicationFields = z.infer<typeof medicationFormSchema>;
 export type MedicationChanges = Partial<MedicationFields & Pick<Schedule, 'active'>>;
+
+export const NEW_MEDICATION_FIELDS: MedicationFields = {
+  name: '',
+  dose: '',
+  times: ['08:00'],
+  days: ALL_WEEKDAYS,
+};
+
+/** The initial value of an added time: a common hour that `times` does not hold yet. */
+export function suggestNextTime(times: readonly ClockTime[]): ClockTime {
+  const candidates = [8, 20, 14, 22, 12, 18, 10, 16, 6, 0, 2].map((hour) =>
+    formatClockTime(hour * MINUTES_PER_HOUR),
+  );
+  return candidates.find((time) => !times.includes(time)) ?? '04:00';
+}
 
 function getCurrentSchedule({ id, name, previousSchedules, ...schedule }: Medication): Schedule {
   return schedule;

@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../time/units';
+import { MINUTES_PER_HOUR } from '../time/units';
 
 /** 0 is Sunday. */
 export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
@@ -19,9 +19,8 @@ export function parseClockTime(time: ClockTime): number {
   return Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3));
 }
 
-/** A `minuteOfDay` past midnight wraps to the next day. */
 export function formatClockTime(minuteOfDay: number): ClockTime {
-  const hour = Math.floor((minuteOfDay % MINUTES_PER_DAY) / MINUTES_PER_HOUR);
+  const hour = Math.floor(minuteOfDay / MINUTES_PER_HOUR);
   return [hour, minuteOfDay % MINUTES_PER_HOUR]
     .map((part) => String(part).padStart(2, '0'))
     .join(':');

@@ -17,6 +17,7 @@ export const battery = {
     empty: 'Charge it now',
     detail: 'Estimated to run out on {{date}}, using about {{rate}} a day.',
     emptyDetail: 'At its recent rate, the battery is nearly or already empty.',
+    learning: 'Forecast after a day of wear',
     learningDetail: 'Dawnring is learning how quickly your ring uses its charge.',
     charging: 'Charging',
     chargingDetail: 'The forecast returns when you take the ring off its charger.',

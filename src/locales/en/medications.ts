@@ -3,7 +3,7 @@ export const medications = {
   addMedication: 'Add medication',
   yourMedications: 'Your medications',
   paused: 'Paused',
-  timeSeparator: ', ',
+  listSeparator: ', ',
   moreDue_one: '{{count}} more dose is due',
   moreDue_other: '{{count}} more doses are due',
   empty: {

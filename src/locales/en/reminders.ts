@@ -83,6 +83,7 @@ export const reminders = {
     minuteUnit: 'min',
     batteryReminder:
       'The morning before your ring runs out, and in the evening if it won’t last the night.',
+    invalid: 'Not saved. Check the marked fields.',
     workEndError: 'Choose an end that differs from the start.',
     numberError: 'Enter a whole number from {{min}} to {{max}}.',
     timingNote:
@@ -115,6 +116,7 @@ export const reminders = {
     dismiss: 'Got it',
     seeAll: 'See all alerts',
     none: 'No alerts',
+    limitsTitle: 'Alert limits',
     limits: 'Set for below {{hrLow}} or above {{hrHigh}} bpm at rest',
     off: 'Alerts are off',
     offHint: 'Turn them on in Reminders',

@@ -19,6 +19,7 @@ export const battery: typeof english = {
     empty: 'Cárgalo ahora',
     detail: 'Se estima que se agotará el {{date}}, con un consumo diario de un {{rate}}.',
     emptyDetail: 'Al ritmo reciente, la batería está agotada o a punto de agotarse.',
+    learning: 'Previsión tras un día de uso',
     learningDetail: 'Dawnring está aprendiendo a qué ritmo se descarga tu anillo.',
     charging: 'Cargando',
     chargingDetail: 'La previsión volverá cuando quites el anillo del cargador.',

@@ -90,6 +90,7 @@ export const reminders: typeof english = {
     inactivityMin: 'Avisarme tras',
     minuteUnit: 'min',
     batteryReminder: 'La mañana antes de que se agote, y por la tarde si no durará toda la noche.',
+    invalid: 'No se guardó. Revisa los campos marcados.',
     workEndError: 'Elige una salida distinta de la entrada.',
     numberError: 'Escribe un número entero entre {{min}} y {{max}}.',
     timingNote:
@@ -123,6 +124,7 @@ export const reminders: typeof english = {
     dismiss: 'Entendido',
     seeAll: 'Ver todas las alertas',
     none: 'Sin alertas',
+    limitsTitle: 'Límites de alerta',
     limits: 'Avisa por debajo de {{hrLow}} o por encima de {{hrHigh}} lpm en reposo',
     off: 'Alertas desactivadas',
     offHint: 'Actívalas en Recordatorios',

@@ -19,6 +19,7 @@ export const battery: typeof english = {
     empty: '请立即充电',
     detail: '预计{{date}}耗尽，每天约耗电 {{rate}}。',
     emptyDetail: '按近期耗电速度，电量即将或已经耗尽。',
+    learning: '佩戴一天后显示续航预测',
     learningDetail: 'Dawnring 正在了解戒指的耗电速度。',
     charging: '正在充电',
     chargingDetail: '从充电器上取下戒指后，会重新显示预测。',

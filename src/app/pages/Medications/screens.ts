@@ -1,3 +1,13 @@
 /** @file The stack screens of this feature, by route name. */
 
-export const medicationsScreens = {};
+import { AddMedicationScreen } from './AddMedicationScreen';
+import { DoseHistoryScreen } from './DoseHistoryScreen';
+import { EditMedicationScreen } from './EditMedicationScreen';
+import { MedicationsScreen } from './MedicationsScreen';
+
+export const medicationsScreens = {
+  Medications: MedicationsScreen,
+  AddMedication: AddMedicationScreen,
+  EditMedication: EditMedicationScreen,
+  DoseHistory: DoseHistoryScreen,
+};

@@ -1,3 +1,6 @@
 /** @file The stack screens of this feature, by route name. */
 
-export const remindersScreens = {};
+import { AlertHistoryScreen } from './alerts/AlertHistoryScreen';
+import { RemindersScreen } from './RemindersScreen';
+
+export const remindersScreens = { Reminders: RemindersScreen, AlertHistory: AlertHistoryScreen };

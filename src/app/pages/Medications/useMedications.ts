@@ -1,0 +1,40 @@
+/** @file Hooks that read medications and doses, and mark a dose. */
+
+import { useMutation, type UseQueryResult } from '@tanstack/react-query';
+
+import { medicationCollection } from '../../../data/collections/medications';
+import type { Dose, DoseChoice } from '../../../domain/medications/dose';
+import type { Medication } from '../../../domain/medications/medication';
+import {
+  DOSE_SOURCES,
+  loadMedications,
+  loadTodayDoses,
+} from '../../../services/medications/medicationReader';
+import { useUserServices } from '../../context/ServicesContext';
+import { useNow } from '../../hooks/useNow';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+
+export function useMedications(): UseQueryResult<Medication[]> {
+  return useStoreQuery({
+    key: ['medications'],
+    sources: [medicationCollection],
+    load: ({ store }) => loadMedications(store),
+  });
+}
+
+export function useTodayDoses(): UseQueryResult<Dose[]> {
+  return useStoreQuery({
+    key: ['todayDoses', useNow()],
+    sources: DOSE_SOURCES,
+    load: ({ store, platform }) => loadTodayDoses(store, platform.clock),
+  });
+}
+
+export function useMarkDose(doseId: string): (choice: DoseChoice) => void {
+  const { medications, platform } = useUserServices();
+  return useMutation({
+    mutationFn: (choice: DoseChoice) => medications.markDose(doseId, choice),
+    onSuccess: (_result, choice) =>
+      platform.playHaptic(choice === 'taken' ? 'success' : 'selection'),
+  }).mutate;
+}

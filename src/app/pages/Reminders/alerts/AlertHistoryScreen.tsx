@@ -1,0 +1,48 @@
+/** @file Every past heart rate alert, newest first. */
+
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Headline } from '../../../components/Headline';
+import { ListGroup } from '../../../components/ListRow';
+import { QueryContent } from '../../../components/QueryContent';
+import { ListScreen } from '../../../components/screen/ListScreen';
+import { Text } from '../../../components/Text';
+import { AlertRow } from './AlertRow';
+import { useAlerts } from './useAlerts';
+
+const PAGE_SIZE = 40;
+
+export function AlertHistoryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const alertsQuery = useAlerts(limit);
+  const { alerts = [], hasMore = false } = alertsQuery.data ?? {};
+
+  return (
+    <ListScreen
+      title={t('reminders.channels.heartRate')}
+      sky="dusk"
+      items={alerts}
+      getItemKey={({ id }) => id}
+      renderItem={(alert) => (
+        <ListGroup>
+          <AlertRow alert={alert} />
+        </ListGroup>
+      )}
+      onEndReached={hasMore ? () => setLimit(alerts.length + PAGE_SIZE) : undefined}
+    >
+      <QueryContent query={alertsQuery}>
+        {() =>
+          alerts.length === 0 ? (
+            <Headline title={t('reminders.alerts.none')} />
+          ) : (
+            <Text variant="secondary" textAlign="center">
+              {t('reminders.alerts.advice')}
+            </Text>
+          )
+        }
+      </QueryContent>
+    </ListScreen>
+  );
+}
