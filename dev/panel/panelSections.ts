@@ -5,6 +5,7 @@ import { ClockSection } from './ClockSection';
 import { ErrorSection } from './ErrorSection';
 import { LocationSection } from './LocationSection';
 import { LoginSection } from './LoginSection';
+import { NotificationSection } from './NotificationSection';
 import { PhoneSection } from './PhoneSection';
 import { RingSection } from './RingSection';
 import { WearerSection } from './WearerSection';
@@ -12,6 +13,7 @@ import { WearerSection } from './WearerSection';
 export const PANEL_SECTIONS = [
   LoginSection,
   ClockSection,
+  NotificationSection,
   RingSection,
   WearerSection,
   BreathingSection,

@@ -4,8 +4,11 @@ import type { ConsentChoice } from '../../src/domain/account/consent';
 import { MS_PER_DAY } from '../../src/domain/time/units';
 import type { UserServices } from '../../src/services/createUserServices';
 import type { DevControls } from '../createDevPlatform';
+import { seedBatteryLog } from './seedBatteryLog';
 import { seedBreathingStudy } from './seedBreathingStudy';
 import type { SeedContext } from './SeedContext';
+import { seedHeartRateAlert } from './seedHeartRateAlert';
+import { seedMedications } from './seedMedications';
 import { seedProfile } from './seedProfile';
 import { seedRing } from './seedRing';
 import { seedWorkouts } from './seedWorkouts';
@@ -19,6 +22,9 @@ const SEED_FUNCTIONS: ((context: SeedContext) => Promise<void>)[] = [
   seedRing,
   seedBreathingStudy,
   seedWorkouts,
+  seedBatteryLog,
+  seedHeartRateAlert,
+  seedMedications,
 ];
 
 export async function seedWearer(

@@ -5,6 +5,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { ActivityScreen } from '../pages/Activity/ActivityScreen';
 import { HeartScreen } from '../pages/Heart/HeartScreen';
 import { MoreScreen } from '../pages/More/MoreScreen';
+import { NotificationRouter } from '../pages/Reminders/NotificationRouter';
 import { SleepScreen } from '../pages/Sleep/SleepScreen';
 import { TodayScreen } from '../pages/Today/TodayScreen';
 import { ActiveWorkoutBar } from '../pages/Workout/ActiveWorkoutBar';
@@ -17,6 +18,7 @@ export const MainTabs = createBottomTabNavigator({
     <>
       <ActiveWorkoutBar />
       <ResumeWorkoutSheet />
+      <NotificationRouter />
       <TabBar {...props} />
     </>
   ),

@@ -73,9 +73,6 @@ export const sleep = {
     storageTitle: 'Your nights, stage by stage',
     storageMessage: 'Sleep stages, scores and trends are part of your history.',
     showLatest: 'See your latest sleep',
-    enoughCharge: 'Enough charge for tonight',
-    lowCharge: 'Charge your ring before bed',
-    battery: 'Ring battery {{percent}}',
   },
   routine: {
     title: 'Your routine',

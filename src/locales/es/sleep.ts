@@ -77,9 +77,6 @@ export const sleep: typeof english = {
     storageTitle: 'Tus noches, fase a fase',
     storageMessage: 'Las fases, las puntuaciones y las tendencias forman parte de tu historial.',
     showLatest: 'Ver tu último sueño',
-    enoughCharge: 'Carga suficiente para esta noche',
-    lowCharge: 'Carga el anillo antes de acostarte',
-    battery: 'Batería del anillo: {{percent}}',
   },
   routine: {
     title: 'Tu rutina',

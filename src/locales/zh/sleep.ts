@@ -61,9 +61,6 @@ export const sleep: typeof english = {
     storageTitle: '了解每晚的每个阶段',
     storageMessage: '睡眠阶段、得分和趋势都属于你的历史记录。',
     showLatest: '查看最近一次睡眠',
-    enoughCharge: '电量足够今晚使用',
-    lowCharge: '睡前请给戒指充电',
-    battery: '戒指电量 {{percent}}',
   },
   routine: {
     title: '你的作息',

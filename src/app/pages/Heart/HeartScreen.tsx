@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/screen/Screen';
 import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
+import { RecentAlerts } from '../Reminders/alerts/RecentAlerts';
 import { NoRingScreen } from '../Ring/NoRingScreen';
 import { RingNotices } from '../Ring/RingNotices';
 import { RingStatusPill } from '../Ring/RingStatusPill';
@@ -47,6 +48,7 @@ export function HeartScreen(): ReactElement {
       <RingNotices />
       <DayCharts hasDatePicker={hasStorageConsent} />
       {hasStorageConsent && <HeartTrends />}
+      <RecentAlerts />
       <RecentSpotChecks />
     </Screen>
   );

@@ -3,8 +3,14 @@
 import { colors } from '../../../config/tokens';
 
 export const MENU_GROUPS = [
-  [{ routeName: 'Breathing', icon: 'cloudy-night-outline', iconColor: colors.breathing }],
-  [{ routeName: 'Privacy', icon: 'shield-checkmark-outline', iconColor: colors.spo2 }],
+  [
+    { routeName: 'Medications', icon: 'medical-outline', iconColor: colors.accent },
+    { routeName: 'Breathing', icon: 'cloudy-night-outline', iconColor: colors.breathing },
+  ],
+  [
+    { routeName: 'Reminders', icon: 'notifications-outline', iconColor: colors.temperature },
+    { routeName: 'Privacy', icon: 'shield-checkmark-outline', iconColor: colors.spo2 },
+  ],
   [
     { routeName: 'Profile', icon: 'person-outline', iconColor: colors.accent },
     { routeName: 'Language', icon: 'language-outline', iconColor: colors.positive },

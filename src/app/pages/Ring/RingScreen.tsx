@@ -10,6 +10,7 @@ import { Headline } from '../../components/Headline';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/screen/Screen';
 import { useFormatter } from '../../hooks/useFormatter';
+import { BatteryForecastCard } from '../Battery/BatteryForecastCard';
 import { ImportChoiceCard } from './ImportChoiceCard';
 import { PairRingCard } from './PairRingCard';
 import { RingDetails } from './RingDetails';
@@ -71,6 +72,7 @@ export function RingScreen(): ReactElement {
         />
       )}
       <ImportChoiceCard />
+      <BatteryForecastCard />
       <RingDetails firmware={ring.firmware} isConnected={connection === 'connected'} />
       <UnpairButton />
     </Screen>

@@ -5,16 +5,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '../../components/ListRow';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useBatteryText } from '../Battery/useBatteryForecast';
 import { formatRingStatus, getBatteryIcon, getRingColor } from './ringStatus';
 import { useLastSyncText } from './useLastSyncText';
 import { useRingState } from './useRing';
 
-type Props = { /** Replaces the battery percentage. */ title?: string };
-
-export function RingStatusCard({ title }: Props): ReactElement | null {
+export function RingStatusCard(): ReactElement | null {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatter();
+  const batteryText = useBatteryText();
   const navigation = useNavigation();
   const state = useRingState((ringState) => ringState);
   const time = useLastSyncText();
@@ -27,12 +25,7 @@ export function RingStatusCard({ title }: Props): ReactElement | null {
       <ListRow
         icon={getBatteryIcon(battery)}
         iconColor={getRingColor(state)}
-        title={
-          title ??
-          (battery
-            ? t('ring.batteryLevel', { percent: formatPercent(battery.percent) })
-            : ring.name)
-        }
+        title={batteryText ?? ring.name}
         subtitle={
           time && !syncProgress ? `${status} · ${t('ring.sync.syncedAgo', { time })}` : status
         }

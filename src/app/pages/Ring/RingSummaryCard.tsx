@@ -11,17 +11,17 @@ import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useForecastText } from '../Battery/useBatteryForecast';
 import { PairRingCard } from './PairRingCard';
 import { formatRingStatus, getRingColor } from './ringStatus';
 import { useRingState } from './useRing';
 
-type Props = { /** Follows the connection status. */ detail?: string };
-
-export function RingSummaryCard({ detail }: Props): ReactElement {
+export function RingSummaryCard(): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
   const navigation = useNavigation();
   const state = useRingState((ringState) => ringState);
+  const forecastText = useForecastText();
   if (!state.ring) return <PairRingCard />;
 
   const percent = state.battery?.percent ?? null;
@@ -41,7 +41,7 @@ export function RingSummaryCard({ detail }: Props): ReactElement {
         </ProgressRing>
         <YStack flex={1}>
           <Text variant="bodyStrong">{state.ring.name}</Text>
-          <Text variant="secondary">{detail ? `${status} · ${detail}` : status}</Text>
+          <Text variant="secondary">{forecastText ? `${status} · ${forecastText}` : status}</Text>
         </YStack>
         <Icon name="chevron-forward" color={colors.textSecondary} />
       </XStack>

@@ -3,40 +3,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { colors } from '../../../config/tokens';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { getLocalDate } from '../../../domain/time/timeZone';
 import type { SleepDay } from '../../../services/sleep/sleepDay';
 import { Button } from '../../components/Button';
 import { Headline } from '../../components/Headline';
-import { Notice } from '../../components/Notice';
-import { useFormatter } from '../../hooks/useFormatter';
 import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
 import { useTimeZone, useToday } from '../../hooks/useNow';
+import { NightChargeNotice } from '../Battery/NightChargeNotice';
 import { RingNotices } from '../Ring/RingNotices';
 import { useIsRingPaired, useRingState } from '../Ring/useRing';
 import { DeletedSleepNotice } from './SleepRows';
-
-const MIN_NIGHT_BATTERY_PCT = 20;
-
-function ChargeNotice(): ReactElement | null {
-  const { t } = useTranslation();
-  const { formatPercent } = useFormatter();
-  const battery = useRingState((state) =>
-    state.connection === 'connected' ? state.battery : null,
-  );
-  if (!battery) return null;
-
-  const isEnough = battery.percent >= MIN_NIGHT_BATTERY_PCT;
-  return (
-    <Notice
-      icon={isEnough ? 'battery-half-outline' : 'battery-dead-outline'}
-      iconColor={isEnough ? colors.positive : colors.warning}
-      title={t(isEnough ? 'sleep.empty.enoughCharge' : 'sleep.empty.lowCharge')}
-      message={t('sleep.empty.battery', { percent: formatPercent(battery.percent) })}
-    />
-  );
-}
 
 function NoSleepReason({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation();
@@ -67,7 +44,7 @@ function NoSleepReason({ date }: { date: LocalDate }): ReactElement {
   return (
     <>
       <Headline title={t('sleep.empty.title')} message={t('sleep.empty.message')} />
-      <ChargeNotice />
+      <NightChargeNotice />
     </>
   );
 }

@@ -9,7 +9,10 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/screen/Screen';
 import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
 import { HeartRateDial } from '../Heart/HeartRateDial';
+import { DueDoses } from '../Medications/DueDoses';
 import { AccountSyncNotice } from '../Privacy/AccountSyncNotice';
+import { UnreadAlertCard } from '../Reminders/alerts/UnreadAlertCard';
+import { NotificationOffer } from '../Reminders/NotificationOffer';
 import { NoRingScreen } from '../Ring/NoRingScreen';
 import { RingNotices } from '../Ring/RingNotices';
 import { RingStatusCard } from '../Ring/RingStatusCard';
@@ -39,6 +42,7 @@ export function TodayScreen(): ReactElement {
   if (!isRingPaired && isHistoryEmpty) {
     return (
       <NoRingScreen title={title} sky="dawn">
+        <DueDoses isPrimary={false} />
         <AccountSyncNotice />
       </NoRingScreen>
     );
@@ -52,6 +56,8 @@ export function TodayScreen(): ReactElement {
   return (
     <Screen isRoot title={title} headerAction={<RingStatusPill />} hero={dial} refresh={refresh}>
       {hasStorageConsent && recoveryState && <RecoveryHeadline state={recoveryState} />}
+      <UnreadAlertCard />
+      <DueDoses />
       <RingNotices />
       {hasStorageConsent && isRingPaired && <BufferExpiryNotice />}
       <AccountSyncNotice />
@@ -65,6 +71,7 @@ export function TodayScreen(): ReactElement {
       ) : (
         <LiveReadingsCard />
       )}
+      <NotificationOffer />
       <SectionTitle title={t('today.activity.title')} />
       <ActivityCard />
       <RingStatusCard />
