@@ -13,7 +13,7 @@ import { SectionTitle } from '../../components/Headline';
 import { Icon } from '../../components/Icon';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { useFormatter } from '../../hooks/useFormatter';
-import { KeepConnectedRow, KeepConnectedRow } from '../Reminders/KeepConnectedRow';
+import { KeepConnectedRow } from '../Reminders/KeepConnectedRow';
 import { useRingState } from '../Ring/useRing';
 
 type Props = { isNightOpen: boolean };
@@ -76,15 +76,11 @@ export function BedtimeChecklist({ isNightOpen }: Props): ReactElement {
         />
         <KeepConnectedRow
           fallback={
-            <KeepConnectedRow
-              fallback={
-                <ListRow
-                  icon="bluetooth"
-                  iconColor={colors.spo2}
-                  title={t('breathing.checklist.connection.title')}
-                  subtitle={t('breathing.checklist.connection.message')}
-                />
-              }
+            <ListRow
+              icon="bluetooth"
+              iconColor={colors.spo2}
+              title={t('breathing.checklist.connection.title')}
+              subtitle={t('breathing.checklist.connection.message')}
             />
           }
         />
