@@ -112,6 +112,20 @@ service cloud.firestore {
       allow read: if isOwner();
     }
 
+    match /insightReports/{recordId} {
+      function isValid(data) {
+        return hasOnlyFields(data, ['reason', 'text', 'source', 'ts'])
+          && data.reason in ['inaccurate', 'harmful', 'offensive', 'unhelpful']
+          && isString(data.text, 1500)
+          && data.source in ['explainer', 'model']
+          && data.ts is number;
+      }
+
+      allow read: if isOwner();
+      allow create, update: if isPermittedEdit(recordId)
+        && (isTombstone() || isValid(request.resource.data));
+    }
+
     match /profile/{recordId} {
       function isValid(data) {
         return hasOnlyFields(data, ['birthYear', 'sex', 'heightCm', 'weightKg', 'unitSystem', 'goals'])

@@ -17,6 +17,7 @@ import { createBreathingService, type BreathingService } from './breathing/breat
 import { createConsentService, type ConsentService } from './consent/consentService';
 import { createDataExportService, type DataExportService } from './dataExport/dataExportService';
 import { createHistoryService, type HistoryService } from './history/historyService';
+import { createInsightService, type InsightService } from './insight/insightService';
 import { createMedicationService, type MedicationService } from './medications/medicationService';
 import { createOnboardingService, type OnboardingService } from './onboarding/onboardingService';
 import { createReminderService } from './reminders/createReminderService';
@@ -44,6 +45,7 @@ export type UserServices = UserContext &
     reminders: ReminderService;
     alerts: AlertService;
     background: BackgroundService;
+    insight: InsightService;
   };
 
 export function createUserServices(appContext: AppContext, user: SignedInUser): UserServices {
@@ -75,6 +77,7 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
   });
   const breathing = createBreathingService(context, { consent, ring, history });
   const basemap = createBasemapService(context);
+  const insight = createInsightService(context, { consent, accountSync, uploadLog });
 
   const lifecycles: Lifecycle[] = [
     consent,
@@ -109,6 +112,7 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
     reminders,
     alerts,
     background,
+    insight,
 
     async start() {
       for (const service of lifecycles) await service.start();

@@ -4,6 +4,7 @@ import { mergeMedicationEdits } from '../../domain/medications/medication';
 import { heartRateAlertCollection } from '../collections/alerts';
 import { breathingStudyCollection } from '../collections/breathingStudies';
 import { dailySummaryCollection } from '../collections/dailySummaries';
+import { insightCollection, insightReportCollection } from '../collections/insights';
 import { doseLogCollection, medicationCollection } from '../collections/medications';
 import { profileCollection } from '../collections/profile';
 import { reminderSettingsCollection } from '../collections/reminders';
@@ -26,6 +27,8 @@ export const UPLOADED_COLLECTIONS: readonly UploadedCollection[] = [
   { collection: workoutTrackCollection, writer: 'user' },
   { collection: workoutCollection, writer: 'user' },
   { collection: breathingStudyCollection, writer: 'user' },
+  { collection: insightCollection, writer: 'server' },
+  { collection: insightReportCollection, writer: 'user' },
   // The logs precede the medications, so that a new phone does not show a taken dose as due.
   { collection: doseLogCollection, writer: 'user', initialRecordCount: 30 },
   {

@@ -14,7 +14,7 @@ import {
 
 const ASPECTS = ['asleep', 'onset', 'awake', 'deep', 'rem'] as const;
 
-type Aspect = (typeof ASPECTS)[number];
+export type Aspect = (typeof ASPECTS)[number];
 
 /** In minutes. A difference is notable from one spread. */
 const MIN_SPREADS: Record<Aspect, number> = { asleep: 20, onset: 30, awake: 15, deep: 15, rem: 15 };
@@ -22,15 +22,26 @@ const MIN_SPREADS: Record<Aspect, number> = { asleep: 20, onset: 30, awake: 15, 
 export type NightHighlight =
   { kind: 'noBaseline' | 'usual' } | { kind: 'difference'; aspect: Aspect; differenceMin: number };
 
-/** `sleeps` must cover the baseline range of `night`. */
-export function getNightHighlight(
+type NightDifference = {
+  aspect: Aspect;
+  differenceMin: number;
+  spreadCount: number;
+  isNotable: boolean;
+};
+
+export function listBaselineNights(night: Sleep, sleeps: readonly Sleep[]): Sleep[] {
+  const { from, to } = getBaselineRange(night.date);
+  return listMainSleeps(sleeps).filter(({ date }) => date >= from && date <= to);
+}
+
+/** Empty without a baseline. `sleeps` must cover the baseline range of `night`. */
+export function listNightDifferences(
   night: Sleep,
   sleeps: readonly Sleep[],
   timeZone: string,
-): NightHighlight {
-  const { from, to } = getBaselineRange(night.date);
-  const previousNights = listMainSleeps(sleeps).filter(({ date }) => date >= from && date <= to);
-  if (previousNights.length < MIN_BASELINE_DAY_COUNT) return { kind: 'noBaseline' };
+): NightDifference[] {
+  const previousNights = listBaselineNights(night, sleeps);
+  if (previousNights.length < MIN_BASELINE_DAY_COUNT) return [];
 
   const getOnsetMinute = (sleep: Sleep): number =>
     getSleepMinuteOfDay(sleep, getSleepOnset(sleep), timeZone);
@@ -44,14 +55,25 @@ export function getNightHighlight(
 
   const current = measureAspects(night);
   const previous = previousNights.map(measureAspects);
-  const differences = ASPECTS.flatMap((aspect) => {
+  return ASPECTS.flatMap((aspect) => {
     const values = previous.map((aspects) => aspects[aspect]);
     const baseline = calculateBaseline(values, MIN_SPREADS[aspect]);
     if (!baseline) return [];
     const differenceMin = Math.round(current[aspect] - baseline.median);
-    return { aspect, differenceMin, spreadCount: Math.abs(differenceMin) / baseline.spread };
+    const spreadCount = Math.abs(differenceMin) / baseline.spread;
+    return { aspect, differenceMin, spreadCount, isNotable: spreadCount >= 1 };
   });
+}
+
+/** `sleeps` must cover the baseline range of `night`. */
+export function getNightHighlight(
+  night: Sleep,
+  sleeps: readonly Sleep[],
+  timeZone: string,
+): NightHighlight {
+  const differences = listNightDifferences(night, sleeps, timeZone);
   const largest = greatest(differences, ({ spreadCount }) => spreadCount);
-  if (!largest || largest.spreadCount < 1) return { kind: 'usual' };
+  if (!largest) return { kind: 'noBaseline' };
+  if (!largest.isNotable) return { kind: 'usual' };
   return { kind: 'difference', aspect: largest.aspect, differenceMin: largest.differenceMin };
 }

@@ -32,6 +32,13 @@ export function isAsleep({ stage }: StageSegment): boolean {
   return stage !== 'awake';
 }
 
+/** The awake segments between the first and the last sleep segment. */
+export function listAwakenings(stages: readonly StageSegment[]): StageSegment[] {
+  return stages
+    .slice(stages.findIndex(isAsleep), stages.findLastIndex(isAsleep))
+    .filter((segment) => !isAsleep(segment));
+}
+
 function getLongestStretchMin(stages: readonly StageSegment[]): number {
   let stretch: TimeRange | undefined;
   let longestMin = 0;
@@ -55,10 +62,7 @@ export function getSleepStatistics(stages: readonly StageSegment[]): SleepStatis
   const asleepMin = stageMin.rem + stageMin.light + stageMin.deep;
   const stagedMin = asleepMin + stageMin.awake;
   const onsetIndex = stages.findIndex(isAsleep);
-  const awakeningsMin = stages
-    .slice(onsetIndex, stages.findLastIndex(isAsleep))
-    .filter((segment) => !isAsleep(segment))
-    .map(getDurationMin);
+  const awakeningsMin = listAwakenings(stages).map(getDurationMin);
 
   return {
     stagedMin,

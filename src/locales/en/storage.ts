@@ -41,6 +41,7 @@ export const storage = {
     consent: 'Consent choices',
     withdrawal: 'Request to delete health data',
     aiSummary: 'Request for an AI summary',
+    insightReports: 'Report of an AI answer',
     aiQuestion: 'AI question',
     profile: 'Profile and goals',
     ring: 'Ring details',

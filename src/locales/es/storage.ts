@@ -44,6 +44,7 @@ export const storage: typeof english = {
     consent: 'Opciones de consentimiento',
     withdrawal: 'Solicitud de borrado de datos',
     aiSummary: 'Solicitud de resumen con IA',
+    insightReports: 'Reporte de una respuesta de la IA',
     aiQuestion: 'Pregunta a la IA',
     profile: 'Perfil y metas',
     ring: 'Datos del anillo',

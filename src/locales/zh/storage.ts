@@ -39,6 +39,7 @@ export const storage: typeof english = {
     consent: '同意选择',
     withdrawal: '删除健康数据的请求',
     aiSummary: 'AI 摘要请求',
+    insightReports: '对 AI 回答的举报',
     aiQuestion: 'AI 提问',
     profile: '个人资料与目标',
     ring: '戒指信息',
