@@ -1,0 +1,112 @@
+import { test, type Page } from '@playwright/test';
+
+import type { FakePushState } from '../../dev/FakePushService';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../../src/domain/time/units';
+import { pairRing, signInNewUser, signInWearer } from './accounts';
+import { openApp } from './appDriver';
+import { captureScreen } from './captureScreen';
+
+function pressButton(page: Page, name: RegExp): Promise<void> {
+  return page.getByRole('button', { name }).last().click();
+}
+
+function changeSystemSettings(page: Page, changes: Partial<FakePushState>): Promise<void> {
+  return page.evaluate((state) => {
+    Object.assign(dawnring.controls.push.getState(), state);
+    dawnring.controls.setForeground(true);
+  }, changes);
+}
+
+function advanceAndSync(page: Page, durationMs: number): Promise<void> {
+  return page.evaluate(async (ms) => {
+    await dawnring.controls.clock.advance(ms);
+    await (await dawnring.services.resolveSession())?.ring.sync();
+  }, durationMs);
+}
+
+test('first medication', async ({ page }) => {
+  await openApp(page);
+  await signInNewUser(page, { storeHealthData: false, aiInsights: false });
+  await page.evaluate(() => dawnring.navigation.navigate('Medications'));
+  await page.getByText('Keep track of every dose').waitFor();
+  await captureScreen(page, 'medications-empty');
+
+  await pressButton(page, /^Add medication$/);
+  await pressButton(page, /^Add a time$/);
+  await pressButton(page, /^Save$/);
+  await captureScreen(page, 'medication-add');
+
+  await changeSystemSettings(page, { permission: 'denied' });
+  await page.getByLabel('Name').fill('Amoxicillin and clavulanate potassium');
+  await page.getByLabel('Dose (optional)').fill('875 mg / 125 mg, with food');
+  await pressButton(page, /^Save$/);
+  await page.getByText('Notifications are blocked').waitFor();
+  await captureScreen(page, 'medications-denied');
+});
+
+test('medications and their history', async ({ page }) => {
+  await openApp(page, Date.parse('2027-01-08T07:20:00+01:00'));
+  await signInWearer(page, { dayCount: 14 });
+  await advanceAndSync(page, 21 * MS_PER_MINUTE);
+  await page.getByText('due at 07:30').waitFor();
+  await captureScreen(page, 'today-due-dose');
+
+  await page.evaluate(() => dawnring.navigation.navigate('Medications'));
+  await pressButton(page, /^Turn on notifications$/);
+  await captureScreen(page, 'medications');
+
+  await pressButton(page, /25 mg · 07:00/);
+  await captureScreen(page, 'medication-edit');
+  await pressButton(page, /^Back$/);
+
+  await pressButton(page, /^Dose history/);
+  await captureScreen(page, 'dose-history');
+  await pressButton(page, /skipped automatically/);
+  await captureScreen(page, 'dose-correction');
+});
+
+test('reminder settings', async ({ page }) => {
+  await openApp(page);
+  await signInNewUser(page);
+  await pairRing(page);
+  await page.evaluate(() => dawnring.navigation.navigate('Ring'));
+  await captureScreen(page, 'battery-learning');
+
+  await page.evaluate(() => dawnring.navigation.navigate('Reminders'));
+  await captureScreen(page, 'reminders');
+
+  await changeSystemSettings(page, { allowsExactAlarms: false });
+  await page.getByRole('switch', { name: 'Move reminders' }).click();
+  await page.getByRole('switch', { name: 'Keep ring connected' }).click();
+  await page.getByLabel('Alert above').fill('300');
+  await page.getByLabel('Alert above').blur();
+  await captureScreen(page, 'reminders-invalid');
+});
+
+test('battery forecast and heart rate alert', async ({ page }) => {
+  await openApp(page);
+  await signInWearer(page, { dayCount: 7 });
+  await page.evaluate((durationMs) => {
+    const { clock, simulator } = dawnring.controls;
+    const start = clock.getNow();
+    simulator.wearer.override({
+      start,
+      end: start + durationMs,
+      heartRate: 130,
+      stepsPerMinute: 0,
+    });
+  }, MS_PER_HOUR);
+  await advanceAndSync(page, 15 * MS_PER_MINUTE);
+  await page.getByText('High heart rate at rest').waitFor();
+  await captureScreen(page, 'today-alert');
+
+  await page.getByRole('tab', { name: 'Heart' }).click();
+  await page.getByText('Alert limits').waitFor();
+  await captureScreen(page, 'heart-alerts');
+
+  await page.evaluate(() => dawnring.navigation.navigate('AlertHistory'));
+  await captureScreen(page, 'alert-history');
+
+  await page.evaluate(() => dawnring.navigation.navigate('Ring'));
+  await captureScreen(page, 'battery-forecast');
+});

@@ -1,0 +1,58 @@
+import { startWithRing } from '../../../../test/support/reminders';
+import { updateReminderSettings } from '../../reminders/reminderSettings';
+
+const parseTime = (time) => Date.parse(`2027-01-08T${time}:00+01:00`);
+
+/** The wearer sits from 09:30 on, on a Friday. */
+async function startSitting({ wearer = {}, settings = {} } = {}) {
+  const app = await startWithRing();
+  await updateReminderSettings(app.store, { moveReminder: true, ...settings });
+  app.simulator.wearer.override({
+    start: parseTime('09:30'),
+    end: parseTime('13:00'),
+    stepsPerMinute: 0,
+    heartRate: 75,
+    isWorn: true,
+    ...wearer,
+  });
+  return app;
+}
+
+async function listReminderTimes(app) {
+  await app.advanceTo('2027-01-08T11:15:00+01:00');
+  await app.clock.runUntilSettled(app.ring.sync());
+  return app.listDeliveries('move').map(({ fireAt }) => fireAt);
+}
+
+it('reminds after each 50 minutes of inactivity', async () => {
+  const app = await startSitting();
+
+  expect(await listReminderTimes(app)).toEqual([parseTime('10:20'), parseTime('11:10')]);
+});
+
+it('uses the configured inactivity interval', async () => {
+  const app = await startSitting({ settings: { inactivityMin: 90 } });
+
+  expect(await listReminderTimes(app)).toEqual([parseTime('11:00')]);
+});
+
+it.each([
+  ['at 250 steps in 50 minutes', { wearer: { stepsPerMinute: 5 } }],
+  ['while the ring is not worn', { wearer: { isWorn: false } }],
+  ['at a sleeping heart rate', { wearer: { heartRate: 52 } }],
+  ['on a day off', { settings: { workDays: [1, 2, 3, 4] } }],
+  ['after work', { settings: { workEnd: '10:00' } }],
+  ['while the reminder is off', { settings: { moveReminder: false } }],
+])('does not remind %s', async (_condition, options) => {
+  const app = await startSitting(options);
+
+  expect(await listReminderTimes(app)).toEqual([]);
+});
+
+it('does not remind while the ring is out of range', async () => {
+  const app = await startSitting();
+
+  app.simulator.radio.setInRange(false);
+
+  expect(await listReminderTimes(app)).toEqual([]);
+});
