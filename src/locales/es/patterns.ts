@@ -1,3 +1,75 @@
 import type { patterns as english } from '../en/patterns';
 
-export const patterns: typeof english = {};
+export const patterns: typeof english = {
+  title: 'Etiquetas y patrones',
+  tags: {
+    alcohol: 'Alcohol',
+    lateCaffeine: 'Cafeína tardía',
+    lateMeal: 'Cena tardía',
+    lateWorkout: 'Ejercicio tardío',
+    travel: 'Viaje',
+    illness: 'Enfermedad',
+  },
+  listSeparator: ', ',
+  nightCount_one: '{{count}} noche',
+  nightCount_other: '{{count}} noches',
+  tagThisEvening: 'Etiquetar esta noche',
+  tagLastEvening: 'Etiquetar la noche de ayer',
+  tagEveningBefore: 'Etiquetar la noche',
+  noTags: 'Sin etiquetas',
+  sheet: {
+    title: 'Noche del {{date}}',
+    message: 'Toca todo lo que corresponda. Se guarda al instante.',
+    newTag: 'Nueva etiqueta',
+    editTags: 'Editar etiquetas',
+    ownTags: 'Tus etiquetas',
+    name: 'Nombre de la etiqueta',
+    nameError: 'Escribe un nombre de 1 a {{maxLength}} caracteres.',
+    add: 'Añadir etiqueta',
+    limit: 'Puedes tener {{maxCount}} etiquetas propias. Elimina una para añadir otra.',
+    remove: 'Eliminar {{name}}',
+    removeMessage: '«{{name}}» desaparecerá de todas las noches, junto con su patrón.',
+    confirmRemove: 'Eliminar etiqueta',
+  },
+  empty: {
+    title: 'Descubre qué acompaña a tus noches',
+    message:
+      'Etiqueta tus noches. Cuando haya {{nightCount}} con la misma etiqueta, Dawnring las comparará con las demás.',
+  },
+  dial_one: 'patrón claro',
+  dial_other: 'patrones claros',
+  foundTitle: 'Tus noches muestran un patrón',
+  noPattern: 'Aún no hay un patrón claro',
+  intro: 'Las noches etiquetadas frente a las demás, en los últimos {{dayCount}} días.',
+  clearPattern: 'Patrón claro',
+  clearMessage: 'Estas noches coinciden con {{differences}}.',
+  differences: {
+    sleepScore: { higher: 'mejor puntuación de sueño', lower: 'peor puntuación de sueño' },
+    restingHr: { higher: 'un pulso en reposo más alto', lower: 'un pulso en reposo más bajo' },
+    hrv: { higher: 'una VFC más alta', lower: 'una VFC más baja' },
+  },
+  listEnd: '{{items}} y {{lastItem}}',
+  advice: {
+    fewTaggedNights_one: 'Etiqueta {{count}} noche más como esta y duerme con el anillo.',
+    fewTaggedNights_other: 'Etiqueta {{count}} noches más como esta y duerme con el anillo.',
+    fewUntaggedNights_one: 'Falta {{count}} noche sin esta etiqueta para poder comparar.',
+    fewUntaggedNights_other: 'Faltan {{count}} noches sin esta etiqueta para poder comparar.',
+    confounded:
+      'Esta etiqueta solo abarca fines de semana o un periodo seguido. Ayudaría alternar noches con y sin ella.',
+    unclear:
+      'Estas diferencias podrían ser casualidad. Con más noches etiquetadas, los rangos se estrechan.',
+  },
+  metrics: { sleepScore: 'Puntuación de sueño', restingHr: 'Pulso en reposo', hrv: 'VFC' },
+  interval: '{{low}} a {{high}}',
+  effectSummary: '{{name}}: {{difference}}, rango plausible de {{interval}}. {{verdict}}',
+  legend: { difference: 'Diferencia', interval: 'Rango plausible', zero: 'Sin diferencia' },
+  method: {
+    title: 'Cómo se buscan los patrones',
+    comparison:
+      'Cada noche etiquetada se compara con las de la semana anterior y la siguiente, teniendo en cuenta los fines de semana. Un cambio lento de forma física o de estación no cuenta.',
+    evidence:
+      'Un patrón solo es claro si todo su rango queda a un lado de «sin diferencia». Los rangos se amplían al usar más etiquetas, para que el azar rara vez parezca un patrón.',
+    limits:
+      'Un patrón muestra qué coincide, no qué causa qué. Las etiquetas que sueles usar juntas comparten sus patrones.',
+  },
+};

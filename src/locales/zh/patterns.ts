@@ -1,3 +1,71 @@
 import type { patterns as english } from '../en/patterns';
 
-export const patterns: typeof english = {};
+export const patterns: typeof english = {
+  title: '标签与规律',
+  tags: {
+    alcohol: '饮酒',
+    lateCaffeine: '晚间咖啡因',
+    lateMeal: '夜宵',
+    lateWorkout: '晚间锻炼',
+    travel: '旅行',
+    illness: '生病',
+  },
+  listSeparator: '、',
+  nightCount_one: '{{count}} 晚',
+  nightCount_other: '{{count}} 晚',
+  tagThisEvening: '为今晚添加标签',
+  tagLastEvening: '为昨晚添加标签',
+  tagEveningBefore: '添加睡前标签',
+  noTags: '暂无标签',
+  sheet: {
+    title: '{{date}}晚上',
+    message: '点选所有符合的情况，会立即保存。',
+    newTag: '新建标签',
+    editTags: '编辑标签',
+    ownTags: '自定义标签',
+    name: '标签名称',
+    nameError: '请输入 1 到 {{maxLength}} 个字符的名称。',
+    add: '添加标签',
+    limit: '最多可保留 {{maxCount}} 个自定义标签。删除一个后才能再添加。',
+    remove: '删除{{name}}',
+    removeMessage: '“{{name}}”及其规律将从所有夜晚中移除。',
+    confirmRemove: '删除标签',
+  },
+  empty: {
+    title: '看看什么与你的睡眠有关',
+    message: '为每晚添加标签。同一标签满 {{nightCount}} 晚后，Dawnring 会把它们与其他夜晚比较。',
+  },
+  dial_one: '个明显规律',
+  dial_other: '个明显规律',
+  foundTitle: '你的睡眠呈现出规律',
+  noPattern: '暂无明显规律',
+  intro: '最近 {{dayCount}} 天内，有标签的夜晚与其他夜晚的对比。',
+  clearPattern: '规律明显',
+  clearMessage: '这些夜晚往往{{differences}}。',
+  differences: {
+    sleepScore: { higher: '睡眠得分较高', lower: '睡眠得分较低' },
+    restingHr: { higher: '静息心率较高', lower: '静息心率较低' },
+    hrv: { higher: '心率变异性较高', lower: '心率变异性较低' },
+  },
+  listEnd: '{{items}}，且{{lastItem}}',
+  advice: {
+    fewTaggedNights_one: '再标记 {{count}} 个这样的夜晚，并戴着戒指入睡。',
+    fewTaggedNights_other: '再标记 {{count}} 个这样的夜晚，并戴着戒指入睡。',
+    fewUntaggedNights_one: '还需要 {{count}} 个没有此标签的夜晚才能比较。',
+    fewUntaggedNights_other: '还需要 {{count}} 个没有此标签的夜晚才能比较。',
+    confounded: '此标签只出现在周末或一段连续的日子里。有标签和无标签的夜晚交替出现会更有帮助。',
+    unclear: '这些差异可能只是偶然。标记的夜晚越多，范围就越窄。',
+  },
+  metrics: { sleepScore: '睡眠得分', restingHr: '静息心率', hrv: '心率变异性' },
+  interval: '{{low}} 至 {{high}}',
+  effectSummary: '{{name}}：{{difference}}，可能范围 {{interval}}。{{verdict}}',
+  legend: { difference: '差异', interval: '可能范围', zero: '无差异' },
+  method: {
+    title: '如何发现规律',
+    comparison:
+      '每个有标签的夜晚都会与前后一周内的夜晚比较，并考虑周末的影响。体能或季节的缓慢变化不会被算作规律。',
+    evidence:
+      '只有整个范围都在“无差异”的一侧，才算规律明显。使用的标签越多，范围越宽，以免把偶然当成规律。',
+    limits: '规律只说明哪些情况同时出现，不代表因果关系。经常一起使用的标签会呈现相同的规律。',
+  },
+};

@@ -1,0 +1,115 @@
+/** @file Measures the error rates of tag patterns and body signals on real Oura nights. */
+
+import { range } from 'd3-array';
+
+import { createRandom } from '../../dev/simulator/wearer/random';
+import { listBaselineValues } from '../../src/domain/baseline/baseline';
+import {
+  findBodySignals,
+  MIN_SIGNAL_BASELINE_NIGHT_COUNT,
+} from '../../src/domain/bodySignals/bodySignals';
+import { findPatterns, type MetricEffect } from '../../src/domain/patterns/patterns';
+import type { DailySummary } from '../../src/domain/summary/dailySummary';
+import { roundToDecimals } from '../../src/domain/summary/sampleStatistics';
+import { BUILT_IN_TAG_IDS, type NightTags, type Tag } from '../../src/domain/tags/tag';
+import { readOuraSummaries } from './patterns/ouraSummaries';
+import { OTHER_SCHEDULES, selectRandomQuarter, type TagSchedule } from './patterns/tagSchedules';
+
+const TRIAL_COUNT = 1000;
+const DAILY_CHECK_TRIAL_COUNT = 200;
+const TRIAL_NIGHT_COUNT = 90;
+const ADDED_BPM = 5;
+const AFFECTED_TAG_ID = 'alcohol';
+const TAGS: Tag[] = BUILT_IN_TAG_IDS.slice(0, 5).map((id) => ({ id, name: null }));
+
+type Trial = { summaries: DailySummary[]; nightTags: NightTags[] };
+
+const dataDirectory = process.argv[2];
+if (!dataDirectory) throw new Error('dataDirectory is required as the first argument');
+const subjects = readOuraSummaries(dataDirectory);
+const trialSubjects = subjects.filter(({ length }) => length >= TRIAL_NIGHT_COUNT);
+
+function getPercent<Item>(items: Item[], isMatch: (item: Item) => boolean): number {
+  return roundToDecimals((100 * items.filter(isMatch).length) / items.length, 1);
+}
+
+/** Subjects take turns, each with a random window of consecutive recorded nights. */
+function createTrial(trialIndex: number, selectDates: TagSchedule, addedBpm: number): Trial {
+  const subject = trialSubjects[trialIndex % trialSubjects.length];
+  if (!subject) throw new Error(`no subject in ${dataDirectory} has ${TRIAL_NIGHT_COUNT} nights`);
+  const { getUniform } = createRandom(trialIndex);
+  let drawCount = 0;
+  const getRandom = (): number => getUniform('trial', drawCount++);
+
+  const startIndex = Math.floor(getRandom() * (subject.length - TRIAL_NIGHT_COUNT + 1));
+  const nights = subject.slice(startIndex, startIndex + TRIAL_NIGHT_COUNT);
+  const dates = nights.map(({ id }) => id);
+  const datesByTagId = new Map(TAGS.map(({ id }) => [id, new Set(selectDates(dates, getRandom))]));
+  const nightTags = dates.map((date) => ({
+    id: date,
+    tagIds: TAGS.map(({ id }) => id).filter((id) => datesByTagId.get(id)?.has(date)),
+  }));
+  const summaries = nights.map((night) =>
+    night.restingHr !== null && datesByTagId.get(AFFECTED_TAG_ID)?.has(night.id)
+      ? { ...night, restingHr: night.restingHr + addedBpm }
+      : night,
+  );
+  return { summaries, nightTags };
+}
+
+function hasPattern({ summaries, nightTags }: Trial, nightCount = TRIAL_NIGHT_COUNT): boolean {
+  const patterns = findPatterns(summaries.slice(0, nightCount), nightTags, TAGS);
+  return patterns.some(({ status }) => status === 'clear');
+}
+
+function hasPatternOnAnyMorning(trialIndex: number): boolean {
+  const trial = createTrial(trialIndex, selectRandomQuarter, 0);
+  return range(1, TRIAL_NIGHT_COUNT + 1).some((nightCount) => hasPattern(trial, nightCount));
+}
+
+function findAddedEffect({ summaries, nightTags }: Trial): MetricEffect | undefined {
+  return findPatterns(summaries, nightTags, TAGS)
+    .find(({ tag }) => tag.id === AFFECTED_TAG_ID)
+    ?.effects.find(({ metric }) => metric === 'restingHr');
+}
+
+function evaluateSchedule(selectDates: TagSchedule): Record<string, number> {
+  const trialIndexes = range(TRIAL_COUNT);
+  const effects = trialIndexes.map((index) =>
+    findAddedEffect(createTrial(index, selectDates, ADDED_BPM)),
+  );
+  return {
+    falsePositivePct: getPercent(trialIndexes, (index) =>
+      hasPattern(createTrial(index, selectDates, 0)),
+    ),
+    detectionPct: getPercent(effects, (effect) => effect?.isClear === true && effect.low > 0),
+    coveragePct: getPercent(
+      effects.filter((effect) => effect !== undefined),
+      ({ low, high }) => low <= ADDED_BPM && ADDED_BPM <= high,
+    ),
+  };
+}
+
+// A night without a sufficient baseline can show no signal, so counting it would lower the rate.
+const signalCounts = subjects.flatMap((summaries) =>
+  summaries
+    .filter(
+      ({ id }) =>
+        listBaselineValues(summaries, 'restingHr', id).length >= MIN_SIGNAL_BASELINE_NIGHT_COUNT,
+    )
+    .map(({ id }) => findBodySignals(summaries, id).length),
+);
+
+console.log(
+  JSON.stringify({
+    trialCount: TRIAL_COUNT,
+    ...evaluateSchedule(selectRandomQuarter),
+    anomalyRatePct: getPercent(signalCounts, (signalCount) => signalCount > 0),
+    anomalyNightCount: signalCounts.length,
+    trialSubjectCount: trialSubjects.length,
+    dailyCheckFalsePositivePct: getPercent(range(DAILY_CHECK_TRIAL_COUNT), hasPatternOnAnyMorning),
+    otherSchedules: Object.fromEntries(
+      Object.entries(OTHER_SCHEDULES).map(([name, schedule]) => [name, evaluateSchedule(schedule)]),
+    ),
+  }),
+);

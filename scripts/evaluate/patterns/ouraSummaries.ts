@@ -1,0 +1,73 @@
+/** @file Converts Oura nights to daily summaries with the app's own score and vitals. */
+
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { greatest, rollups } from 'd3-array';
+import { z } from 'zod';
+
+import type { Sample } from '../../../src/domain/samples/sample';
+import { scoreSleepRecord } from '../../../src/domain/sleep/sleepRecord';
+import { getSleepStatistics } from '../../../src/domain/sleep/sleepStatistics';
+import { calculateSummaryVitals } from '../../../src/domain/sleep/sleepVitals';
+import type { DailySummary } from '../../../src/domain/summary/dailySummary';
+import { createEmptySummary } from '../../../src/domain/summary/summaryValues';
+import { getDayRange } from '../../../src/domain/time/timeZone';
+import { MS_PER_MINUTE } from '../../../src/domain/time/units';
+
+const EPOCH_MS = 5 * MS_PER_MINUTE;
+const STAGES_BY_LETTER = { A: 'awake', L: 'light', D: 'deep', R: 'rem' } as const;
+
+const letterSchema = z.enum(['A', 'L', 'D', 'R']);
+const nightSchema = z.object({
+  date: z.string(),
+  stages5Min: z.string(),
+  hr5Min: z.array(z.number()),
+  rmssd5Min: z.array(z.number()),
+  breathsPerMin: z.number().nullable(),
+  temperatureDeviationC: z.number().nullable(),
+});
+const subjectSchema = z.object({ nights: z.array(nightSchema) });
+
+/** A value of 0 is missing. */
+function listSamples(type: Sample['type'], values: number[]): Sample[] {
+  return values
+    .map((value, index): Sample => ({ type, source: 'ring', ts: index * EPOCH_MS, value }))
+    .filter(({ value }) => value > 0);
+}
+
+function createSummary(night: z.infer<typeof nightSchema>): DailySummary {
+  const stages = [...night.stages5Min.matchAll(/(.)\1*/g)].map((run) => ({
+    stage: STAGES_BY_LETTER[letterSchema.parse(run[1])],
+    start: run.index * EPOCH_MS,
+    end: (run.index + run[0].length) * EPOCH_MS,
+  }));
+  const sleep = { start: 0, end: night.stages5Min.length * EPOCH_MS, stages, utcOffsetMin: 0 };
+  const hr = listSamples('hr', night.hr5Min);
+  const hrv = listSamples('hrv', night.rmssd5Min);
+  return {
+    ...createEmptySummary(night.date, getDayRange(night.date, 'UTC')),
+    ...calculateSummaryVitals({ hr, hrv, spo2: [], resp: [], temp: [] }, sleep),
+    sleepScore: scoreSleepRecord(sleep).score,
+    asleepMin: getSleepStatistics(stages).asleepMin,
+    respAvg: night.breathsPerMin,
+    // Oura publishes no absolute temperature. A constant offset does not affect a baseline comparison.
+    tempC: night.temperatureDeviationC,
+  };
+}
+
+/** Returns each subject's main sleeps in date order. */
+export function readOuraSummaries(dataDirectory: string): DailySummary[][] {
+  const directory = join(dataDirectory, 'datasets', 'sleep', 'ring');
+  return readdirSync(directory)
+    .filter((fileName) => fileName.endsWith('.json'))
+    .sort()
+    .map((fileName) => readFileSync(join(directory, fileName), 'utf8'))
+    .map((text) => subjectSchema.parse(JSON.parse(text)).nights.map(createSummary))
+    .map((summaries) =>
+      rollups(
+        summaries.filter(({ sleepScore }) => sleepScore !== null),
+        (candidates) => greatest(candidates, ({ asleepMin }) => asleepMin),
+        ({ id }) => id,
+      ).flatMap(([, summary]) => summary ?? []),
+    );
+}

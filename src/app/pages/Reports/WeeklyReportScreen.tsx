@@ -1,0 +1,102 @@
+/** @file The report of any week. */
+
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { MAX_RECOVERY_SCORE } from '../../../domain/recovery/recoveryScore';
+import { DAYS_PER_WEEK } from '../../../domain/reports/week';
+import { countDaysBetween, type DateRange, type LocalDate } from '../../../domain/time/localDate';
+import { markWeeklyReportSeen } from '../../../services/reports/todayCard';
+import { loadWeeklyReport, WEEKLY_REPORT_SOURCES } from '../../../services/reports/weeklyReport';
+import { DateStepper } from '../../components/calendar/DateStepper';
+import { Dial } from '../../components/Dial';
+import { Headline } from '../../components/Headline';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/screen/Screen';
+import { useUserServices } from '../../context/ServicesContext';
+import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
+import { useToday } from '../../hooks/useNow';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { RingNotices } from '../Ring/RingNotices';
+import { formatDateRange } from './reportFormat';
+import { useFormatContext } from './useFormatContext';
+import { WeeklyContent } from './WeeklyContent';
+
+/** The label of an older week includes the year. */
+const MAX_YEARLESS_AGE_DAYS = 180;
+
+type WeekPickerProps = { week: DateRange; minDate: LocalDate; onChange: (date: LocalDate) => void };
+
+function WeekPicker({ week, minDate, onChange }: WeekPickerProps): ReactElement {
+  const context = useFormatContext();
+  const { t } = context;
+  const today = useToday();
+  const isRecent = countDaysBetween(week.from, today) <= MAX_YEARLESS_AGE_DAYS;
+  return (
+    <DateStepper
+      date={week.from}
+      label={formatDateRange(week, isRecent ? 'monthDay' : 'full', context)}
+      sheetTitle={t('reports.weekly.pickWeek')}
+      step={{
+        dayCount: DAYS_PER_WEEK,
+        previousLabel: t('reports.weekly.previousWeek'),
+        nextLabel: t('reports.weekly.nextWeek'),
+      }}
+      minDate={minDate}
+      maxDate={today}
+      onChange={onChange}
+    />
+  );
+}
+
+export function WeeklyReportScreen(): ReactElement {
+  const { t, formatter } = useFormatContext();
+  const services = useUserServices();
+  const hasConsent = useHasStorageConsent();
+  const [selectedDate, setSelectedDate] = useState<LocalDate>();
+  const query = useStoreQuery({
+    key: ['weeklyReport', useToday(), selectedDate],
+    sources: WEEKLY_REPORT_SOURCES,
+    load: () => loadWeeklyReport(services, selectedDate),
+  });
+
+  useEffect(() => {
+    markWeeklyReportSeen(services).catch((error: unknown) =>
+      services.platform.logError('mark weekly report seen', error),
+    );
+  }, [services]);
+
+  const report = query.data;
+  const title = t('reports.weekly.title');
+  const emptyHeadline = (
+    <Headline title={t('reports.weekly.empty.title')} message={t('reports.weekly.empty.message')} />
+  );
+  if (!hasConsent || report?.firstWeekStart === null) {
+    return (
+      <Screen title={title} hasBrandRing>
+        {emptyHeadline}
+        <RingNotices />
+      </Screen>
+    );
+  }
+
+  const recovery = report?.comparisons.recovery.after.average ?? null;
+  const hero = (
+    <>
+      {report && (
+        <WeekPicker week={report.week} minDate={report.firstWeekStart} onChange={setSelectedDate} />
+      )}
+      <Dial
+        value={formatter.formatNumber(recovery)}
+        label={t('reports.weekly.dial')}
+        progress={(recovery ?? 0) / MAX_RECOVERY_SCORE}
+      />
+    </>
+  );
+  return (
+    <Screen title={title} hero={hero}>
+      <QueryContent query={query}>
+        {(loaded) => (loaded.isEmpty ? emptyHeadline : <WeeklyContent report={loaded} />)}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+/** @file A template tag that escapes every interpolated string, so that text cannot become markup. */
+
+export type Markup = { readonly source: string };
+
+type Content = Markup | readonly Markup[] | string | number | null;
+
+function escapeText(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+function serializeContent(content: Content): string {
+  if (content === null) return '';
+  if (typeof content !== 'object') return escapeText(String(content));
+  return 'source' in content ? content.source : content.map(serializeContent).join('');
+}
+
+/** An interpolated attribute value must be in quotes. */
+export function html(strings: TemplateStringsArray, ...contents: Content[]): Markup {
+  return {
+    source: strings.map((text, index) => text + serializeContent(contents[index] ?? null)).join(''),
+  };
+}

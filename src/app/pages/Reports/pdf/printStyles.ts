@@ -1,0 +1,220 @@
+/** @file The PDF's colours and stylesheet. The app's own colours are too light for white paper. */
+
+import type { ReportMetric } from '../../../../domain/reports/period';
+import { html } from './markup';
+
+const SLEEP_COLOR = '#4B47B8';
+
+const METRIC_COLORS: Partial<Record<ReportMetric, string>> = {
+  restingHr: '#C7395B',
+  hrv: '#12806F',
+  breathingRate: '#7A4CC2',
+  spo2: '#1F6FB5',
+  temperatureDeviation: '#B85C17',
+  steps: '#8F6B00',
+};
+
+export function getPrintColor(metric: ReportMetric): string {
+  return METRIC_COLORS[metric] ?? SLEEP_COLOR;
+}
+
+/**
+ * A4 is 1122 px high at 0.75 pt per px. The fixed page height also fits at 0.8 pt per px, so an
+ * engine that scales the content up adds no third page.
+ */
+export const STYLESHEET = html`<style>
+  @page {
+    size: A4;
+    margin: 0;
+  }
+  * {
+    box-sizing: border-box;
+    margin: 0;
+    padding: 0;
+  }
+  body {
+    --secondary: #5f5c75;
+    --rule: #dedcec;
+    --panel: #f4f3fb;
+    color: #1c1a42;
+    font:
+      11px/15px -apple-system,
+      Roboto,
+      'Helvetica Neue',
+      Arial,
+      sans-serif;
+    -webkit-print-color-adjust: exact;
+    -webkit-text-size-adjust: none;
+  }
+  .page {
+    display: flex;
+    flex-direction: column;
+    height: 1030px;
+    padding: 40px 48px 0;
+    overflow: hidden;
+  }
+  .page + .page {
+    page-break-before: always;
+  }
+  .row {
+    display: flex;
+    align-items: baseline;
+    justify-content: space-between;
+    gap: 12px;
+  }
+  header {
+    display: flex;
+    align-items: center;
+    gap: 12px;
+    padding-bottom: 12px;
+    border-bottom: 2px solid #f2b705;
+  }
+  header > :last-child {
+    margin-left: auto;
+    text-align: right;
+  }
+  h1 {
+    font-size: 20px;
+    line-height: 24px;
+    letter-spacing: -0.3px;
+  }
+  h2 {
+    font-size: 14px;
+    line-height: 18px;
+    margin-bottom: 6px;
+  }
+  h3 {
+    font-size: 12px;
+  }
+  section {
+    margin-top: 16px;
+  }
+  strong {
+    font-size: 16px;
+    line-height: 22px;
+  }
+  small,
+  footer,
+  th {
+    color: var(--secondary);
+    font-size: 10px;
+    font-weight: 400;
+  }
+  footer {
+    margin-top: auto;
+    padding-top: 8px;
+    border-top: 1px solid var(--rule);
+  }
+  .nowrap {
+    white-space: nowrap;
+  }
+  .panel {
+    padding: 10px 14px;
+    border-radius: 10px;
+    background: var(--panel);
+  }
+  .charts {
+    display: grid;
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    gap: 12px;
+    margin-top: 2px;
+  }
+  figure {
+    height: 202px;
+    padding: 11px 14px;
+    border: 1px solid var(--rule);
+    border-radius: 10px;
+  }
+  figure svg {
+    display: block;
+    width: 100%;
+    height: 136px;
+    margin-top: 6px;
+  }
+  figure text {
+    fill: var(--secondary);
+    font-size: 9px;
+  }
+  .empty-chart {
+    padding-top: 66px;
+    color: var(--secondary);
+    text-align: center;
+  }
+  .columns {
+    display: grid;
+    grid-template-columns: repeat(4, 1fr);
+    gap: 12px;
+  }
+  .stage-bar {
+    display: flex;
+    gap: 2px;
+    height: 10px;
+    margin: 8px 0 6px;
+    border-radius: 5px;
+    overflow: hidden;
+  }
+  .swatch {
+    display: inline-block;
+    width: 8px;
+    height: 8px;
+    margin-right: 3px;
+    border-radius: 2px;
+  }
+  .band {
+    padding: 3px 10px;
+    border: 1px solid var(--rule);
+    border-radius: 8px;
+    color: var(--secondary);
+  }
+  .band.selected {
+    border-color: #1c1a42;
+    background: #1c1a42;
+    color: #fff;
+  }
+  .note {
+    margin-top: 5px;
+    color: var(--secondary);
+    font-size: 10px;
+    line-height: 14px;
+  }
+  table {
+    width: 100%;
+    border-collapse: collapse;
+    table-layout: fixed;
+  }
+  th,
+  td {
+    padding: 3px 0;
+    border-bottom: 1px solid var(--rule);
+    text-align: right;
+  }
+  tr > :first-child {
+    width: 66%;
+    text-align: left;
+  }
+  tr > :last-child {
+    width: 7%;
+  }
+  .medication {
+    display: -webkit-box;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
+    overflow: hidden;
+    overflow-wrap: anywhere;
+    line-height: 13px;
+  }
+  .tags {
+    display: grid;
+    grid-template-columns: repeat(3, minmax(0, 1fr));
+    gap: 0 20px;
+  }
+  .tags .row {
+    border-bottom: 1px solid var(--rule);
+    line-height: 17px;
+  }
+  .tags bdi {
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+</style>`;

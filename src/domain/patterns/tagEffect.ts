@@ -1,0 +1,59 @@
+/** @file Estimates how a metric differs on tagged nights. docs/reports.md describes the model. */
+
+import {
+  createNightModel,
+  getDotProduct,
+  getSlope,
+  removeProjection,
+  type Night,
+  type NightModel,
+} from './nightModel';
+import { getCriticalT } from './studentT';
+
+/** Below this sum of squared residuals, drift and weekends explain nearly all of a tag's nights. */
+const MIN_TAG_VARIATION = 1.5;
+const MAX_JOINT_AUTOCORRELATION = 0.9;
+
+/** `low` and `high` bound the confidence interval of `difference`. */
+export type TagEffect = { difference: number; low: number; high: number };
+
+/** `tagFlags` has one element per night. Null means that the tag's effect is not identifiable. */
+type EffectEstimator = (tagFlags: readonly boolean[], errorRate: number) => TagEffect | null;
+
+/** Bartlett's factor for two first-order autoregressive series. It never narrows an interval. */
+function getVarianceInflation(model: NightModel, tagSeries: number[], errors: number[]): number {
+  const product = model.getAutocorrelation(tagSeries) * model.getAutocorrelation(errors);
+  const correlation = Math.min(Math.max(product, 0), MAX_JOINT_AUTOCORRELATION);
+  return (1 + correlation) / (1 - correlation);
+}
+
+/** The larger of the classical and the HC1 variance, so that one extreme night is not a pattern. */
+function getSlopeVariance(tagSeries: number[], errors: number[], degreesOfFreedom: number): number {
+  const tagVariation = getDotProduct(tagSeries, tagSeries);
+  const scores = errors.map((error, index) => error * (tagSeries[index] ?? 0));
+  const classicalSum = getDotProduct(errors, errors);
+  const robustSum = (errors.length * getDotProduct(scores, scores)) / tagVariation;
+  return Math.max(classicalSum, robustSum) / (degreesOfFreedom * tagVariation);
+}
+
+/** `nights` must be in date order. */
+export function createEffectEstimator(
+  nights: readonly (Night & { value: number })[],
+): EffectEstimator {
+  const model = createNightModel(nights);
+  const valueSeries = model.getResiduals(nights.map(({ value }) => value));
+  const degreesOfFreedom = nights.length - model.parameterCount - 1;
+
+  return (tagFlags, errorRate) => {
+    const tagSeries = model.getResiduals(tagFlags.map(Number));
+    if (getDotProduct(tagSeries, tagSeries) < MIN_TAG_VARIATION) return null;
+
+    const difference = getSlope(tagSeries, valueSeries);
+    const errors = removeProjection(tagSeries, valueSeries);
+    const variance =
+      getSlopeVariance(tagSeries, errors, degreesOfFreedom) *
+      getVarianceInflation(model, tagSeries, errors);
+    const radius = getCriticalT(errorRate, degreesOfFreedom) * Math.sqrt(variance);
+    return { difference, low: difference - radius, high: difference + radius };
+  };
+}
