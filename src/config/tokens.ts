@@ -71,6 +71,12 @@ export const skies = {
     hills: ['#9A94DC', '#6566C2', '#37398A'],
     hasStars: false,
   },
+  /** The day sky with a lower horizon glow, so that white text above the hills stays legible. */
+  deepDay: {
+    stops: ['#244AA6', '#3461C0', '#5580D6', '#FFDDB8'],
+    hills: ['#9A94DC', '#6566C2', '#37398A'],
+    hasStars: false,
+  },
 } as const;
 
 export type SkyName = keyof typeof skies;

@@ -73,7 +73,7 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
   const accountDeletion = createAccountDeletionService(context, {
     consent,
     accountSync,
-    cleanupCallbacks: [reminders.shutDown, background.shutDown, ring.unpair],
+    cleanupCallbacks: [workout.dispose, reminders.shutDown, background.shutDown, ring.unpair],
   });
   const breathing = createBreathingService(context, { consent, ring, history });
   const basemap = createBasemapService(context);

@@ -37,10 +37,11 @@ export function registerBackgroundHandlers(
 
 /** Ends everything that the system would continue for a user who has signed out. It never rejects. */
 export async function stopBackgroundActivity(platform: Platform): Promise<void> {
-  const { push, foregroundService, backgroundTask, logError } = platform;
+  const { push, foregroundService, backgroundTask, location, logError } = platform;
   await Promise.all([
     push.cancelAll(),
     foregroundService?.stop(),
     backgroundTask.unregister(),
+    location.stopUpdates(),
   ]).catch((error) => logError('stop background activity', error));
 }

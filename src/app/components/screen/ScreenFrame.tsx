@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { YStack } from 'tamagui';
 
 import { colors, sizes } from '../../../config/tokens';
+import { BottomBarContext } from './BottomBarContext';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { BackRow, TopBar } from './TopBar';
 
@@ -39,7 +40,8 @@ export function ScreenFrame({ footer, refresh, children, ...headerProps }: Props
   const insets = useSafeAreaInsets();
   const scrollOffset = useSharedValue(0);
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const isAboveBottomBar = use(BottomBarContext);
+  const bottomInset = isAboveTabBar || isAboveBottomBar ? 0 : insets.bottom;
 
   const scrollProps: ScrollProps = {
     onScroll: (event) => scrollOffset.set(event.nativeEvent.contentOffset.y),

@@ -21,6 +21,8 @@ export type ScreenHeaderProps = {
   headerAction?: ReactNode;
   /** Centred over the sky; usually a `Dial`. */
   hero?: ReactNode;
+  /** Large text directly on the sky, above the hills. */
+  skyText?: ReactNode;
   /** The illustration of an empty or introductory state. */
   hasBrandRing?: boolean;
 };
@@ -31,6 +33,7 @@ export function ScreenHeader({
   isRoot,
   headerAction,
   hero,
+  skyText,
   hasBrandRing = false,
 }: ScreenHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -74,6 +77,7 @@ export function ScreenHeader({
           />
         </YStack>
       )}
+      {skyText}
       {hero ? (
         <YStack
           alignItems="center"
