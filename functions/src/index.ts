@@ -6,3 +6,4 @@ initializeApp();
 
 export { deleteAccount } from './account/deleteAccount';
 export { withdrawConsent } from './account/withdrawConsent';
+export { aiInsight } from './insight/aiInsight';

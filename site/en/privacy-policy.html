@@ -26,6 +26,7 @@
 <p>Cycle entries are never uploaded, exported or given to AI insights. The raw pulse signal behind breathing estimates is analyzed on your phone and then discarded.</p>
 <h2>AI sleep insights</h2>
 <p>With your separate consent, our server reads your questions and the sleep and overnight vitals of one night and the 14 days before it. The conversation is saved in your account. No third-party AI service is used.</p>
+<p>A request also carries your language, region, time zone, clock format and units, so that times and numbers read correctly. If you report an answer, a copy is saved in your account for us to review.</p>
 <h2>Permissions</h2>
 <p>Each is requested when you first need it: Bluetooth for your ring, location to record an outdoor workout, and notifications for reminders. Older Android versions also ask for location to find your ring.</p>
 <p>Sync with Apple Health or Health Connect is off until you turn it on, one type of data at a time. Dawnring can write readings, sleep and workouts, and read height, weight and periods. Height and weight become part of your profile.</p>

@@ -33,6 +33,7 @@ export const privacyPolicy = {
       title: 'AI sleep insights',
       paragraphs: [
         'With your separate consent, our server reads your questions and the sleep and overnight vitals of one night and the 14 days before it. The conversation is saved in your account. No third-party AI service is used.',
+        'A request also carries your language, region, time zone, clock format and units, so that times and numbers read correctly. If you report an answer, a copy is saved in your account for us to review.',
       ],
     },
     {
