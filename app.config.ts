@@ -8,6 +8,21 @@ import { ios as usageDescriptions } from './src/locales/native/en.json';
 const APPLICATION_ID = 'app.dawnring';
 const BACKGROUND_COLOR = '#1C1A42';
 
+const HEALTH_CONNECT_PERMISSIONS = [
+  'WRITE_STEPS',
+  'WRITE_DISTANCE',
+  'WRITE_ACTIVE_CALORIES_BURNED',
+  'WRITE_HEART_RATE',
+  'WRITE_RESTING_HEART_RATE',
+  'WRITE_OXYGEN_SATURATION',
+  'WRITE_SLEEP',
+  'WRITE_EXERCISE',
+  'READ_HEIGHT',
+  'READ_WEIGHT',
+  'READ_MENSTRUATION',
+  'READ_HEALTH_DATA_HISTORY',
+].map((name) => `android.permission.health.${name}`);
+
 const config: ExpoConfig = {
   name: 'Dawnring',
   slug: 'dawnring',
@@ -38,6 +53,7 @@ const config: ExpoConfig = {
       'android.permission.FOREGROUND_SERVICE_CONNECTED_DEVICE',
       'android.permission.POST_NOTIFICATIONS',
       'android.permission.RECEIVE_BOOT_COMPLETED',
+      ...HEALTH_CONNECT_PERMISSIONS,
       'android.permission.SCHEDULE_EXACT_ALARM',
     ],
     blockedPermissions: [
@@ -83,6 +99,16 @@ const config: ExpoConfig = {
         isAndroidBackgroundLocationEnabled: false,
       },
     ],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        NSHealthShareUsageDescription: usageDescriptions.NSHealthShareUsageDescription,
+        NSHealthUpdateUsageDescription: usageDescriptions.NSHealthUpdateUsageDescription,
+        background: false,
+      },
+    ],
+    'react-native-health-connect',
+    ['./plugins/withHealthConnectRationale', { url: 'dawnring://privacy-policy' }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

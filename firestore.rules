@@ -147,6 +147,22 @@ service cloud.firestore {
         && (isTombstone() || isValid(request.resource.data));
     }
 
+    match /syncSettings/{recordId} {
+      // `period` is absent: that toggle stays on the phone with the cycle data.
+      function isValid(data) {
+        return hasOnlyFields(data, ['enabled', 'types'])
+          && data.id == 'current'
+          && data.enabled is bool
+          && data.types.keys().hasOnly(['steps', 'distance', 'calories', 'hr', 'restingHr', 'spo2',
+            'sleep', 'workouts', 'height', 'weight'])
+          && data.types.values().hasOnly([true, false]);
+      }
+
+      allow read: if isOwner();
+      allow create, update: if isPermittedEdit(recordId)
+        && (isTombstone() || isValid(request.resource.data));
+    }
+
     match /ring/{recordId} {
       function isValid(data) {
         return hasOnlyFields(data, [

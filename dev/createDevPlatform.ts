@@ -9,6 +9,7 @@ import type { SharedFile } from '../src/platform/FileSharing';
 import type { KeyValueStore } from '../src/platform/KeyValueStore';
 import type { HapticKind, Platform } from '../src/platform/Platform';
 import { concatenateBytes } from '../src/utils/bytes';
+import { createFakeHealthStore, type FakeHealthStore } from '../test/fakes/fakeHealthStore';
 import type { ControllableClock } from './clock/virtualClock';
 import {
   createFakeBackgroundTask,
@@ -35,6 +36,7 @@ export type DevControls = {
   push: FakePushService;
   backgroundTask: FakeBackgroundTask;
   foregroundService: FakeForegroundService;
+  healthStore: FakeHealthStore;
   setOnline: (isOnline: boolean) => void;
   setForeground: (isForeground: boolean) => void;
   /** What the app asked of the platform, oldest first. */
@@ -50,6 +52,7 @@ export type DevPlatformOptions = {
   clock: ControllableClock;
   simulator?: RingSimulator;
   push?: FakePushService;
+  healthStore?: FakeHealthStore;
   keyValueStore?: KeyValueStore;
   authPersistence?: Persistence;
   /** Unique by default, so that several phones can run in one process. */
@@ -66,6 +69,7 @@ export function createDevPlatform({
   clock,
   simulator = createRingSimulator({ clock }),
   push = createFakePushService(clock),
+  healthStore = createFakeHealthStore(),
   keyValueStore = createMemoryKeyValueStore(),
   authPersistence = inMemoryPersistence,
   appName = createRandomId(),
@@ -107,6 +111,7 @@ export function createDevPlatform({
       push,
       backgroundTask,
       foregroundService,
+      healthStore,
       fileSharing: {
         shareFile,
         async shareStreamedFile({ writeContent, ...metadata }) {
@@ -135,6 +140,7 @@ export function createDevPlatform({
       push,
       backgroundTask,
       foregroundService,
+      healthStore,
       setOnline: (isOnline) => connectivity.setState({ isOnline }),
       setForeground: (isForeground) => appState.setState({ isForeground }),
       calls,

@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 import { App } from '../src/app';
 import { navigationRef } from '../src/app/navigation/navigationRef';
 import { createServices } from '../src/services/createServices';
+import { createFakeHealthStore } from '../test/fakes/fakeHealthStore';
 import { mountPanel } from './browser/mountPanel';
 import { registerFontWeights } from './browser/registerFontWeights';
 import { rejectRequestsWhileOffline } from './browser/rejectRequestsWhileOffline';
@@ -39,6 +40,7 @@ const { platform, controls } = createDevPlatform({
   clock,
   simulator: createRingSimulator({ clock, ringState: savedSimulation?.ringState }),
   push: createFakePushService(clock, savedSimulation?.pushState),
+  healthStore: createFakeHealthStore(savedSimulation?.healthStoreState),
   keyValueStore: AsyncStorage,
   authPersistence: isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),
   appName: 'dev',

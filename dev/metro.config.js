@@ -1,9 +1,9 @@
-/** @file Adds src/ to the watched directories. Expo watches only the workspaces by default. */
+/** @file Watches src/ and test/fakes/. Expo watches only the workspaces by default. */
 
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-config.watchFolders.push(path.join(__dirname, '../src'));
+config.watchFolders.push(path.join(__dirname, '../src'), path.join(__dirname, '../test/fakes'));
 
 module.exports = config;

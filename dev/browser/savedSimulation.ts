@@ -1,5 +1,6 @@
-/** @file Keeps the simulated clock, ring and notifications across page reloads. */
+/** @file Keeps the simulated clock, ring, notifications and health store across page reloads. */
 
+import type { FakeHealthStoreState } from '../../test/fakes/fakeHealthStore';
 import type { DevControls } from '../createDevPlatform';
 import type { FakePushState } from '../FakePushService';
 import type { RingState } from '../simulator/firmware/ringState';
@@ -9,6 +10,7 @@ type SavedSimulation = {
   timeZone: string;
   pushState: FakePushState;
   ringState: RingState;
+  healthStoreState: FakeHealthStoreState;
 };
 
 const STORAGE_KEY = 'dev/simulation';
@@ -19,13 +21,19 @@ export function loadSimulation(): SavedSimulation | null {
   return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? 'null') as SavedSimulation | null;
 }
 
-export function saveSimulationOnPageHide({ clock, push, simulator }: DevControls): void {
+export function saveSimulationOnPageHide({
+  clock,
+  push,
+  simulator,
+  healthStore,
+}: DevControls): void {
   addEventListener('pagehide', () => {
     if (!isSavingEnabled) return;
     const simulation: SavedSimulation = {
       clockOffsetMs: clock.getNow() - Date.now(),
       timeZone: clock.getTimeZone(),
       ringState: simulator.ring.getState(),
+      healthStoreState: healthStore.state,
       pushState: push.getState(),
     };
     localStorage.setItem(STORAGE_KEY, JSON.stringify(simulation));

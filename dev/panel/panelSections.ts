@@ -3,6 +3,7 @@
 import { BreathingSection } from './BreathingSection';
 import { ClockSection } from './ClockSection';
 import { ErrorSection } from './ErrorSection';
+import { HealthStoreSection } from './HealthStoreSection';
 import { LocationSection } from './LocationSection';
 import { LoginSection } from './LoginSection';
 import { NotificationSection } from './NotificationSection';
@@ -19,5 +20,6 @@ export const PANEL_SECTIONS = [
   BreathingSection,
   PhoneSection,
   LocationSection,
+  HealthStoreSection,
   ErrorSection,
 ];

@@ -7,6 +7,7 @@ import type { DevControls } from '../createDevPlatform';
 import { seedBatteryLog } from './seedBatteryLog';
 import { seedBreathingStudy } from './seedBreathingStudy';
 import type { SeedContext } from './SeedContext';
+import { seedCycle } from './seedCycle';
 import { seedHeartRateAlert } from './seedHeartRateAlert';
 import { seedMedications } from './seedMedications';
 import { seedProfile } from './seedProfile';
@@ -22,6 +23,7 @@ const SEED_FUNCTIONS: ((context: SeedContext) => Promise<void>)[] = [
   seedRing,
   seedBreathingStudy,
   seedWorkouts,
+  seedCycle,
   seedBatteryLog,
   seedHeartRateAlert,
   seedMedications,

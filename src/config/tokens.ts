@@ -27,6 +27,7 @@ export const colors = {
   breathing: '#C9B2FF',
   stress: '#C9B2FF',
   temperature: '#FFB98A',
+  cycle: '#F59AC8',
   positive: '#86E3A8',
   warning: '#FFB98A',
   error: '#FF7A8A',

@@ -10,6 +10,7 @@ import type { DeviceLocale } from './DeviceLocale';
 import type { FileSharing } from './FileSharing';
 import type { FirebaseSettings } from './FirebaseSettings';
 import type { ForegroundService } from './ForegroundService';
+import type { HealthStore } from './HealthStore';
 import type { KeyValueStore } from './KeyValueStore';
 import type { LocationTracking } from './LocationTracking';
 import type { PushService } from './PushService';
@@ -34,6 +35,7 @@ export type Platform = {
   backgroundTask: BackgroundTask;
   /** Null on iOS, where Bluetooth events wake the app. */
   foregroundService: ForegroundService | null;
+  healthStore: HealthStore;
   fileSharing: FileSharing;
   TimePicker: ComponentType<TimePickerProps>;
   getDeviceLocale: () => DeviceLocale;

@@ -15,7 +15,16 @@ import { createBackgroundService, type BackgroundService } from './background/ba
 import { createBasemapService, type BasemapService } from './basemap/basemapService';
 import { createBreathingService, type BreathingService } from './breathing/breathingService';
 import { createConsentService, type ConsentService } from './consent/consentService';
+import { createCycleService, type CycleService } from './cycle/cycleService';
 import { createDataExportService, type DataExportService } from './dataExport/dataExportService';
+import {
+  createHealthExportService,
+  type HealthExportService,
+} from './healthExport/healthExportService';
+import {
+  createHealthStoreService,
+  type HealthStoreService,
+} from './healthStore/healthStoreService';
 import { createHistoryService, type HistoryService } from './history/historyService';
 import { createInsightService, type InsightService } from './insight/insightService';
 import { createMedicationService, type MedicationService } from './medications/medicationService';
@@ -46,6 +55,9 @@ export type UserServices = UserContext &
     alerts: AlertService;
     background: BackgroundService;
     insight: InsightService;
+    healthStore: HealthStoreService;
+    healthExport: HealthExportService;
+    cycle: CycleService;
   };
 
 export function createUserServices(appContext: AppContext, user: SignedInUser): UserServices {
@@ -78,6 +90,9 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
   const breathing = createBreathingService(context, { consent, ring, history });
   const basemap = createBasemapService(context);
   const insight = createInsightService(context, { consent, accountSync, uploadLog });
+  const healthStore = createHealthStoreService(context);
+  const healthExport = createHealthExportService(context, { ring, healthStore });
+  const cycle = createCycleService(context, { healthStore });
 
   const lifecycles: Lifecycle[] = [
     consent,
@@ -92,6 +107,9 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
     reminders,
     alerts,
     background,
+    healthStore,
+    healthExport,
+    cycle,
     accountDeletion,
   ];
 
@@ -113,6 +131,9 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
     alerts,
     background,
     insight,
+    healthStore,
+    healthExport,
+    cycle,
 
     async start() {
       for (const service of lifecycles) await service.start();

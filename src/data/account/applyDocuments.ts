@@ -66,7 +66,7 @@ async function applyShard(
 
   await queue.observeEditTime(max(versions, ({ editedAt }) => editedAt) ?? 0);
   const table = replica.getTable(definition.collection);
-  if (await table.mutateShard(shardKey, mutations)) replica.emitChange(name);
+  if (await table.mutateShard(shardKey, mutations)) replica.emitChange(name, shardKey);
   await queue.remove(settledEntries);
   await queue.enqueue(
     name,

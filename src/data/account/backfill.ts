@@ -1,11 +1,14 @@
 /** @file Downloads the history that the account held before this phone's first download. */
 
-import { sum } from 'd3-array';
+import { cumsum, sum } from 'd3-array';
 
 import { applyDocuments } from './applyDocuments';
 import type { SyncSession } from './SyncSession';
 import { getPageSize, type UploadedCollection } from './uploadedCollection';
 import { UPLOADED_COLLECTIONS } from './uploadedCollections';
+
+/** Bounds the reads before the Today screen shows, however many collections are registered. */
+const MAX_INITIAL_READ_COUNT = 50;
 
 type PendingBackfill = {
   definition: UploadedCollection;
@@ -47,12 +50,15 @@ export function isBackfillPending(session: SyncSession): boolean {
   return listPendingBackfills(session).length > 0;
 }
 
-/** Downloads the few records that the Today screen reads. */
-export function downloadInitialRecords(session: SyncSession): Promise<void> {
+/** Downloads the newest records, starting with the first collections of the registry. */
+export async function downloadInitialRecords(session: SyncSession): Promise<void> {
   const requests = listPendingBackfills(session)
     .map((backfill) => ({ ...backfill, pageSize: backfill.definition.initialRecordCount ?? 0 }))
     .filter(({ range, pageSize }) => pageSize > 0 && range.beforeId === undefined);
-  return downloadPages(session, requests);
+  const readCounts = cumsum(requests, ({ pageSize }) => pageSize);
+  const firstRequestCount = readCounts.filter((count) => count <= MAX_INITIAL_READ_COUNT).length;
+  await downloadPages(session, requests.slice(0, firstRequestCount));
+  await downloadPages(session, requests.slice(firstRequestCount));
 }
 
 /** Downloads one page of each collection, so that all of them fill from the present backwards. */

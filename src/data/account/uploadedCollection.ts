@@ -15,7 +15,10 @@ export type UploadedCollection<Row extends StoredRecord = StoredRecord> = {
   writer: 'user' | 'sync' | 'server';
   /** Overrides the delay that `writer` implies. A deletion is never delayed. */
   getUploadDelayMs?(previous: Row | null, next: Row): number;
-  /** Combines the edits of two phones. Without it, `later` replaces `earlier`. */
+  /**
+   * Combines the edits of two phones. Without it, `later` replaces `earlier`. With it, uploads merge
+   * into the stored document, so an edit cannot remove a key from a map.
+   */
   mergeEdits?(earlier: Row, later: Row): Row;
   /** How many of the newest records a new phone downloads first, for the Today screen. */
   initialRecordCount?: number;

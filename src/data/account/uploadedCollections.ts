@@ -4,6 +4,7 @@ import { mergeMedicationEdits } from '../../domain/medications/medication';
 import { heartRateAlertCollection } from '../collections/alerts';
 import { breathingStudyCollection } from '../collections/breathingStudies';
 import { dailySummaryCollection } from '../collections/dailySummaries';
+import { syncSettingsCollection } from '../collections/healthStore';
 import { insightCollection, insightReportCollection } from '../collections/insights';
 import { doseLogCollection, medicationCollection } from '../collections/medications';
 import { profileCollection } from '../collections/profile';
@@ -41,6 +42,7 @@ export const UPLOADED_COLLECTIONS: readonly UploadedCollection[] = [
   { collection: heartRateAlertCollection, writer: 'sync' },
   { collection: customTagCollection, writer: 'user' },
   { collection: nightTagsCollection, writer: 'user' },
+  { collection: syncSettingsCollection, writer: 'user' },
 ];
 
 export function findUploadedCollection(name: string): UploadedCollection | undefined {

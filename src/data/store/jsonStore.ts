@@ -15,6 +15,8 @@ export type JsonStore = {
   readArray: <Item>(key: string, itemSchema: z.ZodType<Item>) => Promise<Item[]>;
   write: (key: string, data: unknown) => Promise<void>;
   remove: (key: string) => Promise<void>;
+  /** Removes `key`, the keys under `key/`, and their quarantined copies. */
+  removeTree: (key: string) => Promise<void>;
   clear: () => Promise<void>;
 };
 
@@ -35,6 +37,13 @@ export function createJsonStore(
   async function quarantineValue(key: string, text: string): Promise<void> {
     logError('read stored value', new SyntaxError(`key=${key} does not match its schema`));
     await keyValueStore.setItem(`${prefix}unreadable/${key}`, text);
+  }
+
+  async function removeDirectories(directories: string[]): Promise<void> {
+    const keys = (await keyValueStore.getAllKeys()).filter((key) =>
+      directories.some((directory) => `${key}/`.startsWith(directory)),
+    );
+    if (keys.length > 0) await keyValueStore.multiRemove(keys);
   }
 
   return {
@@ -61,9 +70,8 @@ export function createJsonStore(
 
     remove: (key) => keyValueStore.removeItem(prefix + key),
 
-    async clear() {
-      const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(prefix));
-      if (keys.length > 0) await keyValueStore.multiRemove(keys);
-    },
+    removeTree: (key) => removeDirectories([`${prefix}${key}/`, `${prefix}unreadable/${key}/`]),
+
+    clear: () => removeDirectories([prefix]),
   };
 }

@@ -21,12 +21,17 @@ export type StoredValue<Value> = {
   remove: () => Promise<void>;
 };
 
-/** `name` is that of the changed collection or value, or null when any of them may have changed. */
-type ChangeListener = (name: string | null) => void;
+/**
+ * `name` is that of the changed collection or value, or null when any of them may have changed.
+ * `shardKey` is defined for a collection.
+ */
+type ChangeListener = (name: string | null, shardKey?: string) => void;
 
 export type LocalStore = {
   getRepository: <Row extends StoredRecord>(collection: Collection<Row>) => Repository<Row>;
   getValue: <Value>(definition: ValueDefinition<Value>) => StoredValue<Value>;
+  /** Deletes a collection or value that is never uploaded, with its quarantined copies. */
+  erase: (definition: ValueDefinition<unknown>) => Promise<void>;
   onChange: (listener: ChangeListener) => Unsubscribe;
   /** Selects disk or memory for the data that requires consent. It is memory at first. */
   setHealthStorageEnabled: (isEnabled: boolean) => Promise<void>;
@@ -91,7 +96,7 @@ export function createLocalStore(
           createdReplica.assertOpen();
           return operation();
         }),
-      emitChange: (name) => void events.emit('change', name),
+      emitChange: (name, shardKey) => void events.emit('change', name, shardKey),
     };
     return createdReplica;
   }
@@ -100,12 +105,12 @@ export function createLocalStore(
     return {
       getJsonStore: () => (requiresConsent ? healthStore : generalStore),
       getObserver: () => observer,
-      async runWrite(operation) {
+      async runWrite(operation, shardKey) {
         const hasChanged = await writeMutex.runExclusive(() => {
           if (status === 'closed') throw new StoreClosedError(`name=${name} written after close`);
           return operation();
         });
-        if (hasChanged) events.emit('change', name);
+        if (hasChanged) events.emit('change', name, shardKey);
       },
     };
   }
@@ -128,6 +133,14 @@ export function createLocalStore(
           }),
         remove: () => runChange(() => getJsonStore().remove(name)),
       };
+    },
+
+    erase(definition) {
+      const { getJsonStore, runWrite } = getAccess(definition);
+      return runWrite(async () => {
+        await getJsonStore().removeTree(definition.name);
+        return true;
+      });
     },
 
     onChange(listener) {

@@ -16,7 +16,7 @@ export type Replica = {
   /** Holds the store's write lock. It rejects with `StoreClosedError` once the replica is closed. */
   runExclusive: <Result>(operation: () => Promise<Result>) => Promise<Result>;
   assertOpen: () => void;
-  emitChange: (name: string) => void;
+  emitChange: (name: string, shardKey: string) => void;
 };
 
 export type StoreObserver = {

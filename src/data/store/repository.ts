@@ -24,7 +24,7 @@ export type StorageAccess = {
   getJsonStore: () => JsonStore;
   getObserver: () => StoreObserver | null;
   /** Runs `operation` exclusively. It resolves to whether it changed anything. */
-  runWrite: (operation: () => Promise<boolean>) => Promise<void>;
+  runWrite: (operation: () => Promise<boolean>, shardKey?: string) => Promise<void>;
 };
 
 export function createRepository<Row extends StoredRecord>(
@@ -36,10 +36,12 @@ export function createRepository<Row extends StoredRecord>(
 
   async function applyMutations(mutations: Mutation<Row>[]): Promise<void> {
     for (const [shardKey, shardMutations] of group(mutations, ({ id }) => getShardKey(id))) {
-      await runWrite(() =>
-        getTable().mutateShard(shardKey, shardMutations, async (changes) => {
-          await getObserver()?.beforeWrite(name, changes, getJsonStore());
-        }),
+      await runWrite(
+        () =>
+          getTable().mutateShard(shardKey, shardMutations, async (changes) => {
+            await getObserver()?.beforeWrite(name, changes, getJsonStore());
+          }),
+        shardKey,
       );
     }
   }

@@ -13,6 +13,7 @@ import { getDeviceLocale } from './deviceLocale';
 import { observeAppState, observeConnectivity } from './deviceState';
 import { nativeFileSharing } from './fileSharing';
 import { parseFirebaseEnvironment } from './firebaseEnvironment';
+import { getNativeHealthStore } from './healthStore/nativeHealthStore';
 import { createLocationTracking } from './locationTracking';
 import { logError } from './logError';
 import { nativeClock } from './nativeClock';
@@ -52,6 +53,7 @@ export function createNativePlatform(): Platform {
     push: createNativePushService(nativeClock, logError),
     backgroundTask: createNativeBackgroundTask(logError),
     foregroundService: createNativeForegroundService(),
+    healthStore: getNativeHealthStore(),
     fileSharing: nativeFileSharing,
     TimePicker: NativeTimePicker,
     getDeviceLocale,

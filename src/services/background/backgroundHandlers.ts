@@ -10,11 +10,14 @@ async function runBackgroundSync({
   alerts,
   reminders,
   accountSync,
+  healthExport,
 }: UserServices): Promise<void> {
-  await ring.sync();
+  // The triggers are replenished at once, because the system can end the task before a sync does.
+  await Promise.all([reminders.replan(), ring.sync()]);
   await alerts.waitUntilIdle();
   await accountSync.syncDueChanges();
   await reminders.replan();
+  await healthExport.exportNow();
 }
 
 /** It must be called while the entry file loads, because a background launch mounts no component. */

@@ -4,11 +4,13 @@ import { colors } from '../../../config/tokens';
 
 export const MENU_GROUPS = [
   [
+    { routeName: 'Cycle', icon: 'water-outline', iconColor: colors.cycle },
     { routeName: 'Medications', icon: 'medical-outline', iconColor: colors.accent },
     { routeName: 'Breathing', icon: 'cloudy-night-outline', iconColor: colors.breathing },
   ],
   [
     { routeName: 'Reminders', icon: 'notifications-outline', iconColor: colors.temperature },
+    { routeName: 'HealthStoreSync', icon: 'sync-outline', iconColor: colors.hrv },
     { routeName: 'Privacy', icon: 'shield-checkmark-outline', iconColor: colors.spo2 },
   ],
   [
