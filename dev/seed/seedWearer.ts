@@ -12,6 +12,7 @@ import { seedHeartRateAlert } from './seedHeartRateAlert';
 import { seedMedications } from './seedMedications';
 import { seedProfile } from './seedProfile';
 import { seedRing } from './seedRing';
+import { seedTags } from './seedTags';
 import { seedWorkouts } from './seedWorkouts';
 import { WEARER_HISTORY_DAY_COUNT } from './testLogins';
 
@@ -27,6 +28,7 @@ const SEED_FUNCTIONS: ((context: SeedContext) => Promise<void>)[] = [
   seedBatteryLog,
   seedHeartRateAlert,
   seedMedications,
+  seedTags,
 ];
 
 export async function seedWearer(

@@ -5,6 +5,7 @@ export const more = {
     Breathing: 'Breathing monitoring',
     WeeklyReport: 'Weekly report',
     Patterns: 'Tags and patterns',
+    MedicationChanges: 'Medication changes',
     ProfessionalReport: 'Share with a professional',
     Reminders: 'Reminders',
     HealthStoreSync: 'Health store sync',

@@ -7,6 +7,7 @@ export const more: typeof english = {
     Breathing: 'Seguimiento respiratorio',
     WeeklyReport: 'Informe semanal',
     Patterns: 'Etiquetas y patrones',
+    MedicationChanges: 'Cambios de medicación',
     ProfessionalReport: 'Compartir con un profesional',
     Reminders: 'Recordatorios',
     HealthStoreSync: 'Sincronizar con la app de salud',

@@ -7,6 +7,7 @@ export const more: typeof english = {
     Breathing: '呼吸监测',
     WeeklyReport: '每周报告',
     Patterns: '标签与规律',
+    MedicationChanges: '用药变化',
     ProfessionalReport: '分享给专业人士',
     Reminders: '提醒',
     HealthStoreSync: '健康应用同步',

@@ -9,6 +9,12 @@ export const MENU_GROUPS = [
     { routeName: 'Breathing', icon: 'cloudy-night-outline', iconColor: colors.breathing },
   ],
   [
+    { routeName: 'WeeklyReport', icon: 'stats-chart-outline', iconColor: colors.accent },
+    { routeName: 'Patterns', icon: 'pricetags-outline', iconColor: colors.hrv },
+    { routeName: 'MedicationChanges', icon: 'swap-horizontal', iconColor: colors.heartRate },
+    { routeName: 'ProfessionalReport', icon: 'document-text-outline', iconColor: colors.spo2 },
+  ],
+  [
     { routeName: 'Reminders', icon: 'notifications-outline', iconColor: colors.temperature },
     { routeName: 'HealthStoreSync', icon: 'sync-outline', iconColor: colors.hrv },
     { routeName: 'Privacy', icon: 'shield-checkmark-outline', iconColor: colors.spo2 },

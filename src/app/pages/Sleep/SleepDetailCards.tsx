@@ -6,6 +6,7 @@ import { isScoredSleep } from '../../../domain/sleep/resolveSleeps';
 import type { SleepDay, SleepDetail } from '../../../services/sleep/sleepDay';
 import { ListGroup } from '../../components/ListRow';
 import { ExplainNightButton } from '../Insight/ExplainNightButton';
+import { SleepTagCard } from '../Patterns/SleepTagCard';
 import { OvernightCharts } from './OvernightCharts';
 import { ScoreComponentsCard } from './ScoreComponentsCard';
 import { SleepOverview } from './SleepOverview';
@@ -23,6 +24,7 @@ export function SleepDetailCards({ day, detail, onSelectSleep }: Props): ReactEl
       <SleepOverview sleep={sleep} brief={day.brief} />
       <StagesCard sleep={sleep} />
       {isScoredSleep(sleep) && <ExplainNightButton sleepSessionId={sleep.id} />}
+      <SleepTagCard wakeDate={sleep.date} />
       {otherSleeps.length > 0 && (
         <ListGroup>
           {otherSleeps.map((other) => (

@@ -13,6 +13,7 @@ import { DueDoses } from '../Medications/DueDoses';
 import { AccountSyncNotice } from '../Privacy/AccountSyncNotice';
 import { UnreadAlertCard } from '../Reminders/alerts/UnreadAlertCard';
 import { NotificationOffer } from '../Reminders/NotificationOffer';
+import { TodayCardSlot } from '../Reports/TodayCardSlot';
 import { NoRingScreen } from '../Ring/NoRingScreen';
 import { RingNotices } from '../Ring/RingNotices';
 import { RingStatusCard } from '../Ring/RingStatusCard';
@@ -63,6 +64,7 @@ export function TodayScreen(): ReactElement {
       <AccountSyncNotice />
       {hasStorageConsent ? (
         <>
+          <TodayCardSlot />
           <MorningBriefCard />
           <QueryContent query={readiness} skeleton={<VitalGridSkeleton />}>
             {({ vitals }) => <VitalGrid vitals={vitals} />}
