@@ -118,6 +118,16 @@ describe('medications', () => {
   });
 });
 
+it('returns from a stack screen to the tab of a pressed notification', async () => {
+  const { controls, userServices } = await renderApp({ consent: NO_CONSENT, prepare: addIron });
+  await openScreen('Medications');
+  await act(() => userServices.reminders.notify({ kind: 'move' }));
+
+  await act(() => controls.push.press('move'));
+
+  expect(await screen.findByRole('tab', { name: 'Activity', selected: true })).toBeOnTheScreen();
+});
+
 describe('reminder settings', () => {
   it('saves a limit typed with full-width digits', async () => {
     const { userServices } = await renderApp({ consent: NO_CONSENT });

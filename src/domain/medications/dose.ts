@@ -4,10 +4,11 @@ import { z } from 'zod';
 
 import type { ClockTime } from '../reminders/clockTime';
 import type { LocalDate } from '../time/localDate';
-import { MS_PER_HOUR } from '../time/units';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../time/units';
 
 export const AUTO_SKIP_DELAY_MS = 12 * MS_PER_HOUR;
 export const SNOOZE_MIN = 10;
+const CONFIRMATION_MS = 2 * MS_PER_MINUTE;
 
 export const doseLogSchema = z.object({
   /** The id of the dose. */
@@ -52,4 +53,11 @@ export function getDoseStatus(choice: DoseChoice, scheduledAt: number, now: numb
 
 export function isDoseOpen({ status }: Dose): boolean {
   return status === 'upcoming' || status === 'pending';
+}
+
+/** A due dose stays current briefly after it is marked, so that a double tap cannot mark the next one. */
+export function isDoseCurrent({ status, scheduledAt, loggedAt }: Dose, now: number): boolean {
+  if (loggedAt === null) return status === 'pending';
+  const wasPending = getDoseStatus('pending', scheduledAt, loggedAt) === 'pending';
+  return wasPending && now - loggedAt < CONFIRMATION_MS;
 }

@@ -56,7 +56,7 @@ export const medications = {
   history: {
     title: 'Dose history',
     hint: 'Adherence and past doses',
-    dial: 'Taken',
+    dial: '% taken',
     headline_one: '{{takenCount}} of {{count}} dose taken',
     headline_other: '{{takenCount}} of {{count}} doses taken',
     skips: 'Skipped by you: {{skippedCount}} · Not marked: {{autoSkippedCount}}',

@@ -62,7 +62,7 @@ export const medications: typeof english = {
   history: {
     title: 'Historial de tomas',
     hint: 'Cumplimiento y tomas pasadas',
-    dial: 'Tomadas',
+    dial: '% tomadas',
     headline_one: '{{takenCount}} de {{count}} dosis tomada',
     headline_other: '{{takenCount}} de {{count}} dosis tomadas',
     skips: 'Omitidas por ti: {{skippedCount}} · Sin marcar: {{autoSkippedCount}}',

@@ -55,7 +55,7 @@ export const medications: typeof english = {
   history: {
     title: '服药记录',
     hint: '服药率与过往记录',
-    dial: '服药率',
+    dial: '服药率 %',
     headline_one: '共 {{count}} 次，已服 {{takenCount}} 次',
     headline_other: '共 {{count}} 次，已服 {{takenCount}} 次',
     skips: '主动跳过 {{skippedCount}} 次 · 未标记 {{autoSkippedCount}} 次',

@@ -9,7 +9,7 @@ import {
 } from '../../data/collections/medications';
 import type { LocalStore } from '../../data/store/localStore';
 import { getAdherence, type Adherence } from '../../domain/medications/adherence';
-import { AUTO_SKIP_DELAY_MS, type Dose } from '../../domain/medications/dose';
+import { isDoseCurrent, type Dose } from '../../domain/medications/dose';
 import { listDoses } from '../../domain/medications/doseSchedule';
 import { getCreationTime, type Medication } from '../../domain/medications/medication';
 import { listScheduleChanges, type ScheduleChange } from '../../domain/medications/scheduleChanges';
@@ -53,18 +53,18 @@ export async function loadDoses(
   return listDoses(medications, dateRange, { logs, timeZoneLog, now });
 }
 
-/** Today's doses, and those of other dates that became due within the last 12 hours. */
+/** Today's doses and the current ones of other dates. The current doses are first. */
 export async function loadTodayDoses(store: LocalStore, clock: Clock): Promise<Dose[]> {
-  const today = getLocalDate(clock.getNow(), clock.getTimeZone());
+  const now = clock.getNow();
+  const today = getLocalDate(now, clock.getTimeZone());
   const doses = await loadDoses(store, clock, {
     from: addDays(today, -PENDING_DOSE_DAY_COUNT),
     to: addDays(today, PENDING_DOSE_DAY_COUNT),
   });
-  const now = clock.getNow();
-  return doses.filter(
-    ({ date, scheduledAt }) =>
-      date === today || (scheduledAt <= now && now < scheduledAt + AUTO_SKIP_DELAY_MS),
-  );
+  return [
+    ...doses.filter((dose) => isDoseCurrent(dose, now)),
+    ...doses.filter((dose) => dose.date === today && !isDoseCurrent(dose, now)),
+  ];
 }
 
 export async function loadAdherence(

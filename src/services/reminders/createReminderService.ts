@@ -52,11 +52,11 @@ export function createReminderService(
     return access.isAllowed;
   }
 
-  async function dismissSettledDoses(doses: readonly Dose[]): Promise<void> {
+  async function dismissObsoleteNotifications(doses: readonly Dose[]): Promise<void> {
     const openDoseIds = new Set(doses.filter(isDoseOpen).map(({ id }) => id));
     for (const id of await push.listDisplayedIds()) {
       const { kind, key } = parseReminderId(id);
-      if (kind === 'dose' && !openDoseIds.has(key)) await push.cancel(id);
+      if (kind === 'openApp' || (kind === 'dose' && !openDoseIds.has(key))) await push.cancel(id);
     }
   }
 
@@ -72,7 +72,7 @@ export function createReminderService(
       plan.map((reminder) => formatNotification(reminder, language)),
       snapshot,
     );
-    await dismissSettledDoses(input.doses);
+    await dismissObsoleteNotifications(input.doses);
   }
 
   function subscribeToChanges(): Unsubscribe[] {
@@ -84,8 +84,7 @@ export function createReminderService(
         if (name === null || PLAN_SOURCES.some((source) => source.name === name)) requestPlan();
       }),
       platform.appState.subscribe(({ isForeground }) => {
-        if (!isForeground) return;
-        triggerWriter.invalidate();
+        if (isForeground) triggerWriter.invalidate();
         requestPlan();
       }),
       // The system sends no event for a new time zone. Storing one is a change that replans.

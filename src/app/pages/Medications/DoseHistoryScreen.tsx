@@ -23,7 +23,7 @@ const INITIAL_DAY_COUNT = 7;
 
 export function DoseHistoryScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatPercent, formatRelativeDate } = useFormatter();
+  const { formatNumber, formatRelativeDate } = useFormatter();
   const [dayCount, setDayCount] = useState(INITIAL_DAY_COUNT);
   const dateRange = getTrailingRange(useToday(), dayCount);
   const reportQuery = useStoreQuery({
@@ -40,7 +40,7 @@ export function DoseHistoryScreen(): ReactElement {
       title={t('medications.history.title')}
       hero={
         <Dial
-          value={formatPercent(takenPercent)}
+          value={formatNumber(takenPercent)}
           label={t('medications.history.dial')}
           progress={(takenPercent ?? 0) / 100}
         />

@@ -60,6 +60,21 @@ describe('a dose', () => {
     ]);
   });
 
+  it.each([
+    ['20:06', ['20:00', '10:00']],
+    ['20:07', ['10:00', '20:00']],
+  ])("that was marked at 20:05 orders today's log at %s as %j", async (time, expectedTimes) => {
+    const app = await startWithMedication({ times: ['10:00', '20:00'] });
+    await app.markDose('2027-01-08T10:00', 'taken');
+    await app.advanceTo('2027-01-08T20:05:00+01:00');
+    await app.markDose('2027-01-08T20:00', 'taken');
+
+    await app.advanceTo(`2027-01-08T${time}:00+01:00`);
+
+    const doses = await loadTodayDoses(app.store, app.clock);
+    expect(doses.map((dose) => dose.time)).toEqual(expectedTimes);
+  });
+
   it('can be corrected after an automatic skip', async () => {
     const app = await startWithMedication();
     await app.advanceTo('2027-01-10T09:00:00+01:00');

@@ -94,6 +94,29 @@ describe('triggers', () => {
     expect(app.listPending('dose')[0].title).toBe('该服药了');
   });
 
+  it('follows a change of time zone when the app leaves the foreground', async () => {
+    const app = await startWithIron();
+
+    app.clock.setTimeZone('Europe/London');
+    app.setForeground(false);
+    await app.flushTasks();
+
+    expect(app.listPending('dose')[0].fireAt).toBe(Date.parse('2027-01-08T10:00:00Z'));
+  });
+
+  it('replaces the request to open the app with the dose that it stood for', async () => {
+    const app = await startWithIron();
+    await app.endProcess();
+    await app.advanceTo('2027-01-29T10:05:00+01:00');
+    expect(app.listDeliveries('openApp')).toHaveLength(1);
+
+    await app.launchApp();
+
+    expect(app.push.getState().displayed).toMatchObject([
+      { id: `dose/2027-01-29T10:00_${app.medicationId}` },
+    ]);
+  });
+
   it('cancels them when the medication is paused', async () => {
     const app = await startWithIron();
 
