@@ -38,7 +38,14 @@ const config: ExpoConfig = {
     es: './src/locales/native/es.json',
     'zh-Hans': './src/locales/native/zh.json',
   },
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Only a development build uses the local network, for Metro and the emulators.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: APPLICATION_ID,
     // Auto Backup would upload the local store, which holds cycle data.
@@ -64,7 +71,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    // Manifest modifications run in reverse order, so this one sees the Bluetooth plugin's entries.
+    // Modifications run in reverse order, so these two see what the libraries' plugins add.
+    './plugins/withoutBackgroundFetch',
     './plugins/withSingleLocationPermission',
     ['./plugins/withAsyncStorageSize', { sizeMb: 1024 }],
     ['./plugins/withNotifications', { iconPath: './assets/notification-icon.png' }],
@@ -93,6 +101,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: usageDescriptions.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

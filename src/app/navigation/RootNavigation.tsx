@@ -35,6 +35,7 @@ import { workoutScreens } from '../pages/Workout/screens';
 import { MainTabs } from './MainTabs';
 import { navigationRef } from './navigationRef';
 import {
+  useAppStage,
   useIsConsentStage,
   useIsDeletionStage,
   useIsMainStage,
@@ -74,7 +75,9 @@ const RootStack = createNativeStackNavigator({
         ...aboutScreens,
       },
     },
-    AnyStage: { screens: { PrivacyPolicy: PrivacyPolicyScreen } },
+    AnyStage: {
+      screens: { PrivacyPolicy: { screen: PrivacyPolicyScreen, linking: 'privacy-policy' } },
+    },
   },
 });
 
@@ -95,6 +98,22 @@ const THEME: Theme = {
   colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.background },
 };
 
+/** The screen beneath one that a link opens at launch. */
+const INITIAL_ROUTE_NAMES = {
+  signedOut: 'Welcome',
+  deletion: 'DeletionStatus',
+  consent: 'Consent',
+  pairing: 'FirstPairing',
+  main: 'Tabs',
+} as const;
+
 export function RootNavigation(): ReactElement {
-  return <Navigation ref={navigationRef} theme={THEME} />;
+  const config = { initialRouteName: INITIAL_ROUTE_NAMES[useAppStage()] };
+  return (
+    <Navigation
+      ref={navigationRef}
+      theme={THEME}
+      linking={{ enabled: true, prefixes: ['dawnring://'], config }}
+    />
+  );
 }

@@ -14,7 +14,7 @@ function getAppStage(services: UserServices | null): AppStage {
   return services.onboarding.state.getState().isComplete ? 'main' : 'pairing';
 }
 
-function useAppStage(): AppStage {
+export function useAppStage(): AppStage {
   const services = use(UserServicesContext);
   const subscribe = useCallback(
     (listener: () => void) => {
