@@ -42,6 +42,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      RCTAsyncStorageExcludeFromBackup: true,
       // Only a development build uses the local network, for Metro and the emulators.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
