@@ -1,1 +1,52 @@
-export const healthStore = {};
+export const healthStore = {
+  names: { appleHealth: 'Apple Health', healthConnect: 'Health Connect' },
+  master: { title: 'Sync with {{store}}', subtitle: 'Only the types you turn on' },
+  exportSection: 'Save to {{store}}',
+  importSection: 'Read from {{store}}',
+  open: 'Open {{store}}',
+  types: {
+    steps: 'Steps',
+    distance: 'Distance',
+    calories: 'Active calories',
+    hr: 'Heart rate',
+    restingHr: 'Resting heart rate',
+    spo2: 'Blood oxygen',
+    sleep: 'Sleep',
+    workouts: 'Workouts',
+    height: 'Height',
+    weight: 'Weight',
+    period: 'Period records',
+  },
+  hints: {
+    body: 'Fills in your profile',
+    bodyImported: 'Last record: {{date}}',
+    bodyMissing: 'No record found. You can enter it in your profile.',
+    period: 'Fills empty dates, on this phone only',
+  },
+  permission: {
+    denied: 'Access wasn’t allowed. You can allow it in {{store}}.',
+    revoked: 'Access was removed in {{store}}, so this stopped syncing.',
+    unrequested: 'Turn on to allow it on this phone too',
+    keepOff: 'Keep off',
+  },
+  status: {
+    exported: 'Last export',
+    exportedAt: '{{date}}, {{time}}',
+    running: 'Exporting…',
+    never: 'Nothing exported yet',
+    failed: 'The last export didn’t finish',
+    failedMessage: 'Nothing is lost. It continues after the next ring sync.',
+    needsStorage: 'Turn on storage to export',
+    needsStorageMessage: 'Without it, Dawnring keeps no history to save. Reading still works.',
+  },
+  unavailable: {
+    title: '{{store}} isn’t available',
+    message: 'This phone doesn’t support it. Everything else in Dawnring works without it.',
+  },
+  updateRequired: {
+    title: '{{store}} needs an update',
+    message: 'Install or update it from Google Play, then come back.',
+    action: 'Open Google Play',
+  },
+  note: 'The first export covers the last {{dayCount}} days. Turning a type off keeps what is already in {{store}}. HRV isn’t exported, because the ring doesn’t say how it calculates it.',
+};

@@ -1,3 +1,55 @@
 import type { healthStore as english } from '../en/healthStore';
 
-export const healthStore: typeof english = {};
+export const healthStore: typeof english = {
+  names: { appleHealth: 'Salud de Apple', healthConnect: 'Health Connect' },
+  master: { title: 'Sincronizar con {{store}}', subtitle: 'Solo los datos que actives' },
+  exportSection: 'Guardar en {{store}}',
+  importSection: 'Leer de {{store}}',
+  open: 'Abrir {{store}}',
+  types: {
+    steps: 'Pasos',
+    distance: 'Distancia',
+    calories: 'Calorías activas',
+    hr: 'Frecuencia cardíaca',
+    restingHr: 'Frecuencia en reposo',
+    spo2: 'Oxígeno en sangre',
+    sleep: 'Sueño',
+    workouts: 'Entrenamientos',
+    height: 'Estatura',
+    weight: 'Peso',
+    period: 'Periodos',
+  },
+  hints: {
+    body: 'Completa tu perfil',
+    bodyImported: 'Último registro: {{date}}',
+    bodyMissing: 'No se encontró ningún registro. Puedes añadirlo en tu perfil.',
+    period: 'Completa fechas vacías, solo en este teléfono',
+  },
+  permission: {
+    denied: 'No se permitió el acceso. Puedes permitirlo en {{store}}.',
+    revoked: 'Se retiró el acceso en {{store}}, así que dejó de sincronizarse.',
+    unrequested: 'Actívalo para permitirlo también en este teléfono',
+    keepOff: 'Dejar desactivado',
+  },
+  status: {
+    exported: 'Última exportación',
+    exportedAt: '{{date}}, {{time}}',
+    running: 'Exportando…',
+    never: 'Aún no se ha exportado nada',
+    failed: 'La última exportación no terminó',
+    failedMessage: 'No se pierde nada. Continuará tras la próxima sincronización del anillo.',
+    needsStorage: 'Activa el almacenamiento para exportar',
+    needsStorageMessage:
+      'Sin él, Dawnring no tiene historial que guardar. La lectura sigue funcionando.',
+  },
+  unavailable: {
+    title: '{{store}} no está disponible',
+    message: 'Este teléfono no es compatible. El resto de Dawnring funciona igual.',
+  },
+  updateRequired: {
+    title: '{{store}} necesita una actualización',
+    message: 'Instala o actualiza la app desde Google Play y vuelve aquí.',
+    action: 'Abrir Google Play',
+  },
+  note: 'La primera exportación abarca los últimos {{dayCount}} días. Al desactivar un tipo de dato, se conserva lo que ya está en {{store}}. La VFC no se exporta porque el anillo no indica cómo la calcula.',
+};

@@ -1,3 +1,6 @@
 /** @file The stack screens of this feature, by route name. */
 
-export const cycleScreens = {};
+import { CycleHistoryScreen } from './CycleHistoryScreen';
+import { CycleScreen } from './CycleScreen';
+
+export const cycleScreens = { Cycle: CycleScreen, CycleHistory: CycleHistoryScreen };

@@ -1,3 +1,5 @@
 /** @file The stack screens of this feature, by route name. */
 
-export const healthStoreScreens = {};
+import { HealthStoreScreen } from './HealthStoreScreen';
+
+export const healthStoreScreens = { HealthStoreSync: HealthStoreScreen };

@@ -1,0 +1,77 @@
+/** @file The month of logged days and likely start dates, with its legend. */
+
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { XStack } from 'tamagui';
+
+import { colors, radii } from '../../../config/tokens';
+import { cycleEntryCollection } from '../../../data/cycle/cycleRepository';
+import type { DateRange, LocalDate } from '../../../domain/time/localDate';
+import { loadMonthEntries } from '../../../services/cycle/cycleReader';
+import type { DayMark } from '../../components/calendar/CalendarDay';
+import { getMonthStart, MonthCalendar } from '../../components/calendar/MonthCalendar';
+import { Card } from '../../components/Card';
+import { QueryContent } from '../../components/QueryContent';
+import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { useToday } from '../../hooks/useNow';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+
+type Props = { predictedRange?: DateRange; onSelect: (date: LocalDate) => void };
+
+export function CycleCalendar({ predictedRange, onSelect }: Props): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [month, setMonth] = useState(getMonthStart(today));
+  const query = useStoreQuery({
+    key: ['cycleMonth', month],
+    sources: [cycleEntryCollection],
+    load: ({ store }) => loadMonthEntries(store, month),
+  });
+
+  const marks = {
+    period: { shape: 'filled', color: colors.cycle, label: t('cycle.marks.period') },
+    predicted: { shape: 'dashed', color: colors.cycle, label: t('cycle.marks.predicted') },
+    noFlow: { shape: 'dot', color: colors.cycle, label: t('cycle.marks.noFlow') },
+  } satisfies Record<string, DayMark>;
+
+  function getMark(date: LocalDate): DayMark | undefined {
+    const entry = query.data?.find(({ id }) => id === date);
+    if (entry) return entry.flow === 'none' ? marks.noFlow : marks.period;
+    const isPredicted = predictedRange && date >= predictedRange.from && date <= predictedRange.to;
+    return isPredicted ? marks.predicted : undefined;
+  }
+
+  return (
+    <QueryContent query={query} skeleton={<Skeleton contentHeight={250} />}>
+      {() => (
+        <Card style={styles.card}>
+          <MonthCalendar
+            month={month}
+            onMonthChange={setMonth}
+            getMark={getMark}
+            isDateDisabled={(date) => date > today}
+            onSelect={onSelect}
+          />
+          <XStack aria-hidden flexWrap="wrap" justifyContent="center" columnGap={14} rowGap={4}>
+            {Object.values(marks).map(({ shape, label }) => (
+              <XStack key={shape} alignItems="center" gap={6}>
+                <View style={[styles.swatch, styles[shape]]} />
+                <Text variant="caption">{label}</Text>
+              </XStack>
+            ))}
+          </XStack>
+        </Card>
+      )}
+    </QueryContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, paddingTop: 6, paddingHorizontal: 6 },
+  swatch: { width: 12, height: 12, borderRadius: radii.round },
+  filled: { backgroundColor: colors.cycle },
+  dashed: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.cycle },
+  dot: { width: 4, height: 4, backgroundColor: colors.cycle },
+});

@@ -1,0 +1,143 @@
+/** @file Exports the enabled types after each ring sync, each edit and each return to the foreground. */
+
+import { createStore } from 'zustand/vanilla';
+
+import { dailySummaryCollection } from '../../data/collections/dailySummaries';
+import { lastExportTimeValue } from '../../data/collections/healthStore';
+import { workoutCollection } from '../../data/collections/workouts';
+import { EXPORT_TYPES, type ExportType } from '../../domain/healthStore/dataTypes';
+import { isHealthStoreError } from '../../platform/HealthStore';
+import type { ObservableState } from '../../types/observableState';
+import type { Unsubscribe } from '../../types/subscription';
+import { createCoalescingTask } from '../../utils/coalescingTask';
+import type { HealthStoreService } from '../healthStore/healthStoreService';
+import {
+  isTypeActive,
+  listActiveTypes,
+  SYNC_CONFIGURATION_SOURCES,
+} from '../healthStore/syncConfiguration';
+import type { RingService } from '../ring/RingService';
+import { SLEEP_SOURCES } from '../sleep/sleepReader';
+import type { Lifecycle, UserContext } from '../UserContext';
+import { EXPORT_SOURCES } from './exportSources';
+import { exportType } from './exportType';
+
+type HealthExportState = { status: 'idle' | 'running' | 'failed' };
+
+export type HealthExportService = Required<Lifecycle> & {
+  state: ObservableState<HealthExportState>;
+  /** Resolves after an export that started after this call. It never rejects. */
+  exportNow: () => Promise<void>;
+};
+
+type Dependencies = {
+  ring: Pick<RingService, 'onSyncCompleted'>;
+  healthStore: Pick<HealthStoreService, 'refresh'>;
+};
+
+type ExportOutcome = 'completed' | 'cancelled' | 'failed';
+
+/** Samples are absent: they change many times during a sync, whose completion starts the export. */
+const TRIGGER_SOURCES = [
+  ...SYNC_CONFIGURATION_SOURCES,
+  ...SLEEP_SOURCES,
+  dailySummaryCollection,
+  workoutCollection,
+];
+
+class ExportCancelledError extends Error {
+  readonly name = 'ExportCancelledError';
+}
+
+export function createHealthExportService(
+  { platform, store }: Pick<UserContext, 'platform' | 'store'>,
+  { ring, healthStore }: Dependencies,
+): HealthExportService {
+  const state = createStore<HealthExportState>(() => ({ status: 'idle' }));
+  const changedKeysByType = new Map<ExportType, string[]>();
+  const exportTask = createCoalescingTask(exportActiveTypes, logExportError);
+  let subscriptions: Unsubscribe[] = [];
+  let isDisposed = false;
+
+  function logExportError(error: unknown): void {
+    platform.logError('export health records', error);
+  }
+
+  function addChangedKeys(type: ExportType, keys: string[]): void {
+    changedKeysByType.set(type, [...new Set([...(changedKeysByType.get(type) ?? []), ...keys])]);
+  }
+
+  async function runExportJob(type: ExportType): Promise<ExportOutcome> {
+    // The replica is replaced when consent is withdrawn or the health data is deleted.
+    const replica = store.getReplica();
+    const changedKeys = changedKeysByType.get(type) ?? [];
+    changedKeysByType.delete(type);
+
+    async function assertActive(): Promise<void> {
+      const isActive = await isTypeActive(store, type);
+      if (isActive && !isDisposed && replica && replica === store.getReplica()) return;
+      throw new ExportCancelledError(`type=${type} is no longer exported`);
+    }
+
+    try {
+      await assertActive();
+      await exportType({ platform, store, type, changedKeys, assertActive });
+      return 'completed';
+    } catch (error) {
+      addChangedKeys(type, changedKeys);
+      if (error instanceof ExportCancelledError) return 'cancelled';
+      logExportError(error);
+      if (isHealthStoreError(error, 'permission') || isHealthStoreError(error, 'unavailable')) {
+        await healthStore.refresh();
+      }
+      return (await isTypeActive(store, type)) ? 'failed' : 'cancelled';
+    }
+  }
+
+  async function exportActiveTypes(): Promise<void> {
+    const outcomes = new Set<ExportOutcome>();
+    try {
+      for (const type of store.getReplica() ? await listActiveTypes(store, EXPORT_TYPES) : []) {
+        state.setState({ status: 'running' });
+        outcomes.add(await runExportJob(type));
+      }
+      if (outcomes.has('completed') && !outcomes.has('failed')) {
+        await store.getValue(lastExportTimeValue).write(platform.clock.getNow());
+      }
+    } finally {
+      state.setState({ status: outcomes.has('failed') ? 'failed' : 'idle' });
+    }
+  }
+
+  function handleStoreChange(name: string | null, shardKey?: string): void {
+    const isChanged = (source: { name: string }): boolean => source.name === name;
+    for (const type of EXPORT_TYPES) {
+      if (shardKey && EXPORT_SOURCES[type].collections.some(isChanged))
+        addChangedKeys(type, [shardKey]);
+    }
+    if (name === null || TRIGGER_SOURCES.some(isChanged)) void exportTask.run();
+  }
+
+  return {
+    state,
+    exportNow: exportTask.run,
+
+    start() {
+      subscriptions = [
+        store.onChange(handleStoreChange),
+        ring.onSyncCompleted(() => void exportTask.run()),
+        platform.appState.subscribe(({ isForeground }) => {
+          if (isForeground) void exportTask.run();
+        }),
+      ];
+      void exportTask.run();
+      return Promise.resolve();
+    },
+
+    dispose() {
+      isDisposed = true;
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      return exportTask.dispose();
+    },
+  };
+}
