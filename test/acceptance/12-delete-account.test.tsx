@@ -1,11 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { hasAuthUser, listUserDocuments } from '../support/firestore';
+import { onboardUser } from '../support/phone';
 import { fillField, openScreen, pressControl, renderApp } from '../support/renderApp';
 import { pairRing } from '../support/ring';
 
+function logPeriodDay({ userServices }) {
+  return userServices.cycle.saveEntry({ id: '2027-01-08', flow: 'medium', symptoms: [] });
+}
+
 async function uploadRingHistory(app) {
   await pairRing(app);
+  await logPeriodDay(app);
   await app.userServices.accountSync.syncNow();
 }
 
@@ -41,6 +47,18 @@ it('leaves no stored key of the user and no ring connection on the phone', async
   const keys = await services.platform.keyValueStore.getAllKeys();
   expect(keys.filter((key) => key.includes(userServices.user.id))).toEqual([]);
   expect(controls.simulator.radio.isConnected()).toBe(false);
+});
+
+it('leaves the Cycle screen empty', async () => {
+  const { services } = await renderApp({ prepare: logPeriodDay });
+  await openScreen('Cycle');
+  await screen.findByRole('heading', { name: 'Period day 1' });
+  await deleteAccountAndWaitForSignOut();
+
+  await act(() => onboardUser(services));
+  await openScreen('Cycle');
+
+  expect(await screen.findByRole('heading', { name: 'Log your last period' })).toBeOnTheScreen();
 });
 
 it('keeps the account when the typed confirmation is incorrect', async () => {

@@ -115,6 +115,12 @@ describe('collections that a client cannot write', () => {
     await assertFails(writeAsOwner(`${WORKOUT_PATH}/laps/1`, createRecordDocument({ id: '1' })));
   });
 
+  it('denies the period toggle in the health store settings', async () => {
+    const settings = { id: 'current', enabled: true, types: { period: true } };
+
+    await assertFails(writeAsOwner('syncSettings/current', createRecordDocument(settings)));
+  });
+
   it('denies cycle data', async () => {
     const entry = { id: '2027-01-08', flow: 'medium', symptoms: ['cramps'] };
 
