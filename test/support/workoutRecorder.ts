@@ -1,15 +1,24 @@
 /** @file A workout recorder with the production ring service, the simulated ring and a virtual clock. */
 
 import { createWorkoutRepository } from '../../src/data/repositories/workoutRepository';
+import { RingError } from '../../src/ring/RingError';
 import { createWorkoutRecorder } from '../../src/services/workout/createWorkoutRecorder';
 import { startPairedRing } from './ring';
 import { createTestContext } from './userContext';
 
-/** Launches a recorder. After `dispose`, which writes nothing, a second call simulates process termination. */
 export async function launchRecorder({ context, ring }) {
   const recorder = createWorkoutRecorder(context, { ring });
   await recorder.start();
   return recorder;
+}
+
+/** Stops the recorder as the end of the process would: it writes nothing and sends the ring nothing. */
+export async function terminateRecorder({ recorder, ring }) {
+  const send = jest
+    .spyOn(ring.client, 'send')
+    .mockRejectedValue(new RingError('disconnected', 'the process has ended'));
+  await recorder.dispose();
+  send.mockRestore();
 }
 
 export async function beginWorkout(type, { storeHealthData = true, prepare = undefined } = {}) {

@@ -1,5 +1,7 @@
 /** @file The state of a workout in progress. Apart from a back-fill, each event costs constant time. */
 
+import { sort, sum } from 'd3-array';
+
 import type { Position } from '../map/coordinates';
 import type { TimeRange } from '../time/timeZone';
 import { MS_PER_SECOND } from '../time/units';
@@ -9,12 +11,13 @@ import {
   createHeartRateAccumulator,
   type HeartRateReading,
 } from './heartRates';
+import { getMovementTotals, getStepLengthM } from './movement';
 import { getActiveMs, isPausedAt } from './pauses';
-import type { RecordingEvent, StepTotalEvent } from './recordingEvent';
-import { isAccurateFix, type LocationFix, type RoutePoint } from './route';
-import { createRouteFilter } from './routeFilter';
+import type { RecordingEvent } from './recordingEvent';
+import { isAccurateFix, type AccurateFix, type LocationFix, type RoutePoint } from './route';
 import { createRoutePreview } from './routePreview';
-import { countActiveSteps, getMovementTotals } from './stepCount';
+import { createRouteTracker, type RouteTracker } from './routeTracker';
+import { createStepCounter } from './stepCount';
 import type { WorkoutDetail } from './trackCodec';
 import type { Workout, WorkoutHeader } from './workout';
 
@@ -45,30 +48,27 @@ export type Recording = {
 
 export function createRecording(header: WorkoutHeader, body: Body): Recording {
   const { start, type } = header;
-  const routeFilter = createRouteFilter(type);
-  const getRoutePreview = createRoutePreview(routeFilter.route);
   let pauses: readonly TimeRange[] = [];
+  const getPauses = (): readonly TimeRange[] => pauses;
+  /** In order of arrival. */
+  const fixes: AccurateFix[] = [];
+  const liveTracker = createRouteTracker(header, getPauses);
+  const getRoutePreview = createRoutePreview(liveTracker.route);
+  const stepCounter = createStepCounter(getPauses);
   let heartRates: HeartRateReading[] = [];
-  let heartRateAccumulator = createHeartRateAccumulator(body, () => pauses);
+  let heartRateAccumulator = createHeartRateAccumulator(body, getPauses);
   let lastAccurateFix: LocationFix | null = null;
-  let lastActiveFixTs = start;
-  let lastStepTotal: StepTotalEvent | null = null;
-  let steps: number | null = null;
 
   function getOpenPause(): TimeRange | null {
     const lastPause = pauses.at(-1);
     return lastPause?.end === Infinity ? lastPause : null;
   }
 
-  /** Android delivers fixes late, so the fix's own time decides whether it was paused. */
   function addFix(fix: LocationFix): void {
-    if (!isAccurateFix(fix) || fix.ts < (lastAccurateFix?.ts ?? start)) return;
-    lastAccurateFix = fix;
-    if (isPausedAt(fix.ts, pauses)) return;
-    const interval = { start: lastActiveFixTs, end: fix.ts };
-    if (getActiveMs(interval, pauses) < interval.end - interval.start) routeFilter.endSegment();
-    lastActiveFixTs = fix.ts;
-    routeFilter.addFix(fix);
+    if (!isAccurateFix(fix)) return;
+    if (fix.ts >= (lastAccurateFix?.ts ?? start)) lastAccurateFix = fix;
+    if (!isPausedAt(fix.ts, pauses)) fixes.push(fix);
+    liveTracker.addFix(fix);
   }
 
   function addHeartRate(reading: HeartRateReading): void {
@@ -78,14 +78,9 @@ export function createRecording(header: WorkoutHeader, body: Body): Recording {
     heartRateAccumulator.addReading(reading);
   }
 
-  function addStepTotal(total: StepTotalEvent): void {
-    if (lastStepTotal) steps = (steps ?? 0) + countActiveSteps(lastStepTotal, total, pauses);
-    lastStepTotal = total;
-  }
-
   function applyBackfill(candidates: readonly HeartRateReading[], end: number): void {
     heartRates = backfillHeartRates(heartRates, candidates, { start, end, pauses });
-    heartRateAccumulator = createHeartRateAccumulator(body, () => pauses);
+    heartRateAccumulator = createHeartRateAccumulator(body, getPauses);
     heartRates.forEach(heartRateAccumulator.addReading);
   }
 
@@ -99,7 +94,18 @@ export function createRecording(header: WorkoutHeader, body: Body): Recording {
     }
   }
 
-  function getWorkout(now: number): Workout {
+  /** A signal gap counts with the distance of its steps if that exceeds the route's straight line. */
+  function getGpsDistanceM({ route, listSignalGaps }: RouteTracker, end: number): number | null {
+    const routeEnd = route.at(-1);
+    if (!routeEnd) return null;
+    const stepLengthM = getStepLengthM(type, body);
+    const missingM = sum(listSignalGaps(end), (gap) =>
+      Math.max(0, stepCounter.countStepsIn(gap) * stepLengthM - gap.routeDistanceM),
+    );
+    return routeEnd.distanceM + missingM;
+  }
+
+  function getWorkout(tracker: RouteTracker, now: number): Workout {
     const end = getOpenPause()?.start ?? Math.max(now, start);
     const activeSec = Math.floor(getActiveMs({ start, end }, pauses) / MS_PER_SECOND);
     return {
@@ -108,7 +114,7 @@ export function createRecording(header: WorkoutHeader, body: Body): Recording {
       pausedSec: Math.floor((end - start) / MS_PER_SECOND) - activeSec,
       ...getMovementTotals(
         type,
-        { steps, routeDistanceM: routeFilter.route.at(-1)?.distanceM ?? null },
+        { steps: stepCounter.getStepCount(), gpsDistanceM: getGpsDistanceM(tracker, end) },
         body,
       ),
       ...heartRateAccumulator.getTotals(end),
@@ -125,7 +131,7 @@ export function createRecording(header: WorkoutHeader, body: Body): Recording {
         case 'heartRate':
           return addHeartRate({ ts: event.ts, bpm: event.bpm, source: 'stream' });
         case 'stepTotal':
-          return addStepTotal(event);
+          return stepCounter.addTotal(event);
         case 'backfill':
           return applyBackfill(event.readings, event.ts);
         case 'pause':
@@ -140,7 +146,7 @@ export function createRecording(header: WorkoutHeader, body: Body): Recording {
       (kind !== 'fix' && kind !== 'heartRate') || !isPausedAt(ts, pauses),
 
     getSnapshot: (now) => ({
-      workout: getWorkout(now),
+      workout: getWorkout(liveTracker, now),
       pauses,
       routePreview: getRoutePreview(),
       lastAccurateFix,
@@ -152,11 +158,14 @@ export function createRecording(header: WorkoutHeader, body: Body): Recording {
     },
 
     getResult(now) {
-      routeFilter.endSegment();
+      // The live route lacks any batch of fixes that arrived after a later one.
+      const tracker = createRouteTracker(header, getPauses);
+      sort(fixes, ({ ts }) => ts).forEach(tracker.addFix);
+      tracker.endRoute();
       const closedPauses = pauses.filter(({ end }) => end !== Infinity);
       return {
-        workout: getWorkout(now),
-        track: { route: routeFilter.route, heartRates, pauses: closedPauses },
+        workout: getWorkout(tracker, now),
+        track: { route: tracker.route, heartRates, pauses: closedPauses },
       };
     },
   };

@@ -15,6 +15,8 @@ export const locationFixSchema = z.object({
 
 export type LocationFix = z.infer<typeof locationFixSchema>;
 
+export type AccurateFix = LocationFix & { accuracyM: number };
+
 export type RoutePoint = Position & {
   ts: number;
   /** Cumulative from the start of the workout. */
@@ -28,7 +30,7 @@ const MAX_ACCURACY_M = 30;
 const distanceBisector = bisector((point: RoutePoint) => point.distanceM);
 
 /** iOS marks an invalid position with a negative accuracy. */
-export function isAccurateFix(fix: LocationFix): fix is LocationFix & { accuracyM: number } {
+export function isAccurateFix(fix: LocationFix): fix is AccurateFix {
   return fix.accuracyM !== null && fix.accuracyM >= 0 && fix.accuracyM <= MAX_ACCURACY_M;
 }
 

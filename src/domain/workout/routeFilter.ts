@@ -2,8 +2,8 @@
 
 import { getDistanceM } from '../map/coordinates';
 import { MS_PER_SECOND } from '../time/units';
-import { getArcLengthM, isNoisyPath } from './pathShape';
-import { isAccurateFix, type LocationFix, type RoutePoint } from './route';
+import { getArcLengthM, isNoisyPath, thinByAccuracy } from './pathShape';
+import { isAccurateFix, type AccurateFix, type LocationFix, type RoutePoint } from './route';
 import type { WorkoutType } from './workout';
 
 const MAX_FOOT_SPEED_MPS = 12.5;
@@ -13,12 +13,11 @@ const RELOCATION_FIX_COUNT = 3;
 
 const NOISE_RADIUS_ACCURACY_FACTOR = 3;
 const MIN_NOISE_RADIUS_M = 10;
-const MAX_NOISE_RADIUS_M = 60;
-/** Leaving the noise radius more slowly than this is drift, until it exceeds `MAX_DRIFT_M`. */
+/** A shorter excursion from the noise radius is jitter. */
+const MIN_MOVEMENT_MS = 3 * MS_PER_SECOND;
+/** Leaving the noise radius more slowly than this is drift, up to `MAX_DRIFT_M` beyond it. */
 const MIN_MOVING_SPEED_MPS = 0.3;
-const MAX_DRIFT_M = 75;
-
-type AccurateFix = LocationFix & { accuracyM: number };
+const MAX_DRIFT_M = 60;
 
 export type RouteFilter = {
   /** Append-only. */
@@ -31,7 +30,7 @@ export type RouteFilter = {
 
 function getNoiseRadiusM(first: AccurateFix, second: AccurateFix): number {
   const radiusM = NOISE_RADIUS_ACCURACY_FACTOR * Math.max(first.accuracyM, second.accuracyM);
-  return Math.max(MIN_NOISE_RADIUS_M, Math.min(MAX_NOISE_RADIUS_M, radiusM));
+  return Math.max(MIN_NOISE_RADIUS_M, radiusM);
 }
 
 export function createRouteFilter(type: WorkoutType): RouteFilter {
@@ -44,6 +43,7 @@ export function createRouteFilter(type: WorkoutType): RouteFilter {
   /** Recent fixes inside the noise radius. While `hasStopped` is false, the first is `anchor`. */
   let pendingFixes: AccurateFix[] = [];
   let hasStopped = false;
+  let lastStationaryTs = -Infinity;
   /** Consecutive fixes that are too far from `pendingFixes` for `maxSpeedMps`. */
   let outliers: AccurateFix[] = [];
 
@@ -67,7 +67,7 @@ export function createRouteFilter(type: WorkoutType): RouteFilter {
   function commitMovement(from: AccurateFix, to: AccurateFix): void {
     if (!hasSegmentPoints()) appendPoint(from);
     const isPathUsable = !hasStopped && !isNoisyPath(pendingFixes);
-    (isPathUsable ? pendingFixes.slice(1) : [to]).forEach(appendPoint);
+    (isPathUsable ? thinByAccuracy(pendingFixes).slice(1) : [to]).forEach(appendPoint);
     setAnchor(to);
   }
 
@@ -75,6 +75,7 @@ export function createRouteFilter(type: WorkoutType): RouteFilter {
     anchor = fix;
     pendingFixes = fix ? [fix] : [];
     hasStopped = false;
+    lastStationaryTs = fix?.ts ?? -Infinity;
   }
 
   function addReachableFix(fix: AccurateFix): void {
@@ -88,8 +89,9 @@ export function createRouteFilter(type: WorkoutType): RouteFilter {
     }
     const hasMoved =
       getDistanceM(pendingFixes[0] ?? anchor, fix) >= noiseRadiusM ||
-      (hasStopped && getDistanceM(anchor, fix) >= MAX_DRIFT_M);
-    if (hasMoved) commitMovement(anchor, fix);
+      (hasStopped && getDistanceM(anchor, fix) >= noiseRadiusM + MAX_DRIFT_M);
+    if (!hasMoved) lastStationaryTs = fix.ts;
+    else if (fix.ts - lastStationaryTs >= MIN_MOVEMENT_MS) commitMovement(anchor, fix);
   }
 
   function endSegment(): void {

@@ -6,7 +6,7 @@ import {
   createHeartRateAccumulator,
   type HeartRateReading,
 } from './heartRates';
-import { getMovementTotals } from './stepCount';
+import { getMovementTotals } from './movement';
 import type { WorkoutDetail } from './trackCodec';
 import { getActiveSec, type Workout } from './workout';
 
@@ -41,7 +41,7 @@ export function backfillWorkout(
       stepsPerSec === null
         ? workout.steps
         : Math.max(workout.steps ?? 0, stepsPerSec * getActiveSec(workout)),
-    routeDistanceM: workout.distanceSource === 'gps' ? workout.distanceM : null,
+    gpsDistanceM: workout.distanceSource === 'gps' ? workout.distanceM : null,
   };
   return {
     workout: {

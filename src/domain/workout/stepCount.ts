@@ -1,16 +1,25 @@
-/** @file Counts a workout's steps from differences of the ring's daily total, and their distance. */
+/** @file Counts a workout's steps from differences of the ring's daily total. */
+
+import { bisector } from 'd3-array';
 
 import type { TimeRange } from '../time/timeZone';
-import type { Body } from './body';
 import { getActiveMs, isPausedAt } from './pauses';
 import type { StepTotalEvent } from './recordingEvent';
-import type { Workout, WorkoutType } from './workout';
 
-/** Steps measure no other type. */
-const STEP_LENGTH_PER_HEIGHT: Partial<Record<WorkoutType, number>> = { walk: 0.415, run: 0.65 };
+export type StepCounter = {
+  addTotal: (total: StepTotalEvent) => void;
+  /** Null until two totals have been read. */
+  getStepCount: () => number | null;
+  /** Assumes a constant cadence between two totals. */
+  countStepsIn: (range: TimeRange) => number;
+};
+
+type CumulativeCount = { ts: number; stepCount: number };
+
+const timeBisector = bisector(({ ts }: CumulativeCount) => ts);
 
 /** Steps in an interval that overlaps a pause are prorated by its active time. */
-export function countActiveSteps(
+function countActiveSteps(
   previous: StepTotalEvent,
   current: StepTotalEvent,
   pauses: readonly TimeRange[],
@@ -22,16 +31,30 @@ export function countActiveSteps(
   return (steps * getActiveMs({ start: previous.ts, end: current.ts }, pauses)) / intervalMs;
 }
 
-/** Without a route, the distance is estimated from the steps. */
-export function getMovementTotals(
-  type: WorkoutType,
-  measured: { steps: number | null; routeDistanceM: number | null },
-  { heightCm }: Body,
-): Pick<Workout, 'steps' | 'distanceM' | 'distanceSource'> {
-  const stepLengthM = ((STEP_LENGTH_PER_HEIGHT[type] ?? 0) * heightCm) / 100;
-  const steps = measured.steps === null || stepLengthM === 0 ? null : Math.round(measured.steps);
-  if (measured.routeDistanceM !== null)
-    return { steps, distanceM: measured.routeDistanceM, distanceSource: 'gps' };
-  if (steps === null) return { steps, distanceM: null, distanceSource: null };
-  return { steps, distanceM: Math.round(steps * stepLengthM), distanceSource: 'steps' };
+export function createStepCounter(getPauses: () => readonly TimeRange[]): StepCounter {
+  const counts: CumulativeCount[] = [];
+  let lastTotal: StepTotalEvent | null = null;
+  let stepCount = 0;
+
+  function countStepsUntil(end: number): number {
+    const index = timeBisector.right(counts, end);
+    const before = counts[index - 1];
+    const after = counts[index];
+    if (!before || !after) return before?.stepCount ?? 0;
+    const elapsedMs = getActiveMs({ start: before.ts, end }, getPauses());
+    if (elapsedMs === 0) return before.stepCount;
+    const fraction = elapsedMs / getActiveMs({ start: before.ts, end: after.ts }, getPauses());
+    return before.stepCount + fraction * (after.stepCount - before.stepCount);
+  }
+
+  return {
+    addTotal(total) {
+      if (lastTotal) stepCount += countActiveSteps(lastTotal, total, getPauses());
+      counts.push({ ts: total.ts, stepCount });
+      lastTotal = total;
+    },
+
+    getStepCount: () => (counts.length < 2 ? null : stepCount),
+    countStepsIn: ({ start, end }) => countStepsUntil(end) - countStepsUntil(start),
+  };
 }

@@ -8,6 +8,7 @@ export const workout = {
     locationNote: 'Your location is used only while an outdoor workout is in progress.',
   },
   status: { recording: 'In progress', paused: 'Paused', interrupted: 'Interrupted' },
+  ended: 'This workout has ended',
   pause: 'Pause',
   resume: 'Resume',
   stop: 'Stop',
@@ -85,6 +86,11 @@ export const workout = {
   summary: {
     stepCount: 'Steps: {{steps}}',
     noRoute: 'No route was recorded, so the distance is estimated from your steps and height.',
+    signalGap: {
+      title: '{{distance}} without GPS',
+      message:
+        'That part is estimated from your steps. It counts in your distance, but not in the map or splits.',
+    },
     shareGpx: 'Share as GPX',
     delete: 'Delete workout',
     deleteTitle: 'Delete this workout?',

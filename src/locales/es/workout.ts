@@ -10,6 +10,7 @@ export const workout: typeof english = {
     locationNote: 'Tu ubicación solo se usa durante un entrenamiento al aire libre.',
   },
   status: { recording: 'En curso', paused: 'En pausa', interrupted: 'Interrumpido' },
+  ended: 'Este entrenamiento ha terminado',
   pause: 'Pausar',
   resume: 'Reanudar',
   stop: 'Parar',
@@ -88,6 +89,11 @@ export const workout: typeof english = {
   summary: {
     stepCount: 'Pasos: {{steps}}',
     noRoute: 'No se grabó la ruta, así que la distancia se estima con tus pasos y tu estatura.',
+    signalGap: {
+      title: '{{distance}} sin GPS',
+      message:
+        'Ese tramo se estima con tus pasos. Cuenta en la distancia, pero no en el mapa ni en los parciales.',
+    },
     shareGpx: 'Compartir como GPX',
     delete: 'Eliminar entrenamiento',
     deleteTitle: '¿Eliminar el entrenamiento?',

@@ -10,6 +10,7 @@ export const workout: typeof english = {
     locationNote: '仅在户外锻炼进行期间使用你的位置。',
   },
   status: { recording: '进行中', paused: '已暂停', interrupted: '已中断' },
+  ended: '本次锻炼已结束',
   pause: '暂停',
   resume: '继续',
   stop: '结束',
@@ -79,6 +80,10 @@ export const workout: typeof english = {
   summary: {
     stepCount: '{{steps}} 步',
     noRoute: '本次没有记录路线，距离根据步数和身高估算。',
+    signalGap: {
+      title: '{{distance}}没有 GPS 信号',
+      message: '这段距离根据步数估算，已计入总距离，但不显示在地图和分段中。',
+    },
     shareGpx: '分享 GPX 文件',
     delete: '删除锻炼',
     deleteTitle: '删除这次锻炼？',

@@ -33,7 +33,7 @@ export function createWorkoutRecorder(
   const state = createStore<WorkoutState>(() => IDLE_STATE);
   const mutex = new Mutex();
   let session: RecordingSession | null = null;
-  let unsubscribeFromRing: Unsubscribe | null = null;
+  let subscriptions: Unsubscribe[] = [];
   const completion = createRingCompletion(context, {
     client: ring.client,
     isRecorderIdle: () => session === null,
@@ -88,6 +88,30 @@ export function createWorkoutRecorder(
     return detail.workout.id;
   }
 
+  function discardWorkout(): Promise<void> {
+    return mutex.runExclusive(async () => {
+      if (session) await closeSession(session);
+    });
+  }
+
+  /** Stops the sensors. The checkpoint stays, so that the next sign-in can resume or save the workout. */
+  async function releaseSession(): Promise<void> {
+    await session?.close();
+    session = null;
+    state.setState(IDLE_STATE);
+  }
+
+  /** A withdrawal deletes all health data, which includes the workout in progress. */
+  function subscribeToWithdrawal(): Unsubscribe {
+    let wasStoring = store.getReplica() !== null;
+    return store.onChange(() => {
+      const isStoring = store.getReplica() !== null;
+      if (wasStoring && !isStoring)
+        discardWorkout().catch((error: unknown) => logError('discard workout', error));
+      wasStoring = isStoring;
+    });
+  }
+
   async function restoreWorkout(): Promise<void> {
     const checkpoint = await readCheckpoint(store, logError);
     if (!checkpoint) return;
@@ -105,11 +129,7 @@ export function createWorkoutRecorder(
     state,
     begin: (type) => mutex.runExclusive(() => beginWorkout(type)),
     finish: () => mutex.runExclusive(finishWorkout),
-
-    discard: () =>
-      mutex.runExclusive(async () => {
-        if (session) await closeSession(session);
-      }),
+    discard: discardWorkout,
 
     pause() {
       if (!mutex.isLocked()) void pauseWorkout();
@@ -127,14 +147,14 @@ export function createWorkoutRecorder(
       // The location task outlives the process that started it.
       await stopLocationUpdates(platform);
       await restoreWorkout();
-      unsubscribeFromRing = ring.client.onConnect(completion.processQueue);
+      subscriptions = [ring.client.onConnect(completion.processQueue), subscribeToWithdrawal()];
       completion.processQueue();
     },
 
     async dispose() {
-      unsubscribeFromRing?.();
-      completion.dispose();
-      await mutex.runExclusive(() => session?.close());
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      await mutex.runExclusive(releaseSession);
+      await completion.dispose();
     },
   };
 }

@@ -28,7 +28,8 @@ export type RingCompletion = {
   enqueue: (header: WorkoutHeader) => Promise<void>;
   /** Processes the queue in the background if the ring is connected. */
   processQueue: () => void;
-  dispose: () => void;
+  /** Ends an open workout on a connected ring, whose sensor would otherwise stay on for hours. */
+  dispose: () => Promise<void>;
 };
 
 type Dependencies = { client: RingClient; isRecorderIdle: () => boolean };
@@ -106,6 +107,7 @@ export function createRingCompletion(
     dispose() {
       isDisposed = true;
       cancelTimer?.();
+      return endRingWorkout().catch(handleError);
     },
   };
 }

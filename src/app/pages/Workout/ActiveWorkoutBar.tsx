@@ -4,11 +4,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { YStack } from 'tamagui';
 
 import { colors, sizes } from '../../../config/tokens';
 import { Icon, IconBadge } from '../../components/Icon';
+import { BottomBarContext } from '../../components/screen/BottomBarContext';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatStopwatch } from './stopwatch';
@@ -79,9 +80,7 @@ export function ActiveWorkoutLayout({ routeName, children }: LayoutProps): React
   );
   return (
     <YStack flex={1}>
-      <SafeAreaInsetsContext value={hasBar ? { ...insets, bottom: 0 } : insets}>
-        {children}
-      </SafeAreaInsetsContext>
+      <BottomBarContext value={hasBar}>{children}</BottomBarContext>
       {hasBar && <ActiveWorkoutBar bottomInset={insets.bottom} />}
     </YStack>
   );

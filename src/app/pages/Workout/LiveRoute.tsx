@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
 import { MS_PER_SECOND } from '../../../domain/time/units';
+import { MAX_FIX_INTERVAL_MS } from '../../../domain/workout/routeTracker';
 import type { WorkoutType } from '../../../domain/workout/workout';
 import type { LocationStatus } from '../../../services/workout/WorkoutRecorder';
 import { Notice } from '../../components/Notice';
@@ -14,7 +15,6 @@ import { useNow } from '../../hooks/useNow';
 import { RouteMap } from './map/RouteMap';
 import { useWorkoutState } from './useWorkoutState';
 
-const MAX_FIX_AGE_MS = 15 * MS_PER_SECOND;
 const GPS_COLORS = { good: colors.positive, searching: colors.warning, off: colors.textSecondary };
 
 export function GpsPill(): ReactElement | null {
@@ -23,7 +23,7 @@ export function GpsPill(): ReactElement | null {
   const signal = useWorkoutState(({ locationStatus, snapshot }) => {
     if (locationStatus === null) return null;
     if (locationStatus !== 'precise') return 'off';
-    return now - (snapshot?.lastAccurateFix?.ts ?? 0) <= MAX_FIX_AGE_MS ? 'good' : 'searching';
+    return now - (snapshot?.lastAccurateFix?.ts ?? 0) <= MAX_FIX_INTERVAL_MS ? 'good' : 'searching';
   });
   return (
     signal && (

@@ -3,10 +3,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { colors } from '../../../config/tokens';
 import { isOutdoorType } from '../../../domain/workout/workout';
+import { Notice } from '../../components/Notice';
+import { Pill } from '../../components/Pill';
 import { StatRow } from '../../components/Quantity';
 import { Screen } from '../../components/screen/Screen';
-import { DurationHero } from './DurationHero';
+import { DurationText } from './DurationText';
 import { LiveControls } from './LiveControls';
 import { LiveHeartRateCard } from './LiveHeartRateCard';
 import { GpsPill, LiveRoute } from './LiveRoute';
@@ -14,20 +17,16 @@ import { useWorkoutFormat } from './useWorkoutFormat';
 import { useElapsedSec, useWorkoutState } from './useWorkoutState';
 import { ZonesCard } from './ZonesCard';
 
-function LiveTimer(): ReactElement | null {
+function LiveTimer(): ReactElement {
+  const isPaused = useWorkoutState(({ status }) => status !== 'recording');
+  return <DurationText durationSec={useElapsedSec()} isPaused={isPaused} />;
+}
+
+function StatusPill(): ReactElement {
   const { t } = useTranslation();
   const status = useWorkoutState((state) => state.status);
-  const durationSec = useElapsedSec();
-  if (status === 'idle') return null;
-  const isRecording = status === 'recording';
-  return (
-    <DurationHero
-      durationSec={durationSec}
-      icon={isRecording ? 'stopwatch' : 'pause'}
-      caption={t(`workout.status.${status}`)}
-      isMuted={!isRecording}
-    />
-  );
+  if (status === 'idle' || status === 'recording') return <GpsPill />;
+  return <Pill icon="pause" iconColor={colors.accent} label={t(`workout.status.${status}`)} />;
 }
 
 function LiveTotals(): ReactElement | null {
@@ -49,14 +48,20 @@ function LiveTotals(): ReactElement | null {
 export function LiveWorkoutScreen(): ReactElement {
   const { t } = useTranslation();
   const type = useWorkoutState(({ snapshot }) => snapshot?.workout.type);
-  if (!type) return <Screen sky="day" title={t('workout.title')} />;
+  if (!type) {
+    return (
+      <Screen sky="deepDay" title={t('workout.title')}>
+        <Notice icon="stopwatch" title={t('workout.ended')} />
+      </Screen>
+    );
+  }
 
   return (
     <Screen
-      sky="day"
+      sky="deepDay"
       title={t(`workout.types.${type}`)}
-      headerAction={<GpsPill />}
-      hero={<LiveTimer />}
+      headerAction={<StatusPill />}
+      skyText={<LiveTimer />}
       footer={<LiveControls />}
     >
       <LiveHeartRateCard />

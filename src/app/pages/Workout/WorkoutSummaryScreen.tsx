@@ -8,52 +8,38 @@ import { colors } from '../../../config/tokens';
 import { workoutCollection, workoutTrackCollection } from '../../../data/collections/workouts';
 import { createWorkoutRepository } from '../../../data/repositories/workoutRepository';
 import type { WorkoutDetail } from '../../../domain/workout/trackCodec';
-import { getActiveSec, type Workout } from '../../../domain/workout/workout';
+import { getActiveSec } from '../../../domain/workout/workout';
 import { Notice } from '../../components/Notice';
 import { StatRow } from '../../components/Quantity';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/screen/Screen';
+import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { StorageOffNotice } from '../Ring/StorageOffNotice';
-import { DurationHero } from './DurationHero';
+import { DurationText } from './DurationText';
 import { HeartRateChartCard } from './HeartRateChartCard';
 import { RouteMap } from './map/RouteMap';
 import { SplitsCard } from './SplitsCard';
+import { StepDistanceNotice } from './StepDistanceNotice';
 import { SummaryActions } from './SummaryActions';
 import { useWorkoutFormat } from './useWorkoutFormat';
-import { WORKOUT_ICONS } from './workoutIcons';
 import { ZonesCard } from './ZonesCard';
-
-function SummaryHero({ workout }: { workout: Workout }): ReactElement {
-  const { formatRelativeDate, formatTime } = useFormatter();
-  const label = `${formatRelativeDate(workout.date)} · ${formatTime(workout.start, workout.utcOffsetMin)}`;
-  return (
-    <DurationHero
-      durationSec={getActiveSec(workout)}
-      icon={WORKOUT_ICONS[workout.type].icon}
-      caption={label}
-    />
-  );
-}
 
 function SummaryCards(detail: WorkoutDetail): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const { formatRelativeDate, formatTime } = useFormatter();
   const { getMainStats } = useWorkoutFormat();
   const { workout, track } = detail;
   return (
     <>
+      <Text variant="secondary" textAlign="center">
+        {`${formatRelativeDate(workout.date)} · ${formatTime(workout.start, workout.utcOffsetMin)}`}
+      </Text>
       <StatRow stats={getMainStats(workout)} />
       <StorageOffNotice />
       {track.route.length > 0 && <RouteMap route={track.route} />}
-      {workout.distanceSource === 'steps' && (
-        <Notice
-          icon="footsteps"
-          title={t('workout.summary.stepCount', { steps: formatNumber(workout.steps) })}
-          message={t('workout.summary.noRoute')}
-        />
-      )}
+      <StepDistanceNotice {...detail} />
       {workout.avgHr === null ? (
         <Notice
           icon="heart-outline"
@@ -86,9 +72,9 @@ export function WorkoutSummaryScreen({ route: { params } }: Props): ReactElement
 
   return (
     <Screen
-      sky="day"
+      sky="deepDay"
       title={workout ? t(`workout.types.${workout.type}`) : t('workout.title')}
-      hero={workout && <SummaryHero workout={workout} />}
+      skyText={workout && <DurationText durationSec={getActiveSec(workout)} />}
     >
       <QueryContent query={query}>
         {(detail) =>

@@ -1,3 +1,5 @@
+import { range } from 'd3-array';
+
 import {
   BODY,
   createFix,
@@ -112,6 +114,56 @@ describe('distance without a route', () => {
 
     expect(recordWorkout(events, 120).workout.steps).toBe(100);
   });
+});
+
+describe('distance during a GPS signal gap', () => {
+  // 2 steps of 1.3 m a second, against 3 m/s on the route.
+  const stepTotals = [createStepTotal(0, 0), createStepTotal(300, 600)];
+  const delayFixes = (fixes, delaySec) =>
+    fixes.map((fix) => ({ ...fix, ts: fix.ts + delaySec * 1000 }));
+  const measureDistanceM = (events, type = 'run') =>
+    Math.round(recordWorkout([...events, ...stepTotals], 300, { type }).workout.distanceM);
+
+  it('adds the steps before the first fix', () => {
+    expect(measureDistanceM(createRunFixes(200, 300))).toBe(820);
+  });
+
+  it('adds the steps after the last fix', () => {
+    expect(measureDistanceM(createRunFixes(0, 100))).toBe(820);
+  });
+
+  it('adds the steps of a loop that returns to the last fix', () => {
+    const fixes = [...createRunFixes(0, 100), ...delayFixes(createRunFixes(100, 200), 100)];
+
+    expect(measureDistanceM(fixes)).toBe(860);
+  });
+
+  it('keeps a straight line that is longer than the steps', () => {
+    expect(measureDistanceM([...createRunFixes(0, 100), ...createRunFixes(200, 300)])).toBe(900);
+  });
+
+  it('leaves out the steps of a pause', () => {
+    expect(measureDistanceM([...createRunFixes(0, 100), createPause(150), createResume(250)])).toBe(
+      560,
+    );
+  });
+
+  it('adds no steps to a ride', () => {
+    expect(measureDistanceM(createRunFixes(0, 100), 'cycle')).toBe(300);
+  });
+});
+
+it('saves a batch of fixes that arrives after a later batch', () => {
+  const outAndBack = range(201).map((second) =>
+    createFix(second, 3 * Math.min(second, 200 - second)),
+  );
+  const events = [
+    ...outAndBack.slice(0, 50),
+    ...outAndBack.slice(150),
+    ...outAndBack.slice(50, 150),
+  ];
+
+  expect(recordWorkout(events, 200).workout.distanceM).toBeCloseTo(600);
 });
 
 it('prefers the route to the steps', () => {

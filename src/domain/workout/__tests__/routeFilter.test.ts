@@ -1,5 +1,6 @@
 import { range } from 'd3-array';
 
+import { createNoisyFixes } from '../../../../dev/location/noisyFixes';
 import { createFix, createRunFixes } from '../../../../test/support/workout';
 import { createRouteFilter } from '../routeFilter';
 
@@ -100,4 +101,20 @@ it('measures a sparsely sampled circle by its arcs', () => {
   );
 
   expect(measureDistanceM(fixes)).toBe(628);
+});
+
+describe('with a position error as large as the accuracy', () => {
+  const path = { durationSec: 600, seed: 1 };
+
+  it.each([5, 10])('records no route for standing at accuracyM=%s', (accuracyM) => {
+    expect(
+      filterRoute(createNoisyFixes({ ...path, accuracyM, speedMps: 0, correlationSec: 1 })),
+    ).toEqual([]);
+  });
+
+  it.each([5, 10, 25])('measures a run within 5%% at accuracyM=%s', (accuracyM) => {
+    const fixes = createNoisyFixes({ ...path, accuracyM, speedMps: 3, correlationSec: 20 });
+
+    expect(measureDistanceM(fixes) / 1800).toBeCloseTo(1, 1);
+  });
 });

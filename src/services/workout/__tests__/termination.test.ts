@@ -1,10 +1,14 @@
-import { beginWorkout, launchRecorder } from '../../../../test/support/workoutRecorder';
+import {
+  beginWorkout,
+  launchRecorder,
+  terminateRecorder,
+} from '../../../../test/support/workoutRecorder';
 import { createLocalStore } from '../../../data/store/localStore';
 import { getActiveSec } from '../../../domain/workout/workout';
 import { isWorkoutActive } from '../WorkoutRecorder';
 
 async function terminateAndRelaunch(run, downtimeSec = 0) {
-  await run.recorder.dispose();
+  await terminateRecorder(run);
   await run.advanceSeconds(downtimeSec);
   return launchRecorder(run);
 }
@@ -130,7 +134,7 @@ it('checkpoints the whole workout when consent is granted during it', async () =
 
 it('ends the workout on the ring after a termination without storage consent', async () => {
   const run = await beginWorkout('run', { storeHealthData: false });
-  await run.recorder.dispose();
+  await terminateRecorder(run);
 
   await launchRecorder({
     ...run,

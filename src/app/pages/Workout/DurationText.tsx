@@ -1,0 +1,26 @@
+/** @file A workout's duration in large digits, for the sky of a screen's header. */
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { colors } from '../../../config/tokens';
+import { Text } from '../../components/Text';
+import { formatStopwatch } from './stopwatch';
+
+type Props = { durationSec: number; isPaused?: boolean };
+
+export function DurationText({ durationSec, isPaused = false }: Props): ReactElement {
+  const { t } = useTranslation();
+  const duration = formatStopwatch(durationSec);
+  return (
+    <Text
+      variant="dial"
+      textAlign="center"
+      color={isPaused ? colors.accentLight : colors.text}
+      hasTabularDigits
+      aria-label={`${t('workout.stats.duration')} ${duration}`}
+    >
+      {duration}
+    </Text>
+  );
+}
