@@ -1,10 +1,12 @@
 import { createRunningClock } from '../../dev/clock/runningClock';
 import { dailySummaryCollection } from '../../src/data/collections/dailySummaries';
+import { doseLogCollection } from '../../src/data/collections/medications';
 import { sampleCollection } from '../../src/data/collections/samples';
 import { spotCheckCollection } from '../../src/data/collections/spotChecks';
 import { getTrailingRange, listDates } from '../../src/domain/time/localDate';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../src/domain/time/units';
 import summary from '../rules/fixtures/dailySummaries.json';
+import doseLog from '../rules/fixtures/doseLogs.json';
 import {
   interceptRequests,
   listSpotCheckValues,
@@ -64,6 +66,20 @@ describe('a new phone', () => {
     const ids = await listIds(await startInterruptedDownload(), dailySummaryCollection);
 
     expect([ids[0], ids.at(-1)]).toEqual(['2026-12-19', '2027-01-08']);
+  });
+
+  it("stores Today's records before it requests the dose logs", async () => {
+    const oldPhone = await signUpPhone();
+    await oldPhone.store.getRepository(dailySummaryCollection).put([summary]);
+    await oldPhone.store.getRepository(doseLogCollection).put([doseLog]);
+    await oldPhone.accountSync.syncNow();
+    interceptRequests(({ body }, sendRequest) =>
+      body.includes('doseLogs') ? Promise.reject(new TypeError('fetch failed')) : sendRequest(),
+    );
+
+    const newPhone = await signInOtherPhone(oldPhone);
+
+    expect(await listIds(newPhone, dailySummaryCollection)).toEqual(['2027-01-08']);
   });
 
   it('reports its progress', async () => {
