@@ -25,7 +25,7 @@ export type UserContext = AppContext & {
   profile: ProfileRepository;
 };
 
-/** A factory performs no I/O. Services start in creation order and are disposed in reverse order. */
+/** A factory performs no I/O. Services start in sequence and are disposed in reverse order. */
 export type Lifecycle = {
   /** Restores local state and subscribes. The first screen waits for it, so it never awaits the network or the ring. */
   start: () => Promise<void>;

@@ -82,19 +82,20 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
   const reminders = createReminderService(context, { consent, medications, ring });
   const alerts = createAlertService(context, { ring, workout, reminders });
   const background = createBackgroundService(context, { ring, workout });
-  const accountDeletion = createAccountDeletionService(context, {
-    consent,
-    accountSync,
-    cleanupCallbacks: [workout.dispose, reminders.shutDown, background.shutDown, ring.unpair],
-  });
   const breathing = createBreathingService(context, { consent, ring, history });
   const basemap = createBasemapService(context);
   const insight = createInsightService(context, { consent, accountSync, uploadLog });
   const healthStore = createHealthStoreService(context);
   const healthExport = createHealthExportService(context, { ring, healthStore });
   const cycle = createCycleService(context, { healthStore });
+  const accountDeletion = createAccountDeletionService(context, {
+    consent,
+    accountSync,
+    cleanupCallbacks: [workout.dispose, reminders.shutDown, background.shutDown, ring.unpair],
+  });
 
-  const lifecycles: Lifecycle[] = [
+  // In start order.
+  const statefulServices = {
     consent,
     accountSync,
     onboarding,
@@ -111,29 +112,15 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
     healthExport,
     cycle,
     accountDeletion,
-  ];
+  };
+  const lifecycles = Object.values<Lifecycle>(statefulServices);
 
   return {
     ...context,
-    consent,
-    onboarding,
-    history,
-    accountSync,
+    ...statefulServices,
     uploadLog,
-    dataExport,
-    ring,
-    accountDeletion,
-    breathing,
-    workout,
     basemap,
-    medications,
-    reminders,
-    alerts,
-    background,
     insight,
-    healthStore,
-    healthExport,
-    cycle,
 
     async start() {
       for (const service of lifecycles) await service.start();

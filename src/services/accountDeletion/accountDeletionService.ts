@@ -36,7 +36,7 @@ type Dependencies = {
   consent: ConsentService;
   accountSync: AccountSyncService;
   /** They run before the phone's data is deleted, and again when a deletion resumes. */
-  cleanupCallbacks: readonly (() => Promise<void>)[];
+  cleanupCallbacks: readonly (() => Promise<void> | void)[];
 };
 
 /** It must start after the services that `cleanupCallbacks` use. */
@@ -70,7 +70,7 @@ export function createAccountDeletionService(
     await store.setHealthStorageEnabled(false);
     for (const runCleanup of [...cleanupCallbacks, platform.fileSharing.deleteSharedFiles]) {
       try {
-        await applyTimeout(runCleanup(), clock, CLEANUP_TIMEOUT_MS);
+        await applyTimeout(Promise.resolve(runCleanup()), clock, CLEANUP_TIMEOUT_MS);
       } catch (error) {
         logError('run deletion cleanup', error);
       }
