@@ -1,0 +1,54 @@
+/** @file An answer, with the night's hypnogram when it is about stages or awakenings. */
+
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import type { AnswerMessage } from '../../../domain/insight/insight';
+import { createReportId } from '../../../domain/insight/insightReport';
+import type { Topic } from '../../../domain/insight/topic';
+import type { InsightChat } from '../../../services/insight/insightChat';
+import { HypnogramThumbnail } from '../../components/charts/Hypnogram';
+import { useSleepClock } from '../../components/charts/useSleepClock';
+import { AnswerFooter } from './AnswerFooter';
+import { AnswerText } from './AnswerText';
+import { ReplyBubble } from './Bubbles';
+
+const HYPNOGRAM_TOPICS: readonly Topic[] = ['deep', 'rem', 'stages', 'awakenings'];
+const HYPNOGRAM_HEIGHT = 60;
+const INITIAL_HYPNOGRAM_WIDTH = 200;
+
+function NightHypnogram({ night }: Pick<InsightChat, 'night'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useSleepClock(night);
+  const [width, setWidth] = useState(INITIAL_HYPNOGRAM_WIDTH);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('sleep.stages.summary', {
+        start: formatTime(night.start),
+        end: formatTime(night.end),
+      })}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+    >
+      <HypnogramThumbnail sleep={night} width={width} height={HYPNOGRAM_HEIGHT} />
+    </View>
+  );
+}
+
+type Props = { chat: InsightChat; message: AnswerMessage };
+
+export function AnswerBubble({ chat: { night, reportIds }, message }: Props): ReactElement {
+  const { requestId, text, source, topic } = message;
+  return (
+    <ReplyBubble>
+      <AnswerText markdown={text} />
+      {HYPNOGRAM_TOPICS.includes(topic) && <NightHypnogram night={night} />}
+      <AnswerFooter
+        answer={{ id: createReportId(night.id, requestId), text, source }}
+        reportIds={reportIds}
+      />
+    </ReplyBubble>
+  );
+}

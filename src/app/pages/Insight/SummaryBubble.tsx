@@ -1,0 +1,56 @@
+/** @file The first message: the summary of the night, and the way to the facts behind it. */
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { XStack } from 'tamagui';
+
+import { colors } from '../../../config/tokens';
+import type { Insight } from '../../../domain/insight/insight';
+import { createReportId } from '../../../domain/insight/insightReport';
+import type { InsightChat } from '../../../services/insight/insightChat';
+import { useSleepClock } from '../../components/charts/useSleepClock';
+import { Icon } from '../../components/Icon';
+import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { useFormatter } from '../../hooks/useFormatter';
+import { AnswerFooter } from './AnswerFooter';
+import { AnswerText } from './AnswerText';
+import { ReplyBubble } from './Bubbles';
+
+type Props = { chat: InsightChat; insight: Insight; onOpenFacts: () => void };
+
+export function SummaryBubble({
+  chat: { night, reportIds },
+  insight,
+  onOpenFacts,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { formatTimeRange } = useSleepClock(night);
+  const answer = {
+    id: createReportId(night.id, insight.summaryId),
+    text: insight.summary,
+    source: insight.summarySource,
+  };
+
+  return (
+    <ReplyBubble>
+      <XStack alignItems="center" gap={6}>
+        <Icon name="sparkles" color={colors.accent} size={16} />
+        <Text variant="secondary" flex={1}>
+          {formatDate(night.date, 'weekdayMonthDay')} · {formatTimeRange(night)}
+        </Text>
+      </XStack>
+      <AnswerText markdown={insight.summary} />
+      <XStack>
+        <Pill
+          label={t('insight.facts.title')}
+          icon="list"
+          iconColor={colors.accent}
+          onPress={onOpenFacts}
+        />
+      </XStack>
+      <AnswerFooter answer={answer} reportIds={reportIds} />
+    </ReplyBubble>
+  );
+}

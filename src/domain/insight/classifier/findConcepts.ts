@@ -1,0 +1,72 @@
+/** @file Finds the concepts that a text expresses, in any of the three languages. */
+
+import type { Locale } from '../../account/locale';
+import { enSafety } from './lexicons/enSafety';
+import { enTopics } from './lexicons/enTopics';
+import { esSafety } from './lexicons/esSafety';
+import { esTopics } from './lexicons/esTopics';
+import type { Concept, Lexicon } from './lexicons/Lexicon';
+import { zhSafety } from './lexicons/zhSafety';
+import { zhTopics } from './lexicons/zhTopics';
+import { normalizeText } from './normalizeText';
+import { correctWord, listUnknownWords, listVocabulary, type VocabularyEntry } from './spelling';
+
+const LEXICONS: Record<Locale, Lexicon> = {
+  en: { ...enSafety, ...enTopics },
+  es: { ...esSafety, ...esTopics },
+  zh: { ...zhSafety, ...zhTopics },
+};
+
+const CONCEPTS = Object.keys(LEXICONS.en) as Concept[];
+
+type Matcher = {
+  concept: Concept;
+  pattern: RegExp;
+  vocabulary: Record<'en' | 'es', VocabularyEntry[]>;
+};
+
+/** Compiled on first use, to keep the work out of the app's launch. */
+let matchers: Matcher[] | undefined;
+
+function joinTerms(terms: string): string {
+  return terms.trim().split(/,\s*/).join('|');
+}
+
+function compilePattern(concept: Concept): RegExp {
+  const words = joinTerms(`${LEXICONS.en[concept]}, ${LEXICONS.es[concept]}`)
+    .replace(/([a-z])\*/g, '$1[a-z]*')
+    .replaceAll(' ~ ', '(?: \\w+){0,3} ');
+  const characters = joinTerms(LEXICONS.zh[concept]).replaceAll('~', '.{0,4}');
+  return new RegExp(`\\b(?:${words})\\b|${characters}`);
+}
+
+function createMatcher(concept: Concept): Matcher {
+  return {
+    concept,
+    pattern: compilePattern(concept),
+    vocabulary: {
+      en: listVocabulary(LEXICONS.en[concept]),
+      es: listVocabulary(LEXICONS.es[concept]),
+    },
+  };
+}
+
+/** Each concept reads an unknown word as its own nearest term in the language of `locale`. */
+export function findConcepts(text: string, locale: Locale): Set<Concept> {
+  matchers ??= CONCEPTS.map(createMatcher);
+  const typedText = normalizeText(text);
+  const unknownWords = listUnknownWords(
+    typedText,
+    matchers.flatMap(({ vocabulary }) => [...vocabulary.en, ...vocabulary.es]),
+  );
+
+  function isMatch({ pattern, vocabulary }: Matcher): boolean {
+    const entries = locale === 'es' ? vocabulary.es : vocabulary.en;
+    const correctedText = typedText.replace(/[a-z]+/g, (word) =>
+      unknownWords.includes(word) ? correctWord(word, entries) : word,
+    );
+    return pattern.test(typedText) || pattern.test(correctedText);
+  }
+
+  return new Set(matchers.filter(isMatch).map(({ concept }) => concept));
+}
