@@ -3,7 +3,7 @@
 import { RING_RETENTION_DAYS } from '../domain/ring/ring';
 import { getRingDate, getRingMidnight, type ClockPeriods } from '../domain/ring/ringClock';
 import type { LoggedSleep, LogSlot, RingLog } from '../domain/ring/ringLog';
-import { countDaysBetween, getUtcDate, type LocalDate } from '../domain/time/localDate';
+import { addDays, countDaysBetween, getUtcDate, type LocalDate } from '../domain/time/localDate';
 import { MINUTES_PER_HOUR } from '../domain/time/units';
 import type { Clock } from '../platform/Clock';
 import { waitUnlessAborted } from './cancellation';
@@ -19,7 +19,9 @@ import { isRingError, RingError } from './RingError';
 import type { LogRead } from './syncPlanner';
 
 /** This close to midnight, clock drift makes the ring's date uncertain. */
-const MIDNIGHT_MARGIN_MS = 10_000;
+const MIDNIGHT_MARGIN_MS = 60_000;
+/** The only range of past days whose replies are captured, so the multi-day logs use no shorter one. */
+const PAST_DAY_COUNT = RING_RETENTION_DAYS - 1;
 
 function createActivitySlots({ wallTs, steps, distanceM, activeKcal }: StepsRow): LogSlot[] {
   const slot = { wallTs, slotMinutes: MINUTES_PER_HOUR };
@@ -43,15 +45,9 @@ async function readSteps(client: RingClient, date: LocalDate, daysAgo: number): 
   );
 }
 
-async function readSleeps(
-  client: RingClient,
-  daysAgo: number,
-  ringDate: LocalDate,
-): Promise<LoggedSleep[]> {
-  // 1 and 6 are ranges that the vendor app is known to send.
-  const pastDayCount = daysAgo <= 1 ? 1 : RING_RETENTION_DAYS - 1;
+async function readSleeps(client: RingClient, ringDate: LocalDate): Promise<LoggedSleep[]> {
   const requests = [
-    createSleepLogRequest(pastDayCount, ringDate),
+    createSleepLogRequest(PAST_DAY_COUNT, ringDate),
     ...createSleepLogFallbackRequests(ringDate),
   ];
   for (const request of requests) {
@@ -64,16 +60,21 @@ async function readSleeps(
   throw new RingError('timeout', `sleep log timed out for requestCount=${requests.length}`);
 }
 
+async function readPastTemperatures(client: RingClient, ringDate: LocalDate): Promise<LogDay[]> {
+  const request = createTemperatureLogRequest(PAST_DAY_COUNT, ringDate);
+  const days = await client.send(request);
+  // Inactivity ends this reply without a timeout error, so a lost request is repeated here.
+  return days.length > 0 ? days : client.send(request);
+}
+
 async function readTemperatures(
   client: RingClient,
   daysAgo: number,
   ringDate: LocalDate,
 ): Promise<LogDay[]> {
-  const request = createTemperatureLogRequest(daysAgo, ringDate);
-  const firstDays = await client.send(request);
-  // Inactivity ends this reply without a timeout error, so a lost request is repeated here.
-  const days = firstDays.length > 0 ? firstDays : await client.send(request);
-  if (days.some(({ date }) => date === ringDate)) return days;
+  const days = daysAgo > 0 ? await readPastTemperatures(client, ringDate) : [];
+  // The no-data reply for past days is also an empty block with today's date.
+  if (days.some(({ date, slots }) => date === ringDate && slots.length > 0)) return days;
   return [...days, ...(await client.send(createTemperatureLogRequest(0, ringDate)))];
 }
 
@@ -91,8 +92,12 @@ async function requestLog(
   switch (logType) {
     case 'steps':
       return { slots: await readSteps(client, from, daysAgo), sleeps: [] };
-    case 'sleep':
-      return { slots: [], sleeps: await readSleeps(client, daysAgo, ringDate) };
+    case 'sleep': {
+      // The ring can report a sleep that ended before midnight only on the next day.
+      const firstWakeDate = addDays(from, -1);
+      const sleeps = await readSleeps(client, ringDate);
+      return { slots: [], sleeps: sleeps.filter(({ end }) => getUtcDate(end) >= firstWakeDate) };
+    }
     case 'hr':
       return createLog([await client.send(createHeartRateLogRequest(from))]);
     case 'hrv':

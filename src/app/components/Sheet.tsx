@@ -37,7 +37,12 @@ export function Sheet({ title, isOpen, onClose, children }: Props): ReactElement
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <Animated.View entering={FadeInDown} accessibilityViewIsModal style={styles.sheet}>
+        <Animated.View
+          entering={FadeInDown}
+          accessibilityViewIsModal
+          onAccessibilityEscape={onClose}
+          style={styles.sheet}
+        >
           <XStack
             alignItems="center"
             paddingLeft={sizes.screenMargin}

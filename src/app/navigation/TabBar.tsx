@@ -1,9 +1,9 @@
 /** @file The dark tab bar. The active tab is gold and has a filled icon. */
 
 import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { colors } from '../../config/tokens';
 import { Icon } from '../components/Icon';
@@ -18,15 +18,14 @@ const TABS = [
   { routeName: 'More', labelKey: 'more', icon: 'grid' },
 ] as const;
 
+/** iOS has no trait for `tab` or `tablist`. VoiceOver announces the subviews of a `tabbar` as tabs. */
+const ROLE_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar', collapsable: false } : { role: 'tablist' };
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <XStack
-      role="tablist"
-      paddingTop={8}
-      paddingBottom={Math.max(insets.bottom, 8)}
-      backgroundColor={colors.tabBar}
-    >
+    <View {...ROLE_PROPS} style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}>
       {TABS.map(({ routeName, labelKey, icon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;
         const color = isSelected ? colors.accent : colors.text;
@@ -38,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(routeName)}
-            style={{ flex: 1, alignItems: 'center', gap: 2 }}
+            style={styles.tab}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={26} />
             <Text
@@ -52,6 +51,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           </Touchable>
         );
       })}
-    </XStack>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', paddingTop: 8, backgroundColor: colors.tabBar },
+  tab: { flex: 1, alignItems: 'center', gap: 2 },
+});

@@ -2,7 +2,7 @@
 
 import type { Sample, SampleType } from '../samples/sample';
 import type { SleepRecord } from '../sleep/sleepSession';
-import { getUtcOffsetMin } from '../time/timeZone';
+import { getUtcOffsetMin, type TimeRange } from '../time/timeZone';
 import { MS_PER_MINUTE } from '../time/units';
 import {
   convertWallTs,
@@ -22,15 +22,15 @@ const READING_BOUNDS: Partial<Record<SampleType, [number, number]>> = {
   temp: [20, 43],
 };
 
+/**
+ * After it is set back, the clock passes some times twice. A `repeated…` entry is placed in the
+ * second pass, but may be a record of the first pass that is already imported.
+ */
 export type ResolvedLog = {
   samples: Sample[];
-  /**
-   * Readings from slots that the clock passed twice, placed in the second pass. One is new only if
-   * it differs from the sample imported at `firstPassTs`. Totals are left out, because the ring
-   * may have added the two passes.
-   */
-  repeatedSamples: { sample: Sample; firstPassTs: number }[];
   sleepRecords: SleepRecord[];
+  repeatedSamples: { sample: Sample; firstPassTs: number }[];
+  repeatedSleeps: { record: SleepRecord; firstPass: TimeRange }[];
 };
 
 function isPlausible({ type, value }: LogSlot): boolean {
@@ -53,17 +53,20 @@ function containsWallTs(period: ClockPeriodRange, wallTs: WallTs): boolean {
   return ts >= period.start && ts < period.end;
 }
 
-/** A sleep during which the clock was set takes the period in which it began. */
-function findSleepPeriod(
+/**
+ * The periods that can hold `sleep`, newest first; none if one of them is uncertain. A sleep during
+ * which the clock was set takes the period in which it began.
+ */
+function listSleepPeriods(
   sleep: LoggedSleep,
   periods: readonly ClockPeriodRange[],
-): ClockPeriodRange | null {
+): ClockPeriodRange[] {
   const startPeriods = periods.filter((period) => containsWallTs(period, sleep.start));
-  const [period, ...otherPeriods] =
+  const candidates =
     startPeriods.length > 1
-      ? startPeriods.filter((candidate) => containsWallTs(candidate, sleep.end))
+      ? startPeriods.filter((period) => containsWallTs(period, sleep.end))
       : startPeriods;
-  return period?.isConfirmed && otherPeriods.length === 0 ? period : null;
+  return candidates.every(({ isConfirmed }) => isConfirmed) ? candidates : [];
 }
 
 function convertSleep(sleep: LoggedSleep, period: ClockPeriodRange): SleepRecord {
@@ -94,21 +97,43 @@ export function resolveRingLog(
   }: { clockPeriods: ClockPeriods; historyStartAt: number; now: number },
 ): ResolvedLog {
   const periods = listPeriodRanges(clockPeriods, now);
-  const resolved: ResolvedLog = { samples: [], repeatedSamples: [], sleepRecords: [] };
+  const resolved: ResolvedLog = {
+    samples: [],
+    sleepRecords: [],
+    repeatedSamples: [],
+    repeatedSleeps: [],
+  };
 
   for (const slot of log.slots.filter(isPlausible)) {
     const [ts, firstPassTs, ...earlierPasses] = listSlotStarts(slot, periods);
     if (ts === undefined || ts < historyStartAt || earlierPasses.length > 0) continue;
     const sample: Sample = { type: slot.type, source: 'ring', ts, value: slot.value };
     if (firstPassTs === undefined) resolved.samples.push(sample);
-    else if (slot.type in READING_BOUNDS) resolved.repeatedSamples.push({ sample, firstPassTs });
+    else resolved.repeatedSamples.push({ sample, firstPassTs });
   }
 
   for (const sleep of log.sleeps) {
-    const period = findSleepPeriod(sleep, periods);
-    const record = period && convertSleep(sleep, period);
-    if (record && record.end > historyStartAt && record.end <= now)
-      resolved.sleepRecords.push(record);
+    const [record, firstPass, ...earlierPasses] = listSleepPeriods(sleep, periods).map((period) =>
+      convertSleep(sleep, period),
+    );
+    if (!record || earlierPasses.length > 0) continue;
+    if (record.end <= historyStartAt || record.end > now) continue;
+    if (firstPass) resolved.repeatedSleeps.push({ record, firstPass });
+    else resolved.sleepRecords.push(record);
   }
   return resolved;
+}
+
+/**
+ * The part of a repeated slot that belongs to the second pass, or null if there is none. A reading
+ * is new if it changed. The firmware either adds to a total or restarts it, so a total that grew
+ * counts with its increase, which is a lower bound in both cases.
+ */
+export function getSecondPassValue(
+  { type, value }: Pick<Sample, 'type' | 'value'>,
+  firstPassValue: number | null,
+): number | null {
+  if (value === firstPassValue) return null;
+  if (type in READING_BOUNDS) return firstPassValue === null ? null : value;
+  return firstPassValue !== null && value > firstPassValue ? value - firstPassValue : value;
 }

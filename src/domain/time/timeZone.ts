@@ -14,19 +14,29 @@ type ZoneCache = { formatter: Intl.DateTimeFormat; offsetsByTs: Map<number, numb
 /** Every zone changes its offset on a multiple of this interval. */
 const TRANSITION_STEP_MS = 15 * MS_PER_MINUTE;
 
+const WALL_CLOCK_OPTIONS: Intl.DateTimeFormatOptions = {
+  hour12: false,
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+};
+
 const cachesByZone = new Map<string, ZoneCache>();
+
+/** Hermes rejects some zone names that the system reports. The device's zone then applies. */
+function createZoneFormatter(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_OPTIONS, timeZone });
+  } catch {
+    return new Intl.DateTimeFormat('en-US', WALL_CLOCK_OPTIONS);
+  }
+}
 
 function getZoneCache(timeZone: string): ZoneCache {
   const cache = cachesByZone.get(timeZone) ?? {
-    formatter: new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    }),
+    formatter: createZoneFormatter(timeZone),
     offsetsByTs: new Map<number, number>(),
   };
   cachesByZone.set(timeZone, cache);

@@ -27,7 +27,7 @@ export const ring: typeof english = {
     choose: { title: '选择你的戒指', message: '离得最近的戒指信号最强。' },
     notFound: { title: '未找到戒指', message: '把戒指放到充电器上片刻将它唤醒，然后重新查找。' },
     connecting: { title: '正在与 {{name}} 配对…', message: '只需几秒钟。' },
-    success: { title: '戒指已就绪', message: '请全天佩戴。打开 Dawnring 时会自动同步。' },
+    success: { title: '戒指已就绪', message: '请全天佩戴，打开应用即可同步。' },
     failed: '无法连接这枚戒指。请靠近后重试。',
     searchAgain: '重新查找',
     signal: { strong: '信号强', fair: '信号一般', weak: '信号弱', unknown: '在附近' },

@@ -1,6 +1,6 @@
 /** @file The time picker on datetimepicker: a dialog on Android and an inline wheel on iOS. */
 
-import type { ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import DateTimePicker from '@react-native-community/datetimepicker';
 
@@ -19,6 +19,20 @@ export function NativeTimePicker({
   onClose,
 }: TimePickerProps): ReactElement {
   const isDialog = Platform.OS === 'android';
+  // On Android a new callback identity reopens the dialog, which discards the time being chosen.
+  const callbacksRef = useRef({ onChange, onClose });
+  useEffect(() => {
+    callbacksRef.current = { onChange, onClose };
+  });
+  const handleDismiss = useCallback(() => callbacksRef.current.onClose(), []);
+  const handleValueChange = useCallback(
+    (_event: unknown, date: Date) => {
+      if (isDialog) callbacksRef.current.onClose();
+      callbacksRef.current.onChange(getMinuteOfDayAtOffset(date.getTime(), 0));
+    },
+    [isDialog],
+  );
+
   return (
     <DateTimePicker
       mode="time"
@@ -28,11 +42,8 @@ export function NativeTimePicker({
       locale={languageTag}
       is24Hour={uses24HourClock}
       value={new Date(REFERENCE_MIDNIGHT + minuteOfDay * MS_PER_MINUTE)}
-      onValueChange={(_event, date) => {
-        if (isDialog) onClose();
-        onChange(getMinuteOfDayAtOffset(date.getTime(), 0));
-      }}
-      onDismiss={onClose}
+      onValueChange={handleValueChange}
+      onDismiss={handleDismiss}
     />
   );
 }

@@ -16,28 +16,33 @@ const INSTALL_ID_KEY = 'installId';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /** Successive values alternate between two slots, so that an interrupted write leaves the previous value whole. */
-const chunkIndexSchema = z.object({ installId: z.string(), slot: z.int(), chunkCount: z.int() });
+const manifestSchema = z.object({ installId: z.string(), slot: z.int(), chunkCount: z.int() });
 
-type ChunkIndex = z.infer<typeof chunkIndexSchema>;
+type Manifest = z.infer<typeof manifestSchema>;
 
 /** SecureStore keys allow only letters, digits, `_`, `.` and `-`. The encoding is injective. */
 function encodeKey(key: string): string {
   return key.replace(/[^A-Za-z0-9]/g, (character) => `_${character.charCodeAt(0)}_`);
 }
 
-function getChunkKey(key: string, slot: number, position: number): string {
-  return `${encodeKey(key)}.${slot}.${position}`;
+function getChunkKey(key: string, slot: number, chunkIndex: number): string {
+  return `${encodeKey(key)}.${slot}.${chunkIndex}`;
 }
 
-function listChunkKeys(key: string, index: ChunkIndex | null): string[] {
-  return index
-    ? range(index.chunkCount).map((position) => getChunkKey(key, index.slot, position))
+function listChunkKeys(key: string, manifest: Manifest | null): string[] {
+  return manifest
+    ? range(manifest.chunkCount).map((chunkIndex) => getChunkKey(key, manifest.slot, chunkIndex))
     : [];
 }
 
-async function readIndex(key: string): Promise<ChunkIndex | null> {
+async function readManifest(key: string): Promise<Manifest | null> {
   const text = await SecureStore.getItemAsync(encodeKey(key), OPTIONS);
-  return text === null ? null : chunkIndexSchema.parse(JSON.parse(text));
+  return text === null ? null : manifestSchema.parse(JSON.parse(text));
+}
+
+/** An unreadable manifest must not block the sign-in or sign-out that replaces it. */
+function readManifestOrNull(key: string): Promise<Manifest | null> {
+  return readManifest(key).catch(() => null);
 }
 
 async function deleteKeys(secureKeys: string[]): Promise<void> {
@@ -60,28 +65,28 @@ export function createSecureAuthStorage(
   }
 
   async function readValue(key: string): Promise<string | null> {
-    const index = await readIndex(key);
-    if (index?.installId !== (await getInstallId())) return null;
+    const manifest = await readManifest(key);
+    if (manifest?.installId !== (await getInstallId())) return null;
     const chunks = await Promise.all(
-      listChunkKeys(key, index).map((chunkKey) => SecureStore.getItemAsync(chunkKey, OPTIONS)),
+      listChunkKeys(key, manifest).map((chunkKey) => SecureStore.getItemAsync(chunkKey, OPTIONS)),
     );
     return chunks.includes(null) ? null : chunks.join('');
   }
 
   async function writeValue(key: string, value: string): Promise<void> {
-    const previousIndex = await readIndex(key);
+    const previousManifest = await readManifestOrNull(key);
     const chunks = value.match(CHUNK_PATTERN) ?? [];
-    const slot = previousIndex?.slot === 0 ? 1 : 0;
-    for (const [position, chunk] of chunks.entries()) {
-      await SecureStore.setItemAsync(getChunkKey(key, slot, position), chunk, OPTIONS);
+    const slot = previousManifest?.slot === 0 ? 1 : 0;
+    for (const [chunkIndex, chunk] of chunks.entries()) {
+      await SecureStore.setItemAsync(getChunkKey(key, slot, chunkIndex), chunk, OPTIONS);
     }
-    const index: ChunkIndex = { installId: await getInstallId(), slot, chunkCount: chunks.length };
-    await SecureStore.setItemAsync(encodeKey(key), JSON.stringify(index), OPTIONS);
-    await deleteKeys(listChunkKeys(key, previousIndex));
+    const manifest: Manifest = { installId: await getInstallId(), slot, chunkCount: chunks.length };
+    await SecureStore.setItemAsync(encodeKey(key), JSON.stringify(manifest), OPTIONS);
+    await deleteKeys(listChunkKeys(key, previousManifest));
   }
 
   async function removeValue(key: string): Promise<void> {
-    await deleteKeys([encodeKey(key), ...listChunkKeys(key, await readIndex(key))]);
+    await deleteKeys([encodeKey(key), ...listChunkKeys(key, await readManifestOrNull(key))]);
   }
 
   return {

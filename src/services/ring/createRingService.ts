@@ -173,7 +173,7 @@ export function createRingService(
           throw error;
         }),
       );
-      void requestFullSync();
+      void sync();
     },
 
     async answerImportChoice(shouldImport) {
@@ -196,7 +196,8 @@ export function createRingService(
       isDisposed = true;
       subscriptions.forEach((unsubscribe) => unsubscribe());
       await Promise.all([scanner.stop(), connection.disconnect()]);
-      await scheduler.runExclusive(battery.list);
+      // A pairing that was in progress can have enabled reconnecting again.
+      await scheduler.runExclusive(() => Promise.all([connection.disconnect(), battery.list()]));
     },
   };
 }

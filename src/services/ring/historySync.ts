@@ -1,11 +1,13 @@
 /** @file Runs a sync plan. Each read is committed on its own: first its records, then its cursor. */
 
+import { convertWallTs } from '../../domain/ring/ringClock';
 import { RING_LOG_TYPES, type LogSlot, type RingLogType } from '../../domain/ring/ringLog';
 import type { SyncCheckpoint } from '../../domain/ring/syncCheckpoint';
 import type { LocalDate } from '../../domain/time/localDate';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../domain/time/units';
 import { assertNotAborted } from '../../ring/cancellation';
 import { readLog } from '../../ring/logReader';
-import { isInterruption, isRingError } from '../../ring/RingError';
+import { isInterruption, isRingError, RingError } from '../../ring/RingError';
 import {
   advanceCursor,
   getBufferStart,
@@ -19,6 +21,9 @@ import { importLog } from './importLog';
 import type { RingContext } from './RingContext';
 import { recordGap } from './ringGaps';
 import type { SyncProgress } from './RingService';
+
+/** A larger lead over the phone's clock is not drift. */
+const MAX_CLOCK_LEAD_MS = 30 * MS_PER_MINUTE;
 
 type Options = {
   logTypes: readonly RingLogType[];
@@ -39,6 +44,19 @@ function getPlanTime({ pairingStore, platform }: RingContext): PlanTime {
 
 function countDays(reads: readonly LogRead[]): number {
   return new Set(reads.map(({ to }) => to)).size;
+}
+
+/** For a day after the app has set the clock back, earlier rows also lie in the future. */
+function assertClockIsNotAhead(
+  stepsSlots: readonly LogSlot[],
+  { historyStartAt }: SyncCheckpoint,
+  { clockPeriods: [period], now }: PlanTime,
+): void {
+  if (now - Math.max(period.start, historyStartAt) < MS_PER_DAY) return;
+  const maxTs = now + MAX_CLOCK_LEAD_MS;
+  if (stepsSlots.some(({ wallTs }) => convertWallTs(wallTs, period) > maxTs)) {
+    throw new RingError('clock-reset', `steps rows must start by maxTs=${maxTs}`);
+  }
 }
 
 /** Returns the logs that failed. It rejects on an interruption, and with `clock-reset`. */
@@ -63,6 +81,7 @@ export async function syncHistory(
       signal,
     });
     if (logType === 'steps' && log.slots.length > 0) {
+      assertClockIsNotAhead(log.slots, checkpoint, getPlanTime(context));
       isClockVerified = true;
       onStepsRead(read.to, log.slots);
     }

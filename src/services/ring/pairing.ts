@@ -29,18 +29,21 @@ async function findInheritedPeriod(
   return { start, utcOffsetMin: previous.utcOffsetMin, timeZone: null, isConfirmed: true };
 }
 
-/** Whether today's steps rows agree with the clock that the ring is assumed to hold. */
-async function isClockPlausible(
+/** Whether the newest day with steps contradicts the clock that the ring is assumed to hold. */
+async function detectWrongClock(
   { client, platform: { clock } }: RingContext,
   inherited: ClockPeriod | null,
 ): Promise<boolean> {
-  const rows = await client.send(createStepsLogRequest(0));
   const now = clock.getNow();
   const utcOffsetMin = inherited?.utcOffsetMin ?? getUtcOffsetMin(now, clock.getTimeZone());
   const wallNow = now + utcOffsetMin * MS_PER_MINUTE;
-  return rows.every(
-    ({ wallTs }) => wallTs <= wallNow && getUtcDate(wallTs) === getUtcDate(wallNow),
-  );
+  for (let daysAgo = 0; daysAgo < RING_RETENTION_DAYS; daysAgo += 1) {
+    const rows = await client.send(createStepsLogRequest(daysAgo));
+    if (rows.length === 0) continue;
+    const expectedDate = getUtcDate(wallNow - daysAgo * MS_PER_DAY);
+    return rows.some(({ wallTs }) => wallTs > wallNow || getUtcDate(wallTs) !== expectedDate);
+  }
+  return false;
 }
 
 export async function createPairing(
@@ -52,7 +55,10 @@ export async function createPairing(
   await connection.connect(bleId, CONNECT_ATTEMPT_COUNT);
   const firmware = await connection.getLink().readFirmware();
   const inherited = await findInheritedPeriod(context, name);
-  const isBufferUsable = await isClockPlausible(context, inherited);
+  const isClockWrong = await detectWrongClock(context, inherited).catch((error) => {
+    platform.logError('check ring clock', error);
+    return false;
+  });
   // Only here is the clock set before the other logs are read: the reply states which of them exist.
   const { period, capabilities } = await maintenance.initializeClock();
   const batteryLevel = await client.send(createBatteryRequest());
@@ -72,13 +78,16 @@ export async function createPairing(
     lastSyncAt: null,
   });
   connection.enableReconnect(bleId);
-  if (!isBufferUsable) {
+  if (isClockWrong) {
     await applyImportChoice(context, false);
     if (inherited)
       await recordGap(context.store, 'clock-reset', { start: inherited.start, end: period.start });
   }
   await battery.record(batteryLevel);
-  await maintenance.verifySettingsIfDue();
+  // After a failure the settings stay due, so the first sync verifies them.
+  await maintenance
+    .verifySettingsIfDue()
+    .catch((error) => platform.logError('verify ring settings', error));
   await writeRingRecord(context, await loadCheckpoint(context));
 }
 

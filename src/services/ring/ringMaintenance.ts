@@ -2,8 +2,9 @@
 
 import { RING_RETENTION_DAYS, type RingCapabilities } from '../../domain/ring/ring';
 import type { ClockPeriod, ClockPeriods } from '../../domain/ring/ringClock';
+import type { RingLogType } from '../../domain/ring/ringLog';
 import { getUtcOffsetMin } from '../../domain/time/timeZone';
-import { MS_PER_DAY, MS_PER_MINUTE } from '../../domain/time/units';
+import { MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from '../../domain/time/units';
 import { enableMeasurements } from '../../ring/measurementSettings';
 import { createSetTimeRequest } from '../../ring/protocol/setTime';
 import type { RingContext } from './RingContext';
@@ -16,7 +17,7 @@ export type RingMaintenance = {
   /** The first set-time of a pairing. */
   initializeClock: () => Promise<{ period: ClockPeriod; capabilities: RingCapabilities }>;
   /** Sets the clock once per connection, once a day, and after an offset change. */
-  setClockIfDue: () => Promise<void>;
+  setClockIfDue: (failedLogTypes: readonly RingLogType[]) => Promise<void>;
   markClockDue: () => void;
   /** Drops the periods that lie in the future because the phone's clock went back. */
   resetFutureClockPeriods: () => Promise<void>;
@@ -42,7 +43,8 @@ export function createRingMaintenance(context: RingContext): RingMaintenance {
   let clockSetAt: number | null = null;
 
   function createLocalPeriod(): ClockPeriod {
-    const start = clock.getNow();
+    // A slot's sample can start here, and sample times are stored in whole seconds.
+    const start = Math.floor(clock.getNow() / MS_PER_SECOND) * MS_PER_SECOND;
     const timeZone = clock.getTimeZone();
     return { start, timeZone, utcOffsetMin: getUtcOffsetMin(start, timeZone), isConfirmed: true };
   }
@@ -54,6 +56,15 @@ export function createRingMaintenance(context: RingContext): RingMaintenance {
     );
     clockSetAt = now;
     return capabilities;
+  }
+
+  /**
+   * In the foreground the wearer is awake, so daylight saving never moves the clock during a sleep.
+   * Steps and sleeps must be imported first, or they would count as records of the new period.
+   */
+  function canChangeOffset(failedLogTypes: readonly RingLogType[]): boolean {
+    const hasUnreadRecords = failedLogTypes.includes('steps') || failedLogTypes.includes('sleep');
+    return appState.getState().isForeground && !hasUnreadRecords;
   }
 
   /** The period is stored as unconfirmed first, because the process or the link can end after the write. */
@@ -79,12 +90,11 @@ export function createRingMaintenance(context: RingContext): RingMaintenance {
       return { period, capabilities: await writeClock(period) };
     },
 
-    async setClockIfDue() {
+    async setClockIfDue(failedLogTypes) {
       const [current] = pairingStore.get().clockPeriods;
       const local = createLocalPeriod();
-      // In the foreground the wearer is awake, so daylight saving never moves the clock during a sleep.
       const shouldChangeOffset =
-        local.utcOffsetMin !== current.utcOffsetMin && appState.getState().isForeground;
+        local.utcOffsetMin !== current.utcOffsetMin && canChangeOffset(failedLogTypes);
       if (shouldChangeOffset || !current.isConfirmed) await changeOffset(local);
       else if (isDue(clockSetAt, MS_PER_DAY, local.start)) await writeClock(current);
     },

@@ -46,7 +46,7 @@ export function createSyncRunner(
     // The reset may also have switched the measurements off.
     await pairingStore.update({ settingsVerifiedAt: null });
     maintenance.markClockDue();
-    await maintenance.setClockIfDue();
+    await maintenance.setClockIfDue([]);
   }
 
   async function syncLogs(
@@ -82,7 +82,7 @@ export function createSyncRunner(
       );
       const failedLogTypes = await syncLogs(RING_LOG_TYPES, signal, setProgress);
       assertNotAborted(signal);
-      await runOptionalStep('set ring clock', maintenance.setClockIfDue);
+      await runOptionalStep('set ring clock', () => maintenance.setClockIfDue(failedLogTypes));
       await runOptionalStep('verify ring settings', maintenance.verifySettingsIfDue);
 
       const checkpoint = await loadCheckpoint(context);

@@ -1,6 +1,6 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../time/units';
 import { appendBatteryReading } from '../batteryLog';
-import { resolveRingLog } from '../resolveRingLog';
+import { getSecondPassValue, resolveRingLog } from '../resolveRingLog';
 
 const NOW = Date.parse('2027-01-08T12:00:00Z');
 
@@ -61,5 +61,19 @@ describe('resolveRingLog', () => {
     const sleeps = [{ ...bounds, stages: [{ stage: 'light', ...bounds }] }];
 
     expect(resolveRingLog({ slots: [], sleeps }, options).sleepRecords).toEqual([]);
+  });
+});
+
+describe('getSecondPassValue', () => {
+  it.each([
+    ['hr', 70, 60, 70],
+    ['hr', 60, 60, null],
+    ['hr', 60, null, null],
+    ['steps', 150, 100, 50],
+    ['steps', 40, 100, 40],
+    ['steps', 100, 100, null],
+    ['steps', 100, null, 100],
+  ])('maps %s value=%i and firstPassValue=%s to %s', (type, value, firstPassValue, expected) => {
+    expect(getSecondPassValue({ type, value }, firstPassValue)).toBe(expected);
   });
 });

@@ -19,6 +19,12 @@ it.each([
   expect(getUtcOffsetMin(Date.parse(instant), timeZone)).toBe(expected);
 });
 
+it("uses the device's offset for a zone name that Intl rejects", () => {
+  const date = new Date('2026-06-01T00:00:00Z');
+
+  expect(getUtcOffsetMin(date.getTime(), 'Region/Unknown') + date.getTimezoneOffset()).toBe(0);
+});
+
 it('returns the local minute of day', () => {
   expect(getMinuteOfDay(Date.parse('2026-01-02T01:30:00Z'), NEW_YORK)).toBe(1230);
 });

@@ -2,7 +2,7 @@ import { setImmediate as flushTasks } from 'node:timers/promises';
 import { PermissionsAndroid, Platform } from 'react-native';
 
 import { createNativeBleTransport } from '../bleTransport';
-import { BleError, fakeRadio } from './fakeBlePlx';
+import { BleError, BleManager, fakeRadio } from './fakeBlePlx';
 
 jest.mock('react-native-ble-plx', () => jest.requireActual('./fakeBlePlx'));
 jest.mock('expo-localization', () => ({}));
@@ -172,6 +172,41 @@ describe('connect', () => {
     fakeRadio.connectError = error;
 
     await expect(connectDevice()).rejects.toMatchObject({ code: expectedCode });
+  });
+});
+
+describe('a cancellation that never settles', () => {
+  beforeEach(() => {
+    jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
+    jest
+      .spyOn(BleManager.prototype, 'cancelDeviceConnection')
+      .mockReturnValue(new Promise(() => undefined));
+  });
+
+  afterEach(() => {
+    jest.restoreAllMocks();
+    jest.useRealTimers();
+  });
+
+  it('does not block the failure of a connection attempt', async () => {
+    const onError = jest.fn();
+    fakeRadio.connectError = new BleError(2);
+
+    connectDevice().catch(onError);
+    await jest.runAllTimersAsync();
+
+    expect(onError.mock.calls).toMatchObject([[{ code: 'connection-failed' }]]);
+  });
+
+  it('does not block a disconnect', async () => {
+    const onDisconnected = jest.fn();
+
+    void connectDevice()
+      .then((connection) => connection.disconnect())
+      .then(onDisconnected);
+    await jest.runAllTimersAsync();
+
+    expect(onDisconnected).toHaveBeenCalledTimes(1);
   });
 });
 

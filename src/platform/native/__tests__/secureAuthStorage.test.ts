@@ -60,6 +60,16 @@ it('keeps the previous session when a write is interrupted', async () => {
   expect(await storage.getItem(KEY)).toBe(SESSION);
 });
 
+it('replaces a session that cannot be read', async () => {
+  const storage = installApp();
+  await storage.setItem(KEY, SESSION);
+  for (const secureKey of mockKeychain.keys()) mockKeychain.set(secureKey, 'corrupt');
+
+  await storage.setItem(KEY, 'next');
+
+  expect(await storage.getItem(KEY)).toBe('next');
+});
+
 it('leaves no keychain item after removal', async () => {
   const storage = installApp();
   await storage.setItem(KEY, SESSION);

@@ -10,13 +10,22 @@ import { convertBleError, convertRejection } from './bleErrors';
 
 const PREFERRED_MTU = 247;
 const DISCOVERY_TIMEOUT_MS = 20_000;
+const DISCONNECT_TIMEOUT_MS = 5000;
 const CLIENT_CONFIGURATION_UUID = '00002902-0000-1000-8000-00805f9b34fb';
 
-/** It never rejects: the library reports an error if the link is already closed. */
+/**
+ * It never rejects. If the link is already closed, the library reports an error or, on iOS, can
+ * wait for a disconnect event that never arrives.
+ */
+async function closeLink(manager: BleManager, bleId: string): Promise<void> {
+  const closing = manager.cancelDeviceConnection(bleId);
+  await Promise.allSettled([applyTimeout(closing, nativeClock, DISCONNECT_TIMEOUT_MS)]);
+}
+
 async function cancelAttempt(manager: BleManager, bleId: string): Promise<void> {
   // On Android, `connectToDevice` makes this call first; an earlier cancellation would be lost.
   await Promise.allSettled([manager.isDeviceConnected(bleId)]);
-  await Promise.allSettled([manager.cancelDeviceConnection(bleId)]);
+  await closeLink(manager, bleId);
 }
 
 /** Rejects as soon as `signal` aborts. The operation itself is not cancelled. */
@@ -59,7 +68,7 @@ function wrapConnection(manager: BleManager, bleId: string, serviceUuids: string
   }
 
   async function disconnect(): Promise<void> {
-    if (isOpen) await Promise.allSettled([manager.cancelDeviceConnection(bleId)]);
+    if (isOpen) await closeLink(manager, bleId);
     handleClose();
   }
 

@@ -90,7 +90,7 @@ describe('midnight', () => {
 
   it('dates every reading correctly when midnight passes during the sync', async () => {
     const fixture = await createContinuousWearFixture({
-      now: '2027-01-08T23:59:30+01:00',
+      now: '2027-01-08T23:58:40+01:00',
       packetLatencyMs: 200,
     });
 
@@ -98,6 +98,21 @@ describe('midnight', () => {
     expect(
       await fixture.listSamples('stress', getDayRange('2027-01-08', 'Europe/Madrid')),
     ).toHaveLength(48);
+  });
+
+  it.each([
+    [-45_000, '2027-01-09T00:00:20+01:00'],
+    [45_000, '2027-01-08T23:59:40+01:00'],
+  ])('loses no reading with a clock drift of %i ms in a sync at %s', async (driftMs, time) => {
+    const fixture = await createContinuousWearFixture();
+    fixture.simulator.ring.setClockOffsetMs(MS_PER_HOUR + driftMs);
+    await fixture.advanceTo(time);
+
+    await fixture.sync();
+
+    expect(
+      await fixture.listSamples('hr', getDayRange('2027-01-08', 'Europe/Madrid')),
+    ).toHaveLength(288);
   });
 });
 
@@ -206,6 +221,44 @@ describe('travel', () => {
     ]);
   });
 
+  it.each(['America/New_York', 'Pacific/Honolulu'])(
+    'counts every step once after a flight to %s',
+    async (timeZone) => {
+      const fixture = await travelTo(await createContinuousWearFixture(), timeZone);
+
+      expect(sum(await fixture.listSamples('steps', TRIP), ({ value }) => value)).toBe(2880);
+    },
+  );
+
+  it.each([
+    ['first', '2027-01-08T20:00:00+01:00'],
+    ['second', '2027-01-08T20:00:00-10:00'],
+  ])('stores a nap of the %s pass of the repeated hours once', async (_pass, time) => {
+    const fixture = await createContinuousWearFixture();
+    const start = Date.parse(time);
+    fixture.simulator.wearer.setSleep({ start, stages: [['light', 37]] });
+
+    await travelTo(fixture, 'Pacific/Honolulu');
+
+    const sleeps = await fixture.listSleeps();
+    expect(sleeps.filter((sleep) => sleep.end - sleep.start === 37 * MS_PER_MINUTE)).toMatchObject([
+      { start },
+    ]);
+  });
+
+  it.each([
+    ['steps', '43'],
+    ['sleep', 'bc27'],
+  ])('keeps the offset while the %s log cannot be read', async (_logType, hexPrefix) => {
+    const fixture = await createSyncedFixture();
+    fixture.clock.setTimeZone('America/New_York');
+    fixture.interceptReplies(hexPrefix, () => []);
+
+    await fixture.sync();
+
+    expect(fixture.simulator.ring.getClockOffsetMs()).toBe(3_600_000);
+  });
+
   it('records the repeated hours as a gap westward', async () => {
     const fixture = await travelTo(await createContinuousWearFixture(), 'America/New_York');
 
@@ -256,6 +309,28 @@ describe('clock reset', () => {
     expect((await fixture.listSamples('hr')).at(-1).ts).toBe(
       Date.parse('2027-01-08T21:30:00+01:00'),
     );
+  });
+
+  it('detects a clock that runs hours ahead on the correct date', async () => {
+    const fixture = await createContinuousWearFixture();
+    await syncRepeatedly(fixture, MS_PER_DAY, 1);
+    fixture.simulator.ring.setClockOffsetMs(8 * MS_PER_HOUR);
+
+    await syncRepeatedly(fixture, 4 * MS_PER_HOUR, 1);
+
+    expect(await fixture.listGaps()).toMatchObject([
+      { cause: 'clock-reset', start: Date.parse('2027-01-09T09:30:00+01:00') },
+    ]);
+  });
+
+  it('ignores future rows that were logged before pairing set the clock back', async () => {
+    const fixture = await createRingFixture({ isFactoryNew: true });
+    await fixture.clock.advance(3 * MS_PER_HOUR);
+    await fixture.pairAndSync();
+
+    await syncRepeatedly(fixture, MS_PER_HOUR, 2);
+
+    expect(await fixture.listGaps()).toEqual([]);
   });
 
   it('does not take one stale steps reply for a reset', async () => {

@@ -119,6 +119,37 @@ describe('pairing', () => {
 
     expect(await fixture.listSamples('hr')).toEqual([]);
   });
+
+  it('detects a wrong clock from an earlier day when today has no steps', async () => {
+    const fixture = await createRingFixture();
+    fixture.simulator.ring.setClockOffsetMs(-2 * MS_PER_DAY);
+    await fixture.advanceTo('2027-01-09T18:02:00+01:00');
+    fixture.interceptReplies('4300', () => [createCommandPacket(0x43, 0xff)]);
+
+    await fixture.pairAndSync();
+
+    expect(await fixture.listSamples('hr')).toHaveLength(0);
+  });
+
+  it('pairs a ring that does not answer the steps request', async () => {
+    const fixture = await createRingFixture();
+    fixture.interceptReplies('43', () => []);
+
+    expect(await fixture.pairAndSync()).toMatchObject({ failedLogTypes: ['steps'] });
+  });
+
+  it('switches the measurements on after the link dropped during a setting write', async () => {
+    const fixture = await createRingFixture({ isFactoryNew: true });
+    fixture.interceptReplies('2c02', () => {
+      fixture.radio.setInterceptor(null);
+      fixture.radio.dropLink();
+      return [];
+    });
+
+    await fixture.pairAndSync();
+
+    expect(fixture.simulator.ring.getSettings().temperature).toBe(true);
+  });
 });
 
 describe('reconnecting', () => {

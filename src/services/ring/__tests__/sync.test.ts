@@ -46,20 +46,36 @@ describe('first sync', () => {
     expect(await fixture.pairAndSync()).toMatchObject({ status: 'completed' });
     expect(await fixture.listSamples('hr')).toEqual([]);
   });
-
-  it("requests today's temperature when the past-days reply omits it", async () => {
-    const fixture = await createRingFixture();
-    fixture.interceptReplies('bc2501003f4206', (replies) => replies.slice(0, -1));
-
-    await fixture.pairAndSync();
-
-    expect((await fixture.listSamples('temp')).at(-1).ts).toBe(
-      Date.parse('2027-01-08T09:30:00+01:00'),
-    );
-  });
 });
 
 describe('incremental sync', () => {
+  it.each([
+    ['omits it', (replies) => replies.slice(0, -1)],
+    ['is the no-data message', () => [createBulkPacket(0x25, [0, 30])]],
+  ])("requests today's temperature when the past-days reply %s", async (_name, getReplies) => {
+    const fixture = await createSyncedFixture();
+    await fixture.advanceTo('2027-01-09T05:00:00+01:00');
+    fixture.interceptReplies('bc2501003f4206', getReplies);
+
+    await fixture.sync();
+
+    expect((await fixture.listSamples('temp')).at(-1).ts).toBe(
+      Date.parse('2027-01-09T05:00:00+01:00'),
+    );
+  });
+
+  it.each([
+    ['sleep', 'bc27', 'bc270200c3d00601'],
+    ['temperature', 'bc25', 'bc2501003f4206'],
+  ])("reads yesterday's %s with the six-day request", async (_name, hexPrefix, expectedWrite) => {
+    const fixture = await createSyncedFixture();
+    await fixture.clock.advance(MS_PER_DAY);
+
+    await fixture.sync();
+
+    expect(fixture.listWrites(hexPrefix)).toEqual([expectedWrite]);
+  });
+
   it('takes 8 writes an hour later', async () => {
     const fixture = await createSyncedFixture();
     await fixture.clock.advance(MS_PER_HOUR);
@@ -238,8 +254,8 @@ describe('failures', () => {
 
     expect(await fixture.sync()).toMatchObject({ status: 'completed' });
     expect(fixture.listWrites('bc27').map((hex) => hex.slice(12))).toEqual([
-      '0101',
-      '0101',
+      '0601',
+      '0601',
       'ff01',
       'ff',
     ]);
