@@ -32,12 +32,18 @@ function measureOverflow(page: Page): Promise<number> {
   });
 }
 
-export async function captureScreen(page: Page, name: string): Promise<void> {
+/** `waitForContent` runs after each change of language, for text that the server writes. */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  waitForContent?: (page: Page) => Promise<void>,
+): Promise<void> {
   for (const locale of LOCALES) {
     for (const { width, height } of [LARGE_PHONE, SMALL_PHONE]) {
       const variant = `${locale}-${width}`;
       if (selectedVariants && !selectedVariants.includes(variant)) continue;
       await setLocale(page, locale);
+      await waitForContent?.(page);
       await resizeViewport(page, width, height);
       await resizeViewport(
         page,
