@@ -1,8 +1,10 @@
 import { test, type Page } from '@playwright/test';
 
+import { MS_PER_DAY } from '../../src/domain/time/units';
 import { pairRing, signInNewUser, signInWearer } from './accounts';
 import { openApp } from './appDriver';
 import { captureScreen } from './captureScreen';
+import { startStalledSync } from './stalledSync';
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
@@ -82,4 +84,62 @@ test('storage off', async ({ page }) => {
   await pairRing(page);
   await openSleepTab(page, 'Your nights, stage by stage');
   await captureScreen(page, 'sleep-storage-off');
+});
+
+test('a night that is not synced, then synced without a breathing rate', async ({ page }) => {
+  await openApp(page);
+  await signInWearer(page, { dayCount: 2 });
+  await page.evaluate(async (durationMs) => {
+    dawnring.controls.simulator.radio.setInRange(false);
+    await dawnring.controls.clock.advance(durationMs);
+  }, MS_PER_DAY);
+  await openSleepTab(page, 'Your sleep hasn’t synced yet');
+  await captureScreen(page, 'sleep-not-synced');
+
+  await page.evaluate(async () => {
+    const { radio } = dawnring.controls.simulator;
+    radio.setInRange(true);
+    await (await dawnring.services.resolveSession())?.ring.sync();
+  });
+  await waitForText(page, 'While you slept');
+  await captureScreen(page, 'sleep-no-breathing-rate');
+});
+
+test('the first sync', async ({ page }) => {
+  await openApp(page);
+  await signInNewUser(page);
+  await startStalledSync(page);
+  await openSleepTab(page, 'Reading your ring…');
+  await captureScreen(page, 'sleep-syncing');
+});
+
+test('loading from a slow disk', async ({ page }) => {
+  await openApp(page);
+  await signInWearer(page, { dayCount: 2 });
+  await page.evaluate(async () => {
+    const services = await dawnring.services.resolveSession();
+    if (services) services.samples.list = () => new Promise(() => undefined);
+  });
+  await openSleepTab(page, '—');
+  await captureScreen(page, 'sleep-loading');
+});
+
+test('a night whose samples are pruned, offline and online', async ({ page }) => {
+  await openApp(page);
+  await signInWearer(page, { dayCount: 3 });
+  await page.evaluate(async (durationMs) => {
+    const { controls, navigation } = dawnring;
+    const services = await dawnring.services.resolveSession();
+    await services?.ring.unpair();
+    await controls.clock.advance(durationMs);
+    await services?.accountSync.syncDueChanges();
+    controls.setOnline(false);
+    navigation.navigate('Tabs', { screen: 'Sleep', params: { date: '2027-01-07' } });
+  }, 95 * MS_PER_DAY);
+  await waitForText(page, 'Go online to download these readings');
+  await captureScreen(page, 'sleep-pruned-offline');
+
+  await page.evaluate(() => dawnring.controls.setOnline(true));
+  await page.getByRole('img', { name: /^Blood oxygen chart. Lowest/ }).waitFor();
+  await captureScreen(page, 'sleep-pruned-downloaded');
 });

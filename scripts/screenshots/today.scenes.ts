@@ -4,6 +4,7 @@ import { MS_PER_DAY } from '../../src/domain/time/units';
 import { pairRing, signInNewUser, signInWearer } from './accounts';
 import { openApp } from './appDriver';
 import { captureScreen } from './captureScreen';
+import { startStalledSync } from './stalledSync';
 
 function pressButton(page: Page, name: RegExp): Promise<void> {
   return page.getByRole('button', { name }).click();
@@ -52,14 +53,7 @@ test('today during the first sync', async ({ page }) => {
   await signInNewUser(page);
   await captureScreen(page, 'today-no-ring');
 
-  await page.evaluate(async () => {
-    const { simulator } = dawnring.controls;
-    // Unanswered bulk requests keep the sync running.
-    simulator.radio.setInterceptor(({ channel }, replies) => (channel === 'bulk' ? [] : replies));
-    const services = await dawnring.services.resolveSession();
-    await services?.ring.pair(simulator);
-    void services?.ring.answerImportChoice(true);
-  });
+  await startStalledSync(page);
   await page.getByText('Reading your ring').waitFor();
   await captureScreen(page, 'today-syncing');
 });

@@ -31,6 +31,6 @@ it('shows the score that the formula gives for the displayed components', async 
     0.1 * getComponentPoints('Time to fall asleep') +
     0.1 * getComponentPoints('Restfulness');
 
-  expect(Math.round(score)).toBe(78);
-  expect(screen.getByRole('button', { name: '78 Sleep score' })).toBeOnTheScreen();
+  expect(Math.round(score)).toBe(86);
+  expect(screen.getByRole('button', { name: '86 Sleep score' })).toBeOnTheScreen();
 });

@@ -81,5 +81,5 @@ it('restores a deleted sleep', async () => {
 
   await pressControl('Undo');
 
-  expect(await screen.findByRole('button', { name: '78 Sleep score' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: '86 Sleep score' })).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { mergeSleepRecords } from '../../src/domain/sleep/mergeSleepRecords';
 import { resolveSleeps } from '../../src/domain/sleep/resolveSleeps';
 import { MS_PER_MINUTE } from '../../src/domain/time/units';
 
-/** 420 minutes: 230 light, 80 deep, 100 REM and 10 awake. Its score is 78. */
+/** 420 minutes: 230 light, 80 deep, 100 REM and 10 awake. Its score is 86. */
 export const SEVEN_HOUR_STAGES = [
   ['light', 60],
   ['deep', 80],

@@ -34,11 +34,11 @@ function createCurve(zeroPointsInput: number, fullPointsInput: number): (input: 
 
 const CURVES = {
   duration: createCurve(0, 480),
-  efficiency: createCurve(60, 100),
-  deep: createCurve(0, 100),
-  rem: createCurve(0, 150),
+  efficiency: createCurve(50, 100),
+  deep: createCurve(0, 90),
+  rem: createCurve(30, 120),
   latency: createCurve(60, 20),
-  restfulness: createCurve(60, 480),
+  restfulness: createCurve(30, 240),
 };
 
 /** The rounded weighted mean of the components that are present. */
@@ -50,13 +50,14 @@ export function calculateScore(components: Partial<ScoreComponents>): number {
 
 /** When `latencyMin` is null, that component is the weighted mean of the other five. */
 export function calculateScoreComponents(statistics: SleepStatistics): ScoreComponents {
-  const { asleepMin, efficiencyPct, stageMin, latencyMin, longestStretchMin } = statistics;
+  const { asleepMin, efficiencyPct, stageMin, latencyMin, longAwakeningCount } = statistics;
+  const meanStretchMin = asleepMin / (longAwakeningCount + 1);
   const components = {
     duration: CURVES.duration(asleepMin),
     efficiency: CURVES.efficiency(efficiencyPct),
     deep: CURVES.deep(stageMin.deep),
     rem: CURVES.rem(stageMin.rem),
-    restfulness: CURVES.restfulness(longestStretchMin),
+    restfulness: CURVES.restfulness(meanStretchMin),
   };
   const latency = latencyMin === null ? calculateScore(components) : CURVES.latency(latencyMin);
   return { ...components, latency };

@@ -1,6 +1,6 @@
 /** @file The standard statistics of a hypnogram. */
 
-import { sum } from 'd3-array';
+import { pairs, sum } from 'd3-array';
 
 import type { TimeRange } from '../time/timeZone';
 import { MS_PER_MINUTE } from '../time/units';
@@ -19,6 +19,7 @@ export type SleepStatistics = {
   /** Wake after sleep onset: time awake between the first and the last sleep segment. */
   wasoMin: number;
   awakeningCount: number;
+  /** Interruptions of at least 5 minutes, including a gap between two merged records. */
   longAwakeningCount: number;
   /** The longest time asleep without an awakening or a gap. */
   longestStretchMin: number;
@@ -37,6 +38,12 @@ export function listAwakenings(stages: readonly StageSegment[]): StageSegment[] 
   return stages
     .slice(stages.findIndex(isAsleep), stages.findLastIndex(isAsleep))
     .filter((segment) => !isAsleep(segment));
+}
+
+function countLongAwakenings(stages: readonly StageSegment[]): number {
+  return pairs(stages.filter(isAsleep))
+    .map(([previous, next]) => getDurationMin({ start: previous.end, end: next.start }))
+    .filter((interruptionMin) => interruptionMin >= MIN_LONG_AWAKENING_MIN).length;
 }
 
 function getLongestStretchMin(stages: readonly StageSegment[]): number {
@@ -72,7 +79,7 @@ export function getSleepStatistics(stages: readonly StageSegment[]): SleepStatis
     latencyMin: onsetIndex > 0 ? sum(stages.slice(0, onsetIndex), getDurationMin) : null,
     wasoMin: sum(awakeningsMin),
     awakeningCount: awakeningsMin.length,
-    longAwakeningCount: awakeningsMin.filter((min) => min >= MIN_LONG_AWAKENING_MIN).length,
+    longAwakeningCount: countLongAwakenings(stages),
     longestStretchMin: getLongestStretchMin(stages),
   };
 }

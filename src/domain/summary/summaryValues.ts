@@ -4,11 +4,7 @@ import { getBaseline } from '../baseline/baseline';
 import type { Sample } from '../samples/sample';
 import type { ScoredSleep } from '../sleep/resolveSleeps';
 import { getSleepStatistics } from '../sleep/sleepStatistics';
-import {
-  calculateSummaryVitals,
-  hasOvernightSamples,
-  type OvernightSamples,
-} from '../sleep/sleepVitals';
+import { calculateSummaryVitals, type OvernightSamples } from '../sleep/sleepVitals';
 import { getUtcMidnight, type LocalDate } from '../time/localDate';
 import type { TimeRange } from '../time/timeZone';
 import { MS_PER_MINUTE } from '../time/units';
@@ -49,16 +45,16 @@ export function calculateDaytimeValues(
   };
 }
 
-/** Omits the vitals when the phone holds no sample of `mainSleep`, so that stored ones are kept. */
+/** Omits the vitals when `samples` is null, so that stored ones are kept. */
 export function calculateSleepValues(
-  samples: OvernightSamples,
+  samples: OvernightSamples | null,
   mainSleep: ScoredSleep | undefined,
 ): Partial<DailySummary> {
   if (!mainSleep) return NO_SLEEP_VALUES;
   return {
     sleepScore: mainSleep.score,
     asleepMin: getSleepStatistics(mainSleep.stages).asleepMin,
-    ...(hasOvernightSamples(samples, mainSleep) && calculateSummaryVitals(samples, mainSleep)),
+    ...(samples && calculateSummaryVitals(samples, mainSleep)),
   };
 }
 

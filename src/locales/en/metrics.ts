@@ -23,7 +23,12 @@ export const metrics = {
   learningRange: 'Learning your usual range',
   chartSummary: '{{name}} chart. Lowest {{lowest}}, highest {{highest}}, latest {{latest}}.',
   emptyChartSummary: '{{name}} chart. No readings.',
+  download: {
+    downloading: 'Downloading from your account…',
+    offline: 'Go online to download these readings',
+  },
   gapCauses: {
+    'not-downloaded': 'Not downloaded yet',
     charging: 'Charging',
     'no-readings': 'No readings',
     'not-stored': 'Earlier readings not kept',
@@ -44,7 +49,7 @@ export const metrics = {
     name: 'Sleep score',
     meaning: 'How long and how well you slept, from 0 to 100.',
     source:
-      'Duration makes up 35%. Efficiency, deep sleep and REM sleep make up 15% each. Time to fall asleep and restfulness (your longest stretch without waking) make up 10% each. Sleep under three hours is a nap and has no score.',
+      'It is the weighted average of six parts. Full marks take 8 hours asleep, no time awake, 90 minutes of deep sleep, 2 hours of REM sleep, falling asleep within 20 minutes, and sleeping an average of 4 hours between wake-ups of 5 minutes or more. Sleep under three hours is a nap and has no score.',
     limits:
       'The score relies on the ring’s estimate of your sleep stages. The ring rarely reports how long you took to fall asleep; that part then takes the weighted average of the other five.',
   },

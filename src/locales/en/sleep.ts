@@ -51,7 +51,9 @@ export const sleep = {
     title: 'What made your score',
     weight: '{{weight}} of score',
     summary: '{{name}}: {{measurement}}, {{points}} out of 100, {{weight}} of score',
-    stretch: '{{duration}} without a break',
+    longAwakenings_zero: 'No long wake-ups',
+    longAwakenings_one: '{{count}} long wake-up',
+    longAwakenings_other: '{{count}} long wake-ups',
     duration: 'Duration',
     efficiency: 'Efficiency',
     deep: 'Deep sleep',
@@ -61,6 +63,7 @@ export const sleep = {
     latencyNote: 'A part that wasn’t measured takes the weighted average of the others.',
   },
   vitals: 'While you slept',
+  breathing: { title: 'Breathing rate', note: 'Estimated from your pulse.' },
   empty: {
     title: 'Wear your ring tonight',
     message: 'Your sleep stages, score and overnight heart rate will be here in the morning.',

@@ -25,7 +25,12 @@ export const metrics: typeof english = {
   learningRange: 'Aprendiendo tu rango habitual',
   chartSummary: 'Gráfico: {{name}}. Mínimo {{lowest}}, máximo {{highest}}, último {{latest}}.',
   emptyChartSummary: 'Gráfico: {{name}}. Sin lecturas.',
+  download: {
+    downloading: 'Descargando de tu cuenta…',
+    offline: 'Conéctate para descargar estas lecturas',
+  },
   gapCauses: {
+    'not-downloaded': 'Aún sin descargar',
     charging: 'En carga',
     'no-readings': 'Sin lecturas',
     'not-stored': 'Lecturas anteriores no guardadas',
@@ -46,7 +51,7 @@ export const metrics: typeof english = {
     name: 'Puntuación de sueño',
     meaning: 'Cuánto y cómo dormiste, de 0 a 100.',
     source:
-      'La duración cuenta un 35 %. La eficiencia, el sueño profundo y el sueño REM, un 15 % cada uno. El tiempo en dormirte y la continuidad (tu tramo más largo sin despertar), un 10 % cada uno. Menos de tres horas es una siesta y no se puntúa.',
+      'Es la media ponderada de seis partes. El máximo se logra con 8 horas de sueño, nada de tiempo en vela, 90 minutos de sueño profundo, 2 horas de sueño REM, dormirte en 20 minutos y una media de 4 horas entre despertares de 5 minutos o más. Menos de tres horas es una siesta y no se puntúa.',
     limits:
       'La puntuación depende de las fases que estima el anillo. El anillo rara vez indica cuánto tardaste en dormirte; esa parte toma entonces la media ponderada de las otras cinco.',
   },

@@ -54,7 +54,9 @@ export const sleep: typeof english = {
     title: 'Tu puntuación en detalle',
     weight: '{{weight}} del total',
     summary: '{{name}}: {{measurement}}, {{points}} de 100, {{weight}} del total',
-    stretch: '{{duration}} sin despertar',
+    longAwakenings_zero: 'Sin despertares largos',
+    longAwakenings_one: '{{count}} despertar largo',
+    longAwakenings_other: '{{count}} despertares largos',
     duration: 'Duración',
     efficiency: 'Eficiencia',
     deep: 'Sueño profundo',
@@ -64,6 +66,7 @@ export const sleep: typeof english = {
     latencyNote: 'Lo que no se midió toma la media ponderada del resto.',
   },
   vitals: 'Mientras dormías',
+  breathing: { title: 'Respiración', note: 'Estimada a partir de tu pulso.' },
   empty: {
     title: 'Ponte el anillo esta noche',
     message: 'Por la mañana verás aquí tus fases del sueño, tu puntuación y tu pulso nocturno.',

@@ -55,7 +55,7 @@ export const today: typeof english = {
     belowUsual: '{{difference}} menos de lo habitual',
     sameAsUsual: 'Igual que de costumbre',
     versusBaseline: '{{percent}}\u00a0% frente a tu base de 14 días',
-    usualRange: 'Rango: {{low}} a {{high}}',
+    usualRange: 'Rango: {{low}}\u00a0a\u00a0{{high}}',
     noReading: 'Aún sin lectura',
     stressLevels: { relaxed: 'En calma', moderate: 'Medio', high: 'Alto' },
   },

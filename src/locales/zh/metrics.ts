@@ -25,7 +25,9 @@ export const metrics: typeof english = {
   learningRange: '正在了解你的平时范围',
   chartSummary: '{{name}}图表。最低 {{lowest}}，最高 {{highest}}，最新 {{latest}}。',
   emptyChartSummary: '{{name}}图表。暂无读数。',
+  download: { downloading: '正在从你的账户下载…', offline: '联网后即可下载这些数据' },
   gapCauses: {
+    'not-downloaded': '尚未下载',
     charging: '充电中',
     'no-readings': '没有读数',
     'not-stored': '此前的读数未保存',
@@ -45,7 +47,7 @@ export const metrics: typeof english = {
     name: '睡眠得分',
     meaning: '你睡了多久、睡得多好，范围 0 到 100。',
     source:
-      '时长占 35%，效率、深睡和快速眼动睡眠各占 15%，入睡用时和安稳度（最长的连续睡眠）各占 10%。不足三小时算作小睡，不计分。',
+      '得分是六个项目的加权平均值。各项的满分标准是：睡足 8 小时、没有清醒时间、深睡 90 分钟、快速眼动睡眠 2 小时、20 分钟内入睡，以及平均连续睡 4 小时（醒来满 5 分钟才算中断）。不足三小时算作小睡，不计分。',
     limits: '得分依赖戒指对睡眠阶段的估算。戒指很少报告入睡用时，此时该项取其余五项的加权平均值。',
   },
   sleepStages: {

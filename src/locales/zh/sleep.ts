@@ -39,7 +39,9 @@ export const sleep: typeof english = {
     title: '得分构成',
     weight: '占 {{weight}}',
     summary: '{{name}}：{{measurement}}，{{points}} 分（满分 100），占 {{weight}}',
-    stretch: '连续睡眠{{duration}}',
+    longAwakenings_zero: '没有长时间醒来',
+    longAwakenings_one: '长时间醒来 {{count}} 次',
+    longAwakenings_other: '长时间醒来 {{count}} 次',
     duration: '时长',
     efficiency: '效率',
     deep: '深睡',
@@ -49,6 +51,7 @@ export const sleep: typeof english = {
     latencyNote: '未测量的项目取其余各项的加权平均值。',
   },
   vitals: '睡眠期间',
+  breathing: { title: '呼吸频率', note: '根据脉搏估算。' },
   empty: {
     title: '今晚请戴上戒指',
     message: '明早你就能在这里看到睡眠阶段、得分和夜间心率。',

@@ -10,6 +10,7 @@ import { BASELINE_DAY_COUNT } from '../../domain/baseline/baseline';
 import { SAMPLE_TYPES } from '../../domain/samples/sample';
 import { listMainSleeps, resolveSleeps, type Sleep } from '../../domain/sleep/resolveSleeps';
 import { hasOverlap } from '../../domain/sleep/sleepRecord';
+import type { SleepSession } from '../../domain/sleep/sleepSession';
 import {
   calculateSessionVitals,
   hasOvernightSamples,
@@ -46,19 +47,18 @@ export type HistoryContext = Pick<UserContext, 'platform' | 'store' | 'samples'>
  * Limits what is recomputed. Values outside it are kept, because a new phone downloads summaries
  * before their samples, and old samples are pruned.
  */
-type Change =
-  | { kind: 'correction' }
-  | { kind: 'import'; sampleRange: TimeRange | null; sleepRanges: readonly TimeRange[] };
+type Change = {
+  kind: 'import' | 'correction';
+  sampleRange: TimeRange | null;
+  sleepRanges: readonly TimeRange[];
+};
 
 export function widenDateRange({ from, to }: DateRange, dayCount: number): DateRange {
   return { from: addDays(from, -dayCount), to: addDays(to, dayCount) };
 }
 
-function affectsSleep(change: Change, sleep: TimeRange): boolean {
-  return (
-    change.kind === 'correction' ||
-    [change.sampleRange, ...change.sleepRanges].some((range) => range && hasOverlap(range, sleep))
-  );
+function affectsSleep({ sampleRange, sleepRanges }: Change, sleep: TimeRange): boolean {
+  return [sampleRange, ...sleepRanges].some((range) => range && hasOverlap(range, sleep));
 }
 
 function affectsDaytime(change: Change, calendar: SummaryCalendar, date: LocalDate): boolean {
@@ -70,26 +70,30 @@ function affectsDaytime(change: Change, calendar: SummaryCalendar, date: LocalDa
   );
 }
 
-/** Returns the sleeps of `dates`. */
-async function updateSessionVitals(
-  store: LocalStore,
-  dates: DateRange,
+/** Checks the recorded range too, so that a correction that excludes every sample clears the vitals. */
+function hasLocalSamples(
   samples: OvernightSamples,
-  change: Change,
-): Promise<Sleep[]> {
-  const { sessions, corrections } = await readStoredSleeps(store, dates);
-  const sleeps = resolveSleeps(sessions, corrections).filter(
-    ({ date }) => date >= dates.from && date <= dates.to,
-  );
+  sleep: Sleep,
+  sessions: readonly SleepSession[],
+): boolean {
+  const recordedRanges = sessions.filter(({ id }) => id === sleep.id);
+  return [sleep, ...recordedRanges].some((range) => hasOvernightSamples(samples, range));
+}
+
+async function writeSessionVitals(
+  store: LocalStore,
+  sessions: readonly SleepSession[],
+  sleeps: readonly Sleep[],
+  samples: OvernightSamples,
+): Promise<void> {
   const sleepsById = index(sleeps, ({ id }) => id);
   const changedSessions = sessions.flatMap((session) => {
     const sleep = sleepsById.get(session.id);
-    if (!sleep || !affectsSleep(change, sleep) || !hasOvernightSamples(samples, sleep)) return [];
+    if (!sleep) return [];
     const updated = { ...session, ...calculateSessionVitals(samples, sleep) };
     return isEqual(updated, session) ? [] : updated;
   });
   await store.getRepository(sleepSessionCollection).put(changedSessions);
-  return sleeps;
 }
 
 /** Also updates `tempDevC` of the later days whose baseline includes one of `dates`. */
@@ -135,7 +139,15 @@ export async function updateDerivedRecords(
     'ring',
   );
 
-  const sleeps = await updateSessionVitals(store, dates, samples, change);
+  const { sessions, corrections } = await readStoredSleeps(store, dates);
+  const sleeps = resolveSleeps(sessions, corrections).filter(
+    ({ date }) => date >= dates.from && date <= dates.to,
+  );
+  // The other sleeps keep their stored vitals.
+  const sampledSleeps = sleeps.filter((sleep) => hasLocalSamples(samples, sleep, sessions));
+  const affectedSleeps = sampledSleeps.filter((sleep) => affectsSleep(change, sleep));
+  await writeSessionVitals(store, sessions, affectedSleeps, samples);
+
   const mainSleepsByDate = index(listMainSleeps(sleeps), ({ date }) => date);
   const summaries = listDates(dates).map((date) => {
     const day = getSummaryDayRange(calendar, date);
@@ -143,9 +155,10 @@ export async function updateDerivedRecords(
     const mainSleep = mainSleepsByDate.get(date);
     const isSleepCurrent =
       mainSleep?.score === summary.sleepScore && !affectsSleep(change, mainSleep);
+    const sleepSamples = mainSleep && sampledSleeps.includes(mainSleep) ? samples : null;
     return {
       ...summary,
-      ...(!isSleepCurrent && calculateSleepValues(samples, mainSleep)),
+      ...(!isSleepCurrent && calculateSleepValues(sleepSamples, mainSleep)),
       ...(affectsDaytime(change, calendar, date) && calculateDaytimeValues(samples, day)),
     };
   });

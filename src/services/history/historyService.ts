@@ -2,11 +2,10 @@
 
 import { Mutex } from 'async-mutex';
 import { extent } from 'd3-array';
-import { z } from 'zod';
 
+import { sampleCollection } from '../../data/collections/samples';
 import { sleepCorrectionCollection } from '../../data/collections/sleepCorrections';
 import { sleepSessionCollection } from '../../data/collections/sleepSessions';
-import type { ValueDefinition } from '../../data/store/collection';
 import type { Sample } from '../../domain/samples/sample';
 import { mergeSleepRecords } from '../../domain/sleep/mergeSleepRecords';
 import {
@@ -15,11 +14,13 @@ import {
   type SleepChange,
 } from '../../domain/sleep/sleepCorrection';
 import type { SleepRecord } from '../../domain/sleep/sleepSession';
-import { getUtcDate, localDateSchema, type DateRange } from '../../domain/time/localDate';
+import { getUtcDate, type DateRange } from '../../domain/time/localDate';
 import type { TimeRange } from '../../domain/time/timeZone';
+import type { Unsubscribe } from '../../types/subscription';
 import { readStoredSleeps } from '../sleep/sleepReader';
 import type { Lifecycle } from '../UserContext';
 import { updateDerivedRecords, widenDateRange, type HistoryContext } from './derivedRecords';
+import { markWakeDateOutdated, recomputeOutdatedWakeDates } from './outdatedWakeDates';
 
 export type RingHistory = { samples: readonly Sample[]; sleepRecords: readonly SleepRecord[] };
 
@@ -30,13 +31,6 @@ export type HistoryService = Lifecycle & {
   deleteSleep: (sessionId: string) => Promise<void>;
   /** Reverts `correctSleep` and `deleteSleep`. */
   restoreSleep: (sessionId: string) => Promise<void>;
-};
-
-/** Set while a correction's derived records are outdated, because nothing repeats a correction. */
-const outdatedDatesValue: ValueDefinition<DateRange> = {
-  name: 'outdatedSleepDates',
-  schema: z.object({ from: localDateSchema, to: localDateSchema }),
-  requiresConsent: true,
 };
 
 function getSampleRange(samples: readonly Sample[]): TimeRange | null {
@@ -54,8 +48,8 @@ function getAffectedDates(ranges: TimeRange[]): DateRange | null {
 export function createHistoryService(context: HistoryContext): HistoryService {
   const { platform, store } = context;
   const sessionRepository = store.getRepository(sleepSessionCollection);
-  const outdatedDates = store.getValue(outdatedDatesValue);
   const mutex = new Mutex();
+  let unsubscribe: Unsubscribe | undefined;
 
   async function importHistory({ samples, sleepRecords }: RingHistory): Promise<void> {
     const sampleRange = getSampleRange(samples);
@@ -76,11 +70,10 @@ export function createHistoryService(context: HistoryContext): HistoryService {
     });
   }
 
-  async function updateOutdatedDates(): Promise<void> {
-    const dates = await outdatedDates.read();
-    if (!dates) return;
-    await updateDerivedRecords(context, dates, { kind: 'correction' });
-    await outdatedDates.remove();
+  function queueRecomputation(): Promise<void> {
+    return mutex
+      .runExclusive(() => recomputeOutdatedWakeDates(context))
+      .catch((error: unknown) => platform.logError('update sleep summaries', error));
   }
 
   /** Replaces every correction of the session, including those of a session that it absorbed. */
@@ -90,8 +83,7 @@ export function createHistoryService(context: HistoryContext): HistoryService {
     const dates = widenDateRange({ from: session.date, to: session.date }, 1);
     const { corrections } = await readStoredSleeps(store, dates);
 
-    await updateOutdatedDates();
-    await outdatedDates.write(dates);
+    await markWakeDateOutdated(store, session.date);
     await store.getRepository(sleepCorrectionCollection).put([
       ...listActiveCorrections(session, corrections)
         .filter(({ id }) => id !== sessionId)
@@ -105,17 +97,26 @@ export function createHistoryService(context: HistoryContext): HistoryService {
         isFalseSleep: change.isFalseSleep,
       },
     ]);
-    await updateOutdatedDates();
+    await recomputeOutdatedWakeDates(context);
   }
 
   const changeSleep = (sessionId: string, change: Partial<SleepChange>): Promise<void> =>
     mutex.runExclusive(() => writeCorrection(sessionId, { ...NO_SLEEP_CHANGE, ...change }));
 
   return {
-    start: () =>
-      mutex
-        .runExclusive(updateOutdatedDates)
-        .catch((error: unknown) => platform.logError('update sleep summaries', error)),
+    start() {
+      // The samples of a corrected night may be downloaded after the correction.
+      unsubscribe = store.onChange((name) => {
+        if (name === sampleCollection.name) void queueRecomputation();
+      });
+      return queueRecomputation();
+    },
+
+    dispose() {
+      unsubscribe?.();
+      return mutex.waitForUnlock();
+    },
+
     importRingHistory: (history) => mutex.runExclusive(() => importHistory(history)),
     correctSleep: (sessionId, { start, end }) => changeSleep(sessionId, { start, end }),
     deleteSleep: (sessionId) => changeSleep(sessionId, { isFalseSleep: true }),

@@ -10,8 +10,8 @@ import { colors } from '../../../config/tokens';
 import { useFormatter } from '../../hooks/useFormatter';
 import { ChartFrame } from './ChartFrame';
 import {
+  getBoundingTicks,
   getValueDomain,
-  getValueTicks,
   type AxisTick,
   type ChartGap,
   type ChartPoint,
@@ -20,7 +20,7 @@ import {
 import { LineSeries, type SeriesProps } from './LineSeries';
 import type { ChartSelection } from './Scrubber';
 
-const VERTICAL_PADDING = 12;
+const VERTICAL_PADDING = 8;
 /** Within this fraction of the width, a point is selected in preference to the gap beside it. */
 const POINT_SNAP_FRACTION = 0.015;
 
@@ -53,9 +53,9 @@ export function LineChart({
   const { formatNumber } = useFormatter();
   const { points, band, color } = series;
   const getFraction = scaleLinear([xRange.start, xRange.end], [0, 1]);
-  const valueDomain = getValueDomain(points, { minYSpan, maxY }, band);
-  const scaleY = scaleLinear(valueDomain, [height - VERTICAL_PADDING, VERTICAL_PADDING]);
-  const tickValues = points.length > 0 ? getValueTicks(valueDomain) : [];
+  const [low, middle, high] = getBoundingTicks(getValueDomain(points, { minYSpan, maxY }, band));
+  const scaleY = scaleLinear([low, high], [height - VERTICAL_PADDING, VERTICAL_PADDING]);
+  const tickValues = points.length > 0 ? [low, middle, high] : [];
   const fractionDigits = tickValues.every(Number.isInteger) ? 0 : 1;
   const yTicks = tickValues.map((value) => ({
     y: scaleY(value),

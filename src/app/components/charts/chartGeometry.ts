@@ -1,6 +1,6 @@
 /** @file Scale domains, gaps and label positions of charts. */
 
-import { extent, ticks } from 'd3-array';
+import { extent, ticks, tickStep } from 'd3-array';
 
 export type ChartPoint = { x: number; y: number };
 export type ValueBand = { low: number; high: number };
@@ -22,6 +22,8 @@ export type PositionedLabel = { label: string; left: number; width: number };
 
 const LABEL_SPACING = 4;
 const MAX_Y_TICK_COUNT = 4;
+/** An axis is rounded outward to about an eighth of its span, so that the series fills most of it. */
+const ROUNDING_STEP_COUNT = 8;
 
 /** Splits `points`, which must be in x order, wherever neighbours are more than `maxGap` apart. */
 export function splitAtGaps(points: readonly ChartPoint[], maxGap: number): ChartPoint[][] {
@@ -54,6 +56,19 @@ export function getValueDomain(
 export function getValueTicks([low, high]: [number, number]): number[] {
   const values = ticks(low, high, MAX_Y_TICK_COUNT);
   return values.length <= MAX_Y_TICK_COUNT ? values : values.filter((_, index) => index % 2 === 0);
+}
+
+/** The round, evenly spaced bottom, middle and top of an axis that covers `domain`. */
+export function getBoundingTicks([low, high]: [number, number]): [number, number, number] {
+  const step = tickStep(low, high, ROUNDING_STEP_COUNT);
+  let lowIndex = Math.floor(low / step);
+  let highIndex = Math.ceil(high / step);
+  // The middle needs an even step count. Extending the odd end never passes 0 or 100.
+  if ((highIndex - lowIndex) % 2 !== 0) {
+    if (lowIndex % 2 === 0) highIndex += 1;
+    else lowIndex -= 1;
+  }
+  return [lowIndex * step, ((lowIndex + highIndex) / 2) * step, highIndex * step];
 }
 
 /** At the caption size; a CJK character is about twice as wide as a Latin one. */

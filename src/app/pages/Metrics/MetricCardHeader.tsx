@@ -18,19 +18,21 @@ import { METRIC_STYLES, type Metric } from './metricStyles';
 
 type Props = {
   metric: Metric;
+  /** Defaults to the metric's name. */
+  title?: string;
   figure: FormattedQuantity | null;
   /** The trend that a press opens. Without it, the header has a "How this is measured" button. */
   trendMetric?: TrendMetric;
 };
 
-export function MetricCardHeader({ metric, figure, trendMetric }: Props): ReactElement {
+export function MetricCardHeader({ metric, title, figure, trendMetric }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { icon, color } = METRIC_STYLES[metric];
-  const title = (
+  const header = (
     <YStack flex={1}>
       <CardHeader
-        title={t(`metrics.${metric}.name`)}
+        title={title ?? t(`metrics.${metric}.name`)}
         icon={icon}
         iconColor={color}
         trailing={figure && <Quantity {...figure} />}
@@ -43,12 +45,12 @@ export function MetricCardHeader({ metric, figure, trendMetric }: Props): ReactE
       onPress={() => navigation.navigate('Metric', { metric: trendMetric })}
       style={[styles.row, styles.link]}
     >
-      {title}
+      {header}
       <Icon name="chevron-forward" color={colors.textSecondary} size={18} />
     </Touchable>
   ) : (
     <View style={styles.row}>
-      {title}
+      {header}
       <MetricInfoButton metric={metric} />
     </View>
   );

@@ -21,7 +21,7 @@ import { convertBand } from './trendSeries';
 import { useGaps } from './useGaps';
 import { useIsMetricSupported } from './useIsMetricSupported';
 import { useMetricFormat } from './useMetricFormat';
-import { useSampleDownloadMessage } from './useSampleDownloadMessage';
+import { useSampleDownloadStatus } from './useSampleDownloadStatus';
 
 /** Samples further apart form a gap. Each limit tolerates a missed slot of the ring's log. */
 const MAX_INTERVALS_MIN = {
@@ -37,6 +37,10 @@ const EMPTY_CHART_HEIGHT = 64;
 
 type Props = {
   metric: keyof typeof MAX_INTERVALS_MIN;
+  /** Defaults to the metric's name. */
+  title?: string;
+  /** A caption under the chart. */
+  note?: string;
   /** In time order and inside `range`. */
   samples: readonly Sample[];
   range: TimeRange;
@@ -47,13 +51,13 @@ type Props = {
   average?: number | null;
   /** The baseline of `average`, shown as a band. */
   baseline?: Baseline | null;
-  /** Replaces the chart when there are no samples. */
+  /** Replaces the chart when there are no samples and none to download. */
   emptyContent?: ReactNode;
   trendMetric?: TrendMetric;
   height?: number;
 };
 
-function SampleChart(props: Props): ReactElement {
+function SampleChart(props: Props): ReactNode {
   const formatter = useFormatter();
   const {
     metric,
@@ -61,6 +65,8 @@ function SampleChart(props: Props): ReactElement {
     range,
     xTicks,
     baseline,
+    note,
+    emptyContent,
     height,
     formatTime = formatter.formatTime,
   } = props;
@@ -68,7 +74,7 @@ function SampleChart(props: Props): ReactElement {
   const format = useMetricFormat(metric);
   const maxIntervalMs = MAX_INTERVALS_MIN[metric] * MS_PER_MINUTE;
   const gaps = useGaps(samples, range, maxIntervalMs);
-  const downloadMessage = useSampleDownloadMessage(range);
+  const downloadStatus = useSampleDownloadStatus(range);
   const emptyMessage = useIsMetricSupported(metric)
     ? t(`metrics.gapCauses.${gaps[0]?.cause ?? 'no-readings'}`)
     : t('metrics.unsupported');
@@ -76,10 +82,13 @@ function SampleChart(props: Props): ReactElement {
   const { color, limits } = METRIC_STYLES[metric];
   const values = samples.map(({ value }) => value);
   const isEmpty = samples.length === 0;
+  if (isEmpty && !downloadStatus && emptyContent) return emptyContent;
+
+  const caption = [note, baseline && t('metrics.usualRangeNote')].filter(Boolean).join('\n');
   const chartGaps = (isEmpty ? [] : gaps).map(({ start, end, cause }) => ({
     start,
     end,
-    label: `${t(`metrics.gapCauses.${cause}`)} · ${formatTime(start)}–${formatTime(end)}`,
+    label: `${t(`metrics.gapCauses.${downloadStatus ? 'not-downloaded' : cause}`)} · ${formatTime(start)}–${formatTime(end)}`,
   }));
 
   return (
@@ -97,24 +106,24 @@ function SampleChart(props: Props): ReactElement {
         xRange={range}
         xTicks={xTicks}
         formatPoint={({ x, y }) => `${formatTime(x)} · ${format.formatDisplayValue(y)}`}
-        emptyMessage={downloadMessage ?? emptyMessage}
+        emptyMessage={downloadStatus ? t(`metrics.download.${downloadStatus}`) : emptyMessage}
         height={isEmpty ? EMPTY_CHART_HEIGHT : height}
       />
       <GapLegend gaps={chartGaps} />
-      {baseline && !isEmpty && <Text variant="caption">{t('metrics.usualRangeNote')}</Text>}
+      {!isEmpty && caption !== '' && <Text variant="caption">{caption}</Text>}
     </>
   );
 }
 
 export function SampleChartCard(props: Props): ReactElement {
-  const { metric, samples, average = null, emptyContent, trendMetric } = props;
+  const { metric, title, samples, average = null, trendMetric } = props;
   const { formatExtent, formatAverage } = useMetricFormat(metric);
   const figure =
     average === null ? formatExtent(samples.map(({ value }) => value)) : formatAverage(average);
   return (
     <Card>
-      <MetricCardHeader metric={metric} trendMetric={trendMetric} figure={figure} />
-      {samples.length === 0 && emptyContent ? emptyContent : <SampleChart {...props} />}
+      <MetricCardHeader metric={metric} title={title} trendMetric={trendMetric} figure={figure} />
+      <SampleChart {...props} />
     </Card>
   );
 }

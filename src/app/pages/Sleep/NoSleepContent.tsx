@@ -3,13 +3,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { canHaveUnsyncedSleep } from '../../../domain/gaps/unsyncedSleep';
 import type { LocalDate } from '../../../domain/time/localDate';
-import { getLocalDate } from '../../../domain/time/timeZone';
+import { getDayRange } from '../../../domain/time/timeZone';
 import type { SleepDay } from '../../../services/sleep/sleepDay';
 import { Button } from '../../components/Button';
 import { Headline } from '../../components/Headline';
 import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
-import { useTimeZone, useToday } from '../../hooks/useNow';
+import { useNow, useTimeZone, useToday } from '../../hooks/useNow';
 import { NightChargeNotice } from '../Battery/NightChargeNotice';
 import { RingNotices } from '../Ring/RingNotices';
 import { useIsRingPaired, useRingState } from '../Ring/useRing';
@@ -18,15 +19,14 @@ import { DeletedSleepNotice } from './SleepRows';
 function NoSleepReason({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const timeZone = useTimeZone();
+  const now = useNow();
+  const dayRange = getDayRange(date, useTimeZone());
   const hasStorageConsent = useHasStorageConsent();
   const isPaired = useIsRingPaired();
   const isSyncing = useRingState(({ syncProgress }) => syncProgress !== null);
   const isUnread = useRingState(
     ({ lastSyncAt, failedLogTypes }) =>
-      failedLogTypes.includes('sleep') ||
-      lastSyncAt === null ||
-      getLocalDate(lastSyncAt, timeZone) < date,
+      failedLogTypes.includes('sleep') || canHaveUnsyncedSleep(dayRange, lastSyncAt, now),
   );
 
   if (!hasStorageConsent)

@@ -49,6 +49,8 @@ export function OvernightCharts({ sleep, samples, baselines }: Props): ReactElem
         <SampleChartCard
           {...timeAxis}
           metric="breathingRate"
+          title={t('sleep.breathing.title')}
+          note={t('sleep.breathing.note')}
           samples={samples.resp}
           average={sleep.avgResp}
           baseline={baselines.resp}

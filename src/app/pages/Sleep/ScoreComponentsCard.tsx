@@ -57,7 +57,7 @@ type Props = { sleep: ScoredSleep };
 export function ScoreComponentsCard({ sleep }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDuration, formatPercent } = useFormatter();
-  const { asleepMin, efficiencyPct, stageMin, latencyMin, longestStretchMin } = getSleepStatistics(
+  const { asleepMin, efficiencyPct, stageMin, latencyMin, longAwakeningCount } = getSleepStatistics(
     sleep.stages,
   );
   const measurements: Record<ScoreComponent, string> = {
@@ -66,7 +66,7 @@ export function ScoreComponentsCard({ sleep }: Props): ReactElement {
     deep: formatDuration(stageMin.deep),
     rem: formatDuration(stageMin.rem),
     latency: latencyMin === null ? t('common.notMeasured') : formatDuration(latencyMin),
-    restfulness: t('sleep.components.stretch', { duration: formatDuration(longestStretchMin) }),
+    restfulness: t('sleep.components.longAwakenings', { count: longAwakeningCount }),
   };
 
   return (

@@ -1,6 +1,6 @@
 /** @file The Sleep tab. */
 
-import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import { useRef, type ComponentRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,7 @@ import { RoutineSection } from './RoutineSection';
 import { SleepDetailCards } from './SleepDetailCards';
 import { SleepDial } from './SleepOverview';
 import { TrendsSection } from './TrendsSection';
-import { useSelectedDate, type SleepRouteParams } from './useSelectedDate';
+import { useSleepSelection, type SleepRouteParams } from './useSleepSelection';
 
 type Props = StaticScreenProps<SleepRouteParams>;
 
@@ -33,28 +33,26 @@ export function SleepScreen({ route }: Props): ReactElement {
   const isPaired = useIsRingPaired();
   const refresh = useRingRefresh();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [selectedSleepId, setSelectedSleepId] = useState<string>();
-  const [selectedDate, setSelectedDate] = useSelectedDate(route.params);
+  const [selection, setSelection] = useSleepSelection(route.params);
   const query = useStoreQuery({
-    key: ['sleepDay', today, selectedDate],
+    key: ['sleepDay', today, selection.date],
     sources: SLEEP_DAY_SOURCES,
-    load: (services) => loadSleepDay(services, selectedDate),
+    load: (services) => loadSleepDay(services, selection.date),
   });
 
   const title = t('common.tabs.sleep');
   const day = query.data;
   const detail =
-    day?.details.find(({ sleep }) => sleep.id === selectedSleepId) ??
+    day?.details.find(({ sleep }) => sleep.id === selection.sleepId) ??
     day?.details.find(({ sleep }) => sleep.id === day.brief?.sleep.id) ??
     day?.details[0];
 
   function selectDate(date: LocalDate): void {
-    setSelectedSleepId(undefined);
-    setSelectedDate(date);
+    setSelection({ date });
   }
 
   function selectSleep(sleepId: string): void {
-    setSelectedSleepId(sleepId);
+    setSelection({ ...selection, sleepId });
     scrollRef.current?.scrollTo({ y: 0 });
   }
 

@@ -36,6 +36,16 @@ describe('getSleepStatistics', () => {
     ).toBe(90);
   });
 
+  it('counts a gap between two records as a long awakening', () => {
+    const runs = [
+      ['light', 200],
+      ['gap', 30],
+      ['light', 200],
+    ];
+
+    expect(measureRuns(runs).longAwakeningCount).toBe(1);
+  });
+
   it('has no latency when the recording starts asleep', () => {
     expect(measureRuns([['light', 200]]).latencyMin).toBeNull();
   });
@@ -55,8 +65,8 @@ describe('getSleepStatistics', () => {
 describe('scoreSleepRecord', () => {
   it('weights the rounded components', () => {
     expect(scoreSleepRecord(createSleepRecord(START))).toMatchObject({
-      components: { duration: 85, efficiency: 94, deep: 80, rem: 67, latency: 78, restfulness: 43 },
-      score: 78,
+      components: { duration: 85, efficiency: 95, deep: 89, rem: 78, latency: 86, restfulness: 83 },
+      score: 86,
     });
   });
 
@@ -81,6 +91,28 @@ describe('scoreSleepRecord', () => {
     ).toBe(expected);
   });
 
+  it.each([
+    { awakeningCount: 1, awakeMin: 5, expected: 100 },
+    { awakeningCount: 2, awakeMin: 5, expected: 62 },
+    { awakeningCount: 4, awakeMin: 5, expected: 31 },
+    { awakeningCount: 4, awakeMin: 4, expected: 100 },
+  ])(
+    'gives 8 hours with $awakeningCount awakenings of $awakeMin minutes $expected restfulness points',
+    ({ awakeningCount, awakeMin, expected }) => {
+      const stretch = ['light', 480 / (awakeningCount + 1)];
+      const laterRuns = Array.from({ length: awakeningCount }, () => [
+        ['awake', awakeMin],
+        stretch,
+      ]);
+
+      expect(scoreRuns([stretch, ...laterRuns.flat()]).components.restfulness).toBe(expected);
+    },
+  );
+
+  it('gives 5 hours without an awakening 100 restfulness points', () => {
+    expect(scoreRuns([['light', 300]]).components.restfulness).toBe(100);
+  });
+
   it('does not score 179 minutes', () => {
     expect(scoreRuns([['light', 179]])).toMatchObject({ score: null, components: null });
   });
@@ -88,7 +120,7 @@ describe('scoreSleepRecord', () => {
   it('scores 180 minutes in the daytime', () => {
     const record = createSleepRecord('2027-01-08T11:00+01:00', [['light', 180]]);
 
-    expect(scoreSleepRecord(record).score).toBe(35);
+    expect(scoreSleepRecord(record).score).toBe(39);
   });
 
   it('assigns a sleep to its local wake date', () => {

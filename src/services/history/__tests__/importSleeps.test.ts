@@ -64,7 +64,7 @@ it('replaces the stages of a night that is read again with a later end', async (
 
   await importSleeps(createSleepRecord(START));
 
-  expect(await listSleeps()).toMatchObject([{ ...createSleepRecord(START), score: 78 }]);
+  expect(await listSleeps()).toMatchObject([{ ...createSleepRecord(START), score: 86 }]);
 });
 
 it('keeps the complete night when an earlier read of it is repeated', async () => {

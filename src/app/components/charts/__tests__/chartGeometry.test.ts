@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { getValueDomain, getValueTicks, positionAxisLabels, splitAtGaps } from '../chartGeometry';
+import {
+  getBoundingTicks,
+  getValueDomain,
+  getValueTicks,
+  positionAxisLabels,
+  splitAtGaps,
+} from '../chartGeometry';
 
 function createPoints(...values) {
   return values.map((y, x) => ({ x, y }));
@@ -53,6 +59,41 @@ it('labels any domain with two to four ticks', () => {
     ),
     { seed: 1, numRuns: 2000 },
   );
+});
+
+it.each([
+  { low: 55, high: 108, expected: [50, 80, 110] },
+  { low: 94, high: 100, expected: [94, 97, 100] },
+  { low: 0, high: 100, expected: [0, 50, 100] },
+  { low: -0.45, high: 0.55, expected: [-0.6, 0, 0.6] },
+])('bounds $low to $high with the ticks $expected', ({ low, high, expected }) => {
+  expect(getBoundingTicks([low, high])).toEqual(expected.map((tick) => expect.closeTo(tick)));
+});
+
+describe('the axis of any percentage series', () => {
+  function assertForAllDomains(assertDomain) {
+    const values = fc.array(fc.integer({ min: 0, max: 100 }), { minLength: 1, maxLength: 3 });
+    const domains = values.map((series) =>
+      getValueDomain(createPoints(...series), { minYSpan: 6, maxY: 100 }),
+    );
+    fc.assert(fc.property(domains, assertDomain), { seed: 1, numRuns: 2000 });
+  }
+
+  it('has integer ticks from 0 to 100', () => {
+    assertForAllDomains((domain) => {
+      const isInvalid = (tick) => !Number.isInteger(tick) || tick < 0 || tick > 100;
+
+      expect(getBoundingTicks(domain).filter(isInvalid)).toEqual([]);
+    });
+  });
+
+  it('gives at least 60% of its height to the domain', () => {
+    assertForAllDomains(([low, high]) => {
+      const [bottom, , top] = getBoundingTicks([low, high]);
+
+      expect((high - low) / (top - bottom)).toBeGreaterThanOrEqual(0.6);
+    });
+  });
 });
 
 it('drops a label that overlaps the last label', () => {
