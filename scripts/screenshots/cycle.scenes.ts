@@ -83,9 +83,9 @@ test('health store', async ({ page }) => {
   await changeHealthStore(page, {
     grantsRequests: false,
     isBusy: true,
-    grantedTypes: ['steps', 'hr', 'height', 'weight'],
+    grantedTypes: ['steps', 'hr', 'spo2', 'height', 'weight'],
   });
-  await pressControl(page, 'Distance', 'switch');
+  for (const name of ['Blood oxygen', 'Distance']) await pressControl(page, name, 'switch');
   await captureScreen(page, 'health-store-problems');
   await changeHealthStore(page, { availability: 'updateRequired' });
   await captureScreen(page, 'health-store-update-required');

@@ -37,7 +37,12 @@ export function HealthStoreScreen(): ReactElement {
       <Button label={t('healthStore.updateRequired.action')} onPress={openHealthStore} />
     );
     return (
-      <Screen title={title} hasBrandRing footer={availability === 'updateRequired' && updateButton}>
+      <Screen
+        key={availability}
+        title={title}
+        hasBrandRing
+        footer={availability === 'updateRequired' && updateButton}
+      >
         <Headline
           title={t(`healthStore.${availability}.title`, { store: storeName })}
           message={t(`healthStore.${availability}.message`)}
