@@ -20,9 +20,9 @@ export function Touchable({ style, disabled, ...props }: Props): ReactElement {
       disabled={disabled}
       style={({ pressed }) => [
         styles.target,
+        disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
       ]}
       {...props}
     />

@@ -44,7 +44,8 @@ export function CalendarDay({ date: dateData }: Props): ReactElement | null {
       aria-label={[formatDate(date, 'full'), mark?.label].filter(Boolean).join(', ')}
       disabled={date < minDate || date > maxDate || isDateDisabled?.(date)}
       onPress={() => onSelect(date)}
-      style={{ minWidth: 0, alignSelf: 'stretch', alignItems: 'center' }}
+      // A mark stays legible on a disabled date.
+      style={[{ minWidth: 0, alignSelf: 'stretch', alignItems: 'center' }, mark && { opacity: 1 }]}
     >
       <YStack
         width={36}
