@@ -21,7 +21,7 @@ export const reports = {
     pickWeek: 'Pick a week',
     previousWeek: 'Previous week',
     nextWeek: 'Next week',
-    dial: 'Average recovery',
+    dial: 'Avg. recovery',
     inProgress: 'Your week so far',
     trends: {
       higher: 'You recovered better than usual',
@@ -37,13 +37,14 @@ export const reports = {
       message: 'Wear your ring day and night, and your report fills in after each sync.',
     },
     before: 'Previous 4 weeks',
-    after: 'This week',
+    after: 'Average this week',
     bestNight: 'Best night',
     worstNight: 'Toughest night',
     nightSummary: '{{weekday}} · score {{score}} · {{duration}}',
     suggestionTitle: 'One thing to try',
     suggestions: {
-      wearRing: 'Wear your ring to bed. With four nights in a week, this report can compare them.',
+      wearRing:
+        'Keep your ring on at night. With four nights in a week, this report can compare them.',
       rest: 'Your resting heart rate was {{amount}} bpm above the previous weeks. Plan a couple of easier days.',
       sleepLonger:
         'You slept {{amount}} a night less than your goal. Try going to bed 15 to 30 minutes earlier.',
@@ -74,7 +75,7 @@ export const reports = {
     collecting_other: '{{count}} days to go',
     collectingMessage: 'Keep wearing your ring to bed. These numbers can still change.',
     adherence: 'Doses taken',
-    doseCount: '{{takenCount}} of {{settledCount}}',
+    doseCount: '({{takenCount}} of {{settledCount}})',
     noDoses: 'No doses due',
     caution: {
       title: 'This doesn’t show a cause',
@@ -108,8 +109,7 @@ export const reports = {
     source: 'Measured with a consumer smart ring',
     average: 'average',
     statistics: 'Range {{lowest}} to {{highest}} · {{valueCount}} of {{dayCount}} days',
-    chartNote:
-      'One point per day. The dashed line is the average. A gap is a day without readings.',
+    chartNote: 'Dots are days and the line is a 7-day average. A gap is a day without readings.',
     sleep: 'A typical night',
     usualOnset: 'Fell asleep',
     usualWake: 'Woke up',

@@ -39,7 +39,7 @@ export const reports: typeof english = {
       message: 'Lleva el anillo de día y de noche y el informe se completará al sincronizar.',
     },
     before: '4 semanas previas',
-    after: 'Esta semana',
+    after: 'Media semanal',
     bestNight: 'Mejor noche',
     worstNight: 'Peor noche',
     nightSummary: '{{weekday}} · {{score}} puntos · {{duration}}',
@@ -79,8 +79,8 @@ export const reports: typeof english = {
     collecting_other: 'Faltan {{count}} días',
     collectingMessage: 'Sigue durmiendo con el anillo. Estas cifras aún pueden cambiar.',
     adherence: 'Dosis tomadas',
-    doseCount: '{{takenCount}} de {{settledCount}}',
-    noDoses: 'Sin dosis previstas',
+    doseCount: '({{takenCount}}/{{settledCount}})',
+    noDoses: 'Sin dosis',
     caution: {
       title: 'Esto no indica una causa',
       message:
@@ -114,7 +114,7 @@ export const reports: typeof english = {
     average: 'de media',
     statistics: 'De {{lowest}} a {{highest}} · {{valueCount}} de {{dayCount}} días',
     chartNote:
-      'Un punto por día. La línea discontinua es la media. Un hueco es un día sin lecturas.',
+      'Cada punto es un día y la línea, la media de 7 días. Un hueco es un día sin lecturas.',
     sleep: 'Una noche típica',
     usualOnset: 'Inicio del sueño',
     usualWake: 'Despertar',

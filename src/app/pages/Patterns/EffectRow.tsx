@@ -16,6 +16,11 @@ import { IntervalPlot } from './IntervalPlot';
 
 type Props = { effect: MetricEffect; axisLimit: number };
 
+function getIntervalSide({ low, high }: MetricEffect): 'left' | 'center' | 'right' {
+  if (high < 0) return 'left';
+  return low > 0 ? 'right' : 'center';
+}
+
 export function EffectRow({ effect, axisLimit }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatSignedNumber } = useFormatter();
@@ -47,7 +52,7 @@ export function EffectRow({ effect, axisLimit }: Props): ReactElement {
             axisLimit={axisLimit}
             color={isClear ? METRIC_STYLES[metric].color : colors.textSecondary}
           />
-          <Text variant="caption" textAlign="center">
+          <Text variant="caption" textAlign={getIntervalSide(effect)}>
             {interval}
           </Text>
         </YStack>

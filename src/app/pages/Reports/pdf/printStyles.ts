@@ -51,6 +51,9 @@ export const STYLESHEET = html`<style>
     flex-direction: column;
     height: 1030px;
     padding: 40px 48px 0;
+  }
+  main {
+    flex: 1;
     overflow: hidden;
   }
   .page + .page {
@@ -87,7 +90,7 @@ export const STYLESHEET = html`<style>
     font-size: 12px;
   }
   section {
-    margin-top: 16px;
+    margin-top: 14px;
   }
   strong {
     font-size: 16px;
@@ -101,7 +104,6 @@ export const STYLESHEET = html`<style>
     font-weight: 400;
   }
   footer {
-    margin-top: auto;
     padding-top: 8px;
     border-top: 1px solid var(--rule);
   }
@@ -184,7 +186,8 @@ export const STYLESHEET = html`<style>
   }
   th,
   td {
-    padding: 3px 0;
+    height: 20px;
+    padding: 2px 0;
     border-bottom: 1px solid var(--rule);
     text-align: right;
   }
@@ -201,7 +204,8 @@ export const STYLESHEET = html`<style>
     -webkit-line-clamp: 2;
     overflow: hidden;
     overflow-wrap: anywhere;
-    line-height: 13px;
+    font-size: 10.5px;
+    line-height: 12px;
   }
   .tags {
     display: grid;

@@ -75,7 +75,8 @@ export function renderReportDocument(
   const pages = [renderTrends(report, context), renderDetails(report, context)].map(
     (content, index, { length: pageCount }) =>
       html`<article class="page">
-        ${renderHeader(report, context)} ${content}
+        ${renderHeader(report, context)}
+        <main>${content}</main>
         <footer class="row">
           <p>${t('common.disclaimer')}</p>
           <p class="nowrap">${t('reports.pdf.page', { pageNumber: index + 1, pageCount })}</p>

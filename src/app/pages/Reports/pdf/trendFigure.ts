@@ -1,5 +1,6 @@
 /** @file Renders one metric's daily values as a captioned inline SVG chart. */
 
+import { mean } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 
@@ -19,13 +20,23 @@ import { getPrintColor } from './printStyles';
 const WIDTH = 312;
 const HEIGHT = 136;
 const PLOT = { left: 3, right: 274, top: 8, bottom: 116 };
+const AVERAGE_RADIUS_DAYS = 3;
 const DATE_LABELS = [
   { fraction: 0, anchor: 'start' },
   { fraction: 0.5, anchor: 'middle' },
   { fraction: 1, anchor: 'end' },
 ];
 
-function renderChart(trend: ReportTrend, average: number, context: FormatContext): Markup {
+/** `points` must be those of consecutive days. */
+function getMovingAverage(points: ChartPoint[]): ChartPoint[] {
+  return points.map(({ x, y }, index) => {
+    const startIndex = Math.max(0, index - AVERAGE_RADIUS_DAYS);
+    const neighbors = points.slice(startIndex, index + AVERAGE_RADIUS_DAYS + 1);
+    return { x, y: mean(neighbors, (point) => point.y) ?? y };
+  });
+}
+
+function renderChart(trend: ReportTrend, context: FormatContext): Markup {
   const { metric, range, values } = trend;
   const { convertValue, formatTick, limits } = createReportFormat(metric, context);
   const lastDayIndex = countDaysBetween(range.from, range.to);
@@ -52,16 +63,15 @@ function renderChart(trend: ReportTrend, average: number, context: FormatContext
       ${label}
     </text>`;
   });
-  const linePath = splitAtGaps(points, 1).map(line(getX, getY)).join('');
+  const linePath = splitAtGaps(points, 1).map(getMovingAverage).map(line(getX, getY)).join('');
   // A zero-length segment with a round cap is drawn as a dot.
   const dotsPath = points.map((point) => `M${getX(point)},${getY(point)}h0`).join('');
 
   return html`<svg viewBox="0 0 ${WIDTH} ${HEIGHT}">
     ${valueTicks} ${dateLabels}
     <g fill="none" stroke="${getPrintColor(metric)}" stroke-linecap="round" stroke-linejoin="round">
-      <path d="${createRulePath(convertValue(average))}" stroke-width="0.8" stroke-dasharray="3" />
-      <path d="${linePath}" stroke-width="1.1" stroke-opacity="0.6" />
-      <path d="${dotsPath}" stroke-width="3" />
+      <path d="${dotsPath}" stroke-width="3.2" opacity="0.45" />
+      <path d="${linePath}" stroke-width="1.7" />
     </g>
   </svg>`;
 }
@@ -93,6 +103,6 @@ export function renderTrendFigure(trend: ReportTrend, context: FormatContext): M
       </p>
     </div>
     <small>${statistics}</small>
-    ${renderChart(trend, average, context)}
+    ${renderChart(trend, context)}
   </figure>`;
 }

@@ -1,0 +1,85 @@
+import { test, type Page } from '@playwright/test';
+
+import { MS_PER_DAY, MS_PER_HOUR } from '../../src/domain/time/units';
+import { signInNewUser, signInWearer } from './accounts';
+import { openApp } from './appDriver';
+import { captureScreen } from './captureScreen';
+
+/** The first day of a week, so that the weekly report is new. */
+const SUNDAY_EVENING_TS = Date.parse('2027-01-10T20:30:00+01:00');
+const ROUTE_NAMES = [
+  'WeeklyReport',
+  'Patterns',
+  'MedicationChanges',
+  'ProfessionalReport',
+] as const;
+
+function pressButton(page: Page, name: RegExp): Promise<void> {
+  return page.getByRole('button', { name }).last().click();
+}
+
+async function openRoute(page: Page, routeName: (typeof ROUTE_NAMES)[number]): Promise<void> {
+  await page.evaluate((name) => dawnring.navigation.navigate(name), routeName);
+}
+
+async function captureRoutes(page: Page, prefix: string): Promise<void> {
+  for (const routeName of ROUTE_NAMES) {
+    await openRoute(page, routeName);
+    await captureScreen(page, `${prefix}-${routeName}`);
+    await pressButton(page, /^Back$/);
+  }
+}
+
+test('reports with 90 days of history', async ({ page }) => {
+  await openApp(page);
+  await signInWearer(page);
+  await captureRoutes(page, 'reports');
+
+  await openRoute(page, 'MedicationChanges');
+  await pressButton(page, /14 mg → 25 mg/);
+  await captureScreen(page, 'reports-MedicationComparison');
+});
+
+test('cards on Today and the tag sheet', async ({ page }) => {
+  await openApp(page, SUNDAY_EVENING_TS);
+  await page.evaluate(
+    (night) =>
+      dawnring.controls.simulator.wearer.override({ ...night, heartRate: 68, temperatureC: 37.3 }),
+    { start: SUNDAY_EVENING_TS - MS_PER_DAY, end: SUNDAY_EVENING_TS - 9 * MS_PER_HOUR },
+  );
+  await signInWearer(page, { dayCount: 9 });
+  await page.getByText('Body signals').waitFor();
+  await captureScreen(page, 'reports-card-signals');
+  await pressButton(page, /^Dismiss$/);
+  await page.getByText('Your weekly report is ready').waitFor();
+  await captureScreen(page, 'reports-card-week');
+  await pressButton(page, /^Dismiss$/);
+
+  await pressButton(page, /^Tag this evening/);
+  await page.getByRole('checkbox', { name: 'Late meal' }).click();
+  await captureScreen(page, 'reports-tag-sheet');
+  await pressButton(page, /^New tag$/);
+  await pressButton(page, /^Add tag$/);
+  await captureScreen(page, 'reports-tag-new');
+  await pressButton(page, /^Cancel$/);
+  await pressButton(page, /^Edit tags$/);
+  await captureScreen(page, 'reports-tag-edit');
+  await pressButton(page, /^Close$/);
+  await captureScreen(page, 'reports-card-tags');
+
+  await captureRoutes(page, 'reports-partial');
+  await page.getByRole('tab', { name: 'Sleep' }).click();
+  await captureScreen(page, 'reports-sleep-tags');
+});
+
+test('reports without history', async ({ page }) => {
+  await openApp(page);
+  await signInNewUser(page);
+  await captureRoutes(page, 'reports-empty');
+});
+
+test('reports without storage consent', async ({ page }) => {
+  await openApp(page);
+  await signInNewUser(page, { storeHealthData: false, aiInsights: false });
+  await captureRoutes(page, 'reports-storage-off');
+});
