@@ -56,6 +56,8 @@ function invalidateOnChange(queryClient: QueryClient, store: LocalStore): Unsubs
       names.has(null) || (meta?.sources ?? []).some(({ name }) => names.has(name));
     // Invalidation alone would let a first load that began before the write finish with stale data.
     await queryClient.cancelQueries({ predicate });
+    // A screen shows cached data while it reloads, which must not be data that a withdrawal deleted.
+    if (names.has(null)) queryClient.removeQueries({ type: 'inactive' });
     await queryClient.invalidateQueries({ predicate });
   }
 

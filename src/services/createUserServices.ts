@@ -70,7 +70,13 @@ export function createUserServices(appContext: AppContext, user: SignedInUser): 
     profile: createProfileRepository(store),
   };
 
-  const consent = createConsentService(context);
+  const consent = createConsentService(context, {
+    async waitForHealthWrites(): Promise<void> {
+      await breathing.stopRecording();
+      await history.waitUntilIdle();
+      await alerts.waitUntilIdle();
+    },
+  });
   const onboarding = createOnboardingService(context);
   const history = createHistoryService(context);
   const accountSync = createAccountSyncService(context, { consent });

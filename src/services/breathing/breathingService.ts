@@ -31,6 +31,8 @@ export type BreathingService = Required<Lifecycle> & {
   startNight: () => Promise<void>;
   stopNight: () => Promise<void>;
   setRateEnabled: (isRateEnabled: boolean) => Promise<void>;
+  /** Ends the running recording, and resolves when its results are written. */
+  stopRecording: () => Promise<void>;
 };
 
 type Dependencies = Pick<BreathingContext, 'ring' | 'history'> & {
@@ -75,8 +77,14 @@ export function createBreathingService(
     return support === 'supported' ? support : scheduler.probeStream();
   }
 
+  async function stopRecording(): Promise<void> {
+    await scheduler.interruptRecording();
+    await studyMutex.waitForUnlock();
+  }
+
   return {
     checkStreamSupport,
+    stopRecording,
 
     async startStudy() {
       if (!hasStorageConsent() || isStreamMissing(await checkStreamSupport())) return;
@@ -132,8 +140,7 @@ export function createBreathingService(
 
     async dispose() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      await scheduler.interruptRecording();
-      await studyMutex.waitForUnlock();
+      await stopRecording();
     },
   };
 }

@@ -31,6 +31,7 @@ export type HistoryService = Lifecycle & {
   deleteSleep: (sessionId: string) => Promise<void>;
   /** Reverts `correctSleep` and `deleteSleep`. */
   restoreSleep: (sessionId: string) => Promise<void>;
+  waitUntilIdle: () => Promise<void>;
 };
 
 function getSampleRange(samples: readonly Sample[]): TimeRange | null {
@@ -117,6 +118,7 @@ export function createHistoryService(context: HistoryContext): HistoryService {
       return mutex.waitForUnlock();
     },
 
+    waitUntilIdle: () => mutex.waitForUnlock(),
     importRingHistory: (history) => mutex.runExclusive(() => importHistory(history)),
     correctSleep: (sessionId, { start, end }) => changeSleep(sessionId, { start, end }),
     deleteSleep: (sessionId) => changeSleep(sessionId, { isFalseSleep: true }),

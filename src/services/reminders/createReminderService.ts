@@ -60,6 +60,13 @@ export function createReminderService(
     }
   }
 
+  async function dismissReadingNotifications(): Promise<void> {
+    for (const id of await push.listDisplayedIds()) {
+      const { kind } = parseReminderId(id);
+      if (kind === 'heartRate' || kind === 'morningBrief') await push.cancel(id);
+    }
+  }
+
   async function updateTriggers(): Promise<void> {
     await medications.recordTimeZone();
     const isAllowed = await prepareNotifications();
@@ -82,6 +89,11 @@ export function createReminderService(
       consent.state.subscribe(requestPlan),
       store.onChange((name) => {
         if (name === null || PLAN_SOURCES.some((source) => source.name === name)) requestPlan();
+      }),
+      // A null name means that a change of consent has discarded the health data.
+      store.onChange((name) => {
+        if (name !== null) return;
+        dismissReadingNotifications().catch((error) => logError('dismiss notifications', error));
       }),
       platform.appState.subscribe(({ isForeground }) => {
         if (isForeground) triggerWriter.invalidate();
