@@ -46,6 +46,7 @@ function generateSegment(wearer: Wearer, start: number): Segment {
 export async function skipStudyNight(
   { services, controls: { clock, simulator } }: { services: Services; controls: DevControls },
   disturbancesPerHour: number,
+  segmentPeriodMs = SEGMENT_DURATION_MS,
 ): Promise<void> {
   const userServices = await services.resolveSession();
   if (!userServices) throw new Error('skipStudyNight requires a signed-in user');
@@ -59,7 +60,7 @@ export async function skipStudyNight(
   const { store, ring } = userServices;
   const timeZone = clock.getTimeZone();
   simulator.wearer.override({ start, end, disturbancesPerHour });
-  const segments = range(start, end, SEGMENT_DURATION_MS).map((segmentStart) =>
+  const segments = range(start, end, segmentPeriodMs).map((segmentStart) =>
     generateSegment(simulator.wearer, segmentStart),
   );
   await updateNights(store, (nights) => openNight(nights, { start, end }, timeZone));

@@ -1,5 +1,6 @@
 import { test, type Page } from '@playwright/test';
 
+import { INTERMITTENT_PERIOD_MS } from '../../src/domain/breathing/nightRecording';
 import { MS_PER_DAY } from '../../src/domain/time/units';
 import { pairRing, signInNewUser, signInWearer } from './accounts';
 import { openApp } from './appDriver';
@@ -13,8 +14,15 @@ function openBreathing(page: Page): Promise<void> {
   return page.evaluate(() => dawnring.navigation.navigate('Breathing'));
 }
 
-function skipNight(page: Page, disturbancesPerHour: number): Promise<void> {
-  return page.evaluate((rate) => dawnring.skipStudyNight(dawnring, rate), disturbancesPerHour);
+function skipNight(
+  page: Page,
+  disturbancesPerHour: number,
+  segmentPeriodMs?: number,
+): Promise<void> {
+  return page.evaluate((options) => dawnring.skipStudyNight(dawnring, ...options), [
+    disturbancesPerHour,
+    segmentPeriodMs,
+  ] as const);
 }
 
 async function captureState(page: Page, name: string, expectedText: string): Promise<void> {
@@ -51,6 +59,11 @@ test('a study from its introduction to its result', async ({ page }) => {
   await skipNight(page, 20);
   await skipNight(page, 25);
   await captureState(page, 'result-elevated', 'frequent signs');
+
+  await pressButton(page, 'Start a new session');
+  await page.getByText('Night 1/3').waitFor();
+  for (let night = 0; night < 3; night += 1) await skipNight(page, 2, INTERMITTENT_PERIOD_MS);
+  await captureState(page, 'result-low-coverage', 'of your sleep was analyzed');
 });
 
 test('a normal result, cancellation and past studies', async ({ page }) => {

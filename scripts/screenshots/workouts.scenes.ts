@@ -26,6 +26,24 @@ function advanceWorkout(page: Page, durationSec: number): Promise<void> {
   }, durationSec / 8);
 }
 
+/** Moves two fingers together over the map's centre. Playwright's own touchscreen has one finger. */
+async function pinchMap(page: Page): Promise<void> {
+  const box = await page.getByRole('img', { name: /^Map of your route/ }).boundingBox();
+  if (!box) throw new Error('the map has no bounding box');
+  const devTools = await page.context().newCDPSession(page);
+  for (const [index, radiusPx] of [90, 80, 70, 60, 50, 40, 30, 20, 10].entries()) {
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [-radiusPx, radiusPx].map((offsetPx, id) => ({
+        id,
+        x: box.x + box.width / 2 + offsetPx,
+        y: box.y + box.height / 2,
+      })),
+    });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 test('activity, history and saved workouts', async ({ page }) => {
   await openApp(page);
   await signInWearer(page, { dayCount: 10 });
@@ -48,7 +66,10 @@ test('activity, history and saved workouts', async ({ page }) => {
   await page.mouse.up();
   await page.getByRole('button', { name: 'Show the whole route' }).waitFor();
   await captureScreen(page, 'workout-map-panned');
-  await page.getByRole('button', { name: 'Zoom out' }).click({ clickCount: 5, delay: 50 });
+  await pressButton(page, 'Show the whole route');
+  await pinchMap(page);
+  await captureScreen(page, 'workout-map-pinched');
+  await page.getByRole('button', { name: 'Zoom out' }).click({ clickCount: 2, delay: 50 });
   await captureScreen(page, 'workout-map-wide');
   await pressButton(page, 'Delete workout');
   await captureScreen(page, 'workout-delete');
@@ -110,4 +131,19 @@ test('workouts without storage: inland, without location, and indoors', async ({
     if (name === 'no-location') await captureScreen(page, 'workout-summary-no-location');
     await pressButton(page, 'Back');
   }
+});
+
+test('a run that loses GPS', async ({ page }) => {
+  await openApp(page);
+  await signInNewUser(page);
+  await pairRing(page);
+  await startWorkout(page, 'Run');
+  await advanceWorkout(page, 400);
+  await page.evaluate(() => dawnring.controls.location.settings.setState({ routeName: null }));
+  await advanceWorkout(page, 200);
+  await captureScreen(page, 'workout-live-gps-lost');
+  await pressButton(page, 'Stop');
+  await pressButton(page, 'Save workout');
+  await page.getByText('without GPS').waitFor();
+  await captureScreen(page, 'workout-summary-gps-lost');
 });

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { breathingStudyCollection } from '../../src/data/collections/breathingStudies';
+import { applyNightResults, createStudy } from '../../src/domain/breathing/studyProgress';
 import { listUserDocuments } from '../support/firestore';
 import { openScreen, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { pairRing } from '../support/ring';
@@ -40,6 +42,24 @@ it('shows until when it monitors after the wearer goes to bed', async () => {
   await pressControl('I’m going to bed now');
 
   expect(await screen.findByText(/^Monitoring until 17:3\d/)).toBeOnTheScreen();
+});
+
+it('qualifies a normal result that covers a quarter of the sleep', async () => {
+  const results = ['2027-01-05', '2027-01-06', '2027-01-07'].map((date) => ({
+    night: { date, outcome: 'counted', sleepMin: 480, usableMin: 120, eventCount: 0 },
+    eventTimes: [],
+    hasRecording: true,
+  }));
+  const study = applyNightResults(createStudy(Date.parse('2027-01-04'), 'UTC'), results);
+  await renderApp({
+    prepare: ({ userServices }) =>
+      userServices.store.getRepository(breathingStudyCollection).put([study]),
+  });
+
+  await openScreen('Breathing');
+
+  await screen.findByRole('heading', { name: 'Normal in the part analyzed' });
+  expect(screen.getByText('Only 25% of your sleep was analyzed')).toBeOnTheScreen();
 });
 
 it('lists a cancelled study without a result', async () => {

@@ -45,12 +45,15 @@ export async function startBreathing({
     { history, consentState, shouldImport: false },
   );
 
-  async function startService() {
-    const service = createBreathingService(context, {
-      consent: { state: consentState },
-      ring,
-      history,
-    });
+  async function startService(platform = context.platform) {
+    const service = createBreathingService(
+      { ...context, platform },
+      {
+        consent: { state: consentState },
+        ring,
+        history,
+      },
+    );
     runningServices.add(service);
     await service.start();
     return service;
@@ -60,6 +63,7 @@ export async function startBreathing({
     ...context,
     ...controls,
     ring,
+    history,
     consentState,
     startService,
     breathing: await startService(),

@@ -1,13 +1,24 @@
-/** @file The periods in which a study records: the usual sleep hours, or from a chosen bedtime. */
+/** @file The periods in which the pulse is recorded: the usual sleep hours, or from a chosen bedtime. */
 
 import type { SleepRecord } from '../sleep/sleepSession';
 import { getMedianMinuteOfDay, getSleepMinuteOfDay } from '../sleep/sleepTiming';
 import { addDays } from '../time/localDate';
 import { getInstant, getLocalDate, type TimeRange } from '../time/timeZone';
-import { MINUTES_PER_HOUR } from '../time/units';
+import { MINUTES_PER_HOUR, MS_PER_DAY, MS_PER_HOUR } from '../time/units';
 import type { NightRecording } from './nightRecording';
 
 const DEFAULT_MINUTES_OF_DAY = { start: 23 * MINUTES_PER_HOUR, end: 7 * MINUTES_PER_HOUR };
+const SLEEP_TIME_MARGIN_MS = MS_PER_HOUR;
+
+/** Whether `now` is near the time of day of any of `recentSleeps`. Without one, every time is plausible. */
+export function isPlausibleSleepTime(recentSleeps: readonly TimeRange[], now: number): boolean {
+  if (recentSleeps.length === 0) return true;
+  return recentSleeps.some(({ start, end }) => {
+    const windowStart = start - SLEEP_TIME_MARGIN_MS;
+    const windowEnd = end + SLEEP_TIME_MARGIN_MS;
+    return (now - windowStart) % MS_PER_DAY < windowEnd - windowStart;
+  });
+}
 
 /** The current or next period between the median bedtime and wake time of `mainSleeps`. */
 export function getUsualSleepRange(

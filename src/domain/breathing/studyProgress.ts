@@ -9,6 +9,8 @@ import type { NightResult } from './nightResult';
 
 const EVENT_KIND = 'pulseRateCycle';
 const MAX_UNCOUNTED_NIGHT_COUNT = 5;
+/** The intermittent schedule, which covers a third of a night, reads some elevated nights as normal. */
+const LOW_COVERAGE_PCT = 50;
 
 type NightEvents = Pick<NightResult, 'night' | 'eventTimes'>;
 
@@ -33,6 +35,16 @@ export function listCountedNights({ nights }: Pick<BreathingStudy, 'nights'>): S
 
 export function getAnalyzedMin(study: Pick<BreathingStudy, 'nights'>): number {
   return sum(listCountedNights(study), ({ usableMin }) => usableMin);
+}
+
+/** The share of the counted nights' sleep that was analysed. `study` must have a counted night. */
+export function getCoveragePct(study: Pick<BreathingStudy, 'nights'>): number {
+  const totalSleepMin = sum(listCountedNights(study), ({ sleepMin }) => sleepMin);
+  return Math.round((100 * getAnalyzedMin(study)) / totalSleepMin);
+}
+
+export function hasLowCoverage(study: Pick<BreathingStudy, 'nights'>): boolean {
+  return getCoveragePct(study) < LOW_COVERAGE_PCT;
 }
 
 /** `events` is in the order of `nights`, so each night's `eventCount` delimits its events. */

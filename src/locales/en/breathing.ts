@@ -64,6 +64,7 @@ export const breathing = {
     connection: {
       title: 'Keep your ring connected',
       message: 'Leave Bluetooth on and don’t swipe Dawnring closed.',
+      warning: 'Turn on “{{setting}}”, or your phone may stop recording during the night.',
     },
   },
   nights: {
@@ -92,10 +93,15 @@ export const breathing = {
     summary_one: '{{count}} disturbance in {{duration}} analyzed',
     summary_other: '{{count}} disturbances in {{duration}} analyzed',
     scaleLabel: '{{band}}: {{range}} events per hour',
+    lowCoverage: {
+      normal: 'Normal in the part analyzed',
+      title: 'Only {{percent}} of your sleep was analyzed',
+      message: 'Disturbances in the rest were not measured, so your true rate could be higher.',
+    },
     advice: {
       normal:
         'Your pulse showed few signs of disturbed breathing, but it can miss them. If you snore loudly or wake up tired, talk to a health professional.',
-      mild: 'Your pulse showed some signs of disturbed breathing. If you snore, wake up tired or get this result again, talk to a health professional.',
+      mild: 'Your pulse showed some signs of disturbed breathing, and it can miss others. If you snore, wake up tired or get this result again, talk to a health professional.',
       elevated:
         'Your pulse showed frequent signs of disturbed breathing. Talk to a health professional, who can check it properly.',
     },
@@ -117,7 +123,8 @@ export const breathing = {
   },
   rate: {
     title: 'Overnight breathing rate',
-    description: 'Reads your pulse for 2 minutes each hour you rest. Uses some ring battery.',
+    description:
+      'Reads your pulse for 2 minutes an hour around your usual sleep times. Uses some ring battery.',
     openSettings: 'Open breathing monitoring',
     missing: {
       unsupportedModel: 'Breathing rate needs the detailed pulse signal of the Colmi R09.',

@@ -68,6 +68,7 @@ export const breathing: typeof english = {
     connection: {
       title: 'Mantén el anillo conectado',
       message: 'Deja el Bluetooth activado y no cierres Dawnring.',
+      warning: 'Activa «{{setting}}» o el teléfono podría dejar de registrar durante la noche.',
     },
   },
   nights: {
@@ -96,10 +97,15 @@ export const breathing: typeof english = {
     summary_one: '{{count}} alteración en {{duration}} de sueño analizado',
     summary_other: '{{count}} alteraciones en {{duration}} de sueño analizado',
     scaleLabel: '{{band}}: {{range}} eventos por hora',
+    lowCoverage: {
+      normal: 'Normal en la parte analizada',
+      title: 'Solo se analizó el {{percent}} de tu sueño',
+      message: 'El resto no se midió, así que tu cifra real podría ser más alta.',
+    },
     advice: {
       normal:
         'Tu pulso mostró pocas señales de respiración alterada, aunque puede pasarlas por alto. Si roncas fuerte o despiertas con cansancio, consulta a un profesional de la salud.',
-      mild: 'Tu pulso mostró algunas señales de respiración alterada. Si roncas, despiertas con cansancio o este resultado se repite, consulta a un profesional de la salud.',
+      mild: 'Tu pulso mostró algunas señales de respiración alterada y puede pasar otras por alto. Si roncas, despiertas con cansancio o este resultado se repite, consulta a un profesional de la salud.',
       elevated:
         'Tu pulso mostró señales frecuentes de respiración alterada. Consulta a un profesional de la salud para que lo valore.',
     },
@@ -122,7 +128,7 @@ export const breathing: typeof english = {
   rate: {
     title: 'Frecuencia respiratoria nocturna',
     description:
-      'La estima con tu pulso durante 2 minutos por cada hora de reposo. Gasta algo de batería del anillo.',
+      'Lee tu pulso 2 minutos por hora en tu horario de sueño habitual. Gasta algo de batería del anillo.',
     openSettings: 'Abrir seguimiento respiratorio',
     missing: {
       unsupportedModel:

@@ -3,8 +3,8 @@ import type { activity as english } from '../en/activity';
 export const activity: typeof english = {
   stepGoal: '目标 {{goal}} 步',
   goal: '目标 {{goal}}',
-  startWorkout: '开始锻炼',
-  returnToWorkout: '返回锻炼',
+  startWorkout: '开始运动',
+  returnToWorkout: '返回运动',
   hourly: {
     title: '每小时步数',
     peak: '{{time}} 最多',
@@ -20,9 +20,9 @@ export const activity: typeof english = {
     totalCalories: '活动千卡',
   },
   workouts: {
-    title: '锻炼记录',
+    title: '运动记录',
     empty: {
-      title: '开始你的第一次锻炼',
+      title: '开始你的第一次运动',
       message: '实时查看心率和心率区间，在户外还能记录路线。',
     },
   },

@@ -54,7 +54,11 @@ export const breathing: typeof english = {
       connected: '戒指在连接范围内。请把手机放在床边。',
       disconnected: '戒指未连接。请靠近手机并检查蓝牙。',
     },
-    connection: { title: '保持戒指连接', message: '保持蓝牙开启，不要在后台关闭 Dawnring。' },
+    connection: {
+      title: '保持戒指连接',
+      message: '保持蓝牙开启，不要在后台关闭 Dawnring。',
+      warning: '请开启“{{setting}}”，否则手机可能在夜间停止记录。',
+    },
   },
   nights: {
     title: '每晚记录',
@@ -78,14 +82,19 @@ export const breathing: typeof english = {
   },
   result: {
     unit: '次/小时',
-    perHour: '次/时',
+    perHour: '/时',
     summary_one: '分析了 {{duration}}睡眠，出现 {{count}} 次呼吸紊乱',
     summary_other: '分析了 {{duration}}睡眠，出现 {{count}} 次呼吸紊乱',
     scaleLabel: '{{band}}：每小时次数{{range}}',
+    lowCoverage: {
+      normal: '已分析的部分正常',
+      title: '仅分析了 {{percent}} 的睡眠',
+      message: '其余时间没有测量，实际的呼吸紊乱可能更频繁。',
+    },
     advice: {
       normal:
         '你的脉搏很少显示呼吸紊乱的迹象，但也可能有遗漏。如果你鼾声很大或醒来仍感疲惫，请咨询专业医护人员。',
-      mild: '你的脉搏显示出一些呼吸紊乱的迹象。如果你打鼾、醒来仍感疲惫或再次得到这一结果，请咨询专业医护人员。',
+      mild: '你的脉搏显示出一些呼吸紊乱的迹象，也可能还有遗漏。如果你打鼾、醒来仍感疲惫或再次得到这一结果，请咨询专业医护人员。',
       elevated: '你的脉搏频繁显示呼吸紊乱的迹象。建议咨询专业医护人员，做进一步检查。',
     },
   },
@@ -105,7 +114,7 @@ export const breathing: typeof english = {
   },
   rate: {
     title: '夜间呼吸频率',
-    description: '休息时每小时记录 2 分钟脉搏来估算，会消耗一些戒指电量。',
+    description: '在你通常的睡眠时段，每小时记录 2 分钟脉搏来估算，会消耗一些戒指电量。',
     openSettings: '打开呼吸监测',
     missing: {
       unsupportedModel: '呼吸频率需要 Colmi R09 的详细脉搏信号。',

@@ -13,7 +13,7 @@ import type { NightRecording, RateRecording } from '../../domain/breathing/night
 import { getUsualSleepRange } from '../../domain/breathing/nightSchedule';
 import { getStreamSupport, type StreamSupport } from '../../domain/breathing/streamSupport';
 import type { PairedRing } from '../../domain/ring/ring';
-import { listMainSleeps } from '../../domain/sleep/resolveSleeps';
+import { listMainSleeps, type Sleep } from '../../domain/sleep/resolveSleeps';
 import { getTrailingRange } from '../../domain/time/localDate';
 import { getLocalDate, type TimeRange } from '../../domain/time/timeZone';
 import type { Clock } from '../../platform/Clock';
@@ -51,9 +51,12 @@ export async function readRateRecordings(store: LocalStore): Promise<RateRecordi
   return (await store.getValue(rateRecordingsValue).read()) ?? [];
 }
 
+export async function readRecentMainSleeps(store: LocalStore, clock: Clock): Promise<Sleep[]> {
+  const today = getLocalDate(clock.getNow(), clock.getTimeZone());
+  return listMainSleeps(await readSleeps(store, getTrailingRange(today, USUAL_SLEEP_DAY_COUNT)));
+}
+
 export async function readUsualSleepRange(store: LocalStore, clock: Clock): Promise<TimeRange> {
-  const now = clock.getNow();
-  const timeZone = clock.getTimeZone();
-  const wakeDates = getTrailingRange(getLocalDate(now, timeZone), USUAL_SLEEP_DAY_COUNT);
-  return getUsualSleepRange(listMainSleeps(await readSleeps(store, wakeDates)), now, timeZone);
+  const sleeps = await readRecentMainSleeps(store, clock);
+  return getUsualSleepRange(sleeps, clock.getNow(), clock.getTimeZone());
 }

@@ -11,8 +11,11 @@ import { isInterruption } from '../../ring/RingError';
 import type { BreathingContext } from './BreathingContext';
 
 const SILENCE_TIMEOUT_MS = 10_000;
-/** The stream has no final frame, so a frame this close to its expiry ends the request. */
-const EXPIRY_MARGIN_MS = 500;
+/**
+ * The stream has no final frame and a suspended app has no timers, so a frame this close to the expiry
+ * ends the request. The margin allows for a ring that counts whole seconds and stops up to 1 s early.
+ */
+const EXPIRY_MARGIN_MS = 1500;
 
 type Options = {
   durationSec: number;

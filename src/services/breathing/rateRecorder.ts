@@ -1,6 +1,7 @@
 /** @file Makes the hourly recording from which the breathing rate is estimated. */
 
 import { canRecordOnBattery } from '../../domain/breathing/batteryBudget';
+import { isPlausibleSleepTime } from '../../domain/breathing/nightSchedule';
 import { estimateBreathingRate } from '../../domain/breathing/signal/breathingRate';
 import {
   buildPulseWave,
@@ -11,7 +12,7 @@ import { findCleanBeats } from '../../domain/breathing/signal/signalQuality';
 import { MS_PER_HOUR } from '../../domain/time/units';
 import { isDue } from '../ring/ringMaintenance';
 import type { BreathingContext } from './BreathingContext';
-import { readIsRateEnabled, readRateRecordings } from './breathingReader';
+import { readIsRateEnabled, readRateRecordings, readRecentMainSleeps } from './breathingReader';
 import { appendRateRecording } from './checkpointWriter';
 import { requestPulseFrames } from './pulseRequest';
 
@@ -27,12 +28,14 @@ function failsQualityCheck(frames: readonly ReceivedFrame[]): boolean {
 export async function isRateRecordingDue({
   ring,
   store,
-  platform,
+  platform: { clock },
 }: BreathingContext): Promise<boolean> {
   const { battery } = ring.state.getState();
   if (!battery || !canRecordOnBattery(battery) || !(await readIsRateEnabled(store))) return false;
   const lastRecording = (await readRateRecordings(store)).at(-1);
-  return isDue(lastRecording?.start ?? null, MS_PER_HOUR, platform.clock.getNow());
+  if (!isDue(lastRecording?.start ?? null, MS_PER_HOUR, clock.getNow())) return false;
+  // A rate outside a sleep is discarded, so recording daytime rest would only drain the battery.
+  return isPlausibleSleepTime(await readRecentMainSleeps(store, clock), clock.getNow());
 }
 
 export async function recordBreathingRate(

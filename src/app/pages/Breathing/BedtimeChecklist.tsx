@@ -3,6 +3,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { colors } from '../../../config/tokens';
 import {
@@ -12,6 +13,8 @@ import {
 import { SectionTitle } from '../../components/Headline';
 import { Icon } from '../../components/Icon';
 import { ListGroup, ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { useUserServices } from '../../context/ServicesContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import { KeepConnectedRow } from '../Reminders/KeepConnectedRow';
 import { useRingState } from '../Ring/useRing';
@@ -59,6 +62,19 @@ function ChargeRow({ isNightOpen }: Props): ReactElement {
   );
 }
 
+/** Without its foreground service, Android can end the app during the night. */
+function ForegroundServiceWarning(): ReactElement | null {
+  const { t } = useTranslation();
+  const { background, platform } = useUserServices();
+  const { keepsRingConnected } = useStore(background.state);
+  if (!platform.foregroundService || keepsRingConnected) return null;
+  return (
+    <Text variant="secondary" color={colors.warning} paddingHorizontal={4}>
+      {t('breathing.checklist.connection.warning', { setting: t('reminders.connection.title') })}
+    </Text>
+  );
+}
+
 export function BedtimeChecklist({ isNightOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const isConnected = useRingState(({ connection }) => connection === 'connected');
@@ -85,6 +101,7 @@ export function BedtimeChecklist({ isNightOpen }: Props): ReactElement {
           }
         />
       </ListGroup>
+      <ForegroundServiceWarning />
     </>
   );
 }

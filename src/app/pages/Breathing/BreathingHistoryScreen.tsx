@@ -14,7 +14,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { ListScreen } from '../../components/screen/ListScreen';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { BAND_COLORS } from './bandColors';
+import { useStudyVerdict } from './useStudyVerdict';
 
 const PAGE_SIZE = 12;
 
@@ -22,18 +22,18 @@ function StudyRow({ study }: { study: BreathingStudy }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatNumber } = useFormatter();
-  const { band } = study;
-  const subtitle = band
+  const verdict = useStudyVerdict(study);
+  const subtitle = verdict
     ? t('breathing.past.result', {
-        band: t(`breathing.bands.${band}.name`),
+        band: verdict.name,
         rate: formatNumber(study.eventsPerHour, 1),
       })
     : t('breathing.past.unfinished', { done: study.nightsDone, total: STUDY_NIGHT_COUNT });
   return (
     <ListGroup>
       <ListRow
-        icon={band ? 'pulse' : 'close'}
-        iconColor={band ? BAND_COLORS[band] : colors.textSecondary}
+        icon={verdict ? 'pulse' : 'close'}
+        iconColor={verdict?.color ?? colors.textSecondary}
         title={formatDate(study.startDate, 'full')}
         subtitle={subtitle}
         onPress={() => navigation.navigate('BreathingStudy', { studyId: study.id })}

@@ -6,18 +6,20 @@ import { useTranslation } from 'react-i18next';
 import { STUDY_NIGHT_COUNT, type BreathingStudy } from '../../../domain/breathing/breathingStudy';
 import { Dial } from '../../components/Dial';
 import { useFormatter } from '../../hooks/useFormatter';
-import { BAND_COLORS } from './bandColors';
+import { useStudyVerdict } from './useStudyVerdict';
 
 type Props = { study: BreathingStudy };
 
-export function StudyDial({ study: { band, eventsPerHour, nightsDone } }: Props): ReactElement {
+export function StudyDial({ study }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  return band ? (
+  const verdict = useStudyVerdict(study);
+  const { eventsPerHour, nightsDone } = study;
+  return verdict ? (
     <Dial
       value={formatNumber(eventsPerHour, 1)}
       label={t('breathing.result.unit')}
-      color={BAND_COLORS[band]}
+      color={verdict.color}
     />
   ) : (
     <Dial

@@ -3,24 +3,33 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { colors } from '../../../config/tokens';
 import { calculateEventsPerHour } from '../../../domain/breathing/breathingBand';
 import type { BreathingStudy } from '../../../domain/breathing/breathingStudy';
-import { getAnalyzedMin, listCountedNights } from '../../../domain/breathing/studyProgress';
+import {
+  getAnalyzedMin,
+  getCoveragePct,
+  hasLowCoverage,
+  listCountedNights,
+} from '../../../domain/breathing/studyProgress';
 import { Card } from '../../components/Card';
 import { Headline } from '../../components/Headline';
+import { Notice } from '../../components/Notice';
 import { StatRow } from '../../components/Quantity';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
 import { BandScaleCard } from './BandScaleCard';
 import { NightList } from './NightList';
+import { useStudyVerdict } from './useStudyVerdict';
 
 type Props = { study: BreathingStudy };
 
 export function StudyResult({ study }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatDuration, formatNumber } = useFormatter();
+  const { formatDate, formatDuration, formatNumber, formatPercent } = useFormatter();
+  const verdict = useStudyVerdict(study);
   const { band, eventsPerHour } = study;
-  if (band === null || eventsPerHour === null) {
+  if (!verdict || band === null || eventsPerHour === null) {
     return (
       <>
         <Headline
@@ -40,12 +49,22 @@ export function StudyResult({ study }: Props): ReactElement {
   return (
     <>
       <Headline
-        title={t(`breathing.bands.${band}.name`)}
+        title={verdict.name}
         message={t('breathing.result.summary', {
           count: study.events.length,
           duration: formatDuration(getAnalyzedMin(study)),
         })}
       />
+      {hasLowCoverage(study) && (
+        <Notice
+          icon="alert-circle"
+          iconColor={colors.warning}
+          title={t('breathing.result.lowCoverage.title', {
+            percent: formatPercent(getCoveragePct(study)),
+          })}
+          message={t('breathing.result.lowCoverage.message')}
+        />
+      )}
       <BandScaleCard eventsPerHour={eventsPerHour} />
       <Card style={{ paddingBottom: 12 }}>
         <StatRow stats={nightStats} />

@@ -1,7 +1,7 @@
 import { createSleepRecord } from '../../../../test/support/sleep';
 import { MS_PER_MINUTE } from '../../time/units';
 import { getNextSegmentStart } from '../batteryBudget';
-import { getUsualSleepRange } from '../nightSchedule';
+import { getUsualSleepRange, isPlausibleSleepTime } from '../nightSchedule';
 import { updateRestPeriod } from '../restPeriod';
 
 describe('getNextSegmentStart after a first segment, with 300 minutes left', () => {
@@ -49,6 +49,30 @@ describe('getUsualSleepRange', () => {
       start: parseTime(expectedStart),
       end: parseTime(expectedEnd),
     });
+  });
+});
+
+describe('isPlausibleSleepTime', () => {
+  const night = createSleepRecord('2027-01-05T23:00+01:00', [['light', 480]]);
+  const noon = Date.parse('2027-01-08T12:00+01:00');
+
+  it.each([
+    ['21:59', false],
+    ['22:00', true],
+    ['07:59', true],
+    ['08:00', false],
+  ])('at %s is %s after a sleep from 23:00 to 07:00', (time, expected) => {
+    expect(isPlausibleSleepTime([night], Date.parse(`2027-01-08T${time}+01:00`))).toBe(expected);
+  });
+
+  it('includes the hours of one daytime sleep among nights', () => {
+    const daytimeSleep = createSleepRecord('2027-01-07T08:30+01:00', [['light', 390]]);
+
+    expect(isPlausibleSleepTime([night, daytimeSleep], noon)).toBe(true);
+  });
+
+  it('is true at noon without any sleep', () => {
+    expect(isPlausibleSleepTime([], noon)).toBe(true);
   });
 });
 

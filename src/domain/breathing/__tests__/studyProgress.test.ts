@@ -5,7 +5,7 @@ import { createSleepRecord, createSleeps } from '../../../../test/support/sleep'
 import { addDays } from '../../time/localDate';
 import { calculateEventsPerHour, getBreathingBand, getPositionInBand } from '../breathingBand';
 import { listNightResults } from '../nightResult';
-import { applyNightResults, createStudy } from '../studyProgress';
+import { applyNightResults, createStudy, hasLowCoverage } from '../studyProgress';
 
 function listNights({
   stages = [['light', 360]],
@@ -183,4 +183,13 @@ it('orders a new study after the previous one when the clock was set back', () =
   expect(createStudy(BEDTIME, 'UTC', '2027-02-01T00:00:00.000Z').id).toBe(
     '2027-02-01T00:00:00.001Z',
   );
+});
+
+it.each([
+  [120, true],
+  [180, false],
+])('with %s of 360 minutes analysed each night, hasLowCoverage is %s', (usableMin, expected) => {
+  const results = range(3).map((dayIndex) => createResult(dayIndex, { usableMin }));
+
+  expect(hasLowCoverage(applyNightResults(newStudy, results))).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import { getNightRange, startBreathing } from '../../../../test/support/breathing';
+import { createSleepRecord } from '../../../../test/support/sleep';
 import { loadMissingRateCause } from '../breathingOverview';
 import { readRateRecordings } from '../breathingReader';
 
@@ -61,6 +62,15 @@ it.each([
     'while the wearer walks',
     {},
     (phone) => phone.simulator.wearer.override({ ...night, stepsPerMinute: 5 }),
+  ],
+  [
+    'outside the hours of recent sleeps',
+    {},
+    (phone) =>
+      phone.history.importRingHistory({
+        samples: [],
+        sleepRecords: [createSleepRecord('2027-01-08T08:30+01:00', [['light', 390]])],
+      }),
   ],
   ['when the setting is off', {}, (phone) => phone.breathing.setRateEnabled(false)],
   ['without storage consent', { storeHealthData: false }, null],

@@ -137,6 +137,18 @@ describe('recording', () => {
     expect(listRequestStarts(phone)).toEqual([0, 2, 4, 6, 8, 30, 32, 34, 36, 38]);
   });
 
+  it('follows the schedule while its timers are suspended', async () => {
+    const phone = await startStudy({ battery: { percent: 100, streamingDrainPercentPerHour: 20 } });
+    await phone.breathing.dispose();
+    const suspendedClock = { ...phone.clock, setTimer: () => () => undefined };
+    const breathing = await phone.startService({ ...phone.platform, clock: suspendedClock });
+
+    await breathing.startNight();
+    await phone.advanceMinutes(50);
+
+    expect(listRequestStarts(phone)).toEqual([0, 2, 4, 6, 8, 35, 37, 39, 41, 43]);
+  });
+
   it('stops at 15% battery', async () => {
     const battery = { percent: 17, drainPercentPerHour: 0, streamingDrainPercentPerHour: 20 };
     const phone = await startNight({ battery });

@@ -1,0 +1,18 @@
+/** @file The name and colour of a study's result. */
+
+import { useTranslation } from 'react-i18next';
+
+import { colors } from '../../../config/tokens';
+import type { BreathingStudy } from '../../../domain/breathing/breathingStudy';
+import { hasLowCoverage } from '../../../domain/breathing/studyProgress';
+import { BAND_COLORS } from './bandColors';
+
+/** Null without a result. The normal band is qualified, and not green, when coverage is low. */
+export function useStudyVerdict(study: BreathingStudy): { name: string; color: string } | null {
+  const { t } = useTranslation();
+  const { band } = study;
+  if (band === null) return null;
+  if (band === 'normal' && hasLowCoverage(study))
+    return { name: t('breathing.result.lowCoverage.normal'), color: colors.breathing };
+  return { name: t(`breathing.bands.${band}.name`), color: BAND_COLORS[band] };
+}
