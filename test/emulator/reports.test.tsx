@@ -8,7 +8,11 @@ function renderWithHistory(lastNight = {}) {
   return renderApp({
     async prepare({ userServices }) {
       await storeSummaries(userServices, '2027-01-08', [...repeatDay(16), lastNight]);
-      await storeSleeps(userServices, [createSleepRecord('2027-01-07T23:00+01:00')]);
+      await storeSleeps(userServices, [
+        createSleepRecord('2026-12-28T22:00+01:00'),
+        createSleepRecord('2026-12-31T02:00+01:00', [['light', 200]]),
+        createSleepRecord('2027-01-07T23:00+01:00'),
+      ]);
       await storeMedication(userServices, '2027-01-01T09:00+01:00');
     },
   });
@@ -41,7 +45,7 @@ it('says what would help a new custom tag', async () => {
   await pressControl('Add tag');
   await pressControl('Done');
 
-  expect(await screen.findByText(/^Tag 5 more nights like this/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^It takes 5 more nights with this tag/)).toBeOnTheScreen();
 });
 
 it('opens an earlier week', async () => {
@@ -51,6 +55,17 @@ it('opens an earlier week', async () => {
   await pressControl('Previous week');
 
   expect(await screen.findByText('You slept 7h 20m a night, over 4 nights.')).toBeOnTheScreen();
+});
+
+it('opens the best night of the week on the Sleep tab', async () => {
+  await renderWithHistory();
+  await openTab('Sleep');
+  await openScreen('WeeklyReport');
+
+  await pressControl(/^Best night, Tuesday/);
+
+  const name = 'Sleep stages from 22:00 to 05:00';
+  expect(await screen.findByRole('img', { name })).toBeOnTheScreen();
 });
 
 it('opens the comparison of a medication start, which claims no cause', async () => {

@@ -4,7 +4,7 @@ import { probit } from 'simple-statistics';
 
 /**
  * The value that |t| exceeds with probability `errorRate`, by the Cornish-Fisher expansion of the
- * normal quantile. It is accurate to about 1% for `degreesOfFreedom` of 10 or more.
+ * normal quantile. `degreesOfFreedom` must be at least 10.
  */
 export function getCriticalT(errorRate: number, degreesOfFreedom: number): number {
   const z = probit(1 - errorRate / 2);

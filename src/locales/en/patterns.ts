@@ -48,8 +48,10 @@ export const patterns = {
   },
   listEnd: '{{items}} and {{lastItem}}',
   advice: {
-    fewTaggedNights_one: 'Tag {{count}} more night like this, and wear your ring to bed.',
-    fewTaggedNights_other: 'Tag {{count}} more nights like this, and wear your ring to bed.',
+    fewTaggedNights_one:
+      'It takes {{count}} more night with this tag. Keep tagging, and wear your ring to bed.',
+    fewTaggedNights_other:
+      'It takes {{count}} more nights with this tag. Keep tagging, and wear your ring to bed.',
     fewUntaggedNights_one: 'It takes {{count}} more night without this tag to compare with.',
     fewUntaggedNights_other: 'It takes {{count}} more nights without this tag to compare with.',
     confounded:

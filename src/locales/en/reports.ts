@@ -40,7 +40,7 @@ export const reports = {
     after: 'Average this week',
     bestNight: 'Best night',
     worstNight: 'Toughest night',
-    nightSummary: '{{weekday}} · score {{score}} · {{duration}}',
+    nightSummary: '{{weekday}} · score {{score}}',
     suggestionTitle: 'One thing to try',
     suggestions: {
       wearRing:
@@ -59,6 +59,7 @@ export const reports = {
     listHeadline: 'Your nights before and after',
     listIntro: 'Compare the {{dayCount}} days before and after a start or a new dose.',
     listEmpty: {
+      action: 'Open medications',
       title: 'No medication changes yet',
       message: 'When you add a medication or change its dose, it appears here.',
     },

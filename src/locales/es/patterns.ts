@@ -14,7 +14,7 @@ export const patterns: typeof english = {
   nightCount_one: '{{count}} noche',
   nightCount_other: '{{count}} noches',
   tagThisEvening: 'Etiquetar esta noche',
-  tagLastEvening: 'Etiquetar la noche de ayer',
+  tagLastEvening: 'Etiquetar anoche',
   tagEveningBefore: 'Etiquetar la noche',
   noTags: 'Sin etiquetas',
   sheet: {
@@ -50,8 +50,10 @@ export const patterns: typeof english = {
   },
   listEnd: '{{items}} y {{lastItem}}',
   advice: {
-    fewTaggedNights_one: 'Etiqueta {{count}} noche más como esta y duerme con el anillo.',
-    fewTaggedNights_other: 'Etiqueta {{count}} noches más como esta y duerme con el anillo.',
+    fewTaggedNights_one:
+      'Falta {{count}} noche con esta etiqueta. Sigue etiquetando y duerme con el anillo.',
+    fewTaggedNights_other:
+      'Faltan {{count}} noches con esta etiqueta. Sigue etiquetando y duerme con el anillo.',
     fewUntaggedNights_one: 'Falta {{count}} noche sin esta etiqueta para poder comparar.',
     fewUntaggedNights_other: 'Faltan {{count}} noches sin esta etiqueta para poder comparar.',
     confounded:

@@ -42,7 +42,7 @@ export const reports: typeof english = {
     after: 'Media semanal',
     bestNight: 'Mejor noche',
     worstNight: 'Peor noche',
-    nightSummary: '{{weekday}} · {{score}} puntos · {{duration}}',
+    nightSummary: '{{weekday}} · {{score}} puntos',
     suggestionTitle: 'Una idea para probar',
     suggestions: {
       wearRing:
@@ -63,6 +63,7 @@ export const reports: typeof english = {
     listHeadline: 'Tus noches antes y después',
     listIntro: 'Compara los {{dayCount}} días antes y después de un inicio o de una nueva dosis.',
     listEmpty: {
+      action: 'Abrir medicamentos',
       title: 'Aún no hay cambios de medicación',
       message: 'Cuando añadas un medicamento o cambies su dosis, aparecerá aquí.',
     },

@@ -49,8 +49,8 @@ export const patterns: typeof english = {
   },
   listEnd: '{{items}}，且{{lastItem}}',
   advice: {
-    fewTaggedNights_one: '再标记 {{count}} 个这样的夜晚，并戴着戒指入睡。',
-    fewTaggedNights_other: '再标记 {{count}} 个这样的夜晚，并戴着戒指入睡。',
+    fewTaggedNights_one: '还需要 {{count}} 个有此标签的夜晚。请继续标记，并戴着戒指入睡。',
+    fewTaggedNights_other: '还需要 {{count}} 个有此标签的夜晚。请继续标记，并戴着戒指入睡。',
     fewUntaggedNights_one: '还需要 {{count}} 个没有此标签的夜晚才能比较。',
     fewUntaggedNights_other: '还需要 {{count}} 个没有此标签的夜晚才能比较。',
     confounded: '此标签只出现在周末或一段连续的日子里。有标签和无标签的夜晚交替出现会更有帮助。',

@@ -39,7 +39,7 @@ export const reports: typeof english = {
     after: '本周平均',
     bestNight: '睡得最好的一晚',
     worstNight: '睡得最差的一晚',
-    nightSummary: '{{weekday}} · 得分 {{score}} · {{duration}}',
+    nightSummary: '{{weekday}} · 得分 {{score}}',
     suggestionTitle: '一个小建议',
     suggestions: {
       wearRing: '请戴着戒指入睡。一周记录满四晚，报告就能进行比较。',
@@ -54,7 +54,11 @@ export const reports: typeof english = {
     listTitle: '用药变化',
     listHeadline: '对比前后的睡眠',
     listIntro: '对比开始用药或调整剂量前后各 {{dayCount}} 天的情况。',
-    listEmpty: { title: '还没有用药变化', message: '添加药物或调整剂量后，会显示在这里。' },
+    listEmpty: {
+      action: '打开用药记录',
+      title: '还没有用药变化',
+      message: '添加药物或调整剂量后，会显示在这里。',
+    },
     title: '前后对比',
     started: '{{date}}添加',
     doseChanged: '{{date}}调整剂量',

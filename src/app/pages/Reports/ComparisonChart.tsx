@@ -30,7 +30,8 @@ export function ComparisonChart({ comparison, summary }: Props): ReactElement {
   const format = createReportFormat(metric, context);
   const formatDate = (date: LocalDate): string => context.formatter.formatDate(date, 'monthDay');
 
-  const getDayIndex = (date: LocalDate): number => countDaysBetween(before.range.from, date);
+  const firstDate = before.values[0]?.date ?? after.range.from;
+  const getDayIndex = (date: LocalDate): number => countDaysBetween(firstDate, date);
   const listPoints = (values: Period['values']): ChartPoint[] =>
     values.map(({ date, value }) => ({ x: getDayIndex(date), y: format.convertValue(value) }));
   const allValues = [...before.values, ...after.values];
@@ -41,8 +42,8 @@ export function ComparisonChart({ comparison, summary }: Props): ReactElement {
     y: scaleY(value),
     label: format.formatTick(value),
   }));
-  const xTicks = [before.range.from, after.range.from, after.range.to].map((date) => ({
-    fraction: getFraction(getDayIndex(date) - 0.5),
+  const xTicks = [firstDate, after.range.from, after.range.to].map((date) => ({
+    fraction: getFraction(getDayIndex(date)),
     label: formatDate(date),
   }));
 
@@ -60,7 +61,7 @@ export function ComparisonChart({ comparison, summary }: Props): ReactElement {
   function renderPeriod(period: Period, width: number): ReactElement {
     const color = period === after ? format.color : colors.muted;
     const scaleX = (dayIndex: number): number => getFraction(dayIndex) * width;
-    const left = scaleX(getDayIndex(period.range.from) - 0.5);
+    const left = Math.max(0, scaleX(getDayIndex(period.range.from) - 0.5));
     const right = scaleX(getDayIndex(period.range.to) + 0.5);
     const y = period.average === null ? null : scaleY(format.convertValue(period.average));
     return (

@@ -6,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { medicationCollection } from '../../../data/collections/medications';
 import { COMPARED_DAY_COUNT, type MedicationEvent } from '../../../domain/reports/medicationEvents';
 import { loadMedicationEvents } from '../../../services/reports/medicationComparison';
+import { Button } from '../../components/Button';
 import { Headline } from '../../components/Headline';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { QueryContent } from '../../components/QueryContent';
@@ -64,6 +65,12 @@ export function MedicationChangesScreen(): ReactElement {
       renderItem={renderEvent}
     >
       <QueryContent query={query}>{renderHeadline}</QueryContent>
+      {isEmpty && (
+        <Button
+          label={t('reports.medication.listEmpty.action')}
+          onPress={() => navigation.navigate('Medications')}
+        />
+      )}
     </ListScreen>
   );
 }

@@ -6,7 +6,6 @@ import { useNavigation } from '@react-navigation/native';
 import { colors } from '../../../config/tokens';
 import type { WeeklyReport } from '../../../domain/reports/weeklyReport';
 import type { ScoredSleep } from '../../../domain/sleep/resolveSleeps';
-import { getSleepStatistics } from '../../../domain/sleep/sleepStatistics';
 import { Headline, SectionTitle } from '../../components/Headline';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { ComparisonCard } from './ComparisonCard';
@@ -21,7 +20,7 @@ const NIGHT_ICONS = {
 type Props = { report: WeeklyReport };
 type NightRowProps = { kind: keyof typeof NIGHT_ICONS; sleep: ScoredSleep };
 
-function NightRow({ kind, sleep: { date, score, stages } }: NightRowProps): ReactElement {
+function NightRow({ kind, sleep: { date, score } }: NightRowProps): ReactElement {
   const { t, formatter } = useFormatContext();
   const navigation = useNavigation();
   return (
@@ -29,9 +28,8 @@ function NightRow({ kind, sleep: { date, score, stages } }: NightRowProps): Reac
       {...NIGHT_ICONS[kind]}
       title={t(`reports.weekly.${kind}`)}
       subtitle={t('reports.weekly.nightSummary', {
-        weekday: formatter.formatDate(date, 'weekdayShort'),
+        weekday: formatter.formatDate(date, 'weekday'),
         score,
-        duration: formatter.formatDuration(getSleepStatistics(stages).asleepMin),
       })}
       onPress={() =>
         navigation.navigate('Tabs', { screen: 'Sleep', params: { date } }, { pop: true })
