@@ -15,6 +15,7 @@ import type { Clock } from '../../platform/Clock';
 import { applyTimeout } from '../../utils/timers';
 import type { LanguageService } from '../language/languageService';
 import { getAuthErrorCode } from './authErrors';
+import { removeCachedUser } from './signedInUser';
 
 const AUTH_TIMEOUT_MS = 15_000;
 const SETUP_PENDING_KEY = 'isAccountSetupPending';
@@ -63,7 +64,10 @@ export function createAuthService({
       }
     },
 
-    signOut: () => signOut(auth),
+    async signOut() {
+      await removeCachedUser(deviceStore);
+      await signOut(auth);
+    },
 
     async runPendingAccountSetup(setUpAccount) {
       if (!(await deviceStore.read(SETUP_PENDING_KEY, z.boolean()))) return;
