@@ -6,6 +6,7 @@ import type { SampleRepository } from '../data/repositories/sampleRepository';
 import type { LocalStore } from '../data/store/localStore';
 import type { Platform } from '../platform/Platform';
 import type { AuthService } from './auth/authService';
+import type { SignedInUser } from './auth/signedInUser';
 import type { LanguageService } from './language/languageService';
 
 /** What exists before sign-in. */
@@ -15,8 +16,6 @@ export type AppContext = {
   auth: AuthService;
   language: LanguageService;
 };
-
-export type SignedInUser = { id: string; email: string | null };
 
 export type UserContext = AppContext & {
   user: SignedInUser;

@@ -10,6 +10,7 @@ import { createJsonStore } from '../data/store/jsonStore';
 import type { Platform } from '../platform/Platform';
 import type { ObservableState } from '../types/observableState';
 import { createAuthService } from './auth/authService';
+import { resolveSignedInUser } from './auth/signedInUser';
 import {
   registerBackgroundHandlers,
   stopBackgroundActivity,
@@ -54,18 +55,14 @@ export function createServices(platform: Platform): Services {
   async function switchToCurrentUser(): Promise<UserServices | null> {
     const { status, userServices: previousServices } = session.getState();
     if (status !== 'ready') await language.restoreLocale();
-    await firebase.auth.authStateReady();
-    const { currentUser } = firebase.auth;
-    if (currentUser && currentUser.uid === previousServices?.user.id) return previousServices;
+    const currentUser = await resolveSignedInUser(firebase.auth, deviceStore, platform);
+    if (currentUser && currentUser.id === previousServices?.user.id) return previousServices;
 
     await disposeUserServices();
     // It also runs at a signed-out launch, in case the process ended during the sign-out.
     if (previousServices || !currentUser) await stopBackgroundActivity(platform);
     if (!currentUser) return null;
-    const userServices = createUserServices(appContext, {
-      id: currentUser.uid,
-      email: currentUser.email,
-    });
+    const userServices = createUserServices(appContext, currentUser);
     try {
       await userServices.start();
     } catch (error) {

@@ -11,6 +11,7 @@ import {
 import type { AccountSyncService } from './accountSync/AccountSync';
 import { createAccountSyncService } from './accountSync/accountSyncService';
 import { createAlertService, type AlertService } from './alerts/alertService';
+import type { SignedInUser } from './auth/signedInUser';
 import { createBackgroundService, type BackgroundService } from './background/backgroundService';
 import { createBasemapService, type BasemapService } from './basemap/basemapService';
 import { createBreathingService, type BreathingService } from './breathing/breathingService';
@@ -33,7 +34,7 @@ import { createReminderService } from './reminders/createReminderService';
 import type { ReminderService } from './reminders/ReminderService';
 import { createRingService } from './ring/createRingService';
 import type { RingService } from './ring/RingService';
-import type { AppContext, Lifecycle, SignedInUser, UserContext } from './UserContext';
+import type { AppContext, Lifecycle, UserContext } from './UserContext';
 import { createWorkoutRecorder } from './workout/createWorkoutRecorder';
 import type { WorkoutRecorder } from './workout/WorkoutRecorder';
 
