@@ -110,3 +110,16 @@ test('battery forecast and heart rate alert', async ({ page }) => {
   await page.evaluate(() => dawnring.navigation.navigate('Ring'));
   await captureScreen(page, 'battery-forecast');
 });
+
+test('battery forecast on More and Sleep', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => dawnring.controls.simulator.wearer.removeSleep('2027-01-08'));
+  await signInWearer(page, { dayCount: 2 });
+  await page.getByRole('tab', { name: 'Sleep' }).click();
+  await page.getByText('Enough charge for tonight').waitFor();
+  await captureScreen(page, 'battery-sleep');
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByText('Connected · about').waitFor();
+  await captureScreen(page, 'battery-more');
+});

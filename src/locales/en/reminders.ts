@@ -93,8 +93,7 @@ export const reminders = {
   connection: {
     section: 'In the background',
     title: 'Keep ring connected',
-    message:
-      'For timely alerts and overnight breathing. Shows a silent notification and uses more battery.',
+    message: 'For timely alerts and overnight breathing. Uses more battery.',
     batteryTitle: 'Battery optimization',
     batteryMessage: 'If your ring keeps disconnecting, turn this off for Dawnring.',
     automaticTitle: 'Leave Dawnring running',

@@ -100,8 +100,7 @@ export const reminders: typeof english = {
   connection: {
     section: 'En segundo plano',
     title: 'Mantener el anillo conectado',
-    message:
-      'Para alertas puntuales y la respiración nocturna. Muestra una notificación silenciosa y gasta más batería.',
+    message: 'Para las alertas y la respiración nocturna. Gasta más batería.',
     batteryTitle: 'Optimización de batería',
     batteryMessage: 'Si el anillo se desconecta a menudo, desactívala para Dawnring.',
     automaticTitle: 'No cierres Dawnring',

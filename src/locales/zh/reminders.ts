@@ -79,7 +79,7 @@ export const reminders: typeof english = {
   connection: {
     section: '后台运行',
     title: '保持戒指连接',
-    message: '用于及时提醒和夜间呼吸监测。会显示一条静音通知，并增加耗电。',
+    message: '用于及时提醒和夜间呼吸监测。会增加耗电。',
     batteryTitle: '电池优化',
     batteryMessage: '如果戒指经常断开，请为 Dawnring 关闭此项。',
     automaticTitle: '让 Dawnring 留在后台',

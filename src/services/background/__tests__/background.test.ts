@@ -10,8 +10,9 @@ async function startKeptConnected() {
 
 function registerHandlers(app) {
   const accountSync = { syncDueChanges: jest.fn() };
-  registerBackgroundHandlers(app.platform, async () => ({ ...app, accountSync }));
-  return accountSync;
+  const healthExport = { exportNow: jest.fn() };
+  registerBackgroundHandlers(app.platform, async () => ({ ...app, accountSync, healthExport }));
+  return { accountSync, healthExport };
 }
 
 describe('the foreground service', () => {
@@ -82,15 +83,16 @@ describe('the foreground service', () => {
 });
 
 describe('the background task', () => {
-  it('syncs the ring and the account', async () => {
+  it('syncs the ring, the account and the health store', async () => {
     const app = await startWithRing();
-    const accountSync = registerHandlers(app);
+    const { accountSync, healthExport } = registerHandlers(app);
     await app.advanceTo('2027-01-08T09:33:00+01:00');
 
     await app.clock.runUntilSettled(app.backgroundTask.run());
 
     expect(app.ring.state.getState().lastSyncAt).toBe(Date.parse('2027-01-08T09:33:00+01:00'));
     expect(accountSync.syncDueChanges).toHaveBeenCalledTimes(1);
+    expect(healthExport.exportNow).toHaveBeenCalledTimes(1);
   });
 
   it('shares one run with a simultaneous foreground sync', async () => {
