@@ -13,7 +13,7 @@ function pressButton(page: Page, name: RegExp): Promise<void> {
 test('today, recovery and metric details', async ({ page }) => {
   await openApp(page);
   await signInWearer(page, { dayCount: 45 });
-  await page.getByText('Morning brief').waitFor();
+  await page.getByText('Morning brief', { exact: true }).waitFor();
   await captureScreen(page, 'today');
 
   await pressButton(page, /^\d+ Recovery$/);

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { openScreen, pressControl } from '../support/renderApp';
+import { MS_PER_HOUR } from '../../src/domain/time/units';
+import { openScreen, openTab, pressControl } from '../support/renderApp';
 import { renderSleepTab } from '../support/renderSleepTab';
 import { createSleepRecord } from '../support/sleep';
 
@@ -12,10 +13,30 @@ function setEarlierNight({ wearer }) {
   wearer.setSleep({ start: Date.parse('2027-01-06T22:10+01:00'), stages: [['light', 240]] });
 }
 
+async function renderWithNap() {
+  const { userServices } = await renderSleepTab();
+  const nap = createSleepRecord('2027-01-08T08:00+01:00', [['light', 40]]);
+  await act(() => userServices.history.importRingHistory({ samples: [], sleepRecords: [nap] }));
+}
+
 it('asks for a first night when none is recorded', async () => {
   await renderSleepTab({ shouldImport: false });
 
   expect(await screen.findByText('Wear your ring tonight')).toBeOnTheScreen();
+});
+
+it('asks for a sync when the ring has been out of range since just after midnight', async () => {
+  const { controls } = await renderSleepTab({
+    now: '2027-01-08T00:30:00+01:00',
+    shouldImport: false,
+  });
+
+  await act(async () => {
+    controls.simulator.radio.setInRange(false);
+    await controls.clock.advance(7 * MS_PER_HOUR);
+  });
+
+  expect(await screen.findByText('Your sleep hasn’t synced yet')).toBeOnTheScreen();
 });
 
 it('opens the night that is selected in the calendar', async () => {
@@ -36,14 +57,22 @@ it('opens the night of the date parameter', async () => {
 });
 
 it('shows a nap without a score', async () => {
-  const { userServices } = await renderSleepTab();
-  const nap = createSleepRecord('2027-01-08T08:00+01:00', [['light', 40]]);
-  await act(() => userServices.history.importRingHistory({ samples: [], sleepRecords: [nap] }));
+  await renderWithNap();
 
   await pressControl('Nap · 40m, 08:00 – 08:40');
 
   await findHypnogram('08:00 to 08:40');
   expect(screen.queryByText('What made your score')).not.toBeOnTheScreen();
+});
+
+it('opens the main sleep from the morning brief after a nap was selected', async () => {
+  await renderWithNap();
+  await pressControl('Nap · 40m, 08:00 – 08:40');
+  await openTab('Today');
+
+  await pressControl(/^Morning brief/);
+
+  expect(await findHypnogram('23:00 to 06:00')).toBeOnTheScreen();
 });
 
 it('keeps a corrected start after the next sync', async () => {

@@ -64,7 +64,7 @@ export function calculateScoreComponents(statistics: SleepStatistics): ScoreComp
 }
 
 export function getScoreBand(score: number): ScoreBand {
-  if (score >= 85) return 'excellent';
-  if (score >= 70) return 'good';
-  return score >= 60 ? 'fair' : 'low';
+  if (score >= 90) return 'excellent';
+  if (score >= 80) return 'good';
+  return score >= 70 ? 'fair' : 'low';
 }

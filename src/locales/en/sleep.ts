@@ -70,12 +70,14 @@ export const sleep = {
     pastTitle: 'No sleep recorded',
     pastMessage: 'The ring may have been off, charging or not synced in time.',
     syncingTitle: 'Reading your ring…',
-    syncingMessage: 'Any sleep it recorded will be here in a moment.',
-    unreadTitle: 'Your sleep hasn’t synced yet',
-    unreadMessage: 'Keep your ring close and pull down to sync.',
+    syncingMessage: 'Any sleep it recorded appears shortly.',
     storageTitle: 'Your nights, stage by stage',
     storageMessage: 'Sleep stages, scores and trends are part of your history.',
     showLatest: 'See your latest sleep',
+  },
+  unsynced: {
+    title: 'Your sleep hasn’t synced yet',
+    message: 'Keep your ring close and pull down to sync.',
   },
   routine: {
     title: 'Your routine',

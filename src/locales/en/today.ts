@@ -31,7 +31,7 @@ export const today = {
     title: 'Getting to know you',
     message_one: '{{count}} more night and your recovery score appears.',
     message_other: '{{count}} more nights and your recovery score appears.',
-    progress: '{{nightCount}} of {{requiredNightCount}} nights recorded',
+    dialLabel: 'Nights',
   },
   noSleep: {
     title: 'Waiting for a night’s sleep',

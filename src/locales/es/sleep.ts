@@ -75,19 +75,21 @@ export const sleep: typeof english = {
       'Puede que no llevaras el anillo, que se estuviera cargando o que no se sincronizara a tiempo.',
     syncingTitle: 'Leyendo tu anillo…',
     syncingMessage: 'El sueño que haya registrado aparecerá en un momento.',
-    unreadTitle: 'Tu sueño aún no se ha sincronizado',
-    unreadMessage: 'Mantén el anillo cerca y desliza hacia abajo para sincronizar.',
     storageTitle: 'Tus noches, fase a fase',
     storageMessage: 'Las fases, las puntuaciones y las tendencias forman parte de tu historial.',
     showLatest: 'Ver tu último sueño',
+  },
+  unsynced: {
+    title: 'Tu sueño aún no se ha sincronizado',
+    message: 'Mantén el anillo cerca y desliza hacia abajo para sincronizar.',
   },
   routine: {
     title: 'Tu rutina',
     learningTitle: 'Aprendiendo tu rutina',
     learning_one:
-      'La deuda de sueño, la regularidad y la hora sugerida para acostarte aparecerán tras {{count}} noche más.',
+      'Falta {{count}} noche para ver tu deuda de sueño, regularidad y hora de acostarte.',
     learning_other:
-      'La deuda de sueño, la regularidad y la hora sugerida para acostarte aparecerán tras {{count}} noches más.',
+      'Faltan {{count}} noches para ver tu deuda de sueño, regularidad y hora de acostarte.',
     bedtime: 'Hora de acostarte',
     bedtimeMessage:
       'Sugerida para dormir {{goal}} antes de tu hora habitual de despertar ({{wake}}), con margen para dormirte y para despertares breves.',

@@ -37,7 +37,7 @@ export const today: typeof english = {
     title: 'Te estamos conociendo',
     message_one: '{{count}} noche más y verás tu puntuación de recuperación.',
     message_other: '{{count}} noches más y verás tu puntuación de recuperación.',
-    progress: '{{nightCount}} de {{requiredNightCount}} noches registradas',
+    dialLabel: 'Noches',
   },
   noSleep: {
     title: 'Falta una noche de sueño',

@@ -8,7 +8,7 @@ export const metrics: typeof english = {
   average: '平均',
   lowest: '最低',
   highest: '最高',
-  averageUnit: '{{unit}} 平均',
+  averageUnit: '{{unit}}（平均）',
   trend: '趋势',
   usualRangeNote: '阴影区域是你的平时范围。',
   usualRangeSentence: '根据此前 14 天，你的平时范围是 {{low}} 至 {{high}}。',

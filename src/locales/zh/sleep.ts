@@ -59,12 +59,11 @@ export const sleep: typeof english = {
     pastMessage: '戒指当时可能未佩戴、正在充电，或未及时同步。',
     syncingTitle: '正在读取戒指…',
     syncingMessage: '戒指记录的睡眠稍后就会显示。',
-    unreadTitle: '睡眠数据尚未同步',
-    unreadMessage: '请将戒指放在手机附近，然后下拉同步。',
     storageTitle: '了解每晚的每个阶段',
     storageMessage: '睡眠阶段、得分和趋势都属于你的历史记录。',
     showLatest: '查看最近一次睡眠',
   },
+  unsynced: { title: '睡眠数据尚未同步', message: '请将戒指放在手机附近，然后下拉同步。' },
   routine: {
     title: '你的作息',
     learningTitle: '正在了解你的作息',
@@ -85,7 +84,7 @@ export const sleep: typeof english = {
   trends: {
     title: '趋势',
     duration: '睡眠时长',
-    average: '平均',
+    average: '（平均）',
     durationSummary: '每晚睡眠时长：平均{{average}}，目标{{goal}}',
     empty: '这段时间没有睡眠记录',
   },

@@ -33,7 +33,7 @@ export const today: typeof english = {
     title: '正在了解你',
     message_one: '再记录 {{count}} 晚，就能看到恢复得分。',
     message_other: '再记录 {{count}} 晚，就能看到恢复得分。',
-    progress: '已记录 {{nightCount}} 晚，共需 {{requiredNightCount}} 晚',
+    dialLabel: '已记录夜数',
   },
   noSleep: {
     title: '等待一晚的睡眠记录',

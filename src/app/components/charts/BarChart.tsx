@@ -14,7 +14,7 @@ import type { ChartSelection } from './Scrubber';
 const TOP_PADDING = 8;
 const BAR_WIDTH_FRACTION = 0.64;
 const MIN_BAR_HEIGHT = 2;
-const MIN_TICK_DISTANCE = 16;
+const MIN_TICK_DISTANCE = 24;
 /** The smallest span whose ticks are all integers. */
 const MIN_Y_SPAN = 3;
 

@@ -84,7 +84,9 @@ function SampleChart(props: Props): ReactNode {
   const isEmpty = samples.length === 0;
   if (isEmpty && !downloadStatus && emptyContent) return emptyContent;
 
-  const caption = [note, baseline && t('metrics.usualRangeNote')].filter(Boolean).join('\n');
+  const caption = [note, baseline && !isEmpty && t('metrics.usualRangeNote')]
+    .filter(Boolean)
+    .join('\n');
   const chartGaps = (isEmpty ? [] : gaps).map(({ start, end, cause }) => ({
     start,
     end,
@@ -110,7 +112,7 @@ function SampleChart(props: Props): ReactNode {
         height={isEmpty ? EMPTY_CHART_HEIGHT : height}
       />
       <GapLegend gaps={chartGaps} />
-      {!isEmpty && caption !== '' && <Text variant="caption">{caption}</Text>}
+      {caption !== '' && <Text variant="caption">{caption}</Text>}
     </>
   );
 }

@@ -3,42 +3,40 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canHaveUnsyncedSleep } from '../../../domain/gaps/unsyncedSleep';
 import type { LocalDate } from '../../../domain/time/localDate';
-import { getDayRange } from '../../../domain/time/timeZone';
 import type { SleepDay } from '../../../services/sleep/sleepDay';
 import { Button } from '../../components/Button';
 import { Headline } from '../../components/Headline';
+import { Skeleton } from '../../components/Skeleton';
 import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
-import { useNow, useTimeZone, useToday } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useNow';
 import { NightChargeNotice } from '../Battery/NightChargeNotice';
 import { RingNotices } from '../Ring/RingNotices';
-import { useIsRingPaired, useRingState } from '../Ring/useRing';
+import { useRingState } from '../Ring/useRing';
 import { DeletedSleepNotice } from './SleepRows';
+import { useIsSleepUnsynced } from './useIsSleepUnsynced';
 
 function NoSleepReason({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const now = useNow();
-  const dayRange = getDayRange(date, useTimeZone());
   const hasStorageConsent = useHasStorageConsent();
-  const isPaired = useIsRingPaired();
   const isSyncing = useRingState(({ syncProgress }) => syncProgress !== null);
-  const isUnread = useRingState(
-    ({ lastSyncAt, failedLogTypes }) =>
-      failedLogTypes.includes('sleep') || canHaveUnsyncedSleep(dayRange, lastSyncAt, now),
-  );
+  const isUnsynced = useIsSleepUnsynced(date);
 
   if (!hasStorageConsent)
     return (
       <Headline title={t('sleep.empty.storageTitle')} message={t('sleep.empty.storageMessage')} />
     );
-  if (isPaired && isUnread) {
-    const state = isSyncing ? 'syncing' : 'unread';
+  if (isUnsynced && isSyncing) {
     return (
-      <Headline title={t(`sleep.empty.${state}Title`)} message={t(`sleep.empty.${state}Message`)} />
+      <>
+        <Headline title={t('sleep.empty.syncingTitle')} message={t('sleep.empty.syncingMessage')} />
+        <Skeleton />
+      </>
     );
   }
+  if (isUnsynced)
+    return <Headline title={t('sleep.unsynced.title')} message={t('sleep.unsynced.message')} />;
   if (date < today)
     return <Headline title={t('sleep.empty.pastTitle')} message={t('sleep.empty.pastMessage')} />;
   return (

@@ -8,7 +8,6 @@ import { XStack } from 'tamagui';
 import { colors, stageColors } from '../../../config/tokens';
 import type { ScoredSleep } from '../../../domain/sleep/resolveSleeps';
 import {
-  getScoreBand,
   SCORE_COMPONENTS,
   SCORE_WEIGHTS_PCT,
   type ScoreComponent,
@@ -19,6 +18,8 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
 import { MetricInfoButton } from '../Metrics/MetricInfoButton';
+
+const WARNING_THRESHOLD_POINTS = 60;
 
 type RowProps = { component: ScoreComponent; points: number; measurement: string };
 
@@ -40,7 +41,7 @@ function ComponentRow({ component, points, measurement }: RowProps): ReactElemen
       </XStack>
       <ProgressBar
         progress={points / 100}
-        color={getScoreBand(points) === 'low' ? colors.warning : stageColors.light}
+        color={points < WARNING_THRESHOLD_POINTS ? colors.warning : stageColors.light}
       />
       <XStack justifyContent="space-between" flexWrap="wrap" columnGap={8}>
         <Text variant="caption" color={colors.text}>

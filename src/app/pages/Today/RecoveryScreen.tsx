@@ -7,6 +7,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/screen/Screen';
 import { MetricInfoRow } from '../Metrics/MetricInfoButton';
 import { MetricTrendSection } from '../Metrics/MetricTrendSection';
+import { useRingRefresh } from '../Ring/useRing';
 import { ContributionsCard } from './ContributionsCard';
 import { RecoveryDial } from './RecoveryDial';
 import { RecoveryHeadline } from './RecoveryHeadline';
@@ -15,9 +16,11 @@ import { useReadiness } from './useReadiness';
 export function RecoveryScreen(): ReactElement {
   const { t } = useTranslation();
   const readiness = useReadiness();
+  const refresh = useRingRefresh();
   return (
     <Screen
       title={t('metrics.recovery.name')}
+      refresh={refresh}
       hero={<RecoveryDial state={readiness.data?.recoveryState} />}
     >
       <QueryContent query={readiness}>

@@ -1,5 +1,6 @@
 import { createSleepRecord } from '../../../../test/support/sleep';
 import { scoreSleepRecord } from '../sleepRecord';
+import { getScoreBand } from '../sleepScore';
 import { getSleepStatistics } from '../sleepStatistics';
 
 const START = '2027-01-07T23:00+01:00';
@@ -129,3 +130,21 @@ describe('scoreSleepRecord', () => {
     expect(scoreSleepRecord(record).date).toBe('2027-01-08');
   });
 });
+
+it.each([
+  { hourCount: 4, expected: 'low' },
+  { hourCount: 5.5, expected: 'fair' },
+  { hourCount: 7, expected: 'good' },
+  { hourCount: 8, expected: 'excellent' },
+])(
+  'rates $hourCount uninterrupted hours with typical stages as $expected',
+  ({ hourCount, expected }) => {
+    const { score } = scoreRuns([
+      ['deep', hourCount * 12],
+      ['light', hourCount * 36],
+      ['rem', hourCount * 12],
+    ]);
+
+    expect(getScoreBand(score)).toBe(expected);
+  },
+);
