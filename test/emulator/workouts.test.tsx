@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createWorkoutRepository } from '../../src/data/repositories/workoutRepository';
-import { openScreen, pressControl, restartApp } from '../support/renderApp';
+import { openScreen, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { createHeartRateEvents, createRunFixes, recordWorkout } from '../support/workout';
 import { advanceSeconds, renderActivityTab, startWorkout } from '../support/workoutScreens';
 
@@ -49,6 +49,19 @@ it('offers to save a workout after process termination', async () => {
   await pressControl('Save workout');
 
   expect(await screen.findByLabelText('Duration 1:00')).toBeOnTheScreen();
+});
+
+it('stops the location updates while an account deletion waits for a connection', async () => {
+  const { controls, userServices } = await renderApp({
+    consent: { storeHealthData: false, aiInsights: false },
+  });
+  await act(() => userServices.workout.begin('run'));
+  await waitFor(() => expect(controls.location.isUpdating()).toBe(true));
+  await act(() => controls.setOnline(false));
+
+  await act(() => expect(userServices.accountDeletion.deleteAccount()).rejects.toThrow('pending'));
+
+  expect(controls.location.isUpdating()).toBe(false);
 });
 
 it('changes the scale bar when the map is zoomed', async () => {

@@ -62,9 +62,9 @@ export const breathing = {
       disconnected: 'Your ring isn’t connected. Bring it closer and check Bluetooth.',
     },
     connection: {
-      title: 'Keep your ring connected',
       message: 'Leave Bluetooth on and don’t swipe Dawnring closed.',
-      warning: 'Turn on “{{setting}}”, or your phone may stop recording during the night.',
+      on: 'Shows a silent notification.',
+      off: 'Turn this on, or recording may stop overnight.',
     },
   },
   nights: {

@@ -66,9 +66,9 @@ export const breathing: typeof english = {
       disconnected: 'El anillo no está conectado. Acércalo y revisa el Bluetooth.',
     },
     connection: {
-      title: 'Mantén el anillo conectado',
       message: 'Deja el Bluetooth activado y no cierres Dawnring.',
-      warning: 'Activa «{{setting}}» o el teléfono podría dejar de registrar durante la noche.',
+      on: 'Muestra una notificación silenciosa.',
+      off: 'Actívalo para que el registro no se corte.',
     },
   },
   nights: {

@@ -55,9 +55,9 @@ export const breathing: typeof english = {
       disconnected: '戒指未连接。请靠近手机并检查蓝牙。',
     },
     connection: {
-      title: '保持戒指连接',
       message: '保持蓝牙开启，不要在后台关闭 Dawnring。',
-      warning: '请开启“{{setting}}”，否则手机可能在夜间停止记录。',
+      on: '会显示一条静音通知。',
+      off: '请开启，否则夜间记录可能中断。',
     },
   },
   nights: {
@@ -83,8 +83,8 @@ export const breathing: typeof english = {
   result: {
     unit: '次/小时',
     perHour: '/时',
-    summary_one: '分析了 {{duration}}睡眠，出现 {{count}} 次呼吸紊乱',
-    summary_other: '分析了 {{duration}}睡眠，出现 {{count}} 次呼吸紊乱',
+    summary_one: '已分析 {{duration}}，{{count}} 次紊乱',
+    summary_other: '已分析 {{duration}}，{{count}} 次紊乱',
     scaleLabel: '{{band}}：每小时次数{{range}}',
     lowCoverage: {
       normal: '已分析的部分正常',

@@ -7,9 +7,14 @@ import { createWorkoutRepository } from '../../data/repositories/workoutReposito
 import { MS_PER_SECOND } from '../../domain/time/units';
 import { getBody } from '../../domain/workout/body';
 import { backfillWorkout, hasHeartRateGap } from '../../domain/workout/savedBackfill';
-import { workoutHeaderSchema, type WorkoutHeader } from '../../domain/workout/workout';
+import {
+  workoutHeaderSchema,
+  type WorkoutHeader,
+  type WorkoutType,
+} from '../../domain/workout/workout';
 import { createWorkoutControlRequest } from '../../ring/protocol/workout';
 import type { RingClient } from '../../ring/RingClient';
+import { isRingError } from '../../ring/RingError';
 import type { Unsubscribe } from '../../types/subscription';
 import { getSportType } from './heartRateStream';
 import { createRingErrorHandler } from './ringErrors';
@@ -79,10 +84,19 @@ export function createRingCompletion(
     }
   }
 
+  /** A ring that has restarted, or has ended the workout itself, may refuse. */
+  async function sendEndRequest(type: WorkoutType): Promise<void> {
+    try {
+      await client.send(createWorkoutControlRequest('end', getSportType(type)));
+    } catch (error) {
+      if (!isRingError(error, 'rejected')) throw error;
+    }
+  }
+
   async function endRingWorkout(): Promise<void> {
     const latest = (await queue.read())?.at(-1);
     if ((latest || (await openMarker.read())) && isRecorderIdle()) {
-      await client.send(createWorkoutControlRequest('end', getSportType(latest?.type ?? 'other')));
+      await sendEndRequest(latest?.type ?? 'other');
       if (!isDisposed && isRecorderIdle()) await openMarker.remove();
     }
     if (!latest || isDisposed) return;

@@ -2,6 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -13,10 +14,9 @@ import {
 import { SectionTitle } from '../../components/Headline';
 import { Icon } from '../../components/Icon';
 import { ListGroup, ListRow } from '../../components/ListRow';
-import { Text } from '../../components/Text';
+import { ToggleRow } from '../../components/ToggleRow';
 import { useUserServices } from '../../context/ServicesContext';
 import { useFormatter } from '../../hooks/useFormatter';
-import { KeepConnectedRow } from '../Reminders/KeepConnectedRow';
 import { useRingState } from '../Ring/useRing';
 
 type Props = { isNightOpen: boolean };
@@ -62,16 +62,27 @@ function ChargeRow({ isNightOpen }: Props): ReactElement {
   );
 }
 
-/** Without its foreground service, Android can end the app during the night. */
-function ForegroundServiceWarning(): ReactElement | null {
+/** On Android it switches the foreground service, without which the app can be ended overnight. */
+function ConnectionRow(): ReactElement {
   const { t } = useTranslation();
   const { background, platform } = useUserServices();
   const { keepsRingConnected } = useStore(background.state);
-  if (!platform.foregroundService || keepsRingConnected) return null;
+  const setting = useMutation({ mutationFn: background.setKeepsRingConnected });
+  const row = {
+    icon: 'bluetooth',
+    iconColor: colors.spo2,
+    title: t('reminders.connection.title'),
+  } as const;
+  if (!platform.foregroundService)
+    return <ListRow {...row} subtitle={t('breathing.checklist.connection.message')} />;
+
   return (
-    <Text variant="secondary" color={colors.warning} paddingHorizontal={4}>
-      {t('breathing.checklist.connection.warning', { setting: t('reminders.connection.title') })}
-    </Text>
+    <ToggleRow
+      {...row}
+      subtitle={t(`breathing.checklist.connection.${keepsRingConnected ? 'on' : 'off'}`)}
+      value={keepsRingConnected}
+      onChange={setting.mutate}
+    />
   );
 }
 
@@ -90,18 +101,8 @@ export function BedtimeChecklist({ isNightOpen }: Props): ReactElement {
           subtitle={t(`breathing.checklist.phone.${isConnected ? 'connected' : 'disconnected'}`)}
           trailing={<ReadinessMark isReady={isConnected} />}
         />
-        <KeepConnectedRow
-          fallback={
-            <ListRow
-              icon="bluetooth"
-              iconColor={colors.spo2}
-              title={t('breathing.checklist.connection.title')}
-              subtitle={t('breathing.checklist.connection.message')}
-            />
-          }
-        />
+        <ConnectionRow />
       </ListGroup>
-      <ForegroundServiceWarning />
     </>
   );
 }

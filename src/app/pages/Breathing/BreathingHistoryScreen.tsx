@@ -14,7 +14,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { ListScreen } from '../../components/screen/ListScreen';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { useStudyVerdict } from './useStudyVerdict';
+import { getStudyVerdict } from './studyVerdict';
 
 const PAGE_SIZE = 12;
 
@@ -22,7 +22,7 @@ function StudyRow({ study }: { study: BreathingStudy }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatNumber } = useFormatter();
-  const verdict = useStudyVerdict(study);
+  const verdict = getStudyVerdict(study, t);
   const subtitle = verdict
     ? t('breathing.past.result', {
         band: verdict.name,

@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { STUDY_NIGHT_COUNT, type BreathingStudy } from '../../../domain/breathing/breathingStudy';
 import { Dial } from '../../components/Dial';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useStudyVerdict } from './useStudyVerdict';
+import { getStudyVerdict } from './studyVerdict';
 
 type Props = { study: BreathingStudy };
 
 export function StudyDial({ study }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const verdict = useStudyVerdict(study);
+  const verdict = getStudyVerdict(study, t);
   const { eventsPerHour, nightsDone } = study;
   return verdict ? (
     <Dial

@@ -20,14 +20,14 @@ import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
 import { BandScaleCard } from './BandScaleCard';
 import { NightList } from './NightList';
-import { useStudyVerdict } from './useStudyVerdict';
+import { getStudyVerdict } from './studyVerdict';
 
 type Props = { study: BreathingStudy };
 
 export function StudyResult({ study }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDuration, formatNumber, formatPercent } = useFormatter();
-  const verdict = useStudyVerdict(study);
+  const verdict = getStudyVerdict(study, t);
   const { band, eventsPerHour } = study;
   if (!verdict || band === null || eventsPerHour === null) {
     return (

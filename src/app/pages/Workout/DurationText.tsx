@@ -15,6 +15,8 @@ export function DurationText({ durationSec, isPaused = false }: Props): ReactEle
   return (
     <Text
       variant="dial"
+      position="relative"
+      marginBottom={-20}
       textAlign="center"
       color={isPaused ? colors.accentLight : colors.text}
       hasTabularDigits

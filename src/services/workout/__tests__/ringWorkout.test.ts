@@ -1,6 +1,7 @@
 import { createCommandPacket } from '../../../../dev/simulator/packets';
 import { beginWorkout } from '../../../../test/support/workoutRecorder';
 import { getActiveSec } from '../../../domain/workout/workout';
+import { RingError } from '../../../ring/RingError';
 
 /** The simulated sensor warms up for 10 s. */
 const MAX_UNCOVERED_SEC = 12;
@@ -93,6 +94,21 @@ describe('a disconnect', () => {
     const { recorder, workouts, advanceSeconds, reconnectRing } = await beginRunWithGap();
     const id = await recorder.finish();
     await advanceSeconds(600);
+
+    await reconnectRing();
+
+    expect(getUncoveredSec(await workouts.get(id))).toBeLessThanOrEqual(MAX_UNCOVERED_SEC);
+  });
+
+  it('is back-filled when the ring refuses to end a workout that has already ended', async () => {
+    const { recorder, ring, workouts, reconnectRing } = await beginRunWithGap();
+    const id = await recorder.finish();
+    const { send } = ring.client;
+    jest.spyOn(ring.client, 'send').mockImplementation(async (request) => {
+      const reply = await send(request);
+      if (request.bytes[0] === 0x77) throw new RingError('rejected', 'no workout is open');
+      return reply;
+    });
 
     await reconnectRing();
 

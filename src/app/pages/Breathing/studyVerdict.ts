@@ -1,6 +1,6 @@
 /** @file The name and colour of a study's result. */
 
-import { useTranslation } from 'react-i18next';
+import type { TFunction } from 'i18next';
 
 import { colors } from '../../../config/tokens';
 import type { BreathingStudy } from '../../../domain/breathing/breathingStudy';
@@ -8,8 +8,10 @@ import { hasLowCoverage } from '../../../domain/breathing/studyProgress';
 import { BAND_COLORS } from './bandColors';
 
 /** Null without a result. The normal band is qualified, and not green, when coverage is low. */
-export function useStudyVerdict(study: BreathingStudy): { name: string; color: string } | null {
-  const { t } = useTranslation();
+export function getStudyVerdict(
+  study: BreathingStudy,
+  t: TFunction,
+): { name: string; color: string } | null {
   const { band } = study;
   if (band === null) return null;
   if (band === 'normal' && hasLowCoverage(study))
