@@ -22,7 +22,8 @@ async function storeFullContent(context) {
 }
 
 async function storeLongestContent(context) {
-  await storeFullContent(context);
+  await storeReportHistory(context, 90);
+  await storeBreathingStudy(context, '2026-12-20', { sleepMin: 800 });
   await storeMedication(context, '2026-12-01T09:00+01:00');
   await updateRecords(context, customTagCollection, { name: '睡'.repeat(24) });
   await updateRecords(context, medicationCollection, {

@@ -36,13 +36,13 @@ export function storeMedication({ store }, startTime, { id = 'iron', edits = [],
   return store.getRepository(medicationCollection).put([medication]);
 }
 
-/** Three nights of six hours with 48 events: 2.7 per hour. */
-export function storeBreathingStudy({ store }, startDate) {
+/** Three nights of six analyzed hours with 48 events: 2.7 per hour. */
+export function storeBreathingStudy({ store }, startDate, { sleepMin = 360 } = {}) {
   const results = [1, 2, 3].map((dayCount) => ({
     night: {
       date: addDays(startDate, dayCount),
       outcome: 'counted',
-      sleepMin: 360,
+      sleepMin,
       usableMin: 360,
       eventCount: 16,
     },

@@ -8,6 +8,7 @@ import type { ReportOptions } from '../../../services/reports/professionalReport
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { ToggleRow } from '../../components/ToggleRow';
+import { getStudyVerdict } from '../Breathing/studyVerdict';
 import { useFormatContext } from './useFormatContext';
 
 type Props = {
@@ -18,9 +19,10 @@ type Props = {
 
 export function ReportContentList({ study, options, onChange }: Props): ReactElement {
   const { t, formatter } = useFormatContext();
-  const breathingResult = study?.band
+  const verdict = study && getStudyVerdict(study, t);
+  const breathingResult = verdict
     ? t('breathing.past.result', {
-        band: t(`breathing.bands.${study.band}.name`),
+        band: verdict.name,
         rate: formatter.formatNumber(study.eventsPerHour, 1),
       })
     : t('reports.pdf.noBreathing');

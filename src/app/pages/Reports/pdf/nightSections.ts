@@ -2,7 +2,12 @@
 
 import { stageColors } from '../../../../config/tokens';
 import { BREATHING_BANDS, type BreathingStudy } from '../../../../domain/breathing/breathingStudy';
-import { getAnalyzedMin, listCountedNights } from '../../../../domain/breathing/studyProgress';
+import {
+  getAnalyzedMin,
+  getCoveragePct,
+  hasLowCoverage,
+  listCountedNights,
+} from '../../../../domain/breathing/studyProgress';
 import { MISSING_VALUE } from '../../../../services/language/formatter';
 import type { ProfessionalReport } from '../../../../services/reports/professionalReport';
 import type { FormatContext } from '../reportFormat';
@@ -45,10 +50,20 @@ export function renderTypicalNight(
   </div>`;
 }
 
+function renderCoverageWarning(study: BreathingStudy, { t, formatter }: FormatContext): Markup {
+  const percent = formatter.formatPercent(getCoveragePct(study));
+  return html`<p class="note">
+    <b>${t('breathing.result.lowCoverage.title', { percent })}</b> ·
+    ${t('breathing.result.lowCoverage.message')}
+  </p>`;
+}
+
 export function renderBreathingResult(
   study: BreathingStudy | null,
-  { t, formatter: { formatDate, formatDuration, formatNumber } }: FormatContext,
+  context: FormatContext,
 ): Markup {
+  const { t } = context;
+  const { formatDate, formatDuration, formatNumber } = context.formatter;
   if (!study) return html`<p class="panel">${t('reports.pdf.noBreathing')}</p>`;
   const rate = renderStatistic(t('breathing.result.unit'), formatNumber(study.eventsPerHour, 1));
   const bands = BREATHING_BANDS.map(
@@ -65,6 +80,7 @@ export function renderBreathingResult(
 
   return html`<div class="panel">
     <div class="columns">${rate} ${bands}</div>
+    ${hasLowCoverage(study) ? renderCoverageWarning(study, context) : null}
     <p class="note">
       ${summary} · ${dates.join(t('patterns.listSeparator'))}<br />${t('breathing.disclaimer')}
     </p>

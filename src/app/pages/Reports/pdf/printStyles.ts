@@ -1,22 +1,6 @@
-/** @file The PDF's colours and stylesheet. The app's own colours are too light for white paper. */
+/** @file The PDF's stylesheet. */
 
-import type { ReportMetric } from '../../../../domain/reports/period';
 import { html } from './markup';
-
-const SLEEP_COLOR = '#4B47B8';
-
-const METRIC_COLORS: Partial<Record<ReportMetric, string>> = {
-  restingHr: '#C7395B',
-  hrv: '#12806F',
-  breathingRate: '#7A4CC2',
-  spo2: '#1F6FB5',
-  temperatureDeviation: '#B85C17',
-  steps: '#8F6B00',
-};
-
-export function getPrintColor(metric: ReportMetric): string {
-  return METRIC_COLORS[metric] ?? SLEEP_COLOR;
-}
 
 /**
  * A4 is 1122 px high at 0.75 pt per px. The fixed page height also fits at 0.8 pt per px, so an

@@ -15,7 +15,7 @@ import {
 } from '../../../components/charts/chartGeometry';
 import { createReportFormat, formatWithUnit, type FormatContext } from '../reportFormat';
 import { html, type Markup } from './markup';
-import { getPrintColor } from './printStyles';
+import { getPrintColor } from './printColors';
 
 const WIDTH = 312;
 const HEIGHT = 136;

@@ -69,6 +69,12 @@ it('includes a breathing result of the period', async () => {
   expect(await renderStoredReport(context)).toContain('<strong>2.7</strong>');
 });
 
+it('qualifies a breathing result that covers under half of the sleep', async () => {
+  await storeBreathingStudy(context, '2026-12-20', { sleepMin: 800 });
+
+  expect(await renderStoredReport(context)).toContain('Only 45% of your sleep was analyzed');
+});
+
 it('omits a breathing result from before the period', async () => {
   await storeBreathingStudy(context, '2026-11-20');
 
