@@ -35,8 +35,14 @@ export type ConsentService = Lifecycle & {
   withdraw: () => Promise<void>;
 };
 
+type Dependencies = {
+  /** Resolves when the running operations that write health data have ended. */
+  waitForHealthWrites: () => Promise<void>;
+};
+
 export function createConsentService(
   context: Pick<UserContext, 'platform' | 'firebase' | 'auth' | 'language' | 'user' | 'store'>,
+  { waitForHealthWrites }: Dependencies,
 ): ConsentService {
   const { platform, firebase, user, store } = context;
   const documents = createUserDocuments(firebase.firestore, user.id, platform.clock);
@@ -49,12 +55,14 @@ export function createConsentService(
     isWithdrawalPending: false,
     isAccountDeleted: false,
   }));
-  const localConsent = createLocalConsent(store, ({ pendingWithdrawal, ...consent }) =>
-    state.setState({
-      consent,
-      isWithdrawalPending: pendingWithdrawal?.scope === 'storeHealthData',
-    }),
-  );
+  const localConsent = createLocalConsent(store, {
+    waitForHealthWrites,
+    onChange: ({ pendingWithdrawal, ...consent }) =>
+      state.setState({
+        consent,
+        isWithdrawalPending: pendingWithdrawal?.scope === 'storeHealthData',
+      }),
+  });
   const requestMutex = new Mutex();
 
   async function writeConsent(consent: Consent): Promise<void> {

@@ -32,9 +32,14 @@ type LocalConsent = {
   ) => Promise<void>;
 };
 
+type Callbacks = {
+  onChange: (record: ConsentRecord) => void;
+  waitForHealthWrites: () => Promise<void>;
+};
+
 export function createLocalConsent(
   store: LocalStore,
-  onChange: (record: ConsentRecord) => void,
+  { onChange, waitForHealthWrites }: Callbacks,
 ): LocalConsent {
   const storedRecord = store.getValue({
     name: 'consent',
@@ -55,8 +60,11 @@ export function createLocalConsent(
 
   async function saveRecord(next: ConsentRecord): Promise<void> {
     if (isEqual(next, record)) return;
-    // If the deletion of a withdrawal failed, its data and queue must not enter the new grant.
-    if (next.storeHealthData && record?.storeHealthData === false) await store.deleteHealthData();
+    // Neither a write in flight nor the data of a failed deletion may enter the new grant.
+    if (next.storeHealthData && record?.storeHealthData === false) {
+      await waitForHealthWrites();
+      await store.deleteHealthData();
+    }
     try {
       await storedRecord.write(next);
     } catch (error) {
