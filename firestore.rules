@@ -42,6 +42,7 @@ service cloud.firestore {
       return data.keys().hasOnly(fields.concat(['id', 'consentVersion', 'editedAt', 'updatedAt']));
     }
 
+    // size() counts an emoji as two, and a zod schema as one, so maxLength is at least twice the schema's.
     function isString(value, maxLength) {
       return value is string && value.size() <= maxLength;
     }
@@ -116,7 +117,7 @@ service cloud.firestore {
       function isValid(data) {
         return hasOnlyFields(data, ['reason', 'text', 'source', 'ts'])
           && data.reason in ['inaccurate', 'harmful', 'offensive', 'unhelpful']
-          && isString(data.text, 1500)
+          && isString(data.text, 3000)
           && data.source in ['explainer', 'model']
           && data.ts is number;
       }
@@ -416,7 +417,7 @@ service cloud.firestore {
     match /customTags/{recordId} {
       function isValid(data) {
         return hasOnlyFields(data, ['name', 'createdAt'])
-          && isString(data.name, 24)
+          && isString(data.name, 48)
           && data.createdAt is number;
       }
 

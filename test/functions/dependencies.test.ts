@@ -1,0 +1,23 @@
+import { buildSync } from 'esbuild';
+
+import { dependencies } from '../../functions/package.json';
+
+const PACKAGE_NAME_PATTERN = /^(@[^/]+\/)?[^/]+/;
+
+// The emulator also resolves the app's packages; a deployment installs only `dependencies`.
+it('declares exactly the packages that the bundle imports', () => {
+  const { metafile } = buildSync({
+    entryPoints: [`${__dirname}/../../functions/src/index.ts`],
+    bundle: true,
+    platform: 'node',
+    packages: 'external',
+    metafile: true,
+    write: false,
+  });
+
+  const packageNames = Object.values(metafile.outputs)
+    .flatMap(({ imports }) => imports)
+    .filter(({ path }) => !path.startsWith('node:'))
+    .map(({ path }) => PACKAGE_NAME_PATTERN.exec(path)[0]);
+  expect(new Set(packageNames)).toEqual(new Set(Object.keys(dependencies)));
+});
