@@ -21,7 +21,7 @@ export async function seedHeartRateAlert({
   const start = getInstant(date, EPISODE_START_MINUTE, timeZone);
   if (start < range.start) return;
 
-  const samples = [124, 131, 126].map((value, index): Sample => ({
+  const samples = [124, 130].map((value, index): Sample => ({
     type: 'hr',
     source: 'ring',
     ts: start + index * 5 * MS_PER_MINUTE,

@@ -65,6 +65,25 @@ test('medications and their history', async ({ page }) => {
   await captureScreen(page, 'dose-correction');
 });
 
+test('doses after eastward travel', async ({ page }) => {
+  await openApp(page, Date.parse('2027-01-08T07:00:00+01:00'));
+  await signInNewUser(page, { storeHealthData: false, aiInsights: false });
+  await page.evaluate(async (durationMs) => {
+    const services = await dawnring.services.resolveSession();
+    const times = ['08:00', '14:00', '20:00'];
+    await services?.medications.add({ name: 'Amoxicillin', dose: '500 mg', times, days: [5] });
+    await dawnring.controls.clock.advance(durationMs);
+    dawnring.controls.clock.setTimeZone('Asia/Tokyo');
+    await services?.reminders.requestPermission();
+    dawnring.navigation.navigate('Medications');
+  }, 6 * MS_PER_HOUR);
+  await page.getByText('left out').waitFor();
+  await captureScreen(page, 'medications-travel');
+
+  await pressButton(page, /left out/);
+  await captureScreen(page, 'dose-superseded');
+});
+
 test('reminder settings', async ({ page }) => {
   await openApp(page);
   await signInNewUser(page);

@@ -6,8 +6,8 @@ import { pairRing } from '../support/ring';
 
 const parseTime = (time) => Date.parse(`2027-01-08T${time}:00+01:00`);
 
-/** The wearer sits from 09:30 on, with 130 bpm from 09:35 on. */
-async function prepareRestingWearer(app) {
+/** The wearer sits from 09:30 on, with 130 bpm from 09:37 to `episodeEnd`. */
+async function prepareRestingWearer(app, episodeEnd) {
   const { wearer } = app.controls.simulator;
   wearer.override({
     start: parseTime('09:30'),
@@ -15,7 +15,7 @@ async function prepareRestingWearer(app) {
     stepsPerMinute: 0,
     isWorn: true,
   });
-  wearer.override({ start: parseTime('09:35'), end: parseTime('12:00'), heartRate: 130 });
+  wearer.override({ start: parseTime('09:37'), end: parseTime(episodeEnd), heartRate: 130 });
   await pairRing(app, { shouldImport: false });
   await app.userServices.reminders.requestPermission();
 }
@@ -38,8 +38,8 @@ function listAlertNotifications({ controls }) {
   return controls.push.getState().deliveries.filter(({ channel }) => channel === 'heartRate');
 }
 
-it('shows one alert after ten minutes at 130 bpm at rest', async () => {
-  const app = await renderApp({ prepare: prepareRestingWearer });
+it('shows one alert for exactly ten minutes at 130 bpm at rest', async () => {
+  const app = await renderApp({ prepare: (phone) => prepareRestingWearer(phone, '09:47') });
 
   await advanceMeasurements(app, '09:45');
 
@@ -48,7 +48,7 @@ it('shows one alert after ten minutes at 130 bpm at rest', async () => {
 });
 
 it('raises no second alert within 60 minutes', async () => {
-  const app = await renderApp({ prepare: prepareRestingWearer });
+  const app = await renderApp({ prepare: (phone) => prepareRestingWearer(phone, '12:00') });
 
   await advanceMeasurements(app, '10:40');
   await openTab('Heart');

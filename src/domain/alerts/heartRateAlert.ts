@@ -1,6 +1,6 @@
 /** @file Finds ten-minute episodes of a high or low heart rate, and decides which become alerts. */
 
-import { mean } from 'simple-statistics';
+import { pairs } from 'd3-array';
 import { z } from 'zod';
 
 import type { ReminderSettings } from '../reminders/reminderSettings';
@@ -12,8 +12,8 @@ export const EPISODE_DURATION_MS = 10 * MS_PER_MINUTE;
 /** A wearer with fewer steps than this is at rest. */
 export const RESTING_STEP_LIMIT = 10;
 const ALERT_COOLDOWN_MS = MS_PER_HOUR;
-/** The ring measures every five minutes, so a longer interval lacks a reading. */
-const MAX_READING_INTERVAL_MS = 6 * MS_PER_MINUTE;
+const READING_INTERVAL_MS = 5 * MS_PER_MINUTE;
+const READING_INTERVAL_TOLERANCE_MS = MS_PER_MINUTE;
 
 export const heartRateAlertSchema = z.object({
   /** `end` in ISO 8601 form, so that id order is time order. */
@@ -37,32 +37,24 @@ function classifyReading({ value }: Sample, { hrHigh, hrLow }: Thresholds): Epis
   return value < hrLow ? 'low' : null;
 }
 
-/** Returns one episode for each reading that ends ten uninterrupted minutes beyond a threshold. */
+/**
+ * Returns one episode for each two consecutive readings beyond the same threshold. Ten minutes hold
+ * two readings at any phase of the ring's schedule, so a third would miss the shortest episodes.
+ */
 export function listEpisodes(readings: readonly Sample[], thresholds: Thresholds): Episode[] {
-  const episodes: Episode[] = [];
-  let run: Sample[] = [];
-  for (const reading of readings) {
-    const kind = classifyReading(reading, thresholds);
-    const previous = run.at(-1);
-    const continuesRun =
-      kind !== null &&
-      previous !== undefined &&
-      classifyReading(previous, thresholds) === kind &&
-      reading.ts - previous.ts <= MAX_READING_INTERVAL_MS;
-    run = continuesRun ? [...run, reading] : [reading];
-
-    const first = run.findLast(({ ts }) => ts <= reading.ts - EPISODE_DURATION_MS);
-    if (!kind || !first) continue;
-    run = run.slice(run.indexOf(first));
-    episodes.push({
+  return pairs(readings).flatMap(([first, second]) => {
+    const kind = classifyReading(first, thresholds);
+    const isConsecutive =
+      Math.abs(second.ts - first.ts - READING_INTERVAL_MS) <= READING_INTERVAL_TOLERANCE_MS;
+    if (!kind || !isConsecutive || classifyReading(second, thresholds) !== kind) return [];
+    return {
       kind,
       start: first.ts,
-      end: reading.ts,
-      meanBpm: Math.round(mean(run.map(({ value }) => value))),
+      end: second.ts,
+      meanBpm: Math.round((first.value + second.value) / 2),
       thresholdBpm: kind === 'high' ? thresholds.hrHigh : thresholds.hrLow,
-    });
-  }
-  return episodes;
+    };
+  });
 }
 
 /**
@@ -70,7 +62,7 @@ export function listEpisodes(readings: readonly Sample[], thresholds: Thresholds
  * the stored history, which starts at `historyStart`, includes the start of that hour.
  */
 export function isInRestingHour(
-  { start, end }: Episode,
+  { start }: Episode,
   hourlySteps: readonly Sample[],
   { historyStart, timeZone }: { historyStart: number; timeZone: string },
 ): boolean {
@@ -78,7 +70,7 @@ export function isInRestingHour(
   return (
     historyStart <= hourStart &&
     hourlySteps
-      .filter(({ ts }) => ts + MS_PER_HOUR > start && ts < end)
+      .filter(({ ts }) => ts + MS_PER_HOUR > start && ts < start + EPISODE_DURATION_MS)
       .every(({ value }) => value < RESTING_STEP_LIMIT)
   );
 }

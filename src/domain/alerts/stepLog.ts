@@ -5,7 +5,7 @@ import { pairs, sum } from 'd3-array';
 import type { LocalDate } from '../time/localDate';
 import { MS_PER_HOUR, MS_PER_SECOND } from '../time/units';
 
-/** Longer than the longest inactivity setting. */
+/** Covers the longest inactivity setting and `BED_REST_LIMIT`. */
 const RETENTION_MS = 4 * MS_PER_HOUR;
 /** A total arrives slightly after the instant that it describes. */
 const ARRIVAL_TOLERANCE_MS = 15 * MS_PER_SECOND;
@@ -24,11 +24,21 @@ export function appendStepTotal(log: readonly StepTotal[], total: StepTotal): St
   return [...log.slice(Math.max(0, baselineIndex)), total];
 }
 
+function sumIncrements(log: readonly StepTotal[]): number {
+  return sum(pairs(log), ([first, second]) =>
+    first.date === second.date ? second.steps - first.steps : second.steps,
+  );
+}
+
 /** Counts from the last total before `start`, so it never undercounts. Null without such a total. */
 export function countStepsSince(log: readonly StepTotal[], start: number): number | null {
   const baselineIndex = log.findLastIndex(({ ts }) => ts <= start + ARRIVAL_TOLERANCE_MS);
-  if (baselineIndex === -1) return null;
-  return sum(pairs(log.slice(baselineIndex)), ([first, second]) =>
-    first.date === second.date ? second.steps - first.steps : second.steps,
-  );
+  return baselineIndex === -1 ? null : sumIncrements(log.slice(baselineIndex));
+}
+
+/** For a log that begins after `start`, it counts from the midnight before the first total. */
+export function estimateStepsSince(log: readonly StepTotal[], start: number): number {
+  const [first] = log;
+  if (!first) return 0;
+  return countStepsSince(log, start) ?? first.steps + sumIncrements(log);
 }

@@ -6,7 +6,7 @@ export type Adherence = {
   takenCount: number;
   skippedCount: number;
   autoSkippedCount: number;
-  /** Upcoming and pending doses are not settled. */
+  /** Upcoming, pending and superseded doses are not settled. */
   settledCount: number;
   /** Rounded down, so that 100 means every dose. Null without a settled dose. */
   takenPercent: number | null;

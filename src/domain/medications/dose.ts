@@ -25,7 +25,8 @@ export const snoozeSchema = z.object({ doseId: z.string(), until: z.number() });
 export type DoseLog = z.infer<typeof doseLogSchema>;
 export type DoseChoice = DoseLog['status'];
 export type Snooze = z.infer<typeof snoozeSchema>;
-export type DoseStatus = DoseChoice | 'upcoming' | 'autoSkipped';
+/** `superseded` means that a clock change moved the dose next to the following one. */
+export type DoseStatus = DoseChoice | 'upcoming' | 'autoSkipped' | 'superseded';
 
 export type Dose = Omit<DoseLog, 'status'> & {
   status: DoseStatus;
@@ -34,6 +35,8 @@ export type Dose = Omit<DoseLog, 'status'> & {
   amount: string;
   date: LocalDate;
   time: ClockTime;
+  /** Whether it is open and unusually close to another dose of its medication. */
+  hasDoubleDoseRisk: boolean;
 };
 
 /** The id holds the wall clock and no instant, so a change of time zone cannot duplicate a dose. */
@@ -53,6 +56,12 @@ export function getDoseStatus(choice: DoseChoice, scheduledAt: number, now: numb
 
 export function isDoseOpen({ status }: Dose): boolean {
   return status === 'upcoming' || status === 'pending';
+}
+
+/** Null unless the dose is taken. A later correction does not tell when it was taken. */
+export function getIntakeTime({ status, scheduledAt, loggedAt }: Dose): number | null {
+  const isTimely = loggedAt !== null && loggedAt < scheduledAt + AUTO_SKIP_DELAY_MS;
+  return status === 'taken' && isTimely ? loggedAt : null;
 }
 
 /** A due dose stays current briefly after it is marked, so that a double tap cannot mark the next one. */

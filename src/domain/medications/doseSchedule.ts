@@ -1,5 +1,7 @@
 /** @file Derives doses from schedules, choices and the clock, so that no code needs to run at dose time. */
 
+import { sort } from 'd3-array';
+
 import { parseClockTime, type ClockTime } from '../reminders/clockTime';
 import {
   getUtcMidnight,
@@ -10,6 +12,7 @@ import {
 } from '../time/localDate';
 import { MS_PER_DAY } from '../time/units';
 import { createDoseId, getDoseStatus, type Dose, type DoseLog } from './dose';
+import { applyDoseSpacing, includeNeighborDates } from './doseSpacing';
 import { getCreationTime, listSchedules, type Medication, type Schedule } from './medication';
 import { getFirstOccurrence, trimTimeZoneLog, type TimeZoneLog } from './timeZoneLog';
 
@@ -19,6 +22,10 @@ type DoseContext = {
   now: number;
 };
 type SchedulePeriod = Schedule & { effectiveUntil: number };
+
+function sortDoses(doses: readonly Dose[]): Dose[] {
+  return sort(doses, ({ id }) => id);
+}
 
 function listSchedulePeriods(medication: Medication): SchedulePeriod[] {
   return listSchedules(medication).map((schedule, index, schedules) => ({
@@ -40,7 +47,18 @@ function createDose(
       ? log.scheduledAt
       : getFirstOccurrence(date, parseClockTime(time), timeZoneLog);
   const status = getDoseStatus(log?.status ?? 'pending', scheduledAt, now);
-  return { id, medicationId, name, amount, date, time, scheduledAt, status, loggedAt };
+  return {
+    id,
+    medicationId,
+    name,
+    amount,
+    date,
+    time,
+    scheduledAt,
+    status,
+    loggedAt,
+    hasDoubleDoseRisk: false,
+  };
 }
 
 function listDosesOfDate(
@@ -71,16 +89,20 @@ function listDosesOfDate(
   return doses;
 }
 
-/** Returns the doses of `dateRange` in the order of their dates and times. */
+/**
+ * Returns the doses of `dateRange` in the order of their dates and times. `logs` must cover
+ * `includeNeighborDates(dateRange)`.
+ */
 export function listDoses(
   medications: readonly Medication[],
   dateRange: DateRange,
   { logs, timeZoneLog, now }: Omit<DoseContext, 'logsById'> & { logs: readonly DoseLog[] },
 ): Dose[] {
   const logsById = new Map(logs.map((log) => [log.id, log]));
-  const dates = listDates(dateRange);
-  // No time zone starts `dateRange` before this instant.
-  const earliestTs = getUtcMidnight(dateRange.from) - MS_PER_DAY;
+  const extendedRange = includeNeighborDates(dateRange);
+  const dates = listDates(extendedRange);
+  // No time zone starts `extendedRange` before this instant.
+  const earliestTs = getUtcMidnight(extendedRange.from) - MS_PER_DAY;
 
   function listMedicationDoses(medication: Medication): Dose[] {
     const periods = listSchedulePeriods(medication).filter(
@@ -88,8 +110,11 @@ export function listDoses(
     );
     const firstTs = Math.max(earliestTs, getCreationTime(medication));
     const context = { logsById, now, timeZoneLog: trimTimeZoneLog(timeZoneLog, firstTs) };
-    return dates.flatMap((date) => listDosesOfDate(medication, periods, date, context));
+    const doses = dates.flatMap((date) => listDosesOfDate(medication, periods, date, context));
+    return applyDoseSpacing(sortDoses(doses), context.timeZoneLog, now);
   }
 
-  return medications.flatMap(listMedicationDoses).sort((a, b) => (a.id < b.id ? -1 : 1));
+  return sortDoses(medications.flatMap(listMedicationDoses)).filter(
+    ({ date }) => date >= dateRange.from && date <= dateRange.to,
+  );
 }

@@ -39,12 +39,12 @@ export type PlanInput = PlanTime & {
 };
 
 function planDoseReminder(dose: Dose, snoozes: readonly Snooze[]): PlannedReminder {
-  const { id, name, amount, time, scheduledAt } = dose;
+  const { id, scheduledAt } = dose;
   const snooze = snoozes.find(({ doseId }) => doseId === id);
   const fireAt = snooze?.until ?? scheduledAt;
   return {
     id: snooze ? createReminderId('dose', id, snooze.until) : createReminderId('dose', id),
-    content: { kind: 'dose', dose: { name, amount, time } },
+    content: { kind: 'dose', dose },
     fireAt,
     expiresAt: scheduledAt + AUTO_SKIP_DELAY_MS,
   };

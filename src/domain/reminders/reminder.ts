@@ -5,7 +5,7 @@ import type { Dose } from '../medications/dose';
 import type { LocalDate } from '../time/localDate';
 
 export type ReminderContent =
-  | { kind: 'dose'; dose: Pick<Dose, 'name' | 'amount' | 'time'> }
+  | { kind: 'dose'; dose: Pick<Dose, 'name' | 'amount' | 'time' | 'hasDoubleDoseRisk'> }
   | { kind: 'heartRate'; alert: HeartRateAlert }
   | { kind: 'battery'; emptyDate: LocalDate }
   /** `summary` is null unless the night has synced. */

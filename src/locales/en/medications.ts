@@ -25,9 +25,15 @@ export const medications = {
     takenAt: 'taken at {{time}}',
     skipped: '{{time}} dose skipped',
     autoSkipped: '{{time}} dose skipped automatically',
+    superseded: '{{time}} dose left out: time change',
   },
-  autoSkipNote:
-    'A dose that isn’t marked within 12 hours counts as skipped. If you took it, correct it here.',
+  notes: {
+    autoSkipped:
+      'A dose that isn’t marked within 12 hours counts as skipped. If you took it, correct it here.',
+    superseded:
+      'The clock moved ahead, which put this dose too close to the next one. It doesn’t count as skipped. Ask your doctor or pharmacist how to time doses when you travel.',
+  },
+  doubleDoseWarning: 'Close to another dose. Check when you last took it, and don’t double up.',
   form: {
     editTitle: 'Edit medication',
     name: 'Name',

@@ -104,12 +104,12 @@ export const reminders = {
     high: {
       title: 'High heart rate at rest',
       message:
-        'Your heart rate stayed above {{threshold}} bpm for 10 minutes at rest, averaging {{bpm}} bpm.',
+        'Your heart rate was above {{threshold}} bpm for about 10 minutes at rest, averaging {{bpm}} bpm.',
     },
     low: {
       title: 'Low heart rate at rest',
       message:
-        'Your heart rate stayed below {{threshold}} bpm for 10 minutes at rest, averaging {{bpm}} bpm.',
+        'Your heart rate was below {{threshold}} bpm for about 10 minutes at rest, averaging {{bpm}} bpm.',
     },
     advice: 'This isn’t a diagnosis. If you feel unwell, seek medical help.',
     dismiss: 'Got it',

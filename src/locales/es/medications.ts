@@ -31,9 +31,16 @@ export const medications: typeof english = {
     takenAt: 'tomada: {{time}}',
     skipped: '{{time}}, omitida',
     autoSkipped: '{{time}}, omitida automáticamente',
+    superseded: '{{time}}, excluida por cambio de hora',
   },
-  autoSkipNote:
-    'Una toma que no se marca en 12 horas cuenta como omitida. Si la tomaste, corrígelo aquí.',
+  notes: {
+    autoSkipped:
+      'Una toma que no se marca en 12 horas cuenta como omitida. Si la tomaste, corrígelo aquí.',
+    superseded:
+      'Al adelantarse la hora, esta toma quedó demasiado cerca de la siguiente. No cuenta como omitida. Consulta a tu médico o farmacéutico cómo ajustar las tomas al viajar.',
+  },
+  doubleDoseWarning:
+    'Muy cerca de otra toma. Comprueba cuándo fue la última y no dupliques la dosis.',
   form: {
     editTitle: 'Editar medicamento',
     name: 'Nombre',

@@ -112,12 +112,12 @@ export const reminders: typeof english = {
     high: {
       title: 'Pulso alto en reposo',
       message:
-        'Tu pulso estuvo por encima de {{threshold}} lpm durante 10 minutos en reposo, con una media de {{bpm}} lpm.',
+        'Tu pulso estuvo por encima de {{threshold}} lpm durante unos 10 minutos en reposo, con una media de {{bpm}} lpm.',
     },
     low: {
       title: 'Pulso bajo en reposo',
       message:
-        'Tu pulso estuvo por debajo de {{threshold}} lpm durante 10 minutos en reposo, con una media de {{bpm}} lpm.',
+        'Tu pulso estuvo por debajo de {{threshold}} lpm durante unos 10 minutos en reposo, con una media de {{bpm}} lpm.',
     },
     advice: 'No es un diagnóstico. Si te encuentras mal, busca atención médica.',
     dismiss: 'Entendido',

@@ -23,12 +23,18 @@ export const medications: typeof english = {
   status: {
     upcoming: '计划 {{time}} 服用',
     pending: '{{time}} 待服用',
-    taken: '{{time}} 的药已服用',
+    taken: '{{time}} 已服用',
     takenAt: '已于 {{time}} 服用',
     skipped: '{{time}} 已跳过',
-    autoSkipped: '{{time}} 已自动跳过',
+    autoSkipped: '{{time}} 自动跳过',
+    superseded: '{{time}} 因时差未安排',
   },
-  autoSkipNote: '12 小时内未标记会记为跳过。如果你已服用，可以在这里更正。',
+  notes: {
+    autoSkipped: '12 小时内未标记会记为跳过。如果你已服用，可以在这里更正。',
+    superseded:
+      '时间调快后，这次服药与下一次间隔太短，因此未安排，也不记为跳过。旅行期间如何调整服药时间，请咨询医生或药师。',
+  },
+  doubleDoseWarning: '与另一次服药间隔很短。请确认上次服药的时间，切勿加倍服用。',
   form: {
     editTitle: '编辑药物',
     name: '名称',

@@ -89,13 +89,13 @@ export const reminders: typeof english = {
   alerts: {
     high: {
       title: '静息时心率偏高',
-      message: '静息时心率连续 10 分钟高于 {{threshold}} 次/分，平均 {{bpm}} 次/分。',
+      message: '静息时心率约有 10 分钟高于 {{threshold}} 次/分，平均 {{bpm}} 次/分。',
     },
     low: {
       title: '静息时心率偏低',
-      message: '静息时心率连续 10 分钟低于 {{threshold}} 次/分，平均 {{bpm}} 次/分。',
+      message: '静息时心率约有 10 分钟低于 {{threshold}} 次/分，平均 {{bpm}} 次/分。',
     },
-    advice: '这不是诊断结果。如有不适，请及时就医。',
+    advice: '这不是诊断。如有不适，请及时就医。',
     dismiss: '知道了',
     seeAll: '查看全部提醒',
     none: '暂无提醒',

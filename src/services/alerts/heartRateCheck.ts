@@ -21,8 +21,10 @@ import { getUtcDate } from '../../domain/time/localDate';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../domain/time/units';
 import type { AlertContext } from './AlertContext';
 
-/** A reading carries the start time of its five-minute slot. */
-const MAX_CURRENT_READING_AGE_MS = 7 * MS_PER_MINUTE;
+/** Covers the ring's measurement and the sync that follows it. */
+const SYNC_LATENCY_MS = 2 * MS_PER_MINUTE;
+/** An episode that started within this interval is current. */
+const MAX_EPISODE_AGE_MS = EPISODE_DURATION_MS + SYNC_LATENCY_MS;
 
 async function selectNewEpisodes(
   { platform, store }: AlertContext,
@@ -51,11 +53,15 @@ export async function checkCurrentHeartRate(
 ): Promise<void> {
   const { platform, store, samples, steps, reminders } = context;
   const now = platform.clock.getNow();
-  const range = { start: now - MAX_CURRENT_READING_AGE_MS - EPISODE_DURATION_MS, end: now + 1 };
-  const { hr } = await samples.list(['hr'], range, 'ring');
-  const currentEpisodes = listEpisodes(hr, settings).filter(({ end }) => end === hr.at(-1)?.ts);
-  const [episode] = await selectNewEpisodes(context, currentEpisodes);
-  if (!episode || !(await steps.hasFewerStepsSince(RESTING_STEP_LIMIT, episode.start))) return;
+  const { hr } = await samples.list(
+    ['hr'],
+    { start: now - MAX_EPISODE_AGE_MS, end: now + 1 },
+    'ring',
+  );
+  const [episode] = await selectNewEpisodes(context, listEpisodes(hr, settings).slice(-1));
+  if (!episode) return;
+  const restStart = Math.min(episode.start, now - EPISODE_DURATION_MS);
+  if (!(await steps.hasFewerStepsSince(RESTING_STEP_LIMIT, restStart))) return;
 
   const alert = createHeartRateAlert(episode, platform.clock.getTimeZone());
   await store.getRepository(heartRateAlertCollection).put([alert]);
@@ -72,17 +78,13 @@ export async function scanSyncedHeartRates(
   const now = platform.clock.getNow();
   const timeZone = platform.clock.getTimeZone();
   const cursor = Math.min((await store.getValue(alertScanCursorValue).read()) ?? 0, now);
-  const scanStart = Math.max(
-    cursor - MAX_CURRENT_READING_AGE_MS,
-    now - RING_RETENTION_DAYS * MS_PER_DAY,
-  );
+  const scanStart = Math.max(cursor - MAX_EPISODE_AGE_MS, now - RING_RETENTION_DAYS * MS_PER_DAY);
   const range = { start: scanStart - MS_PER_DAY, end: now + 1 };
   const { hr, steps } = await samples.list(['hr', 'steps'], range, 'ring');
   const historyStart = hr[0]?.ts ?? now;
-  const restingEpisodes = listEpisodes(hr, settings).filter(
-    (episode) =>
-      episode.end > scanStart && isInRestingHour(episode, steps, { historyStart, timeZone }),
-  );
+  const restingEpisodes = listEpisodes(hr, settings)
+    .filter(({ start }) => start >= scanStart && start + EPISODE_DURATION_MS <= now)
+    .filter((episode) => isInRestingHour(episode, steps, { historyStart, timeZone }));
   const episodes = await selectNewEpisodes(context, restingEpisodes);
   await store
     .getRepository(heartRateAlertCollection)

@@ -3,6 +3,7 @@
 import { moveCooldownStartValue } from '../../data/collections/alerts';
 import { createWorkoutRepository } from '../../data/repositories/workoutRepository';
 import {
+  BED_REST_LIMIT,
   INACTIVE_STEP_LIMIT,
   isProbablyAsleep,
   isWithinWorkHours,
@@ -19,13 +20,15 @@ const RECENT_SLEEP_DAY_COUNT = 7;
 
 /** A low step count means inactivity only for a worn ring, outside sleep and workouts. */
 async function isStepCountMeaningful(
-  { platform, store, samples, ring }: AlertContext,
+  { platform, store, samples, ring, steps }: AlertContext,
   range: TimeRange,
 ): Promise<boolean> {
   if (ring.state.getState().battery?.isCharging) return false;
+  const recentStepCount = steps.estimateStepsSince(range.end - BED_REST_LIMIT.durationMs);
+  if (recentStepCount < BED_REST_LIMIT.stepCount) return false;
   const today = getLocalDate(range.end, platform.clock.getTimeZone());
   const [{ hr }, sleeps, workouts] = await Promise.all([
-    samples.list(['hr'], range, 'ring'),
+    samples.list(['hr'], { ...range, end: range.end + 1 }, 'ring'),
     readSleeps(store, getTrailingRange(today, RECENT_SLEEP_DAY_COUNT)),
     createWorkoutRepository(store).listOverlapping(range),
   ]);

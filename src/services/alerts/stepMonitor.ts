@@ -1,6 +1,11 @@
 /** @file Follows the ring's running step total, to tell whether the wearer has moved recently. */
 
-import { appendStepTotal, countStepsSince, type StepTotal } from '../../domain/alerts/stepLog';
+import {
+  appendStepTotal,
+  countStepsSince,
+  estimateStepsSince,
+  type StepTotal,
+} from '../../domain/alerts/stepLog';
 import { getLocalDate } from '../../domain/time/timeZone';
 import type { Clock } from '../../platform/Clock';
 import type { Unsubscribe } from '../../types/subscription';
@@ -12,6 +17,7 @@ export type StepMonitor = {
   ensureBaseline: () => Promise<void>;
   /** False if the count is unknown. A true result is confirmed by a new total from the ring. */
   hasFewerStepsSince: (stepLimit: number, start: number) => Promise<boolean>;
+  estimateStepsSince: (start: number) => number;
 };
 
 export function createStepMonitor(ring: RingService, clock: Clock): StepMonitor {
@@ -30,6 +36,8 @@ export function createStepMonitor(ring: RingService, clock: Clock): StepMonitor 
         log = totals ? appendStepTotal(log, totals) : [];
       }),
     ],
+
+    estimateStepsSince: (start) => estimateStepsSince(log, start),
 
     async ensureBaseline() {
       if (log.length === 0) await ring.refreshTotals();

@@ -11,6 +11,7 @@ import type { LocalStore } from '../../data/store/localStore';
 import { getAdherence, type Adherence } from '../../domain/medications/adherence';
 import { isDoseCurrent, type Dose } from '../../domain/medications/dose';
 import { listDoses } from '../../domain/medications/doseSchedule';
+import { includeNeighborDates } from '../../domain/medications/doseSpacing';
 import { getCreationTime, type Medication } from '../../domain/medications/medication';
 import { listScheduleChanges, type ScheduleChange } from '../../domain/medications/scheduleChanges';
 import { appendTimeZone } from '../../domain/medications/timeZoneLog';
@@ -41,11 +42,10 @@ export async function loadDoses(
   clock: Clock,
   dateRange: DateRange,
 ): Promise<Dose[]> {
+  const { from, to } = includeNeighborDates(dateRange);
   const [medications, logs, storedZones] = await Promise.all([
     loadMedications(store),
-    store
-      .getRepository(doseLogCollection)
-      .list({ from: dateRange.from, to: addDays(dateRange.to, 1) }),
+    store.getRepository(doseLogCollection).list({ from, to: addDays(to, 1) }),
     store.getValue(timeZoneLogValue).read(),
   ]);
   const now = clock.getNow();

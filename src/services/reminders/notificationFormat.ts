@@ -34,11 +34,12 @@ export function findNotificationTarget(kind: string): NotificationTarget | null 
 function formatBody(content: ReminderContent, t: TFunction, formatter: Formatter): string {
   switch (content.kind) {
     case 'dose': {
-      const { name, amount, time } = content.dose;
+      const { name, amount, time, hasDoubleDoseRisk } = content.dose;
       const dueText = t('medications.status.pending', {
         time: formatter.formatMinuteOfDay(parseClockTime(time)),
       });
-      return [name, amount, dueText].filter(Boolean).join(' · ');
+      const summary = [name, amount, dueText].filter(Boolean).join(' · ');
+      return hasDoubleDoseRisk ? `${summary}\n${t('medications.doubleDoseWarning')}` : summary;
     }
     case 'heartRate':
       return t(`reminders.alerts.${content.alert.kind}.message`, {

@@ -12,13 +12,15 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useToday } from '../../hooks/useNow';
 import { DoseButtons } from './DoseButtons';
+import { DoseNote } from './DoseNote';
 import { DoseRow } from './DoseRow';
 import { useDoseContent } from './useDoseContent';
 import { useMarkDose } from './useMedications';
 
 type Props = {
   dose: Dose;
-  /** Whether it holds the screen's primary button. */ isPrimary: boolean;
+  /** Whether it holds the screen's primary button. */
+  isPrimary: boolean;
 };
 
 export function DoseCard({ dose, isPrimary }: Props): ReactElement {
@@ -30,6 +32,7 @@ export function DoseCard({ dose, isPrimary }: Props): ReactElement {
     return (
       <Card style={styles.pendingCard}>
         <ListRow {...content} />
+        <DoseNote dose={dose} />
         <DoseButtons isPrimary={isPrimary} onChoose={markDose} />
       </Card>
     );

@@ -7,9 +7,9 @@ import type { Dose, DoseChoice } from '../../../domain/medications/dose';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
 import { DoseButtons } from './DoseButtons';
+import { DoseNote } from './DoseNote';
 import { useDoseContent } from './useDoseContent';
 import { useMarkDose } from './useMedications';
 
@@ -30,9 +30,7 @@ export function DoseRow({ dose }: { dose: Dose }): ReactElement {
       <ListRow {...content} onPress={() => setIsOpen(true)} />
       <Sheet title={formatRelativeDate(dose.date)} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <ListRow {...content} />
-        {dose.status === 'autoSkipped' && (
-          <Text variant="secondary">{t('medications.autoSkipNote')}</Text>
-        )}
+        <DoseNote dose={dose} />
         <DoseButtons isPrimary onChoose={saveChoice} />
         {dose.loggedAt !== null && (
           <Button

@@ -10,7 +10,10 @@ import { useNow } from '../../hooks/useNow';
 import { DoseCard } from './DoseCard';
 import { useTodayDoses } from './useMedications';
 
-type Props = { /** False on a screen that has another primary button. */ isPrimary?: boolean };
+type Props = {
+  /** False on a screen that has another primary button. */
+  isPrimary?: boolean;
+};
 
 export function DueDoses({ isPrimary = true }: Props): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
-import { AUTO_SKIP_DELAY_MS, type Dose, type DoseStatus } from '../../../domain/medications/dose';
+import { getIntakeTime, type Dose, type DoseStatus } from '../../../domain/medications/dose';
 import { parseClockTime } from '../../../domain/reminders/clockTime';
 import type { LocalDate } from '../../../domain/time/localDate';
 import type { IconName } from '../../components/Icon';
@@ -16,19 +16,18 @@ const STATUS_ICONS: Record<DoseStatus, { icon: IconName; iconColor: string }> = 
   taken: { icon: 'checkmark', iconColor: colors.positive },
   skipped: { icon: 'remove', iconColor: colors.textSecondary },
   autoSkipped: { icon: 'alert', iconColor: colors.warning },
+  superseded: { icon: 'globe-outline', iconColor: colors.textSecondary },
 };
 
 /** Today's log passes `today`. It adds the time of intake, and the date of another day's dose. */
 export function useDoseContent(dose: Dose, today?: LocalDate): Required<ListRowContent> {
   const { t } = useTranslation();
   const { formatMinuteOfDay, formatRelativeDate, formatTime } = useFormatter();
-  const { name, amount, date, time, status, scheduledAt, loggedAt } = dose;
-  // A later correction does not tell when the dose was taken.
-  const hasIntakeTime =
-    status === 'taken' && loggedAt !== null && loggedAt < scheduledAt + AUTO_SKIP_DELAY_MS;
+  const { name, amount, date, time, status } = dose;
+  const intakeTime = getIntakeTime(dose);
   const statusText =
-    today && hasIntakeTime
-      ? t('medications.status.takenAt', { time: formatTime(loggedAt) })
+    today && intakeTime !== null
+      ? t('medications.status.takenAt', { time: formatTime(intakeTime) })
       : t(`medications.status.${status}`, { time: formatMinuteOfDay(parseClockTime(time)) });
   const dateText = today && date !== today ? formatRelativeDate(date) : '';
   return {

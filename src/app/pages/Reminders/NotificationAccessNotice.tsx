@@ -11,7 +11,8 @@ import { useServices } from '../../context/ServicesContext';
 import { useReminderState, useRequestNotifications } from './useReminders';
 
 type Props = {
-  /** The channels that the screen's features use. */ channels: readonly NotificationChannel[];
+  /** The channels that the screen's features use. */
+  channels: readonly NotificationChannel[];
 };
 
 export function NotificationAccessNotice({ channels }: Props): ReactElement | null {

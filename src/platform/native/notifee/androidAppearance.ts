@@ -13,5 +13,9 @@ export const ANDROID_APPEARANCE: NotificationAndroid = {
 
 /** Android parses a notification's title, body and action titles as HTML. */
 export function escapeHtml(text: string): string {
-  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
+  return text
+    .replace(/&/g, '&amp;')
+    .replace(/</g, '&lt;')
+    .replace(/>/g, '&gt;')
+    .replace(/\n/g, '<br>');
 }

@@ -33,7 +33,52 @@ it('alerts after ten minutes and again only after the 60-minute cooldown', async
 
   await app.advanceTo(formatInstant('11:00'));
 
-  expect(listDeliveryTimes(app)).toEqual([parseTime('09:50'), parseTime('10:50')]);
+  expect(listDeliveryTimes(app)).toEqual([parseTime('09:45'), parseTime('10:45')]);
+});
+
+describe.each([
+  ['09:41', '09:51'],
+  ['09:42', '09:52'],
+  ['09:43', '09:53'],
+  ['09:44', '09:54'],
+  ['09:45', '09:55'],
+])('130 bpm at rest from %s to %s', (from, to) => {
+  it.each([0, 80])('alerts once after %d steps per minute', async (stepsPerMinute) => {
+    const app = await startWithRing();
+    setHeartRate(app, { from, to });
+    app.simulator.wearer.override({
+      start: parseTime('09:30'),
+      end: parseTime(from),
+      stepsPerMinute,
+    });
+
+    await app.advanceTo(formatInstant('10:05'));
+
+    expect(app.listDeliveries('heartRate')).toHaveLength(1);
+  });
+});
+
+it('does not alert on a single reading', async () => {
+  const app = await startWithRing();
+  setHeartRate(app, { from: '09:41', to: '09:49' });
+
+  await app.advanceTo(formatInstant('10:05'));
+
+  expect(await listAlerts(app)).toEqual([]);
+});
+
+it('alerts only after ten minutes without steps', async () => {
+  const app = await startWithRing();
+  setHeartRate(app);
+  app.simulator.wearer.override({
+    start: parseTime('09:30'),
+    end: parseTime('09:50'),
+    stepsPerMinute: 80,
+  });
+
+  await app.advanceTo(formatInstant('10:05'));
+
+  expect(listDeliveryTimes(app)).toEqual([parseTime('10:00')]);
 });
 
 it('puts the reading of a low heart rate in the body only', async () => {
@@ -45,7 +90,7 @@ it('puts the reading of a low heart rate in the body only', async () => {
   expect(app.listDeliveries('heartRate')).toMatchObject([
     {
       title: 'Heart rate alert',
-      body: 'Your heart rate stayed below 40 bpm for 10 minutes at rest, averaging 36 bpm.',
+      body: 'Your heart rate was below 40 bpm for about 10 minutes at rest, averaging 36 bpm.',
     },
   ]);
 });
@@ -60,7 +105,7 @@ it.each([true, false])(
     const restarted = await app.restartApp();
     await restarted.advanceTo(formatInstant('10:51'));
 
-    expect(listDeliveryTimes(app)).toEqual([parseTime('09:50'), parseTime('10:50')]);
+    expect(listDeliveryTimes(app)).toEqual([parseTime('09:45'), parseTime('10:45')]);
   },
 );
 
@@ -71,7 +116,7 @@ it('ignores a cooldown that starts in the future', async () => {
 
   await app.advanceTo(formatInstant('09:51'));
 
-  expect(listDeliveryTimes(app)).toEqual([parseTime('09:50')]);
+  expect(listDeliveryTimes(app)).toEqual([parseTime('09:45')]);
 });
 
 it('does not alert at ten steps in ten minutes', async () => {
@@ -130,7 +175,7 @@ describe('an episode while the process was not running', () => {
     const app = await (await launchAfterEpisode(0)).restartApp();
 
     expect(await listAlerts(app)).toMatchObject([
-      { start: parseTime('10:15'), end: parseTime('10:25') },
+      { start: parseTime('10:15'), end: parseTime('10:20') },
     ]);
   });
 

@@ -20,11 +20,12 @@ const SCENARIOS = [
     firstDate: '2027-03-15',
     lastDate: '2027-04-13',
     destination: 'Australia/Brisbane',
+    supersededDoses: ['2027-04-04T12:00_B', '2027-04-04T14:00_A'],
     deliveryTimes: {
       '2027-03-27T02:30_C': '2027-03-27T02:30:00+01:00',
       '2027-03-28T02:30_C': '2027-03-28T03:00:00+02:00',
       '2027-03-28T08:00_A': '2027-03-28T08:00:00+02:00',
-      '2027-04-04T14:00_A': '2027-04-04T19:59:30+10:00',
+      '2027-04-04T18:00_B': '2027-04-04T19:59:30+10:00',
       '2027-04-04T20:00_A': '2027-04-04T20:00:00+10:00',
       '2027-04-13T08:00_A': '2027-04-13T08:00:00+10:00',
     },
@@ -35,6 +36,7 @@ const SCENARIOS = [
     firstDate: '2027-10-18',
     lastDate: '2027-11-16',
     destination: 'America/Phoenix',
+    supersededDoses: [],
     deliveryTimes: {
       '2027-10-31T02:30_C': '2027-10-31T02:30:00+02:00',
       '2027-10-31T08:00_A': '2027-10-31T08:00:00+01:00',
@@ -87,6 +89,9 @@ async function simulateMonth({ start, firstDate, lastDate, destination }) {
     loggedErrors,
     openAppRequests: app.listDeliveries('openApp'),
     loggedDoses: doses.map(({ id }) => formatDoseId(id)),
+    supersededDoses: doses
+      .filter(({ status }) => status === 'superseded')
+      .map(({ id }) => formatDoseId(id)),
     deliveries: app
       .listDeliveries('dose')
       .map(({ id, fireAt }) => ({ dose: formatDoseId(id.split('/')[1]), fireAt }))
@@ -102,9 +107,15 @@ describe.each(SCENARIOS)('30 days of six medications with daily restarts, $name'
     month = await simulateMonth(scenario);
   });
 
-  it('delivers each of the 317 doses exactly once', () => {
+  it('either delivers or supersedes each of the 317 doses, exactly once', () => {
+    const deliveredDoses = month.deliveries.map(({ dose }) => dose);
+
     expect(expectedDoses).toHaveLength(317);
-    expect(month.deliveries.map(({ dose }) => dose).sort()).toEqual(expectedDoses);
+    expect([...deliveredDoses, ...month.supersededDoses].sort()).toEqual(expectedDoses);
+  });
+
+  it('supersedes only the doses that would be due together with the next one', () => {
+    expect(month.supersededDoses).toEqual(scenario.supersededDoses);
   });
 
   it('lists each dose exactly once in the history', () => {

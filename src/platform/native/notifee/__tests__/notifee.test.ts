@@ -132,6 +132,14 @@ describe.each(['android', 'ios'])('the push service on %s', (os) => {
   });
 });
 
+it('keeps a line break on Android', async () => {
+  const { push, system } = await createPush('android');
+
+  await push.schedule({ ...DOSE, body: 'first\nsecond' });
+
+  expect(system.triggers.get('dose/1').notification.body).toBe('first<br>second');
+});
+
 it.each([
   ['android', '&lt;b&gt;A &amp; D&lt;/b&gt;'],
   ['ios', '<b>A & D</b>'],
