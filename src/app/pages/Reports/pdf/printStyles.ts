@@ -74,7 +74,7 @@ export const STYLESHEET = html`<style>
     font-size: 12px;
   }
   section {
-    margin-top: 14px;
+    margin-top: 13px;
   }
   strong {
     font-size: 16px;
@@ -171,7 +171,7 @@ export const STYLESHEET = html`<style>
   th,
   td {
     height: 20px;
-    padding: 2px 0;
+    padding: 1px 0;
     border-bottom: 1px solid var(--rule);
     text-align: right;
   }
