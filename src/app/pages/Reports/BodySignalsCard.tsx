@@ -9,8 +9,8 @@ import { isFavorableSignal, type BodySignal } from '../../../domain/bodySignals/
 import { Card, CardHeader } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
+import { getDisplayUnit } from '../Metrics/displayUnit';
 import { METRIC_STYLES } from '../Metrics/metricStyles';
-import { getDisplayUnit } from '../Metrics/useMetricFormat';
 import { useFormatContext } from './useFormatContext';
 
 type Props = { signals: readonly BodySignal[]; dismissButton: ReactNode };

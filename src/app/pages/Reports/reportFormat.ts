@@ -10,8 +10,8 @@ import { MINUTES_PER_HOUR } from '../../../domain/time/units';
 import type { Formatter } from '../../../services/language/formatter';
 import type { ValueLimits } from '../../components/charts/chartGeometry';
 import type { IconName } from '../../components/Icon';
+import { getDisplayUnit } from '../Metrics/displayUnit';
 import { METRIC_STYLES } from '../Metrics/metricStyles';
-import { getDisplayUnit } from '../Metrics/useMetricFormat';
 
 export type FormatContext = { t: TFunction; formatter: Formatter; unitSystem: UnitSystem };
 
