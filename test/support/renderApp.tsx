@@ -15,7 +15,7 @@ import { onboardUser, startPhone, stopPhone } from './phone';
 const TAB_TRANSITION_MS = 100;
 
 /** The tab navigator updates its state in a timer after it mounts and after each switch. */
-function waitForTabTransition() {
+export function waitForTabTransition() {
   return act(() => setTimeout(TAB_TRANSITION_MS));
 }
 
@@ -71,4 +71,5 @@ export async function openTab(name) {
 export async function openScreen(routeName, params = undefined) {
   await screen.findByRole('tab', { name: 'Today', includeHiddenElements: true });
   await act(() => navigationRef.navigate(routeName, params));
+  await waitForTabTransition();
 }
