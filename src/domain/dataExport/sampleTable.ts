@@ -1,6 +1,7 @@
 /** @file Arranges a day of samples with one row per time and source, and one column per type. */
 
 import {
+  SAMPLE_SOURCES,
   SAMPLE_TYPES,
   type SampleDay,
   type SampleSource,
@@ -21,22 +22,24 @@ const COLUMN_NAMES: Record<SampleType, string> = {
   stress: 'stress',
 };
 const COLUMNS = ['time', 'source', ...SAMPLE_TYPES.map((type) => COLUMN_NAMES[type])];
+const FIRST_VALUE_INDEX = COLUMNS.length - SAMPLE_TYPES.length;
+const EMPTY_VALUES = SAMPLE_TYPES.map(() => null);
 
-type SampleRow = { ts: number; source: SampleSource; values: (number | null)[] };
+type SampleRow = [ts: number, source: SampleSource, ...values: (number | null)[]];
 
-export function createSampleTable(day: SampleDay): Table {
-  const rowsByKey = new Map<string, SampleRow>();
+function listSourceRows(day: SampleDay, source: SampleSource): SampleRow[] {
+  const rowsByTs = new Map<number, SampleRow>();
   SAMPLE_TYPES.forEach((type, typeIndex) => {
-    for (const { ts, source, value } of unpackSamples(day, type)) {
-      const key = `${ts}${source}`;
-      const row = rowsByKey.get(key) ?? { ts, source, values: SAMPLE_TYPES.map(() => null) };
-      row.values[typeIndex] = value;
-      rowsByKey.set(key, row);
+    for (const { ts, value } of unpackSamples(day, type, source)) {
+      const row = rowsByTs.get(ts) ?? [ts, source, ...EMPTY_VALUES];
+      row[FIRST_VALUE_INDEX + typeIndex] = value;
+      rowsByTs.set(ts, row);
     }
   });
+  return [...rowsByTs.values()];
+}
 
-  const rows = [...rowsByKey.values()]
-    .sort((a, b) => a.ts - b.ts)
-    .map(({ ts, source, values }) => [ts, source, ...values]);
-  return { suffix: '', columns: COLUMNS, rows };
+export function createSampleTable(day: SampleDay): Table {
+  const rows = SAMPLE_SOURCES.flatMap((source) => listSourceRows(day, source));
+  return { suffix: '', columns: COLUMNS, rows: rows.sort((a, b) => a[0] - b[0]) };
 }

@@ -1,22 +1,18 @@
 /** @file Exports every uploaded collection as a ZIP of CSV and JSON through the share sheet. */
 
-import { sleepSessionCollection } from '../../data/collections/sleepSessions';
-import type { LocalStore } from '../../data/store/localStore';
-import { addDays } from '../../domain/time/localDate';
 import { getLocalDate } from '../../domain/time/timeZone';
 import type { Clock } from '../../platform/Clock';
 import type { AppendChunk } from '../../platform/FileSharing';
 import { waitForDelay } from '../../utils/timers';
 import type { AccountSyncService } from '../accountSync/AccountSync';
-import { readSleeps } from '../sleep/sleepReader';
 import type { Lifecycle, UserContext } from '../UserContext';
-import { createEntryWriter, type EntryWriter } from './entryWriter';
-import { createRecordEntry, createSleepEntry } from './exportEntry';
+import { listDerivedPageReaders } from './derivedEntries';
+import { createEntryWriter } from './entryWriter';
+import { createRecordEntry } from './exportEntry';
 import { createZipWriter, type ZipWriter } from './zipWriter';
 
 /** After this much uninterrupted work, the export yields to the event loop. */
 const TIME_SLICE_MS = 10;
-const SLEEP_PAGE_DAY_COUNT = 14;
 
 export type ExportOptions = {
   signal: AbortSignal;
@@ -31,40 +27,21 @@ export type DataExportService = Required<Lifecycle> & {
   exportData: (options: ExportOptions) => Promise<ExportStatus>;
 };
 
-/** The returned function yields when its time slice has elapsed, and rejects after cancellation. */
-function createYieldPoint(clock: Clock, signal: AbortSignal): () => Promise<void> {
+/** The returned function yields to the event loop when its time slice has elapsed. */
+function createYieldPoint(clock: Clock): () => Promise<void> {
   let sliceStartTs = clock.getNow();
   return async () => {
-    if (Math.abs(clock.getNow() - sliceStartTs) >= TIME_SLICE_MS) {
-      await waitForDelay(clock, 0);
-      sliceStartTs = clock.getNow();
-    }
-    if (signal.aborted) throw new Error('signal was aborted during the export');
+    if (Math.abs(clock.getNow() - sliceStartTs) < TIME_SLICE_MS) return;
+    await waitForDelay(clock, 0);
+    sliceStartTs = clock.getNow();
   };
 }
 
-async function writeSleeps(store: LocalStore, entryWriter: EntryWriter): Promise<void> {
-  const repository = store.getRepository(sleepSessionCollection);
-  const [first] = await repository.list({ limit: 1 });
-  const [last] = await repository.list({ limit: 1, order: 'descending' });
-  if (!first || !last) return;
-
-  // A correction can move a wake date by one day.
-  const lastDate = addDays(last.date, 1);
-  let from = addDays(first.date, -1);
-  while (from <= lastDate) {
-    const to = addDays(from, SLEEP_PAGE_DAY_COUNT - 1);
-    for (const sleep of await readSleeps(store, { from, to })) {
-      await entryWriter.writeEntry(createSleepEntry(sleep));
-    }
-    from = addDays(to, 1);
-  }
-}
-
 export function createDataExportService(
-  { platform, language, store }: Pick<UserContext, 'platform' | 'language' | 'store'>,
+  context: Pick<UserContext, 'platform' | 'language' | 'store'>,
   { accountSync }: { accountSync: Pick<AccountSyncService, 'readAllRecords'> },
 ): DataExportService {
+  const { platform, language, store } = context;
   const { clock, fileSharing } = platform;
 
   async function writeReadme(zip: ZipWriter, isComplete: boolean): Promise<void> {
@@ -83,8 +60,17 @@ export function createDataExportService(
     appendChunk: AppendChunk,
     { signal, onProgress }: ExportOptions,
   ): Promise<ExportStatus> {
-    const onStep = createYieldPoint(clock, signal);
-    const zip = createZipWriter({ appendChunk, modifiedAt: clock.getNow(), onStep });
+    const yieldIfDue = createYieldPoint(clock);
+    const replica = store.getReplica();
+
+    async function finishStep(): Promise<void> {
+      await yieldIfDue();
+      if (signal.aborted) throw new Error('signal was aborted during the export');
+      // After a withdrawal the remaining pages are empty, and the archive would pass as complete.
+      replica?.assertOpen();
+    }
+
+    const zip = createZipWriter({ appendChunk, modifiedAt: clock.getNow(), onStep: finishStep });
     const entryWriter = createEntryWriter(zip);
 
     const { isComplete } = await accountSync.readAllRecords(async (page) => {
@@ -93,7 +79,11 @@ export function createDataExportService(
       }
       onProgress(page.progress);
     });
-    await writeSleeps(store, entryWriter);
+    for (const readPage of await listDerivedPageReaders(context)) {
+      const entries = await readPage();
+      await finishStep();
+      for (const entry of entries) await entryWriter.writeEntry(entry);
+    }
     await entryWriter.closeFiles();
     await writeReadme(zip, isComplete);
     await zip.finish();

@@ -1,21 +1,20 @@
 /** @file Decides in which files, and in what form, a record is exported. */
 
-import { z } from 'zod';
-
+import { insightCollection } from '../../data/collections/insights';
+import { doseLogCollection, medicationCollection } from '../../data/collections/medications';
 import { sampleCollection } from '../../data/collections/samples';
 import { sleepSessionCollection } from '../../data/collections/sleepSessions';
+import { nightTagsCollection } from '../../data/collections/tags';
 import { workoutTrackCollection } from '../../data/collections/workouts';
 import type { Collection, StoredRecord } from '../../data/store/collection';
+import { listInsightTables } from '../../domain/dataExport/insightTables';
+import { listMedicationTables } from '../../domain/dataExport/medicationTables';
 import { listRecordTables, type Table } from '../../domain/dataExport/recordTables';
 import { createSampleTable } from '../../domain/dataExport/sampleTable';
 import { listTrackTables } from '../../domain/dataExport/trackTables';
-import type { Sleep } from '../../domain/sleep/resolveSleeps';
-import { sleepSessionSchema } from '../../domain/sleep/sleepSession';
 
 /** `fileName` has no format directory and no extension. */
 export type ExportEntry = { fileName: string; tables: Table[]; jsonRecord: StoredRecord | null };
-
-const sleepSchema = sleepSessionSchema.extend({ isCorrected: z.boolean() });
 
 export function createRecordEntry(
   { name, schema }: Collection<StoredRecord>,
@@ -35,14 +34,24 @@ export function createRecordEntry(
         tables: listTrackTables(workoutTrackCollection.schema.parse(record)),
         jsonRecord: null,
       };
-    // Stored sessions can overlap, so the tables of sleep come from `createSleepEntry`.
+    case medicationCollection.name:
+      return {
+        fileName: name,
+        tables: listMedicationTables(medicationCollection.schema.parse(record)),
+        jsonRecord: record,
+      };
+    case insightCollection.name:
+      return {
+        fileName: name,
+        tables: listInsightTables(insightCollection.schema.parse(record)),
+        jsonRecord: record,
+      };
+    // Their tables come from derivedEntries.ts.
     case sleepSessionCollection.name:
+    case doseLogCollection.name:
+    case nightTagsCollection.name:
       return { fileName: name, tables: [], jsonRecord: record };
     default:
       return { fileName: name, tables: listRecordTables(schema, record), jsonRecord: record };
   }
-}
-
-export function createSleepEntry(sleep: Sleep): ExportEntry {
-  return { fileName: 'sleeps', tables: listRecordTables(sleepSchema, sleep), jsonRecord: null };
 }

@@ -5,9 +5,18 @@ import { Zip, ZipDeflate } from 'fflate';
 import type { AppendChunk } from '../../platform/FileSharing';
 import { concatenateBytes } from '../../utils/bytes';
 
-/** Compression runs in JavaScript, so speed matters more than size. */
-const DEFLATE_OPTIONS = { level: 1, mem: 3 } as const;
-/** The input that is compressed between two calls of `onStep`. */
+/** Without a dictionary, even an empty one, fflate 0.8.4 compresses a file's first 96 KB in one call. */
+const FAST_COMPRESSION = { level: 1, mem: 3, dictionary: new Uint8Array() } as const;
+/** Unlike `ZipPassThrough`, it marks the end of the data, which streaming extractors require. */
+const NO_COMPRESSION = { level: 0 } as const;
+/**
+ * Compression takes longer than all other work together. Files that are opened after
+ * this much input are stored uncompressed, so a year stays small and ten years stay fast.
+ */
+const MAX_COMPRESSED_INPUT_BYTE_COUNT = 24e6;
+/** The output that is collected for one call of `appendChunk`. */
+const MIN_CHUNK_BYTE_COUNT = 65_536;
+/** The input that is processed between two calls of `onStep`. */
 const STEP_BYTE_COUNT = 8192;
 
 export type ZipFile = {
@@ -16,7 +25,7 @@ export type ZipFile = {
 };
 
 export type ZipWriter = {
-  /** A file's compressed bytes stay in memory until every file opened before it is closed. */
+  /** A file's bytes stay in memory until every file opened before it is closed. */
   openFile: (path: string) => ZipFile;
   finish: () => Promise<void>;
 };
@@ -26,41 +35,52 @@ type Options = { appendChunk: AppendChunk; modifiedAt: number; onStep: () => Pro
 export function createZipWriter({ appendChunk, modifiedAt, onStep }: Options): ZipWriter {
   const textEncoder = new TextEncoder();
   const pendingChunks: Uint8Array[] = [];
+  let pendingByteCount = 0;
+  let inputByteCount = 0;
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     pendingChunks.push(chunk);
+    pendingByteCount += chunk.length;
   });
 
-  async function flushChunks(): Promise<void> {
-    if (pendingChunks.length > 0) await appendChunk(concatenateBytes(pendingChunks.splice(0)));
+  function flushChunks(): Promise<void> {
+    pendingByteCount = 0;
+    return appendChunk(concatenateBytes(pendingChunks.splice(0)));
+  }
+
+  async function finishStep(): Promise<void> {
+    if (pendingByteCount >= MIN_CHUNK_BYTE_COUNT) await flushChunks();
     await onStep();
   }
 
   return {
     openFile(path) {
-      const stream = new ZipDeflate(path, DEFLATE_OPTIONS);
+      const shouldCompress = inputByteCount < MAX_COMPRESSED_INPUT_BYTE_COUNT;
+      const stream = new ZipDeflate(path, shouldCompress ? FAST_COMPRESSION : NO_COMPRESSION);
       stream.mtime = modifiedAt;
       zip.add(stream);
 
       return {
         async appendText(text) {
           const bytes = textEncoder.encode(text);
+          inputByteCount += bytes.length;
           for (let offset = 0; offset < bytes.length; offset += STEP_BYTE_COUNT) {
             stream.push(bytes.subarray(offset, offset + STEP_BYTE_COUNT));
-            await flushChunks();
+            await finishStep();
           }
         },
 
         close() {
           stream.push(new Uint8Array(), true);
-          return flushChunks();
+          return finishStep();
         },
       };
     },
 
-    finish() {
+    async finish() {
       zip.end();
-      return flushChunks();
+      await flushChunks();
+      await onStep();
     },
   };
 }

@@ -14,6 +14,10 @@ it.each(['=1+1', '+1', '-1+1', '@SUM(A1)', '\t1', ' =1', '＝1', '=1\nsecond lin
   },
 );
 
+it('prefixes a list that starts with a formula', () => {
+  expect(parseSecondCell(formatCsvRows([['id', ['=1', 'b']]]))).toBe("'=1, b");
+});
+
 it('keeps a negative number numeric', () => {
   expect(formatCsvRows([[-0.3, 1]])).toBe('-0.3,1\r\n');
 });

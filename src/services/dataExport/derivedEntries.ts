@@ -1,0 +1,95 @@
+/** @file Reads sleeps, doses and tags as the app shows them, which their stored records do not. */
+
+import { min } from 'd3-array';
+import { z } from 'zod';
+
+import { sleepSessionCollection } from '../../data/collections/sleepSessions';
+import { nightTagsCollection } from '../../data/collections/tags';
+import { listRecordTables } from '../../domain/dataExport/recordTables';
+import type { Dose } from '../../domain/medications/dose';
+import { getCreationTime } from '../../domain/medications/medication';
+import type { Sleep } from '../../domain/sleep/resolveSleeps';
+import { sleepSessionSchema } from '../../domain/sleep/sleepSession';
+import { addDays, getUtcDate, type DateRange } from '../../domain/time/localDate';
+import { getLocalDate } from '../../domain/time/timeZone';
+import { loadDoses, loadMedications } from '../medications/medicationReader';
+import { getTagName, loadTags } from '../patterns/tagReader';
+import { readSleeps } from '../sleep/sleepReader';
+import type { UserContext } from '../UserContext';
+import type { ExportEntry } from './exportEntry';
+
+const PAGE_DAY_COUNT = 14;
+const DOSE_COLUMNS = [
+  'date',
+  'time',
+  'name',
+  'amount',
+  'status',
+  'loggedAt',
+  'medicationId',
+] as const;
+
+const sleepSchema = sleepSessionSchema.extend({ isCorrected: z.boolean() });
+
+type Context = Pick<UserContext, 'platform' | 'language' | 'store'>;
+type PageReader = () => Promise<ExportEntry[]>;
+
+function splitIntoPages({ from, to }: DateRange): DateRange[] {
+  const pages: DateRange[] = [];
+  for (let firstDate = from; firstDate <= to; firstDate = addDays(firstDate, PAGE_DAY_COUNT)) {
+    const lastDate = addDays(firstDate, PAGE_DAY_COUNT - 1);
+    pages.push({ from: firstDate, to: lastDate < to ? lastDate : to });
+  }
+  return pages;
+}
+
+function createSleepEntry(sleep: Sleep): ExportEntry {
+  return { fileName: 'sleeps', tables: listRecordTables(sleepSchema, sleep), jsonRecord: sleep };
+}
+
+function createDoseEntry(dose: Dose): ExportEntry {
+  const row = DOSE_COLUMNS.map((column) => dose[column]);
+  const table = { suffix: '', columns: [...DOSE_COLUMNS], rows: [row] };
+  return { fileName: 'doses', tables: [table], jsonRecord: null };
+}
+
+async function listSleepPageReaders({ store }: Context): Promise<PageReader[]> {
+  const repository = store.getRepository(sleepSessionCollection);
+  const [first] = await repository.list({ limit: 1 });
+  const [last] = await repository.list({ limit: 1, order: 'descending' });
+  if (!first || !last) return [];
+  // A correction can move a wake date by one day.
+  return splitIntoPages({ from: addDays(first.date, -1), to: addDays(last.date, 1) }).map(
+    (dates) => async () => (await readSleeps(store, dates)).map(createSleepEntry),
+  );
+}
+
+/** A missed dose has no stored record: it follows from the schedule. */
+async function listDosePageReaders({ platform: { clock }, store }: Context): Promise<PageReader[]> {
+  const firstCreationTime = min(await loadMedications(store), getCreationTime);
+  if (firstCreationTime === undefined) return [];
+  return splitIntoPages({
+    from: addDays(getUtcDate(firstCreationTime), -1),
+    to: getLocalDate(clock.getNow(), clock.getTimeZone()),
+  }).map((dates) => async () => (await loadDoses(store, clock, dates)).map(createDoseEntry));
+}
+
+/** A night keeps the id of a deleted tag, which yields no row. */
+async function readTagEntries({ language, store }: Context): Promise<ExportEntry[]> {
+  const tags = await loadTags(store);
+  const namesById = new Map(tags.map((tag) => [tag.id, getTagName(tag, language.i18n.t)]));
+  const nights = await store.getRepository(nightTagsCollection).list();
+  const rows = nights.flatMap(({ id: wakeDate, tagIds }) =>
+    tagIds.filter((id) => namesById.has(id)).map((id) => [wakeDate, namesById.get(id), id]),
+  );
+  const table = { suffix: '', columns: ['wakeDate', 'tag', 'tagId'], rows };
+  return [{ fileName: nightTagsCollection.name, tables: [table], jsonRecord: null }];
+}
+
+export async function listDerivedPageReaders(context: Context): Promise<PageReader[]> {
+  return [
+    ...(await listSleepPageReaders(context)),
+    ...(await listDosePageReaders(context)),
+    () => readTagEntries(context),
+  ];
+}
