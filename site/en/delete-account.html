@@ -19,7 +19,7 @@
 <h2>Without the app</h2>
 <p>Write from your account’s email address to the developer contact on Dawnring’s App Store or Google Play page, and ask us to delete it. Never send your password.</p>
 <h2>What is deleted</h2>
-<p>Your sign-in and every record in your account. Deleting in the app also erases your data on that phone, including cycle entries, and unpairs your ring.</p>
+<p>Your sign-in and every record in your account. Deleting in the app also erases your data on that phone, including cycle entries, and unpairs your ring. Any other phone may keep a copy until you uninstall Dawnring there.</p>
 <p>Files you have shared and records already in your phone’s health app stay where they are.</p>
 <h2>Delete health data only</h2>
 <p>To keep your account, turn off Store health data in More → Privacy &#38; data instead.</p>

@@ -18,22 +18,24 @@
 <p>Signing in needs your email address and a password. Your account also holds its creation time, your language and your two consent choices.</p>
 <p>Accounts run on Firebase, a Google service that processes this data on our behalf and sees your IP address. The app contains no advertising, analytics or tracking.</p>
 <h2>With storage on</h2>
-<p>Your account keeps your ring readings, sleep, daily summaries, tags, breathing results, and workouts with their GPS routes. It also keeps your profile, ring details, medications, dose log and settings.</p>
+<p>Your account keeps your ring readings, sleep, daily summaries, tags, heart rate alerts, breathing results, and workouts with their GPS routes. It also keeps your profile, ring details, medications, dose log and settings. Records include their time zone offset.</p>
 <p>They are used only to show your history, also on a new phone. They stay until you turn storage off or delete your account.</p>
 <h2>With storage off</h2>
-<p>No health data is uploaded, and readings last only until the app closes. Your profile, medications and settings stay on your phone.</p>
+<p>No health data is uploaded, and readings and workouts last only until the app closes. Your profile, medications and settings stay on your phone.</p>
 <h2>What never leaves your phone</h2>
-<p>Cycle entries are never uploaded, exported or given to AI insights. The raw pulse signal behind breathing estimates is analyzed on your phone and then discarded.</p>
+<p>Cycle entries are never uploaded, backed up, exported or given to AI insights. The raw pulse signal behind breathing estimates is analyzed on your phone and then discarded.</p>
 <h2>AI sleep insights</h2>
-<p>With your separate consent, our server reads your questions and the sleep and overnight vitals of one night and the 14 days before it. The conversation is saved in your account. No third-party AI service is used.</p>
+<p>With your separate consent, our server reads your questions and the sleep and overnight vitals of one night and the 14 days before it. The conversation stays in your account until you turn storage off or delete the account. No third-party AI service is used.</p>
 <p>A request also carries your language, region, time zone, clock format and units, so that times and numbers read correctly. If you report an answer, a copy is saved in your account for us to review.</p>
 <h2>Permissions</h2>
 <p>Each is requested when you first need it: Bluetooth for your ring, location to record an outdoor workout, and notifications for reminders. Older Android versions also ask for location to find your ring.</p>
+<p>During an outdoor workout, location is also recorded while the screen is locked. Maps are built into the app, so no map service sees your route. Notifications are created on your phone and can show a medication’s name or a reading.</p>
 <p>Sync with Apple Health or Health Connect is off until you turn it on, one type of data at a time. Dawnring can write readings, sleep and workouts, and read height, weight and periods. Height and weight become part of your profile.</p>
 <h2>Security</h2>
 <p>Everything between your phone and your account is encrypted in transit, and no other user can read it. The ring’s own Bluetooth link is not encrypted, so a device within range could read data from the ring.</p>
 <h2>Your choices</h2>
 <p>In More → Privacy &#38; data you can export your data, see what was uploaded, withdraw consent or delete your account. Withdrawing deletes the health data in your account. Deleting also removes your sign-in and your data on the phone.</p>
+<p>Signing out leaves your data on the phone, where only your account can open it. Your other phones apply a withdrawal when they next connect while signed in. After a deletion, they may keep a copy until you uninstall Dawnring there.</p>
 <p>Files you have shared and records already in your phone’s health app stay where they are. The ring keeps its last few days until it overwrites them.</p>
 <h2>Questions</h2>
 <p>Use the developer contact on Dawnring’s App Store or Google Play page.</p>

@@ -19,7 +19,7 @@
 <h2>Sin la app</h2>
 <p>Escribe desde el correo de tu cuenta al contacto del desarrollador que figura en la página de Dawnring en App Store o Google Play y pídenos que la eliminemos. Nunca envíes tu contraseña.</p>
 <h2>Qué se elimina</h2>
-<p>Tu acceso y todos los registros de tu cuenta. Si lo haces en la app, también se borran tus datos de ese teléfono, incluidos los del ciclo, y se desvincula el anillo.</p>
+<p>Tu acceso y todos los registros de tu cuenta. Si lo haces en la app, también se borran tus datos de ese teléfono, incluidos los del ciclo, y se desvincula el anillo. Cualquier otro teléfono puede conservar una copia hasta que desinstales Dawnring.</p>
 <p>Los archivos que hayas compartido y los registros que ya estén en la app de salud del teléfono no se borran.</p>
 <h2>Borrar solo los datos de salud</h2>
 <p>Para conservar tu cuenta, desactiva Guardar datos de salud en Más → Privacidad y datos.</p>

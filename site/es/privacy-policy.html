@@ -18,22 +18,24 @@
 <p>Para iniciar sesión necesitas tu correo y una contraseña. Tu cuenta también guarda su fecha de creación, tu idioma y tus dos opciones de consentimiento.</p>
 <p>Las cuentas funcionan con Firebase, un servicio de Google que trata estos datos por encargo nuestro y ve tu dirección IP. La app no incluye publicidad, analítica ni rastreo.</p>
 <h2>Si guardas tus datos</h2>
-<p>Tu cuenta conserva las lecturas del anillo, el sueño, los resúmenes diarios, las etiquetas, los resultados respiratorios y los entrenamientos con sus rutas GPS. También tu perfil, los datos del anillo, los medicamentos, el registro de tomas y los ajustes.</p>
+<p>Tu cuenta conserva las lecturas del anillo, el sueño, los resúmenes diarios, las etiquetas, las alertas de pulso, los resultados respiratorios y los entrenamientos con sus rutas GPS. También tu perfil, los datos del anillo, los medicamentos, el registro de tomas y los ajustes. Los registros incluyen su diferencia horaria con UTC.</p>
 <p>Solo se usan para mostrar tu historial, también en un teléfono nuevo. Se conservan hasta que dejes de guardarlos o elimines tu cuenta.</p>
 <h2>Si no los guardas</h2>
-<p>No se sube ningún dato de salud y las lecturas solo duran hasta que se cierra la app. Tu perfil, tus medicamentos y tus ajustes se quedan en el teléfono.</p>
+<p>No se sube ningún dato de salud, y las lecturas y los entrenamientos solo duran hasta que se cierra la app. Tu perfil, tus medicamentos y tus ajustes se quedan en el teléfono.</p>
 <h2>Lo que nunca sale de tu teléfono</h2>
-<p>Los registros del ciclo nunca se suben, se exportan ni se usan en el análisis con IA. La señal de pulso con la que se estima la respiración se analiza en tu teléfono y luego se descarta.</p>
+<p>Los registros del ciclo nunca se suben, se incluyen en copias de seguridad, se exportan ni se usan en el análisis con IA. La señal de pulso con la que se estima la respiración se analiza en tu teléfono y luego se descarta.</p>
 <h2>Análisis del sueño con IA</h2>
-<p>Con un consentimiento aparte, nuestro servidor lee tus preguntas, y el sueño y las constantes de una noche y de los 14 días previos. La conversación se guarda en tu cuenta. No se usa ningún servicio de IA de terceros.</p>
+<p>Con un consentimiento aparte, nuestro servidor lee tus preguntas, y el sueño y las constantes de una noche y de los 14 días previos. La conversación queda en tu cuenta hasta que dejes de guardar tus datos o elimines la cuenta. No se usa ningún servicio de IA de terceros.</p>
 <p>Cada solicitud incluye además tu idioma, región, zona horaria, formato de hora y unidades, para mostrar bien las horas y los números. Si reportas una respuesta, se guarda una copia en tu cuenta para que la revisemos.</p>
 <h2>Permisos</h2>
 <p>Cada uno se pide cuando lo necesitas por primera vez: Bluetooth para el anillo, ubicación para registrar un entrenamiento al aire libre y notificaciones para los recordatorios. Las versiones antiguas de Android también piden la ubicación para encontrar el anillo.</p>
+<p>Durante un entrenamiento al aire libre, la ubicación se registra también con la pantalla bloqueada. Los mapas vienen en la app, así que ningún servicio de mapas ve tu ruta. Las notificaciones se crean en tu teléfono y pueden mostrar el nombre de un medicamento o una lectura.</p>
 <p>La sincronización con Salud de Apple o Health Connect está desactivada hasta que la actives para cada tipo de dato. Dawnring puede escribir lecturas, sueño y entrenamientos, y leer estatura, peso y menstruación. La estatura y el peso pasan a tu perfil.</p>
 <h2>Seguridad</h2>
 <p>Todo viaja cifrado entre tu teléfono y tu cuenta, y ningún otro usuario puede leerlo. La conexión Bluetooth del anillo no está cifrada, así que un dispositivo cercano podría leer datos del anillo.</p>
 <h2>Tus opciones</h2>
 <p>En Más → Privacidad y datos puedes exportar tus datos, ver qué se subió, retirar el consentimiento o eliminar tu cuenta. Al retirarlo se borran los datos de salud de tu cuenta. Al eliminarla se borran también tu acceso y tus datos del teléfono.</p>
+<p>Al cerrar sesión, tus datos se quedan en el teléfono y solo tu cuenta puede abrirlos. Tus otros teléfonos aplican la retirada del consentimiento cuando se conectan con la sesión iniciada. Si eliminas la cuenta, pueden conservar una copia hasta que desinstales Dawnring.</p>
 <p>Los archivos que hayas compartido y los registros que ya estén en la app de salud del teléfono no se borran. El anillo conserva sus últimos días hasta que los sobrescribe.</p>
 <h2>Dudas</h2>
 <p>Usa el contacto del desarrollador que figura en la página de Dawnring en App Store o Google Play.</p>

@@ -47,7 +47,8 @@ export const privacy = {
       paragraphs: [
         'csv/ opens in a spreadsheet, and json/ holds the records for other apps. Times are in UTC (ISO 8601) and units are metric. An empty cell was not measured. Text that a spreadsheet could run as a formula starts with an apostrophe.',
         'In samples/, steps, distance and calories are totals for the hour that starts at the given time. In its JSON files, each key is the second of the UTC day.',
-        'sleeps.csv has your sleep as the app shows it. sleepSessions.json has what the ring reported, before your corrections. Each workout’s route and heart rate are in csv/workoutTracks/.',
+        'sleeps.csv and sleeps.json have your sleep as the app shows it. sleepSessions.json has what the ring reported, before your corrections. Each workout’s route and heart rate are in csv/workoutTracks/.',
+        'doses.csv lists every scheduled dose, at its local date and time; autoSkipped means that it wasn’t marked within 12 hours. nightTags.csv lists each tag under the date you woke up. insights.messages.csv has your AI conversations.',
         'Cycle data is not included: it never leaves your phone.',
       ],
     },
@@ -71,6 +72,10 @@ export const privacy = {
     phone: {
       title: 'This phone',
       subtitle: 'History, medications, reminders and cycle data are erased',
+    },
+    otherPhones: {
+      title: 'Other phones',
+      subtitle: 'They may keep a copy until you uninstall Dawnring there',
     },
     ring: { title: 'Your ring', subtitle: 'It is unpaired and can be paired again' },
     word: 'DELETE',

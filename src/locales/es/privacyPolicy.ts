@@ -15,26 +15,26 @@ export const privacyPolicy: typeof english.privacyPolicy = {
     {
       title: 'Si guardas tus datos',
       paragraphs: [
-        'Tu cuenta conserva las lecturas del anillo, el sueño, los resúmenes diarios, las etiquetas, los resultados respiratorios y los entrenamientos con sus rutas GPS. También tu perfil, los datos del anillo, los medicamentos, el registro de tomas y los ajustes.',
+        'Tu cuenta conserva las lecturas del anillo, el sueño, los resúmenes diarios, las etiquetas, las alertas de pulso, los resultados respiratorios y los entrenamientos con sus rutas GPS. También tu perfil, los datos del anillo, los medicamentos, el registro de tomas y los ajustes. Los registros incluyen su diferencia horaria con UTC.',
         'Solo se usan para mostrar tu historial, también en un teléfono nuevo. Se conservan hasta que dejes de guardarlos o elimines tu cuenta.',
       ],
     },
     {
       title: 'Si no los guardas',
       paragraphs: [
-        'No se sube ningún dato de salud y las lecturas solo duran hasta que se cierra la app. Tu perfil, tus medicamentos y tus ajustes se quedan en el teléfono.',
+        'No se sube ningún dato de salud, y las lecturas y los entrenamientos solo duran hasta que se cierra la app. Tu perfil, tus medicamentos y tus ajustes se quedan en el teléfono.',
       ],
     },
     {
       title: 'Lo que nunca sale de tu teléfono',
       paragraphs: [
-        'Los registros del ciclo nunca se suben, se exportan ni se usan en el análisis con IA. La señal de pulso con la que se estima la respiración se analiza en tu teléfono y luego se descarta.',
+        'Los registros del ciclo nunca se suben, se incluyen en copias de seguridad, se exportan ni se usan en el análisis con IA. La señal de pulso con la que se estima la respiración se analiza en tu teléfono y luego se descarta.',
       ],
     },
     {
       title: 'Análisis del sueño con IA',
       paragraphs: [
-        'Con un consentimiento aparte, nuestro servidor lee tus preguntas, y el sueño y las constantes de una noche y de los 14 días previos. La conversación se guarda en tu cuenta. No se usa ningún servicio de IA de terceros.',
+        'Con un consentimiento aparte, nuestro servidor lee tus preguntas, y el sueño y las constantes de una noche y de los 14 días previos. La conversación queda en tu cuenta hasta que dejes de guardar tus datos o elimines la cuenta. No se usa ningún servicio de IA de terceros.',
         'Cada solicitud incluye además tu idioma, región, zona horaria, formato de hora y unidades, para mostrar bien las horas y los números. Si reportas una respuesta, se guarda una copia en tu cuenta para que la revisemos.',
       ],
     },
@@ -42,6 +42,7 @@ export const privacyPolicy: typeof english.privacyPolicy = {
       title: 'Permisos',
       paragraphs: [
         'Cada uno se pide cuando lo necesitas por primera vez: Bluetooth para el anillo, ubicación para registrar un entrenamiento al aire libre y notificaciones para los recordatorios. Las versiones antiguas de Android también piden la ubicación para encontrar el anillo.',
+        'Durante un entrenamiento al aire libre, la ubicación se registra también con la pantalla bloqueada. Los mapas vienen en la app, así que ningún servicio de mapas ve tu ruta. Las notificaciones se crean en tu teléfono y pueden mostrar el nombre de un medicamento o una lectura.',
         'La sincronización con Salud de Apple o Health Connect está desactivada hasta que la actives para cada tipo de dato. Dawnring puede escribir lecturas, sueño y entrenamientos, y leer estatura, peso y menstruación. La estatura y el peso pasan a tu perfil.',
       ],
     },
@@ -55,6 +56,7 @@ export const privacyPolicy: typeof english.privacyPolicy = {
       title: 'Tus opciones',
       paragraphs: [
         'En Más → Privacidad y datos puedes exportar tus datos, ver qué se subió, retirar el consentimiento o eliminar tu cuenta. Al retirarlo se borran los datos de salud de tu cuenta. Al eliminarla se borran también tu acceso y tus datos del teléfono.',
+        'Al cerrar sesión, tus datos se quedan en el teléfono y solo tu cuenta puede abrirlos. Tus otros teléfonos aplican la retirada del consentimiento cuando se conectan con la sesión iniciada. Si eliminas la cuenta, pueden conservar una copia hasta que desinstales Dawnring.',
         'Los archivos que hayas compartido y los registros que ya estén en la app de salud del teléfono no se borran. El anillo conserva sus últimos días hasta que los sobrescribe.',
       ],
     },
@@ -87,7 +89,7 @@ export const accountDeletionPage: typeof english.accountDeletionPage = {
     {
       title: 'Qué se elimina',
       paragraphs: [
-        'Tu acceso y todos los registros de tu cuenta. Si lo haces en la app, también se borran tus datos de ese teléfono, incluidos los del ciclo, y se desvincula el anillo.',
+        'Tu acceso y todos los registros de tu cuenta. Si lo haces en la app, también se borran tus datos de ese teléfono, incluidos los del ciclo, y se desvincula el anillo. Cualquier otro teléfono puede conservar una copia hasta que desinstales Dawnring.',
         'Los archivos que hayas compartido y los registros que ya estén en la app de salud del teléfono no se borran.',
       ],
     },

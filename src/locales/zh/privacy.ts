@@ -38,7 +38,8 @@ export const privacy: typeof english = {
       paragraphs: [
         'csv/ 可用电子表格打开，json/ 中的记录供其他应用使用。时间为 UTC（ISO 8601），单位为公制。空单元格表示未测量。可能被当作公式执行的文本以单引号开头。',
         '在 samples/ 中，步数、距离和热量是从所示时间起一小时内的总量；其 JSON 文件中的每个键是 UTC 当天的第几秒。',
-        'sleeps.csv 是应用中显示的睡眠记录，sleepSessions.json 是戒指上报、未经你修正的记录。每次运动的路线和心率在 csv/workoutTracks/ 中。',
+        'sleeps.csv 和 sleeps.json 是应用中显示的睡眠记录，sleepSessions.json 是戒指上报、未经你修正的记录。每次运动的路线和心率在 csv/workoutTracks/ 中。',
+        'doses.csv 按当地日期和时间列出每次计划服药，autoSkipped 表示 12 小时内未标记。nightTags.csv 按醒来的日期列出每个标签。insights.messages.csv 是你与 AI 的对话。',
         '不含经期数据：经期数据绝不离开你的手机。',
       ],
     },
@@ -56,6 +57,7 @@ export const privacy: typeof english = {
     headline: '此操作无法撤销',
     account: { title: '你的账户', subtitle: '删除登录信息和所有记录' },
     phone: { title: '这部手机', subtitle: '清除历史记录、药物、提醒和经期数据' },
+    otherPhones: { title: '其他手机', subtitle: '可能仍留有副本，卸载 Dawnring 即可清除' },
     ring: { title: '你的戒指', subtitle: '解除配对，之后可重新配对' },
     word: '删除',
     field: '输入“{{word}}”以确认',

@@ -20,6 +20,7 @@ import { useAccountDeletion } from './useAccountDeletion';
 const CONSEQUENCES = [
   { name: 'account', icon: 'cloud-outline' },
   { name: 'phone', icon: 'phone-portrait-outline' },
+  { name: 'otherPhones', icon: 'copy-outline' },
   { name: 'ring', icon: 'ellipse-outline' },
 ] as const;
 
