@@ -48,7 +48,7 @@ export const privacy = {
         'csv/ opens in a spreadsheet, and json/ holds the records for other apps. Times are in UTC (ISO 8601) and units are metric. An empty cell was not measured. Text that a spreadsheet could run as a formula starts with an apostrophe.',
         'In samples/, steps, distance and calories are totals for the hour that starts at the given time. In its JSON files, each key is the second of the UTC day.',
         'sleeps.csv and sleeps.json have your sleep as the app shows it. sleepSessions.json has what the ring reported, before your corrections. Each workout’s route and heart rate are in csv/workoutTracks/.',
-        'doses.csv lists every scheduled dose, at its local date and time; autoSkipped means that it wasn’t marked within 12 hours. nightTags.csv lists each tag under the date you woke up. insights.messages.csv has your AI conversations.',
+        'doses.csv lists every scheduled dose, at its local date and time; autoSkipped means that it wasn’t marked within 12 hours, and superseded that a time change moved it too close to the next one. nightTags.csv lists each tag under the date you woke up. insights.messages.csv has your AI conversations.',
         'Cycle data is not included: it never leaves your phone.',
       ],
     },

@@ -52,7 +52,7 @@ export const privacy: typeof english = {
         'csv/ se abre en una hoja de cálculo y json/ contiene los registros para otras apps. Las horas están en UTC (ISO 8601) y las unidades son métricas. Una celda vacía no se midió. El texto que podría ejecutarse como fórmula empieza por un apóstrofo.',
         'En samples/, los pasos, la distancia y las calorías son totales de la hora que empieza en el momento indicado. En sus archivos JSON, cada clave es el segundo del día UTC.',
         'sleeps.csv y sleeps.json contienen tu sueño tal como lo muestra la app. sleepSessions.json contiene lo que registró el anillo, sin tus correcciones. La ruta y la frecuencia cardíaca de cada entrenamiento están en csv/workoutTracks/.',
-        'doses.csv recoge cada toma programada, con su fecha y hora locales; autoSkipped indica que no se marcó en 12 horas. nightTags.csv recoge cada etiqueta con la fecha en que te despertaste. insights.messages.csv contiene tus conversaciones con la IA.',
+        'doses.csv recoge cada toma programada, con su fecha y hora locales; autoSkipped indica que no se marcó en 12 horas, y superseded, que un cambio de hora la dejó demasiado cerca de la siguiente. nightTags.csv recoge cada etiqueta con la fecha en que te despertaste. insights.messages.csv contiene tus conversaciones con la IA.',
         'No se incluyen los datos del ciclo: nunca salen de tu teléfono.',
       ],
     },

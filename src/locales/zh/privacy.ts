@@ -39,7 +39,7 @@ export const privacy: typeof english = {
         'csv/ 可用电子表格打开，json/ 中的记录供其他应用使用。时间为 UTC（ISO 8601），单位为公制。空单元格表示未测量。可能被当作公式执行的文本以单引号开头。',
         '在 samples/ 中，步数、距离和热量是从所示时间起一小时内的总量；其 JSON 文件中的每个键是 UTC 当天的第几秒。',
         'sleeps.csv 和 sleeps.json 是应用中显示的睡眠记录，sleepSessions.json 是戒指上报、未经你修正的记录。每次运动的路线和心率在 csv/workoutTracks/ 中。',
-        'doses.csv 按当地日期和时间列出每次计划服药，autoSkipped 表示 12 小时内未标记。nightTags.csv 按醒来的日期列出每个标签。insights.messages.csv 是你与 AI 的对话。',
+        'doses.csv 按当地日期和时间列出每次计划服药，autoSkipped 表示 12 小时内未标记，superseded 表示因时差与下一次间隔太短而未安排。nightTags.csv 按醒来的日期列出每个标签。insights.messages.csv 是你与 AI 的对话。',
         '不含经期数据：经期数据绝不离开你的手机。',
       ],
     },
