@@ -1,25 +1,12 @@
 /** @file Converts and formats a metric's values in the wearer's language and unit system. */
 
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import type { UnitSystem } from '../../../domain/account/profile';
-import {
-  convertTemperature,
-  convertTemperatureDelta,
-  METERS_PER_DISTANCE_UNIT,
-} from '../../../domain/units/conversion';
 import type { FormattedQuantity } from '../../../services/language/formatter';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useUnitSystem } from '../../hooks/useProfile';
+import { getDisplayUnit } from './displayUnit';
 import type { Metric } from './metricStyles';
-
-type DisplayUnit = {
-  unit: string;
-  fractionDigits?: number;
-  isSigned?: boolean;
-  convertValue?: (storedValue: number) => number;
-};
 
 export type MetricFormat = {
   /** Empty for a score or a count. */
@@ -33,44 +20,6 @@ export type MetricFormat = {
   /** The lowest and the highest value, or null without values. */
   formatExtent: (storedValues: readonly number[]) => FormattedQuantity | null;
 };
-
-export function getDisplayUnit(metric: Metric, unitSystem: UnitSystem, t: TFunction): DisplayUnit {
-  switch (metric) {
-    case 'heartRate':
-    case 'overnightHr':
-    case 'restingHr':
-      return { unit: t('common.units.bpm') };
-    case 'hrv':
-      return { unit: t('common.units.ms') };
-    case 'spo2':
-      return { unit: '%' };
-    case 'breathingRate':
-      return { unit: t('common.units.breathsPerMin'), fractionDigits: 1 };
-    case 'calories':
-      return { unit: t('common.units.kcal') };
-    case 'distance':
-      return {
-        unit: t(`common.units.distance.${unitSystem}`),
-        fractionDigits: 1,
-        convertValue: (meters) => meters / METERS_PER_DISTANCE_UNIT[unitSystem],
-      };
-    case 'temperature':
-      return {
-        unit: t(`common.units.temperature.${unitSystem}`),
-        fractionDigits: 1,
-        convertValue: (celsius) => convertTemperature(celsius, unitSystem),
-      };
-    case 'temperatureDeviation':
-      return {
-        unit: t(`common.units.temperature.${unitSystem}`),
-        fractionDigits: 1,
-        isSigned: true,
-        convertValue: (deltaC) => convertTemperatureDelta(deltaC, unitSystem),
-      };
-    default:
-      return { unit: '' };
-  }
-}
 
 export function useMetricFormat(metric: Metric): MetricFormat {
   const { t } = useTranslation();
