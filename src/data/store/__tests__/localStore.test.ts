@@ -171,7 +171,7 @@ describe('writes', () => {
     await repository.put([RECORD]);
     await repository.put([{ ...RECORD }]);
 
-    expect(listener.mock.calls).toEqual([['scores']]);
+    expect(listener.mock.calls).toEqual([['scores', '2027-01']]);
   });
 
   it('applies concurrent updates in sequence', async () => {
