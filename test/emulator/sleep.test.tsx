@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { MS_PER_HOUR } from '../../src/domain/time/units';
-import { openScreen, openTab, pressControl } from '../support/renderApp';
+import { openScreen, openTab, pressControl, waitForTabTransition } from '../support/renderApp';
 import { renderSleepTab } from '../support/renderSleepTab';
 import { createSleepRecord } from '../support/sleep';
 
@@ -70,7 +70,8 @@ it('opens the main sleep from the morning brief after a nap was selected', async
   await pressControl('Nap · 40m, 08:00 – 08:40');
   await openTab('Today');
 
-  await pressControl(/^Morning brief/);
+  await pressControl(/Morning brief/);
+  await waitForTabTransition();
 
   expect(await findHypnogram('23:00 to 06:00')).toBeOnTheScreen();
 });
