@@ -67,12 +67,7 @@ export async function loadTodayDoses(store: LocalStore, clock: Clock): Promise<D
   ];
 }
 
-export async function loadAdherence(
-  store: LocalStore,
-  clock: Clock,
-  dateRange: DateRange,
-): Promise<AdherenceReport> {
-  const doses = await loadDoses(store, clock, dateRange);
+export async function summarizeDoses(store: LocalStore, doses: Dose[]): Promise<AdherenceReport> {
   const medications = (await loadMedications(store))
     .map((medication) => ({
       medication,
@@ -80,6 +75,14 @@ export async function loadAdherence(
     }))
     .filter(({ adherence }) => adherence.settledCount > 0);
   return { total: getAdherence(doses), medications, doses };
+}
+
+export async function loadAdherence(
+  store: LocalStore,
+  clock: Clock,
+  dateRange: DateRange,
+): Promise<AdherenceReport> {
+  return summarizeDoses(store, await loadDoses(store, clock, dateRange));
 }
 
 /** The starts, pauses and changes within `dateRange`, oldest first. */
