@@ -21,7 +21,7 @@ import { Quantity } from '../../components/Quantity';
 import { QueryContent } from '../../components/QueryContent';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useNow, useToday } from '../../hooks/useNow';
+import { useIntervalIndex, useToday } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 
 const THUMBNAIL_HEIGHT = 46;
@@ -76,7 +76,7 @@ function BriefContent({ brief }: { brief: MorningBrief }): ReactElement {
 
 /** Renders nothing when no main sleep ended within the last 24 hours. */
 export function MorningBriefCard(): ReactElement {
-  const hourIndex = Math.floor(useNow(MS_PER_HOUR) / MS_PER_HOUR);
+  const hourIndex = useIntervalIndex(MS_PER_HOUR);
   const query = useStoreQuery({
     key: ['morningBrief', hourIndex],
     sources: SLEEP_SOURCES,

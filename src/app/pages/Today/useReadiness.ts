@@ -8,14 +8,14 @@ import {
   READINESS_SOURCES,
   type Readiness,
 } from '../../../services/today/readiness';
-import { useNow, useTimeZone } from '../../hooks/useNow';
+import { useIntervalIndex, useTimeZone } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 
 /** Last night expires and the date changes without a write. Every midnight is a multiple of this. */
 const RELOAD_INTERVAL_MS = 15 * MS_PER_MINUTE;
 
 export function useReadiness(): UseQueryResult<Readiness> {
-  const intervalIndex = Math.floor(useNow(RELOAD_INTERVAL_MS) / RELOAD_INTERVAL_MS);
+  const intervalIndex = useIntervalIndex(RELOAD_INTERVAL_MS);
   const timeZone = useTimeZone();
   return useStoreQuery({
     key: ['readiness', intervalIndex, timeZone],
