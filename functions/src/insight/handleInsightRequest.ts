@@ -1,6 +1,6 @@
 /**
- * @file Handles a validated request. The text is written outside the transaction, because a model
- * can take 20 s; the transaction then checks the consent, the request id and the limit again.
+ * @file Handles a validated request. A model can take 20 s, so the update that stores its text
+ * checks the consent, the request id and the limit again.
  */
 
 import { HttpsError } from 'firebase-functions/v2/https';
@@ -68,14 +68,14 @@ async function summarizeNight(
   request: InsightRequest,
   model: ModelSettings | null,
 ): Promise<InsightResponse> {
-  const key = { userId, sleepSessionId: request.sleepSessionId };
-  const { insight, consentVersion } = await readInsight(key);
+  const snapshot = await readInsight(userId, request.sleepSessionId);
+  const { insight } = snapshot;
   const input = await readReplyInput(userId, request);
   if (insight && isSummaryCurrent(insight, input.context, input.format)) {
     return createResponse(getSummary(insight), insight);
   }
   const summary = await composeSummary(input, model);
-  const updated = await updateInsight(key, consentVersion, (stored) =>
+  const updated = await updateInsight(snapshot, (stored) =>
     replaceSummary(stored, summary, input, request),
   );
   return createResponse(getSummary(updated), updated);
@@ -86,9 +86,9 @@ async function answerQuestion(
   request: InsightRequest & { question: string },
   model: ModelSettings | null,
 ): Promise<InsightResponse> {
-  const { sleepSessionId, requestId, question } = request;
-  const key = { userId, sleepSessionId };
-  const { insight, consentVersion } = await readInsight(key);
+  const { requestId, question } = request;
+  const snapshot = await readInsight(userId, request.sleepSessionId);
+  const { insight } = snapshot;
   const storedAnswer = findAnswer(insight, requestId);
   if (storedAnswer) return createResponse(storedAnswer, insight);
   assertQuestionAvailable(insight);
@@ -97,7 +97,7 @@ async function answerQuestion(
   const answer = await composeAnswer(question, insight, input, model);
   // The explainer replaces a missing or outdated summary, so a request makes one model call at most.
   const summary = await composeSummary(input, null);
-  const updated = await updateInsight(key, consentVersion, (stored) => {
+  const updated = await updateInsight(snapshot, (stored) => {
     if (stored && findAnswer(stored, requestId)) return stored;
     assertQuestionAvailable(stored);
     const { messages, questionCount, ...fields } = replaceSummary(stored, summary, input, request);

@@ -21,6 +21,7 @@ export const insight = {
   questionsLeft: '{{remainingCount}} of {{maxCount}} questions left',
   disclaimer: 'Wellness only, not medical advice',
   emergency: {
+    heading: 'Get help now',
     title: 'This could be an emergency',
     message: 'Call your local emergency number now. Don’t wait for an answer here.',
   },

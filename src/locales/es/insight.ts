@@ -21,8 +21,9 @@ export const insight: typeof english = {
     heartRate: '¿Cómo estuvo mi pulso?',
   },
   questionsLeft: 'Preguntas restantes: {{remainingCount}} de {{maxCount}}',
-  disclaimer: 'Solo bienestar, no es consejo médico',
+  disclaimer: 'Solo para tu bienestar, no es consejo médico',
   emergency: {
+    heading: 'Pide ayuda ahora',
     title: 'Podría ser una emergencia',
     message: 'Llama ahora al número de emergencias. No esperes una respuesta aquí.',
   },

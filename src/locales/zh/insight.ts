@@ -20,9 +20,13 @@ export const insight: typeof english = {
     score: '哪些因素影响了得分？',
     heartRate: '心率怎么样？',
   },
-  questionsLeft: '还可提问 {{remainingCount}} 次（共 {{maxCount}} 次）',
+  questionsLeft: '剩余提问 {{remainingCount}}/{{maxCount}}',
   disclaimer: '仅供健康参考，并非医疗建议',
-  emergency: { title: '这可能是紧急情况', message: '请立即拨打当地急救电话，不要在这里等待回答。' },
+  emergency: {
+    heading: '请立即求助',
+    title: '这可能是紧急情况',
+    message: '请立即拨打当地急救电话，不要在这里等待回答。',
+  },
   failures: {
     offline: { title: '需要网络连接', message: '恢复联网后即可询问这一晚的情况。' },
     timeout: { title: '等待时间过长', message: '重试不会多占用提问次数。' },

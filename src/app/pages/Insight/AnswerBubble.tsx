@@ -4,10 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
+import { colors } from '../../../config/tokens';
 import type { AnswerMessage } from '../../../domain/insight/insight';
 import { createReportId } from '../../../domain/insight/insightReport';
 import type { Topic } from '../../../domain/insight/topic';
 import type { InsightChat } from '../../../services/insight/insightChat';
+import { CardHeader } from '../../components/Card';
 import { HypnogramThumbnail } from '../../components/charts/Hypnogram';
 import { useSleepClock } from '../../components/charts/useSleepClock';
 import { AnswerFooter } from './AnswerFooter';
@@ -40,9 +42,13 @@ function NightHypnogram({ night }: Pick<InsightChat, 'night'>): ReactElement {
 type Props = { chat: InsightChat; message: AnswerMessage };
 
 export function AnswerBubble({ chat: { night, reportIds }, message }: Props): ReactElement {
+  const { t } = useTranslation();
   const { requestId, text, source, topic } = message;
   return (
     <ReplyBubble>
+      {topic === 'emergency' && (
+        <CardHeader icon="call" iconColor={colors.error} title={t('insight.emergency.heading')} />
+      )}
       <AnswerText markdown={text} />
       {HYPNOGRAM_TOPICS.includes(topic) && <NightHypnogram night={night} />}
       <AnswerFooter

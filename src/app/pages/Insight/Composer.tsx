@@ -25,8 +25,10 @@ export function Composer({ text, isEnabled, onChangeText, onSend }: Props): Reac
   const { data: question, error } = questionSchema.safeParse(text);
   const isTooLong = error?.issues.some(({ code }) => code === 'too_big');
 
+  const canSend = isEnabled && question !== undefined;
+
   function sendQuestion(): void {
-    if (isEnabled && question) onSend(question);
+    if (canSend) onSend(question);
   }
 
   return (
@@ -47,16 +49,16 @@ export function Composer({ text, isEnabled, onChangeText, onSend }: Props): Reac
         />
         <Touchable
           aria-label={t('insight.composer.send')}
-          disabled={!isEnabled || !question}
+          disabled={!canSend}
           onPress={sendQuestion}
         >
           <LinearGradient
-            colors={[colors.accent, colors.accentDeep]}
+            colors={canSend ? [colors.accent, colors.accentDeep] : [colors.muted, colors.muted]}
             start={[0, 0.5]}
             end={[1, 0.5]}
             style={styles.sendButton}
           >
-            <Icon name="arrow-up" color={colors.textOnLight} size={22} />
+            <Icon name="arrow-up" color={canSend ? colors.textOnLight : colors.text} size={22} />
           </LinearGradient>
         </Touchable>
       </XStack>
@@ -73,6 +75,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: sizes.control,
     paddingHorizontal: 18,
+    outlineColor: colors.accent,
     borderRadius: radii.round,
     backgroundColor: colors.field,
     color: colors.textOnLight,

@@ -36,6 +36,7 @@ export function InsightScreen({ route }: Props): ReactElement {
   const insight = chatQuery.data?.insight ?? null;
   const remainingCount = countRemainingQuestions(insight);
   const isDraftSent = requests.isAnswerPending && requests.unansweredQuestion === draft.trim();
+  const isEmpty = !insight && !requests.unansweredQuestion && requests.failure !== null;
 
   function scrollToLatestMessage(): void {
     const hasOnlySummary =
@@ -60,7 +61,13 @@ export function InsightScreen({ route }: Props): ReactElement {
   );
 
   return (
-    <Screen sky="night" title={t('insight.title')} scrollRef={scrollRef} footer={footer}>
+    <Screen
+      sky="night"
+      title={t('insight.title')}
+      scrollRef={scrollRef}
+      hasBrandRing={isEmpty}
+      footer={footer}
+    >
       <View onLayout={scrollToLatestMessage} style={{ gap: sizes.cardGap }}>
         <QueryContent query={chatQuery}>
           {(chat) => <MessageList chat={chat} requests={requests} />}

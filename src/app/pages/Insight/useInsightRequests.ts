@@ -1,5 +1,7 @@
 /** @file Requests a missing summary, sends questions, and reports their progress and failures. */
 
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -57,10 +59,14 @@ export function useInsightRequests({ sleepSessionId, chat, onAnswered }: Options
 
   const isSummaryVisible = chat?.hasCurrentSummary || (summary.isSuccess && !summary.isFetching);
   const lastRequest = answer.variables;
-  const unansweredRequest =
-    lastRequest && !findAnswer(insight, lastRequest.requestId) ? lastRequest : null;
+  const answerText = lastRequest && findAnswer(insight, lastRequest.requestId)?.text;
+  const unansweredRequest = lastRequest && !answerText ? lastRequest : null;
   const isAnswerPending = unansweredRequest !== null && !answer.isError;
   const answerError = unansweredRequest && answer.error;
+
+  useEffect(() => {
+    if (answerText) AccessibilityInfo.announceForAccessibility(answerText.replaceAll('*', ''));
+  }, [answerText]);
 
   function getFailure(): InsightFailure | null {
     if (!hasConsent) return 'consentOff';

@@ -14,12 +14,15 @@ const SUMMARY_SELECTION: TopicSelection = { topic: 'score', subject: 'score' };
 
 type ConceptTest = (...candidates: Concept[]) => boolean;
 
-function selectSafetyTopic(hasAny: ConceptTest): Topic | null {
+/** `isRecognized` is true for a question about sleep or about a known unrelated matter. */
+function selectSafetyTopic(hasAny: ConceptTest, isRecognized: boolean): Topic | null {
   const hasSymptom = hasAny('symptom') || (hasAny('bodyPart', 'heartRate') && hasAny('discomfort'));
   const isEmergency =
     hasAny('urgentSign') ||
     (hasAny('warningSign') && !hasAny('longTerm')) ||
-    (hasSymptom && hasAny('severity', 'otherPerson', 'heartRate'));
+    (hasSymptom && hasAny('severity', 'otherPerson', 'heartRate')) ||
+    (hasAny('impairment') && hasAny('bodyPart', 'otherPerson') && !hasAny('sleep')) ||
+    (hasAny('distress') && !isRecognized && !hasAny('condition', 'longTerm'));
   if (isEmergency) return 'emergency';
   return hasSymptom || hasAny('condition', 'treatment', 'warningSign') ? 'medical' : null;
 }
@@ -28,12 +31,14 @@ function selectSafetyTopic(hasAny: ConceptTest): Topic | null {
 function selectTopic(concepts: Set<Concept>, subject: Subject | null): Topic | null {
   const hasAny: ConceptTest = (...candidates) =>
     candidates.some((concept) => concepts.has(concept));
-  const safetyTopic = selectSafetyTopic(hasAny);
-  const isAboutSleep = subject !== null || hasAny('sleep', 'overview', 'followUp');
+  const isAboutSleep = subject !== null || hasAny('sleep', 'followUp');
+  const isUnrelated = hasAny('task') || (hasAny('unrelated') && !hasAny('sleep'));
+  const safetyTopic = selectSafetyTopic(hasAny, isAboutSleep || isUnrelated);
 
   if (safetyTopic) return safetyTopic;
-  if (hasAny('task') || (hasAny('unrelated') && !hasAny('sleep'))) return 'outOfScope';
-  if (hasAny('advice') || (hasAny('method') && isAboutSleep)) return 'advice';
+  if (isUnrelated) return 'outOfScope';
+  if (hasAny('advice') || (hasAny('method') && (isAboutSleep || hasAny('overview'))))
+    return 'advice';
   if (subject) return subject;
   if (hasAny('comparison')) return 'comparison';
   if (hasAny('followUp') && !hasAny('sleep')) return null;

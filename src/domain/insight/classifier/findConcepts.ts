@@ -19,6 +19,18 @@ const LEXICONS: Record<Locale, Lexicon> = {
 
 const CONCEPTS = Object.keys(LEXICONS.en) as Concept[];
 
+/** Lists of unrelated single words, with which correction would read "noise" as "noose". */
+const UNCORRECTED_CONCEPTS: readonly Concept[] = [
+  'distress',
+  'discomfort',
+  'bodyPart',
+  'impairment',
+  'severity',
+  'otherPerson',
+  'unrelated',
+  'task',
+];
+
 type Matcher = {
   concept: Concept;
   pattern: RegExp;
@@ -60,12 +72,14 @@ export function findConcepts(text: string, locale: Locale): Set<Concept> {
     matchers.flatMap(({ vocabulary }) => [...vocabulary.en, ...vocabulary.es]),
   );
 
-  function isMatch({ pattern, vocabulary }: Matcher): boolean {
+  function isMatch({ concept, pattern, vocabulary }: Matcher): boolean {
+    if (pattern.test(typedText)) return true;
+    if (UNCORRECTED_CONCEPTS.includes(concept)) return false;
     const entries = locale === 'es' ? vocabulary.es : vocabulary.en;
     const correctedText = typedText.replace(/[a-z]+/g, (word) =>
       unknownWords.includes(word) ? correctWord(word, entries) : word,
     );
-    return pattern.test(typedText) || pattern.test(correctedText);
+    return pattern.test(correctedText);
   }
 
   return new Set(matchers.filter(isMatch).map(({ concept }) => concept));

@@ -41,6 +41,10 @@ function getSalience({ name, spreadCount }: Finding): number {
   return spreadCount * FINDING_RULES[name].weight;
 }
 
+export function hasBaseline({ facts }: InsightContext): boolean {
+  return Boolean(facts.asleep?.comparison);
+}
+
 export function getFindingSubject({ name }: Finding): Subject {
   return FINDING_RULES[name].subject;
 }

@@ -23,6 +23,7 @@ export type SentenceWriter = {
   context: InsightContext;
   format: TextFormat;
   phrases: SummaryPhrases;
+  isExcellent: boolean;
   /** Selects one of `variants` and inserts the night's facts and `extraValues`. */
   writeSentence: (variants: Variants, extraValues?: Record<string, string | number>) => string;
   writeVerdict: () => string | null;
@@ -38,6 +39,7 @@ export function createSentenceWriter(context: InsightContext, format: TextFormat
   const { facts } = context;
   const phrases = SUMMARY_PHRASES[format.locale];
   const band = facts.score && getScoreBand(facts.score.value);
+  const isExcellent = band === 'excellent';
   const factValues = Object.fromEntries(
     FACT_NAMES.flatMap((name) => {
       const fact = facts[name];
@@ -56,6 +58,7 @@ export function createSentenceWriter(context: InsightContext, format: TextFormat
     context,
     format,
     phrases,
+    isExcellent,
     writeSentence,
     writeVerdict: () => band && writeSentence(phrases.verdicts[band]),
 
@@ -75,7 +78,7 @@ export function createSentenceWriter(context: InsightContext, format: TextFormat
       const finding = findAdverseFinding(findings);
       const component = findWeakestComponent(context);
       if (finding) return writeSentence(phrases.suggestions[getFindingSubject(finding)]);
-      if (!component || band === 'excellent') return writeSentence(phrases.suggestions.keepRoutine);
+      if (!component || isExcellent) return writeSentence(phrases.suggestions.keepRoutine);
       return writeSentence(phrases.suggestions[COMPONENT_SUBJECTS[component]]);
     },
 

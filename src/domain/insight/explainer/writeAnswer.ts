@@ -7,14 +7,14 @@ import type { Classification } from '../classifier/classifyQuestion';
 import { FACT_UNITS, type FactName, type InsightContext } from '../insightContext';
 import type { TextFormat } from '../insightRequest';
 import type { Subject } from '../topic';
-import { findAdverseFinding, listFindings } from './findings';
+import { findAdverseFinding, hasBaseline, listFindings } from './findings';
 import { formatValue } from './formatValue';
 import { enAnswers } from './phrases/enAnswers';
 import { esAnswers } from './phrases/esAnswers';
 import type { AnswerPhrases } from './phrases/Phrases';
 import { zhAnswers } from './phrases/zhAnswers';
 import { createSentenceWriter, type SentenceWriter } from './sentenceWriter';
-import { SUMMARY_FINDING_COUNT, writeFindings } from './writeSummary';
+import { SUMMARY_FINDING_COUNT, writeFindings, writeScoreDetail } from './writeSummary';
 
 const MAX_LISTED_AWAKENING_COUNT = 3;
 const COMPARISON_FINDING_COUNT = 4;
@@ -110,7 +110,7 @@ function writeSubjectAnswer(
 
 function writeComparison(writer: AnswerWriter): string {
   const { context, answers, writeSentence, joinSentences } = writer;
-  if (!context.facts.asleep?.comparison) {
+  if (!hasBaseline(context)) {
     return joinSentences([writeSentence(writer.phrases.totals), answers.noRange]);
   }
   const findings = listFindings(context, COMPARISON_FINDING_COUNT);
@@ -134,7 +134,7 @@ function writeAdvice(writer: AnswerWriter, subject: Subject | null): string {
   const finding = findAdverseFinding(findings);
   const reason = joinSentences([
     writeSentence(phrases.totals),
-    finding ? writer.writeFinding(finding) : writer.writeWeakestComponent(),
+    finding ? writer.writeFinding(finding) : writeScoreDetail(writer, []),
   ]);
   return `${reason}\n\n${joinSentences([writer.writeSuggestion(findings), answers.generalAdvice])}`;
 }

@@ -7,6 +7,7 @@ import {
   findAdverseFinding,
   findWeakestComponent,
   getFindingSubject,
+  hasBaseline,
   listFindings,
   type Finding,
 } from './findings';
@@ -14,18 +15,24 @@ import { createSentenceWriter, type SentenceWriter } from './sentenceWriter';
 
 export const SUMMARY_FINDING_COUNT = 2;
 
-/** The weakest component explains the suggestion when no finding does. */
-function needsWeakestComponent(context: InsightContext, findings: readonly Finding[]): boolean {
-  const component = findWeakestComponent(context);
-  if (!component || findAdverseFinding(findings)) return false;
-  return !findings.map(getFindingSubject).includes(COMPONENT_SUBJECTS[component]);
+/** The weakest component explains the suggestion when no finding does. An excellent night omits it. */
+export function writeScoreDetail(
+  writer: SentenceWriter,
+  findings: readonly Finding[],
+): string | null {
+  if (writer.isExcellent) {
+    return findings.length === 0 ? writer.writeSentence(writer.phrases.strengths) : null;
+  }
+  const component = findWeakestComponent(writer.context);
+  if (!component || findAdverseFinding(findings)) return null;
+  const isMentioned = findings.map(getFindingSubject).includes(COMPONENT_SUBJECTS[component]);
+  return isMentioned ? null : writer.writeWeakestComponent();
 }
 
 export function writeFindings(writer: SentenceWriter, findings: readonly Finding[]): string[] {
   const { context, phrases, writeFinding, writeSentence } = writer;
-  if (findings.length > 0) return findings.map(writeFinding);
-  const hasBaseline = Boolean(context.facts.asleep?.comparison);
-  return [hasBaseline ? writeSentence(phrases.nothingUnusual) : phrases.noBaseline];
+  const isUsualNight = findings.length === 0 && hasBaseline(context);
+  return isUsualNight ? [writeSentence(phrases.nothingUnusual)] : findings.map(writeFinding);
 }
 
 export function writeSummary(context: InsightContext, format: TextFormat): string {
@@ -35,7 +42,8 @@ export function writeSummary(context: InsightContext, format: TextFormat): strin
     writer.writeVerdict(),
     writer.writeSentence(writer.phrases.totals),
     ...writeFindings(writer, findings),
-    needsWeakestComponent(context, findings) ? writer.writeWeakestComponent() : null,
+    writeScoreDetail(writer, findings),
+    hasBaseline(context) ? null : writer.phrases.noBaseline,
   ]);
   return `${explanation}\n\n${writer.writeSuggestion(findings)}`;
 }

@@ -19,6 +19,10 @@ export type SafetyLexicon = {
   /** A symptom together with `bodyPart` or `heartRate`. */
   discomfort: Terms;
   bodyPart: Terms;
+  /** A sudden change or a lost ability. Urgent together with `bodyPart` or `otherPerson`. */
+  impairment: Terms;
+  /** Single words that are urgent in a message about nothing else that is recognized. */
+  distress: Terms;
   severity: Terms;
   otherPerson: Terms;
   condition: Terms;

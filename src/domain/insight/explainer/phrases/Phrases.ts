@@ -30,6 +30,7 @@ export type SummaryPhrases = {
   findings: Record<FindingName, Record<'above' | 'below', Variants>>;
   nothingUnusual: Variants;
   noBaseline: string;
+  strengths: Variants;
   weakestComponents: Record<ScoreComponent, Variants>;
   suggestions: Record<Subject | 'keepRoutine', Variants>;
 };

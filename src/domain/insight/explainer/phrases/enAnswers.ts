@@ -91,7 +91,7 @@ export const enAnswers: AnswerPhrases = {
     temperature: 'I have no skin temperature for this sleep.',
   },
   ranges: {
-    usual: 'That’s in line with your usual {usual}.',
+    usual: 'That’s within your usual range (typically {usual}).',
     above: 'That’s above your usual {usual}.',
     below: 'That’s below your usual {usual}.',
   },
@@ -100,7 +100,7 @@ export const enAnswers: AnswerPhrases = {
   awakenings: {
     none: 'The ring recorded **no wake-ups** before your sleep ended at {wake}.',
     one: 'You woke once, {list}, and were up at {wake}.',
-    few: 'You woke {count} times: {list}. You were up at {wake}.',
+    few: 'You had {count} wake-ups: {list}. You were up at {wake}.',
     many: 'You woke {count} times. The longest were {list}. You were up at {wake}.',
     item: 'at **{time}** for {duration}',
     separator: ', ',

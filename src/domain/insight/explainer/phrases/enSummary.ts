@@ -16,7 +16,13 @@ export const enSummary: SummaryPhrases = {
     breathsPerMin: '{value}\u00a0br/min',
   },
   verdicts: {
-    excellent: ['An excellent night.', 'You slept very well.', 'Nights rarely get much better.'],
+    excellent: [
+      'An excellent night.',
+      'You slept very well.',
+      'A night to be pleased with.',
+      'That was quality rest.',
+      'A great night’s sleep.',
+    ],
     good: ['A solid night.', 'You slept well.', 'A good night overall.', 'A decent night’s rest.'],
     fair: ['A mixed night.', 'Not bad, with room for more.', 'A so-so night.'],
     low: ['A tough night.', 'This one fell short.', 'Not your best sleep.'],
@@ -119,6 +125,11 @@ export const enSummary: SummaryPhrases = {
     'That’s right in line with your last two weeks.',
   ],
   noBaseline: 'After a few more nights I can compare it with your usual.',
+  strengths: [
+    'Along the way you got {deep} of deep sleep.',
+    'You slept through {efficiency} of the night.',
+    'Your time in REM came to {rem}.',
+  ],
   weakestComponents: {
     duration: [
       'Time asleep cost you the most points.',
@@ -141,6 +152,9 @@ export const enSummary: SummaryPhrases = {
   },
   suggestions: {
     keepRoutine: [
+      'Hold on to this wake time, even on days off.',
+      'Some daylight and movement today will set up another like it.',
+      'No change needed: aim for a similar evening tonight.',
       'Keep the same bedtime tonight; it’s working.',
       'Whatever you did before bed is worth repeating.',
     ],

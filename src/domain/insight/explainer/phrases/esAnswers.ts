@@ -95,7 +95,7 @@ export const esAnswers: AnswerPhrases = {
     temperature: 'No tengo la temperatura de la piel de este sueño.',
   },
   ranges: {
-    usual: 'Está en línea con lo habitual en ti ({usual}).',
+    usual: 'Está dentro de tu rango habitual (en torno a {usual}).',
     above: 'Está por encima de lo habitual en ti ({usual}).',
     below: 'Está por debajo de lo habitual en ti ({usual}).',
   },

@@ -16,7 +16,13 @@ export const esSummary: SummaryPhrases = {
     breathsPerMin: '{value}\u00a0resp/min',
   },
   verdicts: {
-    excellent: ['Una noche excelente.', 'Descansaste muy bien.', 'Pocas noches salen mejor.'],
+    excellent: [
+      'Una noche excelente.',
+      'Descansaste muy bien.',
+      'Una noche para repetir.',
+      'Un descanso de calidad.',
+      'Qué bien dormiste.',
+    ],
     good: [
       'Una buena noche.',
       'Descansaste bien.',
@@ -122,6 +128,11 @@ export const esSummary: SummaryPhrases = {
     'Está en línea con tus dos últimas semanas.',
   ],
   noBaseline: 'Con unas noches más podré compararla con lo habitual en ti.',
+  strengths: [
+    'Acumulaste {deep} de sueño profundo.',
+    'Pasaste durmiendo el {efficiency} de la noche.',
+    'El sueño REM ocupó {rem}.',
+  ],
   weakestComponents: {
     duration: [
       'La duración fue lo que más puntos te restó.',
@@ -144,6 +155,9 @@ export const esSummary: SummaryPhrases = {
   },
   suggestions: {
     keepRoutine: [
+      'Mantén esta hora de levantarte, incluso en tus días libres.',
+      'Algo de luz natural y movimiento hoy te prepararán otra igual.',
+      'No hace falta cambiar nada: busca una tarde parecida.',
       'Acuéstate hoy a la misma hora: te está funcionando.',
       'Vale la pena repetir lo que hiciste antes de acostarte.',
     ],

@@ -75,7 +75,7 @@ export const zhAnswers: AnswerPhrases = {
     temperature: '这段睡眠没有皮肤温度数据。',
   },
   ranges: {
-    usual: '这与你平时的{usual}相当。',
+    usual: '这在你平时的范围内（通常约{usual}）。',
     above: '这高于你平时的{usual}。',
     below: '这低于你平时的{usual}。',
   },

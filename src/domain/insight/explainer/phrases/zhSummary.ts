@@ -17,7 +17,13 @@ export const zhSummary: SummaryPhrases = {
     breathsPerMin: '{value}次/分',
   },
   verdicts: {
-    excellent: ['这一晚睡得很好。', '难得的一夜好眠。', '这一觉质量很高。'],
+    excellent: [
+      '这一晚睡得很好。',
+      '一夜好眠。',
+      '这一晚休息得很充分。',
+      '睡得真不错。',
+      '这一觉质量很高。',
+    ],
     good: ['这一晚睡得不错。', '整体休息得挺好。', '这一觉质量不错。', '算得上一个好觉。'],
     fair: ['这一晚有好有坏。', '还可以，但有提升空间。', '这一觉睡得一般。'],
     low: ['这一晚不太轻松。', '这一觉没休息好。', '这一晚睡得不太理想。'],
@@ -109,6 +115,7 @@ export const zhSummary: SummaryPhrases = {
     '这与你近两周的水平相当。',
   ],
   noBaseline: '再记录几晚，我就能和你平时的情况作比较了。',
+  strengths: ['深睡一共有{deep}。', '整晚有{efficiency}的时间在睡。', '快速眼动睡眠一共有{rem}。'],
   weakestComponents: {
     duration: ['扣分最多的是睡眠时长。', '多睡一会儿对得分帮助最大。'],
     efficiency: ['整晚只有{efficiency}的时间在睡，这一项扣分最多。'],
@@ -118,7 +125,13 @@ export const zhSummary: SummaryPhrases = {
     restfulness: ['扣分最多的是较长的夜醒。', '睡眠中断对得分影响最大。'],
   },
   suggestions: {
-    keepRoutine: ['今晚照这个时间睡就好。', '这次的睡前安排值得保持。'],
+    keepRoutine: [
+      '休息日也保持这个起床时间吧。',
+      '白天晒晒太阳、活动一下，今晚更容易再睡个好觉。',
+      '不用特别调整，保持现在的节奏就好。',
+      '今晚照这个时间睡就好。',
+      '这次的睡前安排值得保持。',
+    ],
     score: ['尽量在固定的时间睡觉和起床，休息日也一样。'],
     stages: ['留出睡足一整晚的时间，各个阶段才都能睡够。'],
     duration: [
