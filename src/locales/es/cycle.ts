@@ -16,7 +16,7 @@ export const cycle: typeof english = {
     late_other: '{{count}} días más tarde de lo previsto',
     outdated: 'Sin periodos registrados desde el {{date}}',
     range: 'Lo más probable: {{from}} – {{to}}',
-    nextRange: 'El próximo, probablemente: {{from}} – {{to}}',
+    nextRange: 'Próximo previsto: {{from}} – {{to}}',
     lateMessage:
       'Si ya empezó, toca ese día para registrarlo. Si te preocupa, consulta a un profesional de la salud.',
     outdatedMessage: 'Registra tu último periodo para ver una nueva previsión.',
