@@ -9,15 +9,15 @@ import { createWorkoutRepository } from '../workoutRepository';
 const START = Date.parse('2027-01-07T23:55:00Z');
 const RUN = recordWorkout(createRunFixes(0, 600), 600, { start: START });
 
-async function createRepository() {
-  const { context } = await createTestContext();
+async function createRepository(options = {}) {
+  const { context } = await createTestContext(options);
   return { ...context, workouts: createWorkoutRepository(context.store) };
 }
 
 it.each([30, 3000])(
   'reads the same keys for the first page of %s workouts',
   async (workoutCount) => {
-    const { store, platform, workouts } = await createRepository();
+    const { store, platform } = await createRepository();
     await store
       .getRepository(workoutCollection)
       .put(
@@ -25,6 +25,7 @@ it.each([30, 3000])(
           (daysAgo) => recordWorkout([], 60, { start: START - daysAgo * MS_PER_DAY }).workout,
         ),
       );
+    const { workouts } = await createRepository({ keyValueStore: platform.keyValueStore });
     const getItem = jest.spyOn(platform.keyValueStore, 'getItem');
 
     await workouts.listRecent(20);
