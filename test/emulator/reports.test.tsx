@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, openScreen, openTab, pressControl, renderApp } from '../support/renderApp';
 import { repeatDay, storeMedication, storeSleeps, storeSummaries } from '../support/reports';
@@ -14,6 +14,7 @@ function renderWithHistory(lastNight = {}) {
         createSleepRecord('2027-01-07T23:00+01:00'),
       ]);
       await storeMedication(userServices, '2027-01-01T09:00+01:00');
+      await userServices.accountSync.syncNow();
     },
   });
 }
@@ -85,6 +86,7 @@ it('shares a PDF with the chosen period and sections', async () => {
 
   await pressControl('Share PDF');
 
+  await waitFor(() => expect(controls.calls.sharedFiles).toHaveLength(1));
   await screen.findByRole('button', { name: 'Share PDF', busy: false });
   expect(controls.calls.sharedFiles).toMatchObject([
     { name: 'dawnring-2026-10-11-to-2027-01-08.pdf', content: expect.stringContaining('Iron') },

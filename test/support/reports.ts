@@ -56,7 +56,9 @@ export function storeBreathingStudy({ store }, startDate, { sleepMin = 360 } = {
 export async function renderStoredReport(context, { unitSystem = 'metric', ...options } = {}) {
   const { i18n, state, getLanguageTag } = context.language;
   const defaults = { dayCount: 30, includesMedications: true, includesTags: true };
-  const report = await loadProfessionalReport(context, { ...defaults, ...options });
+  const report = await context.platform.clock.runUntilSettled(
+    loadProfessionalReport(context, { ...defaults, ...options }),
+  );
   const { formatter } = state.getState();
   const languageTag = getLanguageTag();
   return renderReportDocument(report, { t: i18n.t, formatter, unitSystem, languageTag }).html;

@@ -9,6 +9,7 @@ import { nightTagsCollection } from '../../data/collections/tags';
 import type { LocalStore } from '../../data/store/localStore';
 import type { BreathingStudy } from '../../domain/breathing/breathingStudy';
 import { listCountedNights } from '../../domain/breathing/studyProgress';
+import type { Dose } from '../../domain/medications/dose';
 import {
   createPeriod,
   summarizePeriod,
@@ -20,10 +21,17 @@ import { omitUnfinishedSteps } from '../../domain/reports/weeklyReport';
 import { listMainSleeps } from '../../domain/sleep/resolveSleeps';
 import { calculateSleepHabits, type SleepHabits } from '../../domain/sleep/sleepHabits';
 import type { Tag } from '../../domain/tags/tag';
-import { getTrailingRange, type DateRange } from '../../domain/time/localDate';
+import { addDays, getTrailingRange, type DateRange } from '../../domain/time/localDate';
 import { getLocalDate } from '../../domain/time/timeZone';
+import type { Clock } from '../../platform/Clock';
+import { waitForDelay } from '../../utils/timers';
 import { listStudies } from '../breathing/breathingReader';
-import { DOSE_SOURCES, loadAdherence, type AdherenceReport } from '../medications/medicationReader';
+import {
+  DOSE_SOURCES,
+  loadDoses,
+  summarizeDoses,
+  type AdherenceReport,
+} from '../medications/medicationReader';
 import { loadTags, TAG_SOURCES } from '../patterns/tagReader';
 import { readSleeps, SLEEP_SOURCES } from '../sleep/sleepReader';
 import type { UserContext } from '../UserContext';
@@ -48,6 +56,7 @@ const CHARTED_METRICS = [
   'steps',
 ] as const;
 const SEARCHED_STUDY_COUNT = 20;
+const DOSE_CHUNK_DAY_COUNT = 15;
 
 export type ReportOptions = {
   dayCount: number;
@@ -92,6 +101,22 @@ async function countTags(store: LocalStore, range: DateRange): Promise<TagCount[
   return sort(tagCounts, ({ nightCount }) => -nightCount);
 }
 
+/** Yields to the event loop between chunks, because deriving months of doses would block it. */
+async function loadAdherenceInChunks(
+  store: LocalStore,
+  clock: Clock,
+  range: DateRange,
+): Promise<AdherenceReport> {
+  const doses: Dose[] = [];
+  for (let from = range.from; from <= range.to; from = addDays(from, DOSE_CHUNK_DAY_COUNT)) {
+    const chunkEnd = addDays(from, DOSE_CHUNK_DAY_COUNT - 1);
+    const to = chunkEnd < range.to ? chunkEnd : range.to;
+    doses.push(...(await loadDoses(store, clock, { from, to })));
+    await waitForDelay(clock, 0);
+  }
+  return summarizeDoses(store, doses);
+}
+
 export async function loadProfessionalReport(
   { store, profile, platform: { clock } }: Pick<UserContext, 'store' | 'profile' | 'platform'>,
   { dayCount, includesMedications, includesTags }: ReportOptions,
@@ -111,7 +136,7 @@ export async function loadProfessionalReport(
       ? createPeriod(metric, range, spo2Values)
       : summarizePeriod(summaries, metric, range)),
   }));
-  const adherence = includesMedications ? await loadAdherence(store, clock, range) : null;
+  const adherence = includesMedications ? await loadAdherenceInChunks(store, clock, range) : null;
 
   return {
     range,

@@ -16,7 +16,7 @@ import {
 import { IconButton } from '../../components/Button';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { useUserServices } from '../../context/ServicesContext';
-import { useNow, useTimeZone } from '../../hooks/useNow';
+import { useIntervalIndex, useTimeZone } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { TagRow } from '../Patterns/TagRow';
 import { BodySignalsCard } from './BodySignalsCard';
@@ -47,7 +47,7 @@ export function TodayCardSlot(): ReactElement | null {
   const { t } = context;
   const navigation = useNavigation();
   const { data: card } = useStoreQuery({
-    key: ['todayCard', Math.floor(useNow(RELOAD_INTERVAL_MS) / RELOAD_INTERVAL_MS), useTimeZone()],
+    key: ['todayCard', useIntervalIndex(RELOAD_INTERVAL_MS), useTimeZone()],
     sources: TODAY_CARD_SOURCES,
     load: loadTodayCard,
   });

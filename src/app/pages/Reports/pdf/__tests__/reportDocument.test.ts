@@ -81,6 +81,12 @@ it('omits a breathing result from before the period', async () => {
   expect(await renderStoredReport(context)).toContain('No result in this period');
 });
 
+it('counts each settled dose of the period once', async () => {
+  await storeMedication(context, '2026-01-01T09:00+01:00');
+
+  expect(await renderStoredReport(context, { dayCount: 90 })).toContain('0 of 89 doses were taken');
+});
+
 it('omits medications unless they are chosen', async () => {
   await storeMedication(context, '2027-01-01T09:00+01:00');
 
