@@ -1,13 +1,13 @@
 import { buildSync } from 'esbuild';
 
-import { dependencies } from '../../functions/package.json';
+import { dependencies } from '../../package.json';
 
 const PACKAGE_NAME_PATTERN = /^(@[^/]+\/)?[^/]+/;
 
 // The emulator also resolves the app's packages; a deployment installs only `dependencies`.
 it('declares exactly the packages that the bundle imports', () => {
   const { metafile } = buildSync({
-    entryPoints: [`${__dirname}/../../functions/src/index.ts`],
+    entryPoints: [`${__dirname}/../index.ts`],
     bundle: true,
     platform: 'node',
     packages: 'external',
