@@ -90,10 +90,11 @@ it('shares a route as GPX', async () => {
 });
 
 it('invites a first workout after the only one is deleted', async () => {
-  await openSavedRun();
+  const app = await openSavedRun();
 
   await pressControl('Delete workout');
   await pressControl('Delete');
+  await advanceSeconds(app, 1);
 
   expect(await screen.findByText('Start your first workout')).toBeOnTheScreen();
 });
