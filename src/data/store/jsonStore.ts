@@ -12,7 +12,7 @@ export type JsonStore = {
   /** Returns null when the value is absent or unreadable. */
   read: <Value>(key: string, schema: z.ZodType<Value>) => Promise<Value | null>;
   /** Returns the readable items of a stored array. */
-  readArray: <Item>(key: string, itemSchema: z.ZodType<Item>) => Promise<Item[]>;
+  readArray: <Item>(key: string, itemSchema: z.ZodType<Item>) => Promise<readonly Item[]>;
   write: (key: string, data: unknown) => Promise<void>;
   remove: (key: string) => Promise<void>;
   /** Removes `key`, the keys under `key/`, and their quarantined copies. */

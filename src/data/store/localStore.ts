@@ -5,6 +5,7 @@ import { EventEmitter } from 'eventemitter3';
 
 import type { Platform } from '../../platform/Platform';
 import type { Unsubscribe } from '../../types/subscription';
+import { createCachedJsonStore } from './cachedJsonStore';
 import type { Collection, StoredRecord, ValueDefinition } from './collection';
 import { createJsonStore, type JsonStore } from './jsonStore';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';
@@ -59,8 +60,8 @@ export function createLocalStore(
   const setItem = createMonitoredSetItem(keyValueStore, (isStorageFull) =>
     observer?.onStorageFullChange(isStorageFull),
   );
-  const healthDiskStore = createDiskStore('health/', () => replica !== null);
-  let generalStore = createDiskStore('general/', () => status === 'open');
+  const healthDiskStore = createCachedJsonStore(createDiskStore('health/', () => replica !== null));
+  let generalStore = createCachedJsonStore(createDiskStore('general/', () => status === 'open'));
   let healthStore = createMemoryStore();
 
   /** `isWritable` stops a read in flight from quarantining a value after its deletion. */
@@ -171,6 +172,7 @@ export function createLocalStore(
         replica = null;
         generalStore = createMemoryStore();
         healthStore = createMemoryStore();
+        await healthDiskStore.clear();
         await createDiskStore('', () => false).clear();
         events.emit('change', null);
       }),

@@ -38,7 +38,7 @@ export function createTable<Row extends StoredRecord>(
 ): Table<Row> {
   const index = createShardIndex(jsonStore, name);
   const getStorageKey = (shardKey: string): string => `${name}/shard/${shardKey}`;
-  const readShard = (shardKey: string): Promise<Row[]> =>
+  const readShard = (shardKey: string): Promise<readonly Row[]> =>
     jsonStore.readArray(getStorageKey(shardKey), schema);
 
   return {
