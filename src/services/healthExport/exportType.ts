@@ -15,6 +15,8 @@ type ExportJob = Pick<UserContext, 'platform' | 'store'> & {
   type: ExportType;
   /** The partitions whose source records changed since the last export. */
   changedKeys: readonly string[];
+  /** If false, a type without `changedKeys` is skipped, and so is an unchanged day of samples. */
+  isFullRun: boolean;
   /** Rejects once the export must stop. It is awaited before each change to the health store. */
   assertActive: () => Promise<void>;
 };
@@ -93,23 +95,37 @@ async function pruneLedgers({ store, type }: ExportJob, oldestKey: string): Prom
   }
 }
 
+async function exportPartitions(
+  job: ExportJob,
+  partitionKeys: readonly string[],
+  firstDate: LocalDate,
+): Promise<void> {
+  const updates: PartitionUpdate[] = [];
+  for (const key of partitionKeys) updates.push(await prepareUpdate(job, key, firstDate));
+  // Deletions come first, because a sleep that absorbed another would overlap it.
+  for (const update of updates) await deleteRemovedRecords(job, update);
+  for (const update of updates) await writeChangedRecords(job, update);
+}
+
 export async function exportType(job: ExportJob): Promise<void> {
-  const { platform, store, type, changedKeys } = job;
+  const { platform, store, type, changedKeys, isFullRun } = job;
+  if (!isFullRun && changedKeys.length === 0) return;
+  const { unit } = EXPORT_SOURCES[type];
   const cursors = store.getValue(exportCursorsValue);
   const { partitionKeys, oldestKey, nextCursor } = planExport({
-    unit: EXPORT_SOURCES[type].unit,
+    unit,
     cursor: (await cursors.read())?.[type],
     today: getUtcDate(platform.clock.getNow()),
     changedKeys,
   });
 
-  const updates: PartitionUpdate[] = [];
-  for (const key of partitionKeys)
-    updates.push(await prepareUpdate(job, key, nextCursor.firstDate));
-  // Deletions come first, because a sleep that absorbed another would overlap it.
-  for (const update of updates) await deleteRemovedRecords(job, update);
-  for (const update of updates) await writeChangedRecords(job, update);
+  // Days are independent of each other, but a sleep can absorb one of the adjacent month.
+  if (!isFullRun && unit === 'day') {
+    const changedDates = partitionKeys.filter((key) => changedKeys.includes(key));
+    return exportPartitions(job, changedDates, nextCursor.firstDate);
+  }
 
+  await exportPartitions(job, partitionKeys, nextCursor.firstDate);
   await job.assertActive();
   await cursors.update((stored) => ({ ...stored, [type]: nextCursor }));
   await pruneLedgers(job, oldestKey);

@@ -6,6 +6,7 @@ import { dailySummaryCollection } from '../../data/collections/dailySummaries';
 import { lastExportTimeValue } from '../../data/collections/healthStore';
 import { workoutCollection } from '../../data/collections/workouts';
 import { EXPORT_TYPES, type ExportType } from '../../domain/healthStore/dataTypes';
+import { MS_PER_MINUTE } from '../../domain/time/units';
 import { isHealthStoreError } from '../../platform/HealthStore';
 import type { ObservableState } from '../../types/observableState';
 import type { Unsubscribe } from '../../types/subscription';
@@ -16,6 +17,7 @@ import {
   listActiveTypes,
   SYNC_CONFIGURATION_SOURCES,
 } from '../healthStore/syncConfiguration';
+import { isDue } from '../ring/ringMaintenance';
 import type { RingService } from '../ring/RingService';
 import { SLEEP_SOURCES } from '../sleep/sleepReader';
 import type { Lifecycle, UserContext } from '../UserContext';
@@ -38,12 +40,10 @@ type Dependencies = {
 type ExportOutcome = 'completed' | 'cancelled' | 'failed';
 
 /** Samples are absent: they change many times during a sync, whose completion starts the export. */
-const TRIGGER_SOURCES = [
-  ...SYNC_CONFIGURATION_SOURCES,
-  ...SLEEP_SOURCES,
-  dailySummaryCollection,
-  workoutCollection,
-];
+const TRIGGER_SOURCES = [...SLEEP_SOURCES, dailySummaryCollection, workoutCollection];
+
+/** Only a full run finds an hour or a sleep that has closed without a change to the store. */
+const FULL_RUN_INTERVAL_MS = 30 * MS_PER_MINUTE;
 
 class ExportCancelledError extends Error {
   readonly name = 'ExportCancelledError';
@@ -57,6 +57,7 @@ export function createHealthExportService(
   const changedKeysByType = new Map<ExportType, string[]>();
   const exportTask = createCoalescingTask(exportActiveTypes, logExportError);
   let subscriptions: Unsubscribe[] = [];
+  let fullRunStartedAt: number | null = null;
   let isDisposed = false;
 
   function logExportError(error: unknown): void {
@@ -67,7 +68,7 @@ export function createHealthExportService(
     changedKeysByType.set(type, [...new Set([...(changedKeysByType.get(type) ?? []), ...keys])]);
   }
 
-  async function runExportJob(type: ExportType): Promise<ExportOutcome> {
+  async function runExportJob(type: ExportType, isFullRun: boolean): Promise<ExportOutcome> {
     // The replica is replaced when consent is withdrawn or the health data is deleted.
     const replica = store.getReplica();
     const changedKeys = changedKeysByType.get(type) ?? [];
@@ -81,10 +82,11 @@ export function createHealthExportService(
 
     try {
       await assertActive();
-      await exportType({ platform, store, type, changedKeys, assertActive });
+      await exportType({ platform, store, type, changedKeys, isFullRun, assertActive });
       return 'completed';
     } catch (error) {
       addChangedKeys(type, changedKeys);
+      fullRunStartedAt = null;
       if (error instanceof ExportCancelledError) return 'cancelled';
       logExportError(error);
       if (isHealthStoreError(error, 'permission') || isHealthStoreError(error, 'unavailable')) {
@@ -95,11 +97,14 @@ export function createHealthExportService(
   }
 
   async function exportActiveTypes(): Promise<void> {
+    const now = platform.clock.getNow();
+    const isFullRun = isDue(fullRunStartedAt, FULL_RUN_INTERVAL_MS, now);
+    if (isFullRun) fullRunStartedAt = now;
     const outcomes = new Set<ExportOutcome>();
     try {
       for (const type of store.getReplica() ? await listActiveTypes(store, EXPORT_TYPES) : []) {
         state.setState({ status: 'running' });
-        outcomes.add(await runExportJob(type));
+        outcomes.add(await runExportJob(type, isFullRun));
       }
       if (outcomes.has('completed') && !outcomes.has('failed')) {
         await store.getValue(lastExportTimeValue).write(platform.clock.getNow());
@@ -109,25 +114,31 @@ export function createHealthExportService(
     }
   }
 
+  function runFullExport(): Promise<void> {
+    fullRunStartedAt = null;
+    return exportTask.run();
+  }
+
   function handleStoreChange(name: string | null, shardKey?: string): void {
     const isChanged = (source: { name: string }): boolean => source.name === name;
     for (const type of EXPORT_TYPES) {
       if (shardKey && EXPORT_SOURCES[type].collections.some(isChanged))
         addChangedKeys(type, [shardKey]);
     }
-    if (name === null || TRIGGER_SOURCES.some(isChanged)) void exportTask.run();
+    if (name === null || SYNC_CONFIGURATION_SOURCES.some(isChanged)) void runFullExport();
+    else if (TRIGGER_SOURCES.some(isChanged)) void exportTask.run();
   }
 
   return {
     state,
-    exportNow: exportTask.run,
+    exportNow: runFullExport,
 
     start() {
       subscriptions = [
         store.onChange(handleStoreChange),
         ring.onSyncCompleted(() => void exportTask.run()),
         platform.appState.subscribe(({ isForeground }) => {
-          if (isForeground) void exportTask.run();
+          if (isForeground) void runFullExport();
         }),
       ];
       void exportTask.run();

@@ -129,7 +129,7 @@ describe('a workout', () => {
     await removeWorkout();
     phone = await phone.restart();
 
-    for (let monthIndex = 0; monthIndex < 4; monthIndex += 1) await phone.syncRing();
+    for (let monthIndex = 0; monthIndex < 4; monthIndex += 1) await phone.returnToForeground();
 
     expect(listRanges('workouts')).toEqual([]);
   });
