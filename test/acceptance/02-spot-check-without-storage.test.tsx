@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, renderApp, restartApp } from '../support/renderApp';
+import { openTab, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { pairRing } from '../support/ring';
 import { completeSpotCheck } from '../support/spotCheck';
 
@@ -23,6 +23,8 @@ it('shows the value of a spot check', async () => {
 
 it('has an empty Heart history after a restart', async () => {
   const app = await runSpotCheckWithoutStorage();
+  await pressControl('Done');
+  await screen.findByText(/^Today · \d\d:\d\d$/);
 
   await restartApp(app);
   await openTab('Heart');

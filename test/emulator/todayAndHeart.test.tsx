@@ -134,6 +134,20 @@ describe('Heart', () => {
     ).toBeOnTheScreen();
   });
 
+  it('shows the new day when it reappears after midnight', async () => {
+    const { controls } = await renderWithNights([58]);
+    await openTab('Heart');
+    await screen.findByRole('img', { name: /^Heart rate chart. Lowest 58 bpm/ });
+    await openTab('More');
+    await act(() => controls.clock.advance(MS_PER_DAY));
+
+    await openTab('Heart');
+
+    expect(
+      await screen.findByRole('img', { name: 'Heart rate chart. No readings.' }),
+    ).toBeOnTheScreen();
+  });
+
   it('lists a spot check after a restart', async () => {
     const app = await renderWithRing();
     await completeSpotCheck(app, 67);

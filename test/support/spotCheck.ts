@@ -13,11 +13,11 @@ export async function startSpotCheck() {
   await screen.findByText('Warming up');
 }
 
-/** Ends on the result, once the Heart tab behind it lists the spot check. */
+/** Ends on the result. */
 export async function completeSpotCheck({ controls: { clock, simulator } }, heartRate) {
   await startSpotCheck();
   const start = clock.getNow();
   simulator.wearer.override({ start, end: start + MS_PER_HOUR, heartRate });
   await act(() => clock.advance(SPOT_CHECK_DURATION_MS));
-  await screen.findByText(/^Today · \d\d:\d\d$/, { includeHiddenElements: true });
+  await screen.findByRole('button', { name: 'Measure again' });
 }

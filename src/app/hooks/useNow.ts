@@ -1,6 +1,6 @@
-/** @file Values that follow the clock. They also update when the app returns to the foreground. */
+/** @file Values that follow the clock. They pause while their screen is hidden. */
 
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import type { LocalDate } from '../../domain/time/localDate';
 import { getLocalDate } from '../../domain/time/timeZone';
@@ -8,14 +8,18 @@ import { MS_PER_MINUTE } from '../../domain/time/units';
 import type { Clock } from '../../platform/Clock';
 import type { Unsubscribe } from '../../types/subscription';
 import { useServices } from '../context/ServicesContext';
+import { useScreenVisibility } from './useScreenVisibility';
 
-const readNow = (clock: Clock): number => clock.getNow();
 const readTimeZone = (clock: Clock): string => clock.getTimeZone();
 const readToday = (clock: Clock): LocalDate => getLocalDate(clock.getNow(), clock.getTimeZone());
 
 /** Reads the value again at each multiple of `intervalMs`. */
-function useClockValue<Value>(readValue: (clock: Clock) => Value, intervalMs: number): Value {
-  const { clock, appState } = useServices().platform;
+function useClockValue<Value>(
+  readValue: (clock: Clock, previous?: Value) => Value,
+  intervalMs: number,
+): Value {
+  const { clock } = useServices().platform;
+  const { isVisible, onVisible } = useScreenVisibility();
   const [value, setValue] = useState(() => readValue(clock));
 
   useEffect(() => {
@@ -25,21 +29,35 @@ function useClockValue<Value>(readValue: (clock: Clock) => Value, intervalMs: nu
     }
     function updateValue(): void {
       cancelTimer();
-      setValue(readValue(clock));
+      if (!isVisible()) return;
+      setValue((previous) => readValue(clock, previous));
       cancelTimer = scheduleUpdate();
     }
-    const unsubscribe = appState.subscribe(updateValue);
+    const unsubscribe = onVisible(updateValue);
     return () => {
       cancelTimer();
       unsubscribe();
     };
-  }, [appState, clock, intervalMs, readValue]);
+  }, [clock, intervalMs, isVisible, onVisible, readValue]);
 
   return value;
 }
 
+/** It changes at most once per interval, so a quick return to a screen causes no render. */
 export function useNow(intervalMs = MS_PER_MINUTE): number {
+  const readNow = useCallback(
+    (clock: Clock, previous = 0) => {
+      const now = clock.getNow();
+      return Math.floor(now / intervalMs) === Math.floor(previous / intervalMs) ? previous : now;
+    },
+    [intervalMs],
+  );
   return useClockValue(readNow, intervalMs);
+}
+
+/** The same in every component, so that queries with it in their key share one load. */
+export function useIntervalIndex(intervalMs: number): number {
+  return Math.floor(useNow(intervalMs) / intervalMs);
 }
 
 export function useToday(): LocalDate {

@@ -1,28 +1,22 @@
-/** @file Reads the local store through TanStack Query. */
+/** @file Reads the local store through TanStack Query. A hidden screen reloads when it reappears. */
 
-import {
-  keepPreviousData,
-  useQuery,
-  type QueryKey,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
-import type { UserServices } from '../../services/createUserServices';
+import { reloadInvalidatedQueries } from '../../services/queries/queryInvalidation';
+import { createQueryOptions, type StoreQuery } from '../../services/queries/storeQuery';
 import { useUserServices } from '../context/ServicesContext';
+import { useScreenVisibility } from './useScreenVisibility';
 
-type Options<Data> = {
-  key: QueryKey;
-  /** The collections and values that `load` reads. A write to one of them runs it again. */
-  sources: readonly { name: string }[];
-  load: (services: UserServices) => Promise<Data>;
-};
-
-export function useStoreQuery<Data>({ key, sources, load }: Options<Data>): UseQueryResult<Data> {
+export function useStoreQuery<Data>(query: StoreQuery<Data>): UseQueryResult<Data> {
   const services = useUserServices();
-  return useQuery({
-    queryKey: key,
-    queryFn: () => load(services),
-    placeholderData: keepPreviousData,
-    meta: { sources },
-  });
+  const queryClient = useQueryClient();
+  const { isVisible, onVisible } = useScreenVisibility();
+
+  useEffect(
+    () => onVisible(() => void reloadInvalidatedQueries(queryClient)),
+    [onVisible, queryClient],
+  );
+
+  return useQuery(createQueryOptions(query, services, isVisible));
 }
