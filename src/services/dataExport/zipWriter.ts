@@ -7,13 +7,6 @@ import { concatenateBytes } from '../../utils/bytes';
 
 /** Without a dictionary, even an empty one, fflate 0.8.4 compresses a file's first 96 KB in one call. */
 const FAST_COMPRESSION = { level: 1, mem: 3, dictionary: new Uint8Array() } as const;
-/** Unlike `ZipPassThrough`, it marks the end of the data, which streaming extractors require. */
-const NO_COMPRESSION = { level: 0 } as const;
-/**
- * Compression takes longer than all other work together. Files that are opened after
- * this much input are stored uncompressed, so a year stays small and ten years stay fast.
- */
-const MAX_COMPRESSED_INPUT_BYTE_COUNT = 24e6;
 /** The output that is collected for one call of `appendChunk`. */
 const MIN_CHUNK_BYTE_COUNT = 65_536;
 /** The input that is processed between two calls of `onStep`. */
@@ -36,7 +29,6 @@ export function createZipWriter({ appendChunk, modifiedAt, onStep }: Options): Z
   const textEncoder = new TextEncoder();
   const pendingChunks: Uint8Array[] = [];
   let pendingByteCount = 0;
-  let inputByteCount = 0;
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     pendingChunks.push(chunk);
@@ -55,15 +47,13 @@ export function createZipWriter({ appendChunk, modifiedAt, onStep }: Options): Z
 
   return {
     openFile(path) {
-      const shouldCompress = inputByteCount < MAX_COMPRESSED_INPUT_BYTE_COUNT;
-      const stream = new ZipDeflate(path, shouldCompress ? FAST_COMPRESSION : NO_COMPRESSION);
+      const stream = new ZipDeflate(path, FAST_COMPRESSION);
       stream.mtime = modifiedAt;
       zip.add(stream);
 
       return {
         async appendText(text) {
           const bytes = textEncoder.encode(text);
-          inputByteCount += bytes.length;
           for (let offset = 0; offset < bytes.length; offset += STEP_BYTE_COUNT) {
             stream.push(bytes.subarray(offset, offset + STEP_BYTE_COUNT));
             await finishStep();
