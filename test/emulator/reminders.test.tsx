@@ -12,6 +12,7 @@ import {
   pressControl,
   renderApp,
   restartApp,
+  waitForTabTransition,
 } from '../support/renderApp';
 import { pairRing } from '../support/ring';
 
@@ -69,6 +70,18 @@ describe('medications', () => {
     expect(await screen.findByText('25 mg · due at 10:00')).toBeOnTheScreen();
   });
 
+  it('warns on Today while two doses of a medication are due', async () => {
+    await renderApp({
+      consent: NO_CONSENT,
+      async prepare({ userServices, controls }) {
+        await userServices.medications.add({ ...IRON, times: ['10:00', '14:00'] });
+        await controls.clock.advance(5 * MS_PER_HOUR);
+      },
+    });
+
+    expect(await screen.findByText(/Check when you last took it/)).toBeOnTheScreen();
+  });
+
   it('corrects an automatic skip in the history', async () => {
     await renderApp({ consent: NO_CONSENT, prepare: (app) => addIron(app, 13) });
     await openScreen('DoseHistory');
@@ -124,6 +137,7 @@ it('returns from a stack screen to the tab of a pressed notification', async () 
   await act(() => userServices.reminders.notify({ kind: 'move' }));
 
   await act(() => controls.push.press('move'));
+  await waitForTabTransition();
 
   expect(await screen.findByRole('tab', { name: 'Activity', selected: true })).toBeOnTheScreen();
 });

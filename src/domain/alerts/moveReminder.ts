@@ -16,7 +16,7 @@ const MAX_WORN_READING_INTERVAL_MS = 15 * MS_PER_MINUTE;
 /** A wearer with fewer steps in this duration has not left the bed, at any heart rate. */
 export const BED_REST_LIMIT = { stepCount: 50, durationMs: 4 * MS_PER_HOUR };
 /** Applies without a stored sleep. */
-const DEFAULT_SLEEPING_BPM = 55;
+const DEFAULT_SLEEPING_BPM = 60;
 const SLEEPING_HR_MARGIN_BPM = 5;
 /** The median of these last readings shows a nap from its second reading on. */
 const CURRENT_READING_COUNT = 3;

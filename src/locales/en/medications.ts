@@ -25,7 +25,7 @@ export const medications = {
     takenAt: 'taken at {{time}}',
     skipped: '{{time}} dose skipped',
     autoSkipped: '{{time}} dose skipped automatically',
-    superseded: '{{time}} dose left out: time change',
+    superseded: '{{time}} left out (time change)',
   },
   notes: {
     autoSkipped:

@@ -17,7 +17,7 @@ export const battery: typeof english = {
     days_one: 'Cerca de {{count}} día',
     days_other: 'Unos {{count}} días',
     empty: 'Cárgalo ahora',
-    detail: 'Se estima que se agotará el {{date}}, con un consumo diario de un {{rate}}.',
+    detail: 'Hasta el {{date}}, si gasta un {{rate}} al día.',
     emptyDetail: 'Al ritmo reciente, la batería está agotada o a punto de agotarse.',
     learning: 'Previsión tras un día de uso',
     learningDetail: 'Dawnring está aprendiendo a qué ritmo se descarga tu anillo.',

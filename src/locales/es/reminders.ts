@@ -41,7 +41,7 @@ export const reminders: typeof english = {
   },
   service: {
     connection: {
-      title: 'Manteniendo el anillo conectado',
+      title: 'Conexión con el anillo activada',
       body: 'Para alertas puntuales y la respiración nocturna.',
     },
     workout: {
@@ -50,15 +50,15 @@ export const reminders: typeof english = {
     },
   },
   offer: {
-    title: 'Un aviso cuando importa',
+    title: 'Avisos cuando los necesitas',
     message:
       'Tu resumen matutino, alertas de pulso y un aviso antes de que el anillo se quede sin batería.',
     accept: 'Activar',
   },
   access: {
     off: {
-      title: 'Notificaciones desactivadas en este teléfono',
-      message: 'Actívalas para recibir avisos sin abrir Dawnring.',
+      title: 'Notificaciones desactivadas',
+      message: 'Actívalas para recibir avisos en este teléfono.',
       action: 'Activar notificaciones',
     },
     denied: {
@@ -89,7 +89,7 @@ export const reminders: typeof english = {
     overnightShift: 'Termina al día siguiente. Elige los días en que empieza tu turno.',
     inactivityMin: 'Avisarme tras',
     minuteUnit: 'min',
-    batteryReminder: 'La mañana antes de que se agote, y por la tarde si no durará toda la noche.',
+    batteryReminder: 'El día antes de que se agote, y por la tarde si no va a durar toda la noche.',
     invalid: 'No se guardó. Revisa los campos marcados.',
     workEndError: 'Elige una salida distinta de la entrada.',
     numberError: 'Escribe un número entero entre {{min}} y {{max}}.',

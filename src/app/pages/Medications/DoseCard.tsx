@@ -33,7 +33,7 @@ export function DoseCard({ dose, isPrimary }: Props): ReactElement {
       <Card style={styles.pendingCard}>
         <ListRow {...content} />
         <DoseNote dose={dose} />
-        <DoseButtons isPrimary={isPrimary} onChoose={markDose} />
+        <DoseButtons isPrimary={isPrimary && !dose.hasDoubleDoseRisk} onChoose={markDose} />
       </Card>
     );
   }

@@ -31,7 +31,10 @@ export function DoseRow({ dose }: { dose: Dose }): ReactElement {
       <Sheet title={formatRelativeDate(dose.date)} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <ListRow {...content} />
         <DoseNote dose={dose} />
-        <DoseButtons isPrimary onChoose={saveChoice} />
+        <DoseButtons
+          isPrimary={dose.status !== 'superseded' && !dose.hasDoubleDoseRisk}
+          onChoose={saveChoice}
+        />
         {dose.loggedAt !== null && (
           <Button
             variant="link"

@@ -23,7 +23,7 @@ import { useReminderSettings, useRequestNotifications } from './useReminders';
 type Props = { control: ReminderControl };
 type ReminderCardProps = ListRowContent & { name: ReminderSwitch; children?: ReactNode };
 
-function ReminderCard({ name, children, ...content }: ReminderCardProps): ReactElement {
+function ReminderCard({ name, subtitle, children, ...content }: ReminderCardProps): ReactElement {
   const { store } = useUserServices();
   const isOn = useReminderSettings().data?.[name] ?? false;
   const requestNotifications = useRequestNotifications();
@@ -37,11 +37,10 @@ function ReminderCard({ name, children, ...content }: ReminderCardProps): ReactE
   return (
     <Card style={{ gap: 2, paddingVertical: 4 }}>
       <ToggleRow {...content} value={isOn} onChange={toggle.mutate} />
-      {children ? (
-        <YStack gap={sizes.cardGap} paddingBottom={12}>
-          {children}
-        </YStack>
-      ) : null}
+      <YStack gap={sizes.cardGap} paddingBottom={12}>
+        <Text variant="secondary">{subtitle}</Text>
+        {children}
+      </YStack>
     </Card>
   );
 }

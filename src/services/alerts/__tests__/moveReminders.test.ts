@@ -91,3 +91,22 @@ it.each([true, false])(
     expect(await listReminderTimes(app)).toEqual([]);
   },
 );
+
+it.each([true, false])(
+  'reminds only while awake in a shift that spans the night with storeHealthData=%s',
+  async (storeHealthData) => {
+    const app = await startWithRing({ storeHealthData, now: '2027-01-08T20:00:00+01:00' });
+    await updateReminderSettings(app.store, {
+      moveReminder: true,
+      workStart: '20:00',
+      workEnd: '10:00',
+    });
+
+    await app.advanceTo('2027-01-09T10:00:00+01:00');
+
+    const sleepStages = app
+      .listDeliveries('move')
+      .map(({ fireAt }) => app.simulator.wearer.getState(fireAt).sleepStage);
+    expect(new Set(sleepStages)).toEqual(new Set([null]));
+  },
+);
