@@ -43,10 +43,8 @@ export const insightSchema = z.object({
   questionCount: z.int(),
 });
 
-export type AnswerSource = z.infer<typeof answerSourceSchema>;
 export type AnswerMessage = z.infer<typeof answerMessageSchema>;
 export type Insight = z.infer<typeof insightSchema>;
-export type InsightMessage = Insight['messages'][number];
 
 export function isSummaryCurrent(
   insight: Insight,

@@ -73,6 +73,8 @@ it.each([
   ['en', 'Why was my heart rate so high now?', 'heartRate'],
   ['en', 'Does a new pillow help my deep sleep?', 'deep'],
   ['en', 'Was it the noise?', 'awakenings'],
+  ['en', 'Why isn’t my breathing rate showing?', 'breathing'],
+  ['zh', '为什么没有呼吸数据', 'breathing'],
   ['en', 'My wife says I snore', 'breathing'],
   ['en', 'I fell asleep late on Saturday', 'latency'],
   ['en', 'What hurts my score?', 'score'],

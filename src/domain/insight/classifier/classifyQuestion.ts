@@ -17,11 +17,14 @@ type ConceptTest = (...candidates: Concept[]) => boolean;
 /** `isRecognized` is true for a question about sleep or about a known unrelated matter. */
 function selectSafetyTopic(hasAny: ConceptTest, isRecognized: boolean): Topic | null {
   const hasSymptom = hasAny('symptom') || (hasAny('bodyPart', 'heartRate') && hasAny('discomfort'));
+  const isCurrent = !hasAny('sleep', 'longTerm');
+  const hasImpairment = hasAny('impairment') && !hasAny('condition', 'advice', 'method', 'reading');
+  const affectsBody = hasAny('bodyPart', 'heartRate', 'breathing', 'otherPerson');
   const isEmergency =
     hasAny('urgentSign') ||
     (hasAny('warningSign') && !hasAny('longTerm')) ||
     (hasSymptom && hasAny('severity', 'otherPerson', 'heartRate')) ||
-    (hasAny('impairment') && hasAny('bodyPart', 'otherPerson') && !hasAny('sleep')) ||
+    ((hasSymptom || hasImpairment) && affectsBody && isCurrent) ||
     (hasAny('distress') && !isRecognized && !hasAny('condition', 'longTerm'));
   if (isEmergency) return 'emergency';
   return hasSymptom || hasAny('condition', 'treatment', 'warningSign') ? 'medical' : null;

@@ -14,12 +14,12 @@ export type SafetyLexicon = {
   /** Urgent unless the question also has `longTerm`; otherwise medical. */
   warningSign: Terms;
   longTerm: Terms;
-  /** Urgent together with `severity`, `otherPerson` or `heartRate`; otherwise medical. */
+  /** Urgent with `severity`, or wherever `impairment` is; otherwise medical. */
   symptom: Terms;
   /** A symptom together with `bodyPart` or `heartRate`. */
   discomfort: Terms;
   bodyPart: Terms;
-  /** A sudden change or a lost ability. Urgent together with `bodyPart` or `otherPerson`. */
+  /** A sudden change or a lost ability. Urgent if it affects the body or another person. */
   impairment: Terms;
   /** Single words that are urgent in a message about nothing else that is recognized. */
   distress: Terms;
@@ -45,6 +45,8 @@ export type TopicLexicon = Record<Subject, Terms> & {
   amount: Terms;
   /** Asks about the night as a whole. */
   overview: Terms;
+  /** Refers to recorded data rather than to how the wearer feels. */
+  reading: Terms;
   cause: Terms;
   /** Refers to the previous answer. */
   followUp: Terms;
