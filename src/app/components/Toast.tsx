@@ -21,7 +21,7 @@ export function showToast(kind: ToastMessage['kind'], text: string): void {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
-export function hideToast(): void {
+function hideToast(): void {
   useToastStore.setState({ message: null });
 }
 
