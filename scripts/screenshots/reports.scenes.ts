@@ -1,12 +1,13 @@
 import { test, type Page } from '@playwright/test';
 
-import { MS_PER_DAY, MS_PER_HOUR } from '../../src/domain/time/units';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../src/domain/time/units';
 import { signInNewUser, signInWearer } from './accounts';
 import { openApp } from './appDriver';
 import { captureScreen } from './captureScreen';
 
 /** The first day of a week, so that the weekly report is new. */
 const SUNDAY_EVENING_TS = Date.parse('2027-01-10T20:30:00+01:00');
+const SUNDAY_AFTERNOON_TS = Date.parse('2027-01-10T16:40:00+01:00');
 const ROUTE_NAMES = [
   'WeeklyReport',
   'Patterns',
@@ -30,6 +31,16 @@ async function captureRoutes(page: Page, prefix: string): Promise<void> {
   }
 }
 
+async function signInWithBodySignals(page: Page): Promise<void> {
+  await page.evaluate(
+    (night) =>
+      dawnring.controls.simulator.wearer.override({ ...night, heartRate: 68, temperatureC: 37.3 }),
+    { start: SUNDAY_EVENING_TS - MS_PER_DAY, end: SUNDAY_EVENING_TS - 9 * MS_PER_HOUR },
+  );
+  await signInWearer(page, { dayCount: 9 });
+  await page.getByText('Body signals').waitFor();
+}
+
 test('reports with 90 days of history', async ({ page }) => {
   await openApp(page);
   await signInWearer(page);
@@ -42,18 +53,13 @@ test('reports with 90 days of history', async ({ page }) => {
 
 test('cards on Today and the tag sheet', async ({ page }) => {
   await openApp(page, SUNDAY_EVENING_TS);
-  await page.evaluate(
-    (night) =>
-      dawnring.controls.simulator.wearer.override({ ...night, heartRate: 68, temperatureC: 37.3 }),
-    { start: SUNDAY_EVENING_TS - MS_PER_DAY, end: SUNDAY_EVENING_TS - 9 * MS_PER_HOUR },
-  );
-  await signInWearer(page, { dayCount: 9 });
-  await page.getByText('Body signals').waitFor();
+  await signInWithBodySignals(page);
   await captureScreen(page, 'reports-card-signals');
   await pressButton(page, /^Dismiss$/);
   await page.getByText('Your weekly report is ready').waitFor();
   await captureScreen(page, 'reports-card-week');
   await pressButton(page, /^Dismiss$/);
+  await pressButton(page, /^Not now$/);
 
   await pressButton(page, /^Tag this evening/);
   await page.getByRole('checkbox', { name: 'Late meal' }).click();
@@ -70,6 +76,26 @@ test('cards on Today and the tag sheet', async ({ page }) => {
   await captureRoutes(page, 'reports-partial');
   await page.getByRole('tab', { name: 'Sleep' }).click();
   await captureScreen(page, 'reports-sleep-tags');
+});
+
+test('Today with every card due', async ({ page }) => {
+  await openApp(page, SUNDAY_AFTERNOON_TS);
+  await signInWithBodySignals(page);
+  await page.evaluate(async (durationMs) => {
+    const { clock, simulator, setOnline } = dawnring.controls;
+    const services = await dawnring.services.resolveSession();
+    for (const name of ['Magnesium', 'Vitamin B12'])
+      await services?.medications.add({ name, dose: '1 tablet', times: ['16:45'], days: [0] });
+    const start = clock.getNow();
+    const end = start + durationMs;
+    simulator.wearer.override({ start, end, heartRate: 130, stepsPerMinute: 0 });
+    await clock.advance(durationMs);
+    await services?.ring.sync();
+    simulator.radio.setInRange(false);
+    setOnline(false);
+  }, 15 * MS_PER_MINUTE);
+  await page.getByText('High heart rate at rest').waitFor();
+  await captureScreen(page, 'today-all-cards');
 });
 
 test('reports without history', async ({ page }) => {

@@ -12,8 +12,6 @@ import { HeartRateDial } from '../Heart/HeartRateDial';
 import { DueDoses } from '../Medications/DueDoses';
 import { AccountSyncNotice } from '../Privacy/AccountSyncNotice';
 import { UnreadAlertCard } from '../Reminders/alerts/UnreadAlertCard';
-import { NotificationOffer } from '../Reminders/NotificationOffer';
-import { TodayCardSlot } from '../Reports/TodayCardSlot';
 import { NoRingScreen } from '../Ring/NoRingScreen';
 import { RingNotices } from '../Ring/RingNotices';
 import { RingStatusCard } from '../Ring/RingStatusCard';
@@ -22,6 +20,7 @@ import { useIsRingPaired, useRingRefresh } from '../Ring/useRing';
 import { MorningBriefCard } from '../Sleep/MorningBriefCard';
 import { ActivityCard } from './ActivityCard';
 import { BufferExpiryNotice } from './BufferExpiryNotice';
+import { FeaturedNotificationOffer, FeaturedReportCard } from './FeaturedCards';
 import { LiveReadingsCard } from './LiveReadingsCard';
 import { RecoveryDial } from './RecoveryDial';
 import { RecoveryHeadline } from './RecoveryHeadline';
@@ -64,8 +63,8 @@ export function TodayScreen(): ReactElement {
       <AccountSyncNotice />
       {hasStorageConsent ? (
         <>
-          <TodayCardSlot />
           <MorningBriefCard />
+          <FeaturedReportCard />
           <QueryContent query={readiness} skeleton={<VitalGridSkeleton />}>
             {({ vitals }) => <VitalGrid vitals={vitals} />}
           </QueryContent>
@@ -73,7 +72,7 @@ export function TodayScreen(): ReactElement {
       ) : (
         <LiveReadingsCard />
       )}
-      <NotificationOffer />
+      <FeaturedNotificationOffer />
       <SectionTitle title={t('today.activity.title')} />
       <ActivityCard />
       <RingStatusCard />

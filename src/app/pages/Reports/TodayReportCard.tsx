@@ -1,4 +1,4 @@
-/** @file Shows at most one card on Today: body signals, a new weekly report or the tag prompt. */
+/** @file A dismissible card on Today: body signals, a new weekly report or the tag prompt. */
 
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
@@ -6,27 +6,18 @@ import { useMutation } from '@tanstack/react-query';
 import { XStack, YStack } from 'tamagui';
 
 import { colors } from '../../../config/tokens';
-import { MS_PER_MINUTE } from '../../../domain/time/units';
-import {
-  dismissTodayCard,
-  loadTodayCard,
-  TODAY_CARD_SOURCES,
-  type TodayCard,
-} from '../../../services/reports/todayCard';
+import { dismissTodayCard, type TodayCard } from '../../../services/reports/todayCard';
 import { IconButton } from '../../components/Button';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { useUserServices } from '../../context/ServicesContext';
-import { useIntervalIndex, useTimeZone } from '../../hooks/useNow';
-import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { TagRow } from '../Patterns/TagRow';
 import { BodySignalsCard } from './BodySignalsCard';
 import { formatDateRange } from './reportFormat';
 import { useFormatContext } from './useFormatContext';
 
-/** Cards appear and expire without a write. Every full local hour is a multiple of this. */
-const RELOAD_INTERVAL_MS = 15 * MS_PER_MINUTE;
+type Props = { card: TodayCard };
 
-function DismissButton({ card }: { card: TodayCard }): ReactElement {
+function DismissButton({ card }: Props): ReactElement {
   const { t } = useFormatContext();
   const { store } = useUserServices();
   const { mutate: dismissCard } = useMutation({ mutationFn: () => dismissTodayCard(store, card) });
@@ -42,17 +33,10 @@ function DismissButton({ card }: { card: TodayCard }): ReactElement {
   );
 }
 
-export function TodayCardSlot(): ReactElement | null {
+export function TodayReportCard({ card }: Props): ReactElement {
   const context = useFormatContext();
   const { t } = context;
   const navigation = useNavigation();
-  const { data: card } = useStoreQuery({
-    key: ['todayCard', useIntervalIndex(RELOAD_INTERVAL_MS), useTimeZone()],
-    sources: TODAY_CARD_SOURCES,
-    load: loadTodayCard,
-  });
-  if (!card) return null;
-
   const dismissButton = <DismissButton card={card} />;
   if (card.kind === 'bodySignals')
     return <BodySignalsCard signals={card.signals} dismissButton={dismissButton} />;
