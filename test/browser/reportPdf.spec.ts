@@ -8,7 +8,7 @@ import { renderStoredReport, storeBreathingStudy, storeMedication } from '../sup
 import { createTestContext } from '../support/userContext';
 
 const A4_WIDTH_PX = 794;
-/** Chromium prints 0.75 pt per px. The second scale stands for an engine that prints 0.8. */
+/** Chromium prints 0.75 pt per px. The first scale imitates WebKit on iOS, which prints 0.8. */
 const PRINT_SCALES = [0.8 / 0.75, 1];
 
 async function updateRecords({ store }, collection, changes) {

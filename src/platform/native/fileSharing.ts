@@ -14,6 +14,8 @@ const SHARED_DIRECTORY_NAME = 'shared-files';
 /** The output directory of expo-print on both platforms. */
 const PRINT_DIRECTORY_NAME = 'Print';
 const A4_SIZE_POINTS = { width: 595, height: 842 };
+/** Android's WebView defaults to the system font scale, which overflows a page of fixed height. */
+const TEXT_ZOOM_PCT = 100;
 /** On Android `shareAsync` can resolve before the receiving app has read the file. */
 const ANDROID_DELETION_DELAY_MS = 10 * MS_PER_MINUTE;
 
@@ -57,7 +59,7 @@ export const nativeFileSharing: FileSharing = {
 
   sharePdf: ({ name, html }) =>
     shareTemporaryFile({ name, mimeType: 'application/pdf' }, async (file) => {
-      const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
+      const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS, textZoom: TEXT_ZOOM_PCT });
       await new File(uri).move(file, { overwrite: true });
     }),
 

@@ -111,6 +111,12 @@ describe('on Android', () => {
     Platform.OS = 'android';
   });
 
+  it('overrides the system font scale in a PDF', async () => {
+    await nativeFileSharing.sharePdf({ name: 'report.pdf', html: '<p>82</p>' });
+
+    expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
+  });
+
   it.each([
     [599_999, 1],
     [600_000, 0],

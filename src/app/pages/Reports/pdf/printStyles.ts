@@ -3,8 +3,8 @@
 import { html } from './markup';
 
 /**
- * A4 is 1122 px high at 0.75 pt per px. The fixed page height also fits at 0.8 pt per px, so an
- * engine that scales the content up adds no third page.
+ * A4 is 1122 px high on Android, where Chromium prints 0.75 pt per px, and 1052 px high on iOS, where
+ * WebKit prints 0.8 (`PrintContext::minimumShrinkFactor`). The height of `.page` fits both.
  */
 export const STYLESHEET = html`<style>
   @page {

@@ -1,6 +1,6 @@
 /** @file Renders one metric's daily values as a captioned inline SVG chart. */
 
-import { mean } from 'd3-array';
+import { bisector, mean } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 
@@ -27,12 +27,14 @@ const DATE_LABELS = [
   { fraction: 1, anchor: 'end' },
 ];
 
-/** `points` must be those of consecutive days. */
+const dayBisector = bisector(({ x }: ChartPoint) => x);
+
+/** `x` is a day index. The window spans days without a reading. */
 function getMovingAverage(points: ChartPoint[]): ChartPoint[] {
-  return points.map(({ x, y }, index) => {
-    const startIndex = Math.max(0, index - AVERAGE_RADIUS_DAYS);
-    const neighbors = points.slice(startIndex, index + AVERAGE_RADIUS_DAYS + 1);
-    return { x, y: mean(neighbors, (point) => point.y) ?? y };
+  return points.map(({ x, y }) => {
+    const startIndex = dayBisector.left(points, x - AVERAGE_RADIUS_DAYS);
+    const endIndex = dayBisector.right(points, x + AVERAGE_RADIUS_DAYS);
+    return { x, y: mean(points.slice(startIndex, endIndex), (point) => point.y) ?? y };
   });
 }
 
@@ -63,7 +65,7 @@ function renderChart(trend: ReportTrend, context: FormatContext): Markup {
       ${label}
     </text>`;
   });
-  const linePath = splitAtGaps(points, 1).map(getMovingAverage).map(line(getX, getY)).join('');
+  const linePath = splitAtGaps(getMovingAverage(points), 1).map(line(getX, getY)).join('');
   // A zero-length segment with a round cap is drawn as a dot.
   const dotsPath = points.map((point) => `M${getX(point)},${getY(point)}h0`).join('');
 

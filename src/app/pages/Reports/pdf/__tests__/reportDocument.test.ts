@@ -40,6 +40,17 @@ it.each([
   expect(await renderStoredReport(context, { dayCount })).toContain(expected);
 });
 
+it('averages the trend line across a day without a reading', async () => {
+  const days = [50, null, 60].map((restingHr) => ({ restingHr }));
+  await storeSummaries(context, TODAY, days);
+
+  const html = await renderStoredReport(context);
+
+  const linePattern = /Resting heart rate.*?d="M[\d.]+,([\d.]+)ZM[\d.]+,([\d.]+)Z"/s;
+  const [, firstY, secondY] = linePattern.exec(html);
+  expect(firstY).toBe(secondY);
+});
+
 it('follows the unit system', async () => {
   await storeSummaries(context, TODAY, [{ tempDevC: -0.5 }, { tempDevC: 1 }]);
 
