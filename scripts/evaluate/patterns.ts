@@ -8,16 +8,27 @@ import {
   findBodySignals,
   MIN_SIGNAL_BASELINE_NIGHT_COUNT,
 } from '../../src/domain/bodySignals/bodySignals';
-import { findPatterns, type MetricEffect } from '../../src/domain/patterns/patterns';
+import {
+  findPatterns,
+  PATTERN_DAY_COUNT,
+  type MetricEffect,
+} from '../../src/domain/patterns/patterns';
 import type { DailySummary } from '../../src/domain/summary/dailySummary';
 import { roundToDecimals } from '../../src/domain/summary/sampleStatistics';
 import { BUILT_IN_TAG_IDS, type NightTags, type Tag } from '../../src/domain/tags/tag';
+import { countDaysBetween } from '../../src/domain/time/localDate';
 import { readOuraSummaries } from './patterns/ouraSummaries';
-import { OTHER_SCHEDULES, selectRandomQuarter, type TagSchedule } from './patterns/tagSchedules';
+import {
+  OTHER_SCHEDULES,
+  selectMostlyWeekends,
+  selectRandomQuarter,
+  type TagSchedule,
+} from './patterns/tagSchedules';
 
 const TRIAL_COUNT = 1000;
 const DAILY_CHECK_TRIAL_COUNT = 200;
 const TRIAL_NIGHT_COUNT = 90;
+const LATE_START_NIGHT_COUNT = 35;
 const ADDED_BPM = 5;
 const AFFECTED_TAG_ID = 'alcohol';
 const TAGS: Tag[] = BUILT_IN_TAG_IDS.slice(0, 5).map((id) => ({ id, name: null }));
@@ -73,14 +84,33 @@ function findAddedEffect({ summaries, nightTags }: Trial): MetricEffect | undefi
     ?.effects.find(({ metric }) => metric === 'restingHr');
 }
 
-function evaluateSchedule(selectDates: TagSchedule): Record<string, number> {
+/** The app reads calendar days, which hold fewer than 90 nights if a recording has gaps. */
+function restrictToCalendarWindow({ summaries, nightTags }: Trial): Trial {
+  const lastDate = summaries.at(-1)?.id;
+  return {
+    summaries: summaries.filter(
+      ({ id }) => countDaysBetween(id, lastDate ?? id) < PATTERN_DAY_COUNT,
+    ),
+    nightTags,
+  };
+}
+
+/** The earlier nights keep the added heart rate, because the habit precedes its tags. */
+function omitEarlyTags({ summaries, nightTags }: Trial): Trial {
+  return { summaries, nightTags: nightTags.slice(-LATE_START_NIGHT_COUNT) };
+}
+
+function evaluateSchedule(
+  selectDates: TagSchedule,
+  transformTrial = (trial: Trial): Trial => trial,
+): Record<string, number> {
   const trialIndexes = range(TRIAL_COUNT);
   const effects = trialIndexes.map((index) =>
-    findAddedEffect(createTrial(index, selectDates, ADDED_BPM)),
+    findAddedEffect(transformTrial(createTrial(index, selectDates, ADDED_BPM))),
   );
   return {
     falsePositivePct: getPercent(trialIndexes, (index) =>
-      hasPattern(createTrial(index, selectDates, 0)),
+      hasPattern(transformTrial(createTrial(index, selectDates, 0))),
     ),
     detectionPct: getPercent(effects, (effect) => effect?.isClear === true && effect.low > 0),
     coveragePct: getPercent(
@@ -108,6 +138,8 @@ console.log(
     anomalyNightCount: signalCounts.length,
     trialSubjectCount: trialSubjects.length,
     dailyCheckFalsePositivePct: getPercent(range(DAILY_CHECK_TRIAL_COUNT), hasPatternOnAnyMorning),
+    calendarWindow: evaluateSchedule(selectRandomQuarter, restrictToCalendarWindow),
+    lateStart: evaluateSchedule(selectMostlyWeekends, omitEarlyTags),
     otherSchedules: Object.fromEntries(
       Object.entries(OTHER_SCHEDULES).map(([name, schedule]) => [name, evaluateSchedule(schedule)]),
     ),

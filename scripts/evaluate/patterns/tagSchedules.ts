@@ -22,10 +22,12 @@ function createEpisodeSchedule(count: number, minDays: number, maxDays: number):
 export const selectRandomQuarter: TagSchedule = (dates, getRandom) =>
   sampleItems(dates, Math.floor(dates.length / 4), getRandom);
 
+export const selectMostlyWeekends: TagSchedule = (dates, getRandom) =>
+  dates.filter((date) => getRandom() < ([6, 0].includes(getWeekday(date)) ? 0.7 : 0.07));
+
 export const OTHER_SCHEDULES: Record<string, TagSchedule> = {
   rare: (dates, getRandom) => sampleItems(dates, 7, getRandom),
-  weekends: (dates, getRandom) =>
-    dates.filter((date) => getRandom() < ([6, 0].includes(getWeekday(date)) ? 0.7 : 0.07)),
+  weekends: selectMostlyWeekends,
   fixedWeekdays(dates, getRandom) {
     const weekdays = sampleItems(range(7), 2, getRandom);
     return dates.filter((date) => weekdays.includes(getWeekday(date)) && getRandom() < 0.85);

@@ -4,11 +4,11 @@ import { sum } from 'd3-array';
 
 import type { DailySummary } from '../summary/dailySummary';
 import { roundToDecimals } from '../summary/sampleStatistics';
-import type { NightTags, Tag } from '../tags/tag';
+import { isCustomTag, type NightTags, type Tag } from '../tags/tag';
 import { getUtcMidnight, getWeekday } from '../time/localDate';
 import { MS_PER_DAY } from '../time/units';
 import type { Night } from './nightModel';
-import { createEffectEstimator, type TagEffect } from './tagEffect';
+import { estimateTagEffect, type TagEffect } from './tagEffect';
 
 export const PATTERN_DAY_COUNT = 90;
 export const PATTERN_METRICS = ['sleepScore', 'restingHr', 'hrv'] as const;
@@ -40,6 +40,7 @@ export type TagPattern = {
 
 type TaggedNight = Night & { summary: DailySummary; tagIds: readonly string[] };
 type NightCounts = Pick<TagPattern, 'taggedNightCount' | 'untaggedNightCount'>;
+type TagSample = { tag: Tag; nights: TaggedNight[]; counts: NightCounts };
 
 function listNights(
   summaries: readonly DailySummary[],
@@ -54,10 +55,6 @@ function listNights(
       isWeekend: WEEKEND_WAKE_DAYS.includes(getWeekday(summary.id)),
       tagIds: tagIdsByDate.get(summary.id) ?? [],
     }));
-}
-
-function listTagFlags(nights: readonly TaggedNight[], { id }: Tag): boolean[] {
-  return nights.map(({ tagIds }) => tagIds.includes(id));
 }
 
 function countNights(tagFlags: readonly boolean[]): NightCounts {
@@ -75,26 +72,39 @@ function getEffectStatus(effects: readonly MetricEffect[]): TagPattern['status']
   return effects.some(({ isClear }) => isClear) ? 'clear' : 'unclear';
 }
 
-function createMetricEstimator(
-  metric: PatternMetric,
-  allNights: readonly TaggedNight[],
-  errorRate: number,
-): (tag: Tag) => MetricEffect | null {
-  const nights = allNights.flatMap((night) => {
-    const value = night.summary[SUMMARY_FIELDS[metric]];
-    return value === null ? [] : { ...night, value };
-  });
-  const estimateEffect = createEffectEstimator(nights);
+/**
+ * A night is a valid control only if the wearer could have tagged it: from the first use of a custom
+ * tag, and from the first use of any tag for a built-in one.
+ */
+function listComparableNights(nights: readonly TaggedNight[], tag: Tag): TaggedNight[] {
+  const startIndex = nights.findIndex(({ tagIds }) =>
+    isCustomTag(tag) ? tagIds.includes(tag.id) : tagIds.length > 0,
+  );
+  return startIndex === -1 ? [] : nights.slice(startIndex);
+}
 
-  return (tag) => {
-    const tagFlags = listTagFlags(nights, tag);
-    const effect = findShortage(countNights(tagFlags)) ? null : estimateEffect(tagFlags, errorRate);
-    if (!effect) return null;
-    const difference = roundToDecimals(effect.difference, 1);
-    const low = roundToDecimals(effect.low, 1);
-    const high = roundToDecimals(effect.high, 1);
-    return { metric, difference, low, high, isClear: low > 0 || high < 0 };
-  };
+function estimateMetricEffect(
+  { tag, nights }: TagSample,
+  metric: PatternMetric,
+  errorRate: number,
+): MetricEffect | null {
+  const observations = nights.flatMap(({ dayIndex, isWeekend, summary, tagIds }) => {
+    const value = summary[SUMMARY_FIELDS[metric]];
+    return value === null ? [] : { dayIndex, isWeekend, value, isTagged: tagIds.includes(tag.id) };
+  });
+  if (findShortage(countNights(observations.map(({ isTagged }) => isTagged)))) return null;
+  const effect = estimateTagEffect(observations, errorRate);
+  if (!effect) return null;
+
+  const difference = roundToDecimals(effect.difference, 1);
+  const low = roundToDecimals(effect.low, 1);
+  const high = roundToDecimals(effect.high, 1);
+  return { metric, difference, low, high, isClear: low > 0 || high < 0 };
+}
+
+function createTagSample(allNights: readonly TaggedNight[], tag: Tag): TagSample {
+  const nights = listComparableNights(allNights, tag);
+  return { tag, nights, counts: countNights(nights.map(({ tagIds }) => tagIds.includes(tag.id))) };
 }
 
 /** Returns one pattern per tag that `nightTags` uses. `summaries` must be in date order. */
@@ -104,17 +114,17 @@ export function findPatterns(
   tags: readonly Tag[],
 ): TagPattern[] {
   const nights = listNights(summaries, nightTags);
-  const usedTags = tags
+  const samples = tags
     .filter(({ id }) => nightTags.some(({ tagIds }) => tagIds.includes(id)))
-    .map((tag) => ({ tag, ...countNights(listTagFlags(nights, tag)) }));
-  const testedTagCount = usedTags.filter((counts) => !findShortage(counts)).length;
+    .map((tag) => createTagSample(nights, tag));
+  const testedTagCount = samples.filter(({ counts }) => !findShortage(counts)).length;
   const errorRate = FAMILY_ERROR_RATE / (Math.max(testedTagCount, 1) * PATTERN_METRICS.length);
-  const estimators = PATTERN_METRICS.map((metric) =>
-    createMetricEstimator(metric, nights, errorRate),
-  );
 
-  return usedTags.map((usedTag) => {
-    const effects = estimators.flatMap((estimateEffect) => estimateEffect(usedTag.tag) ?? []);
-    return { ...usedTag, effects, status: findShortage(usedTag) ?? getEffectStatus(effects) };
+  return samples.map((sample) => {
+    const { tag, counts } = sample;
+    const effects = PATTERN_METRICS.flatMap(
+      (metric) => estimateMetricEffect(sample, metric, errorRate) ?? [],
+    );
+    return { tag, ...counts, effects, status: findShortage(counts) ?? getEffectStatus(effects) };
   });
 }

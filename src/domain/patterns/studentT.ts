@@ -2,9 +2,12 @@
 
 import { probit } from 'simple-statistics';
 
+/** With fewer, the expansion in `getCriticalT` underestimates the critical value. */
+export const MIN_DEGREES_OF_FREEDOM = 10;
+
 /**
  * The value that |t| exceeds with probability `errorRate`, by the Cornish-Fisher expansion of the
- * normal quantile. `degreesOfFreedom` must be at least 10.
+ * normal quantile.
  */
 export function getCriticalT(errorRate: number, degreesOfFreedom: number): number {
   const z = probit(1 - errorRate / 2);

@@ -8,7 +8,7 @@ import {
   type Night,
   type NightModel,
 } from './nightModel';
-import { getCriticalT } from './studentT';
+import { getCriticalT, MIN_DEGREES_OF_FREEDOM } from './studentT';
 
 /** Below this sum of squared residuals, drift and weekends explain nearly all of a tag's nights. */
 const MIN_TAG_VARIATION = 1.5;
@@ -17,8 +17,7 @@ const MAX_JOINT_AUTOCORRELATION = 0.9;
 /** `low` and `high` bound the confidence interval of `difference`. */
 export type TagEffect = { difference: number; low: number; high: number };
 
-/** `tagFlags` has one element per night. Null means that the tag's effect is not identifiable. */
-type EffectEstimator = (tagFlags: readonly boolean[], errorRate: number) => TagEffect | null;
+type Observation = Night & { value: number; isTagged: boolean };
 
 /** Bartlett's factor for two first-order autoregressive series. It never narrows an interval. */
 function getVarianceInflation(model: NightModel, tagSeries: number[], errors: number[]): number {
@@ -36,24 +35,24 @@ function getSlopeVariance(tagSeries: number[], errors: number[], degreesOfFreedo
   return Math.max(classicalSum, robustSum) / (degreesOfFreedom * tagVariation);
 }
 
-/** `nights` must be in date order. */
-export function createEffectEstimator(
-  nights: readonly (Night & { value: number })[],
-): EffectEstimator {
+/** `nights` must be in date order. Null means that the tag's effect is not identifiable. */
+export function estimateTagEffect(
+  nights: readonly Observation[],
+  errorRate: number,
+): TagEffect | null {
   const model = createNightModel(nights);
+  const tagSeries = model.getResiduals(nights.map(({ isTagged }) => Number(isTagged)));
+  if (getDotProduct(tagSeries, tagSeries) < MIN_TAG_VARIATION) return null;
+
   const valueSeries = model.getResiduals(nights.map(({ value }) => value));
+  const difference = getSlope(tagSeries, valueSeries);
+  const errors = removeProjection(tagSeries, valueSeries);
   const degreesOfFreedom = nights.length - model.parameterCount - 1;
+  if (degreesOfFreedom < MIN_DEGREES_OF_FREEDOM) return null;
 
-  return (tagFlags, errorRate) => {
-    const tagSeries = model.getResiduals(tagFlags.map(Number));
-    if (getDotProduct(tagSeries, tagSeries) < MIN_TAG_VARIATION) return null;
-
-    const difference = getSlope(tagSeries, valueSeries);
-    const errors = removeProjection(tagSeries, valueSeries);
-    const variance =
-      getSlopeVariance(tagSeries, errors, degreesOfFreedom) *
-      getVarianceInflation(model, tagSeries, errors);
-    const radius = getCriticalT(errorRate, degreesOfFreedom) * Math.sqrt(variance);
-    return { difference, low: difference - radius, high: difference + radius };
-  };
+  const variance =
+    getSlopeVariance(tagSeries, errors, degreesOfFreedom) *
+    getVarianceInflation(model, tagSeries, errors);
+  const radius = getCriticalT(errorRate, degreesOfFreedom) * Math.sqrt(variance);
+  return { difference, low: difference - radius, high: difference + radius };
 }

@@ -56,7 +56,7 @@ export const patterns = {
     fewUntaggedNights_other: 'It takes {{count}} more nights without this tag to compare with.',
     confounded:
       'This tag covers only weekends or one long stretch. A mix of nights with and without it would help.',
-    unclear: 'These differences could be chance. More tagged nights will narrow the ranges.',
+    unclear: 'These differences could be chance. More nights with and without this tag would help.',
   },
   metrics: { sleepScore: 'Sleep score', restingHr: 'Resting HR', hrv: 'HRV' },
   interval: '{{low}} to {{high}}',
@@ -65,7 +65,7 @@ export const patterns = {
   method: {
     title: 'How patterns are found',
     comparison:
-      'Each tagged night is compared with the nights within a week of it, allowing for weekends. A slow change in your fitness or the season doesn’t count.',
+      'Each tagged night is compared with the nights within a week of it, allowing for weekends. A slow change in your fitness or the season doesn’t count, nor do nights from before you started tagging.',
     evidence:
       'A pattern is clear only when its whole range is on one side of “no difference”. The ranges widen as you use more tags, so that chance rarely looks like a pattern.',
     limits:

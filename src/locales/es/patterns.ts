@@ -59,7 +59,7 @@ export const patterns: typeof english = {
     confounded:
       'Esta etiqueta solo abarca fines de semana o un periodo seguido. Ayudaría alternar noches con y sin ella.',
     unclear:
-      'Estas diferencias podrían ser casualidad. Con más noches etiquetadas, los rangos se estrechan.',
+      'Estas diferencias podrían ser casualidad. Ayudaría tener más noches con y sin esta etiqueta.',
   },
   metrics: { sleepScore: 'Puntuación de sueño', restingHr: 'Pulso en reposo', hrv: 'VFC' },
   interval: '{{low}} a {{high}}',
@@ -68,7 +68,7 @@ export const patterns: typeof english = {
   method: {
     title: 'Cómo se buscan los patrones',
     comparison:
-      'Cada noche etiquetada se compara con las de la semana anterior y la siguiente, teniendo en cuenta los fines de semana. Un cambio lento de forma física o de estación no cuenta.',
+      'Cada noche etiquetada se compara con las de la semana anterior y la siguiente, teniendo en cuenta los fines de semana. Un cambio lento de forma física o de estación no cuenta, ni tampoco las noches de antes de que empezaras a etiquetar.',
     evidence:
       'Un patrón solo es claro si todo su rango queda a un lado de «sin diferencia». Los rangos se amplían al usar más etiquetas, para que el azar rara vez parezca un patrón.',
     limits:

@@ -6,7 +6,7 @@ export const patterns: typeof english = {
     alcohol: '饮酒',
     lateCaffeine: '晚间咖啡因',
     lateMeal: '夜宵',
-    lateWorkout: '晚间锻炼',
+    lateWorkout: '晚间运动',
     travel: '旅行',
     illness: '生病',
   },
@@ -54,7 +54,7 @@ export const patterns: typeof english = {
     fewUntaggedNights_one: '还需要 {{count}} 个没有此标签的夜晚才能比较。',
     fewUntaggedNights_other: '还需要 {{count}} 个没有此标签的夜晚才能比较。',
     confounded: '此标签只出现在周末或一段连续的日子里。有标签和无标签的夜晚交替出现会更有帮助。',
-    unclear: '这些差异可能只是偶然。标记的夜晚越多，范围就越窄。',
+    unclear: '这些差异可能只是偶然。有此标签和没有此标签的夜晚都多一些，会更容易判断。',
   },
   metrics: { sleepScore: '睡眠得分', restingHr: '静息心率', hrv: '心率变异性' },
   interval: '{{low}} 至 {{high}}',
@@ -63,7 +63,7 @@ export const patterns: typeof english = {
   method: {
     title: '如何发现规律',
     comparison:
-      '每个有标签的夜晚都会与前后一周内的夜晚比较，并考虑周末的影响。体能或季节的缓慢变化不会被算作规律。',
+      '每个有标签的夜晚都会与前后一周内的夜晚比较，并考虑周末的影响。体能或季节的缓慢变化不会被算作规律，开始使用标签之前的夜晚也不计入。',
     evidence:
       '只有整个范围都在“无差异”的一侧，才算规律明显。使用的标签越多，范围越宽，以免把偶然当成规律。',
     limits: '规律只说明哪些情况同时出现，不代表因果关系。经常一起使用的标签会呈现相同的规律。',

@@ -96,12 +96,43 @@ describe('a tag without an effect', () => {
   });
 });
 
+describe('nights from before a tag was in use', () => {
+  it('are not counted as untagged', () => {
+    const pattern = findPattern({ isTagged: (index) => index >= 60 && isEveryFourth(index) });
+
+    expect(pattern).toMatchObject({ taggedNightCount: 8, untaggedNightCount: 22 });
+  });
+
+  it('are not controls for a weekend habit that the wearer began to tag later', () => {
+    const pattern = findPattern({
+      isTagged: (index) => index >= 55 && isWeekend(index),
+      getRise: (index) => (isWeekend(index) ? 5 : 0),
+    });
+
+    expect(pattern).toMatchObject({ status: 'confounded', effects: [] });
+  });
+
+  it.each([
+    ['built-in', { id: 'travel', name: null }, 89],
+    ['custom', { id: 'sauna', name: 'Sauna' }, 9],
+  ])('end at the expected night for a %s tag that is used second', (_kind, tag, expectedCount) => {
+    const summaries = createSummaries(LAST_DATE, Array(90).fill({}));
+    const nightTags = [
+      { id: summaries[0].id, tagIds: ['alcohol'] },
+      { id: summaries[80].id, tagIds: [tag.id] },
+    ];
+
+    expect(findPatterns(summaries, nightTags, [tag])[0].untaggedNightCount).toBe(expectedCount);
+  });
+});
+
 describe('insufficient evidence', () => {
   it.each([
     ['fewTaggedNights', (index) => index % 18 === 0],
     ['fewUntaggedNights', (index) => index % 7 !== 0],
+    ['fewUntaggedNights', (index) => index >= 45],
     ['confounded', isWeekend],
-    ['confounded', (index) => index >= 45],
+    ['confounded', (index) => index < 45],
   ])('reports %s without an estimate', (status, isTagged) => {
     const pattern = findPattern({ isTagged, getRise: (index) => (isTagged(index) ? 20 : 0) });
 
