@@ -62,7 +62,6 @@ test('cycle and health store without consent', async ({ page }) => {
   await captureScreen(page, 'cycle-outdated');
   await pressControl(page, 'Import from health store');
   await captureScreen(page, 'cycle-import-no-records');
-  await pressControl(page, 'Not now');
 
   await openScreen(page, 'HealthStoreSync');
   await captureScreen(page, 'health-store-without-storage');

@@ -16,7 +16,7 @@ export const cycleEntryCollection: Collection<CycleEntry> = {
 };
 
 /** The dates whose imported entry the wearer removed, which the next import must not restore. */
-const removedImportsValue: ValueDefinition<LocalDate[]> = {
+export const removedImportsValue: ValueDefinition<LocalDate[]> = {
   name: 'cycleRemovedImports',
   schema: z.array(localDateSchema),
   requiresConsent: false,

@@ -1,6 +1,6 @@
 /** @file Groups logged days into periods. */
 
-import { pairs } from 'd3-array';
+import { pairs, sort } from 'd3-array';
 
 import { countDaysBetween, type DateRange } from '../time/localDate';
 import type { CycleEntry } from './cycleEntry';
@@ -11,25 +11,51 @@ const MAX_UNLOGGED_DAYS = 2;
 const PERIOD_WINDOW_DAYS = 8;
 /** Bleeding that starts sooner than this after a period's start does not start a cycle. */
 export const MIN_CYCLE_DAYS = 15;
+const MAX_SPOTTING_DAYS = 2;
 
-function listBleedingRanges(entries: readonly CycleEntry[]): DateRange[] {
-  const dates = entries.filter(({ flow }) => flow !== 'none').map(({ id }) => id);
-  const ranges: DateRange[] = [];
-  for (const date of dates.sort()) {
-    const range = ranges.at(-1);
-    if (range && countDaysBetween(range.to, date) <= MAX_UNLOGGED_DAYS + 1) range.to = date;
-    else ranges.push({ from: date, to: date });
+/** Consecutive bleeding days. `isLight` is true if each of them has a light flow. */
+type Episode = DateRange & { isLight: boolean };
+
+/** A light flow with the symptom `spotting` is not part of a period. */
+export function isBleedingDay({ flow, symptoms }: CycleEntry): boolean {
+  return flow === 'light' ? !symptoms.includes('spotting') : flow !== 'none';
+}
+
+function listEpisodes(entries: readonly CycleEntry[]): Episode[] {
+  const episodes: Episode[] = [];
+  for (const { id: date, flow } of sort(entries.filter(isBleedingDay), ({ id }) => id)) {
+    const episode = episodes.at(-1);
+    const isLight = flow === 'light';
+    if (episode && countDaysBetween(episode.to, date) <= MAX_UNLOGGED_DAYS + 1) {
+      episode.to = date;
+      episode.isLight &&= isLight;
+    } else {
+      episodes.push({ from: date, to: date, isLight });
+    }
   }
-  return ranges;
+  return episodes;
+}
+
+/** Whether `episode` is short and light, and would keep heavier bleeding from starting a cycle. */
+function isSpotting(episode: Episode, nextEpisode: Episode | undefined): boolean {
+  if (!episode.isLight || !nextEpisode || nextEpisode.isLight) return false;
+  return (
+    countDaysBetween(episode.from, episode.to) + 1 <= MAX_SPOTTING_DAYS &&
+    countDaysBetween(episode.from, nextEpisode.from) < MIN_CYCLE_DAYS
+  );
 }
 
 /** Oldest first. */
 export function listPeriods(entries: readonly CycleEntry[]): DateRange[] {
+  const episodes = listEpisodes(entries).filter(
+    (episode, index, allEpisodes) => !isSpotting(episode, allEpisodes[index + 1]),
+  );
   const periods: DateRange[] = [];
-  for (const range of listBleedingRanges(entries)) {
+  for (const { from, to } of episodes) {
     const period = periods.at(-1);
-    if (!period || countDaysBetween(period.from, range.from) >= MIN_CYCLE_DAYS) periods.push(range);
-    else if (countDaysBetween(period.from, range.from) < PERIOD_WINDOW_DAYS) period.to = range.to;
+    if (!period || countDaysBetween(period.from, from) >= MIN_CYCLE_DAYS)
+      periods.push({ from, to });
+    else if (countDaysBetween(period.from, from) < PERIOD_WINDOW_DAYS) period.to = to;
   }
   return periods;
 }

@@ -26,7 +26,7 @@ export type PartitionUnit = 'day' | 'month';
 
 type PlanInput = {
   unit: PartitionUnit;
-  cursor: ExportCursor | undefined;
+  cursor: ExportCursor;
   today: LocalDate;
   /** The partitions whose source records changed since the last export. */
   changedKeys: readonly string[];
@@ -40,12 +40,17 @@ export type ExportPlan = {
   nextCursor: ExportCursor;
 };
 
-function getEarlierDate(a: LocalDate, b: LocalDate = a): LocalDate {
+function getEarlierDate(a: LocalDate, b: LocalDate): LocalDate {
   return a < b ? a : b;
 }
 
 function getLaterDate(a: LocalDate, b: LocalDate): LocalDate {
   return a > b ? a : b;
+}
+
+export function createInitialCursor(today: LocalDate): ExportCursor {
+  const firstDate = addDays(today, -FIRST_EXPORT_DAY_COUNT);
+  return { firstDate, exportedDate: firstDate, auditDate: firstDate };
 }
 
 /**
@@ -58,14 +63,13 @@ export function planExport({ unit, cursor, today, changedKeys }: PlanInput): Exp
     unit === 'day' ? date : date.slice(0, 'YYYY-MM'.length);
 
   // A cursor is in the future after the phone's clock was set back.
-  const firstDate = getEarlierDate(addDays(today, -FIRST_EXPORT_DAY_COUNT), cursor?.firstDate);
-  const exportedDate = getEarlierDate(today, cursor?.exportedDate ?? firstDate);
+  const firstDate = getEarlierDate(addDays(today, -FIRST_EXPORT_DAY_COUNT), cursor.firstDate);
+  const exportedDate = getEarlierDate(today, cursor.exportedDate);
   const oldestDate =
     unit === 'day' ? getLaterDate(firstDate, addDays(today, -MAX_SAMPLE_AGE_DAYS)) : firstDate;
   const recentDate = getLaterDate(oldestDate, addDays(exportedDate, -RING_RETENTION_DAYS));
 
-  const canContinueAudit =
-    cursor !== undefined && cursor.auditDate >= oldestDate && cursor.auditDate < recentDate;
+  const canContinueAudit = cursor.auditDate >= oldestDate && cursor.auditDate < recentDate;
   const auditKey = getKey(canContinueAudit ? cursor.auditDate : recentDate);
   const auditStartDate = unit === 'day' ? auditKey : `${auditKey}-01`;
 

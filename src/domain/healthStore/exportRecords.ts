@@ -5,8 +5,8 @@ import { groups } from 'd3-array';
 import type { Sample } from '../samples/sample';
 import { listMainSleeps, type Sleep } from '../sleep/resolveSleeps';
 import type { DailySummary } from '../summary/dailySummary';
-import { MS_PER_HOUR } from '../time/units';
-import type { Workout } from '../workout/workout';
+import { MS_PER_HOUR, MS_PER_SECOND } from '../time/units';
+import { getActiveSec, type Workout } from '../workout/workout';
 import type { ExportType } from './dataTypes';
 import type { ExportRecord, Measurement } from './healthRecord';
 
@@ -90,16 +90,19 @@ export function createRestingHeartRateRecords(
   });
 }
 
-/** A workout's calories are omitted: they include resting energy, and HealthKit expects active energy. */
+/**
+ * Neither library writes pauses, so `end` moves earlier by the paused time, which keeps the duration
+ * and pace correct. Calories are omitted: they include resting energy, and HealthKit expects active energy.
+ */
 export function createWorkoutRecords(workouts: readonly Workout[], now: number): ExportRecord[] {
   return workouts
-    .filter(({ start, end }) => start < end && end <= now)
-    .map(({ id, type, start, end, distanceM }) => ({
+    .filter((workout) => getActiveSec(workout) > 0 && workout.end <= now)
+    .map((workout) => ({
       type: 'workouts',
-      clientId: createClientId('workouts', id),
-      start,
-      end,
-      workoutType: type,
-      distanceM,
+      clientId: createClientId('workouts', workout.id),
+      start: workout.start,
+      end: workout.start + getActiveSec(workout) * MS_PER_SECOND,
+      workoutType: workout.type,
+      distanceM: workout.distanceM,
     }));
 }

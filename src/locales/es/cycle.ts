@@ -9,17 +9,18 @@ export const cycle: typeof english = {
   },
   headline: {
     period: 'Día {{day}} del periodo',
-    upcoming_one: 'Próximo periodo en {{count}} día, más o menos',
+    upcoming_one: 'Próximo periodo en {{count}} día aprox.',
     upcoming_other: 'Próximo periodo en unos {{count}} días',
     due: 'Tu periodo puede llegar en estos días',
-    late_one: '{{count}} día más tarde de lo previsto',
-    late_other: '{{count}} días más tarde de lo previsto',
-    outdated: 'Sin periodos registrados desde el {{date}}',
+    late_one: '{{count}} día de retraso',
+    late_other: '{{count}} días de retraso',
+    outdated: 'Sin periodos recientes',
     range: 'Lo más probable: {{from}} – {{to}}',
     nextRange: 'Próximo previsto: {{from}} – {{to}}',
     lateMessage:
-      'Si ya empezó, toca ese día para registrarlo. Si te preocupa, consulta a un profesional de la salud.',
-    outdatedMessage: 'Registra tu último periodo para ver una nueva previsión.',
+      'Si ya empezó, toca ese día para registrarlo. Si te preocupa, consulta a tu médico.',
+    outdatedMessage:
+      'El último que registraste empezó el {{date}}. Añade uno más reciente para ver una previsión.',
   },
   stats: {
     cycleDay: 'Día del ciclo',

@@ -1,6 +1,6 @@
 /** @file Reads what the cycle screens show. */
 
-import { cycleEntryCollection } from '../../data/cycle/cycleRepository';
+import { cycleEntryCollection, removedImportsValue } from '../../data/cycle/cycleRepository';
 import type { LocalStore } from '../../data/store/localStore';
 import { getCurrentCycle, type CurrentCycle } from '../../domain/cycle/currentCycle';
 import type { CycleEntry } from '../../domain/cycle/cycleEntry';
@@ -16,8 +16,11 @@ import type { LocalDate } from '../../domain/time/localDate';
 /** Covers the cycles of a prediction even for a wearer who logs every day. */
 const ENTRIES_PER_PAGE = 500;
 
+export const CYCLE_OVERVIEW_SOURCES = [cycleEntryCollection, removedImportsValue];
+
 export type CycleOverview = {
-  hasEntries: boolean;
+  /** Also true while only the dates of removed imports are stored. */
+  hasStoredData: boolean;
   current: CurrentCycle | null;
   /** Newest first. */
   completedCycles: CompletedCycle[];
@@ -40,8 +43,9 @@ export async function loadCycleOverview(
   // The limit can cut off the first days of the oldest period.
   const periods = listPeriods(pastEntries).slice(hasOlderEntries ? 1 : 0);
   const completedCycles = listCompletedCycles(periods);
+  const removedImports = await store.getValue(removedImportsValue).read();
   return {
-    hasEntries: entries.length > 0,
+    hasStoredData: entries.length > 0 || removedImports !== null,
     current: getCurrentCycle(periods, today),
     completedCycles,
     statistics: getCycleStatistics(completedCycles),

@@ -3,7 +3,11 @@
 import { exportCursorsValue, getLedgerCollection } from '../../data/collections/healthStore';
 import type { ExportType } from '../../domain/healthStore/dataTypes';
 import { diffPartition, type PartitionDiff } from '../../domain/healthStore/exportLedger';
-import { planExport } from '../../domain/healthStore/exportPlan';
+import {
+  createInitialCursor,
+  planExport,
+  type ExportCursor,
+} from '../../domain/healthStore/exportPlan';
 import type { ExportRecord } from '../../domain/healthStore/healthRecord';
 import { getUtcDate, getUtcMidnight, type LocalDate } from '../../domain/time/localDate';
 import { isHealthStoreError } from '../../platform/HealthStore';
@@ -107,17 +111,30 @@ async function exportPartitions(
   for (const update of updates) await writeChangedRecords(job, update);
 }
 
+async function saveCursor(
+  { store, type, assertActive }: ExportJob,
+  cursor: ExportCursor,
+): Promise<void> {
+  await assertActive();
+  await store.getValue(exportCursorsValue).update((stored) => ({ ...stored, [type]: cursor }));
+}
+
+/** A new cursor is saved at once, so that a retry of the first export starts on the same date. */
+async function loadOrCreateCursor(job: ExportJob, today: LocalDate): Promise<ExportCursor> {
+  const storedCursor = (await job.store.getValue(exportCursorsValue).read())?.[job.type];
+  if (storedCursor) return storedCursor;
+  const cursor = createInitialCursor(today);
+  await saveCursor(job, cursor);
+  return cursor;
+}
+
 export async function exportType(job: ExportJob): Promise<void> {
-  const { platform, store, type, changedKeys, isFullRun } = job;
+  const { platform, type, changedKeys, isFullRun } = job;
   if (!isFullRun && changedKeys.length === 0) return;
   const { unit } = EXPORT_SOURCES[type];
-  const cursors = store.getValue(exportCursorsValue);
-  const { partitionKeys, oldestKey, nextCursor } = planExport({
-    unit,
-    cursor: (await cursors.read())?.[type],
-    today: getUtcDate(platform.clock.getNow()),
-    changedKeys,
-  });
+  const today = getUtcDate(platform.clock.getNow());
+  const cursor = await loadOrCreateCursor(job, today);
+  const { partitionKeys, oldestKey, nextCursor } = planExport({ unit, cursor, today, changedKeys });
 
   // Days are independent of each other, but a sleep can absorb one of the adjacent month.
   if (!isFullRun && unit === 'day') {
@@ -126,7 +143,6 @@ export async function exportType(job: ExportJob): Promise<void> {
   }
 
   await exportPartitions(job, partitionKeys, nextCursor.firstDate);
-  await job.assertActive();
-  await cursors.update((stored) => ({ ...stored, [type]: nextCursor }));
+  await saveCursor(job, nextCursor);
   await pruneLedgers(job, oldestKey);
 }

@@ -7,6 +7,7 @@ import { XStack } from 'tamagui';
 
 import { colors, radii } from '../../../config/tokens';
 import { cycleEntryCollection } from '../../../data/cycle/cycleRepository';
+import { isBleedingDay } from '../../../domain/cycle/periods';
 import type { DateRange, LocalDate } from '../../../domain/time/localDate';
 import { loadMonthEntries } from '../../../services/cycle/cycleReader';
 import type { DayMark } from '../../components/calendar/CalendarDay';
@@ -38,7 +39,7 @@ export function CycleCalendar({ predictedRange, onSelect }: Props): ReactElement
 
   function getMark(date: LocalDate): DayMark | undefined {
     const entry = query.data?.find(({ id }) => id === date);
-    if (entry) return entry.flow === 'none' ? marks.noFlow : marks.period;
+    if (entry) return isBleedingDay(entry) ? marks.period : marks.noFlow;
     const isPredicted = predictedRange && date >= predictedRange.from && date <= predictedRange.to;
     return isPredicted ? marks.predicted : undefined;
   }

@@ -21,8 +21,8 @@ export function CycleHeadline({ overview: { current, statistics } }: Props): Rea
   if (status === 'outdated') {
     return (
       <Headline
-        title={t('cycle.headline.outdated', { date: formatDate(startDate, 'full') })}
-        message={t('cycle.headline.outdatedMessage')}
+        title={t('cycle.headline.outdated')}
+        message={t('cycle.headline.outdatedMessage', { date: formatDate(startDate, 'full') })}
       />
     );
   }

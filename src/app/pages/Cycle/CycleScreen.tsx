@@ -44,7 +44,7 @@ export function CycleScreen(): ReactElement {
             <Text variant="secondary" textAlign="center" padding={8}>
               {t('cycle.note')}
             </Text>
-            {overview.hasEntries && <DeleteCycleDataButton />}
+            {overview.hasStoredData && <DeleteCycleDataButton />}
           </>
         )}
       </QueryContent>

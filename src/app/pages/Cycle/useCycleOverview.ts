@@ -2,8 +2,11 @@
 
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { cycleEntryCollection } from '../../../data/cycle/cycleRepository';
-import { loadCycleOverview, type CycleOverview } from '../../../services/cycle/cycleReader';
+import {
+  CYCLE_OVERVIEW_SOURCES,
+  loadCycleOverview,
+  type CycleOverview,
+} from '../../../services/cycle/cycleReader';
 import { useToday } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 
@@ -11,7 +14,7 @@ export function useCycleOverview(pageCount = 1): UseQueryResult<CycleOverview> {
   const today = useToday();
   return useStoreQuery({
     key: ['cycleOverview', today, pageCount],
-    sources: [cycleEntryCollection],
+    sources: CYCLE_OVERVIEW_SOURCES,
     load: ({ store }) => loadCycleOverview(store, today, pageCount),
   });
 }

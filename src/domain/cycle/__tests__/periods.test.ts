@@ -1,8 +1,8 @@
 import { createImportedEntries } from '../importedEntries';
 import { listPeriods } from '../periods';
 
-function createJanuaryEntries(days, flow = 'medium') {
-  return days.map((day) => ({ id: `2027-01-${String(day).padStart(2, '0')}`, flow }));
+function createJanuaryEntries(days, flow = 'medium', symptoms = []) {
+  return days.map((day) => ({ id: `2027-01-${String(day).padStart(2, '0')}`, flow, symptoms }));
 }
 
 describe('listPeriods', () => {
@@ -33,6 +33,36 @@ describe('listPeriods', () => {
 
   it('ignores entries without flow', () => {
     expect(listPeriods(createJanuaryEntries([1, 2], 'none'))).toEqual([]);
+  });
+});
+
+describe('spotting', () => {
+  const listStartDates = (...entryGroups) =>
+    listPeriods(entryGroups.flat()).map(({ from }) => from);
+
+  it.each([17, 23])('on day %i does not replace the start of the next period', (day) => {
+    expect(
+      listStartDates(createJanuaryEntries([1, 2, 29, 30]), createJanuaryEntries([day], 'light')),
+    ).toEqual(['2027-01-01', '2027-01-29']);
+  });
+
+  it('starts no cycle when it is logged as a symptom with a light flow', () => {
+    expect(
+      listStartDates(createJanuaryEntries([1]), createJanuaryEntries([17], 'light', ['spotting'])),
+    ).toEqual(['2027-01-01']);
+  });
+
+  it('is not assumed for a light day that no other bleeding follows', () => {
+    expect(listStartDates(createJanuaryEntries([1]), createJanuaryEntries([29], 'light'))).toEqual([
+      '2027-01-01',
+      '2027-01-29',
+    ]);
+  });
+
+  it('is not assumed for three light days', () => {
+    expect(
+      listStartDates(createJanuaryEntries([1, 2, 3], 'light'), createJanuaryEntries([13])),
+    ).toEqual(['2027-01-01']);
   });
 });
 

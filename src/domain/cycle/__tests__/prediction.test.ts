@@ -43,8 +43,22 @@ describe('predictNextPeriod', () => {
     );
   });
 
+  it.each([[[56]], [[28, 56, 56]], [[28, 56, 365]], [[365, 56]]])(
+    'detects the unlogged periods in the short history %j',
+    (cycleLengths) => {
+      expect(predictNextPeriod(createPeriods(cycleLengths)).date).toBe('2027-01-29');
+    },
+  );
+
+  it.each([
+    [23, '2027-01-24'],
+    [35, '2027-02-05'],
+  ])('repeats three cycles of exactly %i days', (lengthDays, expectedDate) => {
+    expect(predictNextPeriod(createPeriods(Array(3).fill(lengthDays))).date).toBe(expectedDate);
+  });
+
   it('keeps cycles that are consistently long', () => {
-    expect(predictNextPeriod(createPeriods([56, 56, 56, 56, 56, 56])).date).toBe('2027-02-22');
+    expect(predictNextPeriod(createPeriods([56, 56, 56, 56, 56, 56])).date).toBe('2027-02-26');
   });
 
   it('ignores a year without entries', () => {

@@ -20,7 +20,7 @@ import {
   type ExportType,
   type HealthDataType,
 } from '../../../domain/healthStore/dataTypes';
-import type { PeriodRecord } from '../../../domain/healthStore/healthRecord';
+import type { ExportRecord, PeriodRecord } from '../../../domain/healthStore/healthRecord';
 import { getPeriodDates } from '../../../domain/healthStore/periodDates';
 import type { TimeRange } from '../../../domain/time/timeZone';
 import { HealthStoreError, type HealthStore, type HealthStoreErrorCode } from '../../HealthStore';
@@ -93,6 +93,13 @@ async function runWithPermission<Result>(
   throw new HealthStoreError('permission', `type=${type} is not authorized`);
 }
 
+/** HealthKit raises an exception for an inverted range, and the library does not catch it. */
+function assertValidRanges(record: ExportRecord): void {
+  const ranges: TimeRange[] = record.type === 'sleep' ? record.stages : [record];
+  if (ranges.every(({ start, end }) => start <= end)) return;
+  throw new HealthStoreError('invalid-record', `end precedes start in type=${record.type}`);
+}
+
 async function deleteSamples(type: ExportType, clientId: string): Promise<void> {
   try {
     const metadata = { withMetadataKey: CLIENT_ID_KEY, value: clientId };
@@ -121,6 +128,7 @@ export const healthKitStore: HealthStore = {
 
   async writeRecords(records, version) {
     for (const record of records) {
+      assertValidRanges(record);
       await runWithPermission(record.type, async () => {
         // A revised sleep can lack stages that were saved before. An hour only gains heart rates.
         if (record.type === 'sleep') await deleteSamples(record.type, record.clientId);
@@ -150,10 +158,11 @@ export const healthKitStore: HealthStore = {
         ascending: true,
         limit: NO_QUERY_LIMIT,
       });
-      return samples.map(({ startDate, endDate, value }) => ({
-        ...getPeriodDates({ start: startDate.getTime(), end: endDate.getTime() }, timeZone),
-        flow: FLOWS[value] ?? 'unspecified',
-      }));
+      return samples.map(({ startDate, endDate, value, metadata }) => {
+        const sampleRange = { start: startDate.getTime(), end: endDate.getTime() };
+        const dates = getPeriodDates(sampleRange, metadata.HKTimeZone ?? timeZone);
+        return { ...dates, flow: FLOWS[value] ?? 'unspecified' };
+      });
     }),
 
   async openSettings() {

@@ -129,6 +129,14 @@ describe('deleteAllData', () => {
   });
 });
 
+it('reports stored data while only the dates of removed imports remain', async () => {
+  await phone.cycle.importPeriods();
+
+  for (const date of listDates(STORE_PERIOD)) await phone.cycle.removeEntry(date);
+
+  expect((await loadCycleOverview(phone.store, '2027-01-08')).hasStoredData).toBe(true);
+});
+
 it('omits the period that the page limit cuts off', async () => {
   const entries = listDates(getTrailingRange('2027-01-08', 502)).map((id, index) => ({
     id,

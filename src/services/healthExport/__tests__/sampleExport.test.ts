@@ -171,6 +171,20 @@ describe('with steps on', () => {
     expect(listValues()).toEqual([100]);
   });
 
+  it('keeps the first date of a first export that failed', async () => {
+    await phone.syncRing({
+      samples: createSampleSeries('distance', '2026-12-09T12:00Z', 60, [30]),
+    });
+    phone.systemStore.state.isBusy = true;
+    await phone.enableTypes('distance');
+
+    await phone.clock.advance(MS_PER_DAY);
+    phone.systemStore.state.isBusy = false;
+    await phone.returnToForeground();
+
+    expect(listValues('distance')).toEqual([30]);
+  });
+
   it('turns the type off after a permission error', async () => {
     phone.systemStore.state.grantedTypes = [];
 

@@ -115,6 +115,15 @@ describe('a workout', () => {
     expect(listRanges('workouts')).toEqual(['07:00-07:30']);
   });
 
+  it('is exported without its paused time', async () => {
+    const workout = { ...detail.workout, pausedSec: 600 };
+
+    await createWorkoutRepository(phone.store).save({ ...detail, workout });
+    await phone.waitUntilIdle();
+
+    expect(listRanges('workouts')).toEqual(['07:00-07:20']);
+  });
+
   it('is deleted from the store', async () => {
     await removeWorkout();
     await phone.waitUntilIdle();

@@ -87,6 +87,7 @@ export function createHealthKitDriver() {
       identifier,
       startDate: new Date(time),
       endDate: new Date(time),
+      metadata: {},
       ...fields,
     });
   return {

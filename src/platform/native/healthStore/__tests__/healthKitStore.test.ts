@@ -53,6 +53,14 @@ it('maps the sleep stages', async () => {
   expect(state.samples.map(({ value }) => value)).toEqual([2, 3, 4, 5]);
 });
 
+it('rejects a sleep with a stage that ends before it starts', async () => {
+  const sleep = { ...createSleep(0, ['deep']), stages: [{ stage: 'deep', start: 1000, end: 0 }] };
+
+  await expect(writePermitted(createHealthKitDriver().store, [sleep])).rejects.toMatchObject({
+    code: 'invalid-record',
+  });
+});
+
 it('maps the workout types', async () => {
   const { store, state } = createHealthKitDriver();
 
@@ -92,6 +100,14 @@ it("dates a sample of several days by the phone's zone", async () => {
   expect(await readPeriods(store, 'Asia/Tokyo')).toEqual([
     { from: '2027-01-01', to: '2027-01-04', flow: 'medium' },
   ]);
+});
+
+it('dates a sample by its own zone after travel', async () => {
+  const { store, addSample } = createHealthKitDriver();
+  const metadata = { HKTimeZone: 'Europe/Madrid' };
+  addSample(FLOW_IDENTIFIER, '2027-01-01T00:00+01:00', { value: 3, metadata });
+
+  expect(await readPeriods(store, 'America/New_York')).toMatchObject([{ from: '2027-01-01' }]);
 });
 
 it('finds no records after a denied read', async () => {
