@@ -54,9 +54,17 @@ module.exports = {
     forbidImport(
       'cycle-data-stays-on-device',
       {
-        path: '^(functions/|src/data/(account|collections|firebase)/|src/services/(accountSync|dataExport|healthExport|insight|reminders|reports)/)',
+        path: '^(functions/|src/data/(account|collections|firebase)/|src/services/(accountSync|alerts|battery|dataExport|healthExport|healthStore|insight|medications|reminders|reports)/)',
       },
       { path: '^src/(data|services)/cycle/', reachable: true },
+    ),
+    forbidImport(
+      'cycle-imports-only-from-cycle',
+      {
+        path: '^(src|functions)/',
+        pathNot: [TESTS, '/[cC]ycle/', '^src/services/createUserServices\\.ts$'],
+      },
+      { path: '^src/(domain|data|services)/cycle/' },
     ),
   ],
   options: {

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 
 import en from '../../src/locales/native/en.json';
 import es from '../../src/locales/native/es.json';
@@ -76,6 +77,18 @@ describe('Android manifest', () => {
       'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
       'android:fullBackupContent': '@xml/secure_store_backup_rules',
     });
+  });
+
+  // A section without an include element covers every domain, including AsyncStorage's database.
+  it.each([
+    ['secure_store_backup_rules', 'full-backup-content'],
+    ['secure_store_data_extraction_rules', 'cloud-backup'],
+    ['secure_store_data_extraction_rules', 'device-transfer'],
+  ])('includes only shared preferences in %s, section %s', (fileName, sectionName) => {
+    const path = `node_modules/expo-secure-store/android/src/main/res/xml/${fileName}.xml`;
+    const [, section] = readFileSync(path, 'utf8').split(`${sectionName}>`);
+
+    expect(section.match(/<include domain="\w+"/g)).toEqual(['<include domain="sharedpref"']);
   });
 
   it('does not enable cleartext traffic', () => {
