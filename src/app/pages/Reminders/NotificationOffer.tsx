@@ -9,16 +9,12 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useUserServices } from '../../context/ServicesContext';
-import { useRingState } from '../Ring/useRing';
-import { useReminderState, useRequestNotifications } from './useReminders';
+import { useRequestNotifications } from './useReminders';
 
-export function NotificationOffer(): ReactElement | null {
+export function NotificationOffer(): ReactElement {
   const { t } = useTranslation();
-  const hasSynced = useRingState(({ lastSyncAt }) => lastSyncAt !== null);
-  const isAnswered = useReminderState(({ choice }) => choice !== null);
   const requestNotifications = useRequestNotifications();
   const decline = useMutation({ mutationFn: useUserServices().reminders.declineOffer });
-  if (!hasSynced || isAnswered) return null;
 
   return (
     <Card style={{ gap: 4, paddingTop: 6 }}>
