@@ -1,7 +1,7 @@
 /** @file A time picker for the browser and tests, where datetimepicker renders nothing. */
 
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 
 import { Pill } from '../src/app/components/Pill';
 import { MINUTES_PER_DAY } from '../src/domain/time/units';

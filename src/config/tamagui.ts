@@ -1,7 +1,7 @@
 /** @file Registers the design tokens and Inter with Tamagui. */
 
+import { createTamagui } from '@tamagui/core';
 import { createInterFont } from '@tamagui/font-inter';
-import { createTamagui } from 'tamagui';
 
 import { fontFaces } from './fonts';
 import { colors, radii, sizes } from './tokens';
@@ -24,7 +24,7 @@ export const designSystem = createTamagui({
 
 type DesignSystem = typeof designSystem;
 
-declare module 'tamagui' {
+declare module '@tamagui/core' {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Tamagui is typed by interface merging.
   interface TamaguiCustomConfig extends DesignSystem {}
 }

@@ -1,10 +1,10 @@
 /** @file Composes the providers that do not depend on the signed-in user. */
 
 import type { ReactElement, ReactNode } from 'react';
+import { TamaguiProvider } from '@tamagui/core';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { TamaguiProvider } from 'tamagui';
 
 import { ServicesContext } from '../app/context/ServicesContext';
 import { designSystem } from '../config/tamagui';

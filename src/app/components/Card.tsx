@@ -2,8 +2,8 @@
 
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { XStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
-import { XStack } from 'tamagui';
 
 import { colors, radii, sizes } from '../../config/tokens';
 import { Icon, type IconName } from './Icon';

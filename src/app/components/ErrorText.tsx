@@ -2,7 +2,7 @@
 
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 
 import { colors } from '../../config/tokens';
 import { Icon } from './Icon';

@@ -1,7 +1,7 @@
 /** @file The headings inside a screen. */
 
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
+import { YStack } from '@tamagui/stacks';
 
 import { colors } from '../../config/tokens';
 import { Text } from './Text';

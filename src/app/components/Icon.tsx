@@ -2,7 +2,7 @@
 
 import type { ComponentProps, ReactElement } from 'react';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { YStack } from 'tamagui';
+import { YStack } from '@tamagui/stacks';
 
 import { applyOpacity, colors, radii } from '../../config/tokens';
 

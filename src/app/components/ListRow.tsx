@@ -1,7 +1,7 @@
 /** @file A row with an icon, text and an accessory, and the card that groups such rows. */
 
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { XStack, YStack } from '@tamagui/stacks';
 
 import { colors } from '../../config/tokens';
 import { Card } from './Card';

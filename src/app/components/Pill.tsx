@@ -1,7 +1,7 @@
 /** @file A compact rounded label or action, for headers and multiple choice. */
 
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 
 import { colors, radii } from '../../config/tokens';
 import { Icon, type IconName } from './Icon';

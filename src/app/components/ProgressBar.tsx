@@ -1,8 +1,8 @@
 /** @file A rounded horizontal bar. The text beside it states the value. */
 
 import type { ReactElement } from 'react';
+import { YStack } from '@tamagui/stacks';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { YStack } from 'tamagui';
 
 import { colors, radii } from '../../config/tokens';
 import { useAnimatedProgress } from './useAnimatedProgress';

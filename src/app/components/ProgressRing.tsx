@@ -1,9 +1,9 @@
 /** @file A circular progress arc around centred content. */
 
 import { useId, type ReactElement, type ReactNode } from 'react';
+import { YStack } from '@tamagui/stacks';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
-import { YStack } from 'tamagui';
 
 import { colors } from '../../config/tokens';
 import { useAnimatedProgress } from './useAnimatedProgress';

@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 
 import { Text, type TextVariant } from './Text';
 

@@ -1,7 +1,7 @@
 /** @file A single choice among a few short options. */
 
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { XStack, YStack } from '@tamagui/stacks';
 
 import { colors, radii } from '../../config/tokens';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 /** @file Text in one of the design system's type styles. */
 
 import type { ReactElement } from 'react';
-import { Text as TamaguiText, type TextProps } from 'tamagui';
+import { Text as TamaguiText, type TextProps } from '@tamagui/core';
 
 import { colors, typography } from '../../config/tokens';
 

@@ -2,6 +2,7 @@
 
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { XStack, YStack } from '@tamagui/stacks';
 import {
   useController,
   type Control,
@@ -9,7 +10,6 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { fontFaces } from '../../config/fonts';
 import { colors, radii, sizes, typography } from '../../config/tokens';

@@ -2,7 +2,7 @@
 
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { YStack } from 'tamagui';
+import { YStack } from '@tamagui/stacks';
 
 import { colors, radii, sizes } from '../../config/tokens';
 import { useServices } from '../context/ServicesContext';

@@ -2,10 +2,10 @@
 
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { XStack, YStack } from '@tamagui/stacks';
 import { sort } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { XStack, YStack } from 'tamagui';
 
 import { colors, radii } from '../../config/tokens';
 import { ALL_WEEKDAYS } from '../../domain/reminders/clockTime';

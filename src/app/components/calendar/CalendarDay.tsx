@@ -1,8 +1,8 @@
 /** @file One day of a `MonthCalendar`. Its options arrive by context, because the library memoizes days. */
 
 import { createContext, use, type ReactElement } from 'react';
+import { YStack } from '@tamagui/stacks';
 import type { DateData } from 'react-native-calendars';
-import { YStack } from 'tamagui';
 
 import { colors, radii } from '../../../config/tokens';
 import type { LocalDate } from '../../../domain/time/localDate';

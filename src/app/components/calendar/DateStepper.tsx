@@ -1,9 +1,9 @@
 /** @file Selects a date with previous and next arrows, or from a calendar sheet. */
 
 import { useState, type ReactElement } from 'react';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { XStack } from 'tamagui';
 
 import { colors, radii } from '../../../config/tokens';
 import { addDays, type LocalDate } from '../../../domain/time/localDate';

@@ -1,9 +1,9 @@
 /** @file A month grid on react-native-calendars, with the locale's names and first weekday. */
 
 import type { ReactElement } from 'react';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { Calendar } from 'react-native-calendars';
-import { XStack, YStack } from 'tamagui';
 
 import { addDays, getWeekday, type LocalDate } from '../../../domain/time/localDate';
 import { useServices } from '../../context/ServicesContext';

@@ -2,9 +2,10 @@
 
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { type TextProps } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { max } from 'd3-array';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { YStack, type TextProps } from 'tamagui';
 
 import { sizes, typography } from '../../../config/tokens';
 import { Text } from '../Text';

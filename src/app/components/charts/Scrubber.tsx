@@ -2,6 +2,7 @@
 
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { XStack, YStack } from '@tamagui/stacks';
 import {
   GestureDetector,
   useCompetingGestures,
@@ -9,7 +10,6 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { Circle, Line } from 'react-native-svg';
-import { XStack, YStack } from 'tamagui';
 
 import { colors, radii } from '../../../config/tokens';
 import { Text } from '../Text';

@@ -2,7 +2,8 @@
 
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList } from 'react-native';
-import { styled, YStack } from 'tamagui';
+import { styled } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 
 import { sizes } from '../../../config/tokens';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';

@@ -2,7 +2,7 @@
 
 import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
-import { YStack } from 'tamagui';
+import { YStack } from '@tamagui/stacks';
 
 import { sizes } from '../../../config/tokens';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';

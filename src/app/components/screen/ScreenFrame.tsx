@@ -8,9 +8,9 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { YStack } from '@tamagui/stacks';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YStack } from 'tamagui';
 
 import { colors, sizes } from '../../../config/tokens';
 import { BottomBarContext } from './BottomBarContext';

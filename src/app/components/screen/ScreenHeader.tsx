@@ -2,8 +2,8 @@
 
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { XStack, YStack } from 'tamagui';
 
 import { colors, radii, sizes, type SkyName } from '../../../config/tokens';
 import { Sky } from '../sky/Sky';

@@ -2,9 +2,9 @@
 
 import { useState, type ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { isOutdoorType, WORKOUT_TYPES } from '../../../domain/workout/workout';
 import { Button } from '../../components/Button';

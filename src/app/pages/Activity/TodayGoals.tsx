@@ -2,8 +2,8 @@
 
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { sizes } from '../../../config/tokens';
 import { Dial } from '../../components/Dial';

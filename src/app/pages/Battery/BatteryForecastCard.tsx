@@ -1,8 +1,8 @@
 /** @file The battery forecast and history on the ring screen. */
 
 import type { ReactElement } from 'react';
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { colors } from '../../../config/tokens';
 import type { BatteryForecast } from '../../../domain/battery/batteryForecast';

@@ -1,9 +1,9 @@
 /** @file Asks for consent after sign-in, unless the account already holds an answer. */
 
 import { useState, type ReactElement } from 'react';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { colors, sizes } from '../../../config/tokens';

@@ -2,8 +2,8 @@
 
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { colors, radii } from '../../../config/tokens';
 import { cycleEntryCollection } from '../../../data/cycle/cycleRepository';

@@ -1,9 +1,9 @@
 /** @file Edits the flow and symptoms of one date. */
 
 import { useState, type ReactElement } from 'react';
+import { XStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import {
   SELECTABLE_FLOWS,

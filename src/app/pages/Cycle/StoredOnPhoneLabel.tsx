@@ -1,8 +1,8 @@
 /** @file The header label that says where cycle data is kept. It is smaller than a `Pill`, to fit one line. */
 
 import type { ReactElement } from 'react';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { colors, radii } from '../../../config/tokens';
 import { Icon } from '../../components/Icon';

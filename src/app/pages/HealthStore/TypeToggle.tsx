@@ -1,9 +1,9 @@
 /** @file The toggle of one type of data, with the next step when its permission is missing. */
 
 import type { ReactElement } from 'react';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { colors, stageColors } from '../../../config/tokens';
 import { isExportType, type HealthDataType } from '../../../domain/healthStore/dataTypes';

@@ -2,8 +2,8 @@
 
 import { useState, type ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { sizes } from '../../../config/tokens';

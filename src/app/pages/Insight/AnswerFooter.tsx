@@ -1,8 +1,8 @@
 /** @file Names what wrote an answer and offers to report it. */
 
 import { useState, type ReactElement } from 'react';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { colors, sizes } from '../../../config/tokens';
 import type { ReportableAnswer } from '../../../domain/insight/insightReport';

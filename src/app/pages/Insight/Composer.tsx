@@ -2,9 +2,9 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+import { XStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { fontFaces } from '../../../config/fonts';
 import { colors, radii, sizes, typography } from '../../../config/tokens';

@@ -1,9 +1,9 @@
 /** @file Lists every fact from which the summary and the answers are written. */
 
 import type { ReactElement } from 'react';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { formatValue } from '../../../domain/insight/explainer/formatValue';
 import type { Insight } from '../../../domain/insight/insight';

@@ -1,8 +1,8 @@
 /** @file The first message: the summary of the night, and the way to the facts behind it. */
 
 import type { ReactElement } from 'react';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { colors } from '../../../config/tokens';
 import type { Insight } from '../../../domain/insight/insight';

@@ -2,8 +2,8 @@
 
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { colors, sizes } from '../../../config/tokens';
 import type { AdherenceReport } from '../../../services/medications/medicationReader';

@@ -1,8 +1,8 @@
 /** @file The Skip and Taken buttons of a dose. */
 
 import type { ReactElement } from 'react';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import type { DoseChoice } from '../../../domain/medications/dose';
 import { Button } from '../../components/Button';

@@ -1,8 +1,8 @@
 /** @file The warning or explanation that precedes a dose's buttons. */
 
 import type { ReactElement } from 'react';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { colors } from '../../../config/tokens';
 import type { Dose } from '../../../domain/medications/dose';

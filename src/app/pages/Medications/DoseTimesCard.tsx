@@ -1,9 +1,9 @@
 /** @file Edits the times of day of a medication. */
 
 import type { ReactElement } from 'react';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { colors, sizes } from '../../../config/tokens';
 import {

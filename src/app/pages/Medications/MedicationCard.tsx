@@ -2,8 +2,8 @@
 
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { colors } from '../../../config/tokens';
 import type { Medication } from '../../../domain/medications/medication';

@@ -1,8 +1,8 @@
 /** @file Names the longest gaps of a chart. The scrubber names every gap. */
 
 import type { ReactElement } from 'react';
+import { XStack, YStack } from '@tamagui/stacks';
 import { sort } from 'd3-array';
-import { XStack, YStack } from 'tamagui';
 
 import { colors } from '../../../config/tokens';
 import type { ChartGap } from '../../components/charts/chartGeometry';

@@ -1,8 +1,8 @@
 /** @file The controls that open a metric's "How this is measured" sheet. */
 
 import { useState, type ReactElement } from 'react';
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { colors } from '../../../config/tokens';
 import { IconButton } from '../../components/Button';

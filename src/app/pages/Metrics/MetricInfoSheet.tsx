@@ -1,8 +1,8 @@
 /** @file The "How this is measured" sheet of a metric. */
 
 import type { ReactElement } from 'react';
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { colors } from '../../../config/tokens';
 import { Card } from '../../components/Card';

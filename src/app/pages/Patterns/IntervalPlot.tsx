@@ -1,8 +1,9 @@
 /** @file Draws a difference and its interval against a zero line, and the legend of such plots. */
 
 import type { ReactElement } from 'react';
+import { styled } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { styled, XStack, YStack } from 'tamagui';
 
 import { applyOpacity, colors, radii } from '../../../config/tokens';
 import type { TagEffect } from '../../../domain/patterns/tagEffect';

@@ -1,9 +1,9 @@
 /** @file One card per tag: its verdict, what would help, and its differences. */
 
 import type { ReactElement } from 'react';
+import { YStack } from '@tamagui/stacks';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { colors } from '../../../config/tokens';
 import {

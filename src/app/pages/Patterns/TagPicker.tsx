@@ -1,9 +1,9 @@
 /** @file One checkbox per tag. A press saves at once. */
 
 import type { ReactElement } from 'react';
+import { XStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { isCustomTag, MAX_CUSTOM_TAG_COUNT } from '../../../domain/tags/tag';
 import type { LocalDate } from '../../../domain/time/localDate';

@@ -1,9 +1,9 @@
 /** @file "What left this phone": the latest uploads, grouped by the minute of each. */
 
 import type { ReactElement } from 'react';
+import { XStack } from '@tamagui/stacks';
 import { groups } from 'd3-array';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { colors } from '../../../config/tokens';
 import { uploadLogValue, type UploadLogEntry } from '../../../data/account/uploadLog';

@@ -1,9 +1,9 @@
 /** @file The body and daily goal sections of the profile form. */
 
 import type { ReactElement } from 'react';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { colors } from '../../../config/tokens';
 import { profileSchema, type UnitSystem } from '../../../domain/account/profile';

@@ -1,9 +1,9 @@
 /** @file The one-time offer of notifications on Today, after the first sync. */
 
 import type { ReactElement } from 'react';
+import { XStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';

@@ -1,10 +1,10 @@
 /** @file One card for each reminder. Its switch applies at once; its fields belong to the form. */
 
 import type { ReactElement, ReactNode } from 'react';
+import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { colors, sizes } from '../../../config/tokens';
 import { INACTIVE_STEP_LIMIT } from '../../../domain/alerts/moveReminder';

@@ -2,7 +2,7 @@
 
 import type { ReactElement, ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import { XStack, YStack } from 'tamagui';
+import { XStack, YStack } from '@tamagui/stacks';
 
 import { colors } from '../../../config/tokens';
 import { isFavorableSignal, type BodySignal } from '../../../domain/bodySignals/bodySignals';

@@ -2,8 +2,8 @@
 
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
-import { XStack, YStack } from 'tamagui';
 
 import { colors } from '../../../config/tokens';
 import { dismissTodayCard, type TodayCard } from '../../../services/reports/todayCard';

@@ -3,8 +3,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { colors } from '../../../config/tokens';
 import { MS_PER_HOUR } from '../../../domain/time/units';

@@ -2,8 +2,8 @@
 
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { colors, stageColors } from '../../../config/tokens';
 import type { ScoredSleep } from '../../../domain/sleep/resolveSleeps';

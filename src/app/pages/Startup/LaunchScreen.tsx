@@ -2,8 +2,8 @@
 
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { colors } from '../../../config/tokens';
 

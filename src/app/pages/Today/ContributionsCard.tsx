@@ -3,8 +3,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import {
   MAX_RECOVERY_SCORE,

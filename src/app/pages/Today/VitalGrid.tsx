@@ -2,7 +2,8 @@
 
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { styled, XStack, YStack } from 'tamagui';
+import { styled } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 
 import { sizes } from '../../../config/tokens';
 import { VITAL_METRICS, type Vital } from '../../../services/today/readiness';

@@ -2,9 +2,9 @@
 
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { colors } from '../../../config/tokens';
 import { getRangePosition } from '../../../domain/baseline/baseline';

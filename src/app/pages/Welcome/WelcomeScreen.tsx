@@ -2,9 +2,9 @@
 
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { colors } from '../../../config/tokens';

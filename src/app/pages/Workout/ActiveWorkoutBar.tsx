@@ -3,9 +3,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YStack } from 'tamagui';
 
 import { colors, sizes } from '../../../config/tokens';
 import { Icon, IconBadge } from '../../components/Icon';

@@ -2,9 +2,9 @@
 
 import { useState, type ReactElement } from 'react';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { colors, sizes } from '../../../config/tokens';
 import { Button } from '../../components/Button';

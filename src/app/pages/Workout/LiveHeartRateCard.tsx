@@ -1,8 +1,8 @@
 /** @file The current heart rate with its zone, or the reason why there is none. */
 
 import type { ReactElement } from 'react';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { colors, radii, zoneColors } from '../../../config/tokens';
 import { getZoneIndex, ZONE_INDEXES, type ZoneIndex } from '../../../domain/workout/body';

@@ -2,9 +2,9 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { YStack } from '@tamagui/stacks';
 import { max } from 'd3-array';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { colors } from '../../../config/tokens';
 import { METERS_PER_DISTANCE_UNIT } from '../../../domain/units/conversion';

@@ -2,8 +2,8 @@
 
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { zoneColors } from '../../../config/tokens';
 import { getZoneMinBpm, ZONE_INDEXES, type ZoneIndex } from '../../../domain/workout/body';

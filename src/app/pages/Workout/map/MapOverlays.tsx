@@ -2,8 +2,8 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { colors, radii, sizes } from '../../../../config/tokens';
 import {

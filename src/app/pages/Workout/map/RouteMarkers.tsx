@@ -1,7 +1,7 @@
 /** @file The markers on a route: start, distances, and the finish or the current position. */
 
 import type { ReactElement } from 'react';
-import { YStack, type YStackProps } from 'tamagui';
+import { YStack, type YStackProps } from '@tamagui/stacks';
 
 import { applyOpacity, colors, radii } from '../../../../config/tokens';
 import { getScreenPoint, type Camera, type Size } from '../../../../domain/map/camera';

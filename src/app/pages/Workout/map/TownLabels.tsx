@@ -1,7 +1,7 @@
 /** @file The names of the towns in view or, without any, the direction of the nearest one. */
 
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { XStack, YStack } from '@tamagui/stacks';
 
 import { colors, radii } from '../../../../config/tokens';
 import type { MapTown } from '../../../../domain/map/basemapTile';
