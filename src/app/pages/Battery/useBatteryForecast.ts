@@ -8,7 +8,7 @@ import { getTimeLeft } from '../../../domain/battery/batteryOutlook';
 import { MS_PER_MINUTE } from '../../../domain/time/units';
 import { loadBatteryOverview, type BatteryOverview } from '../../../services/battery/batteryReader';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useNow } from '../../hooks/useNow';
+import { useIntervalIndex, useNow } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { useRingState } from '../Ring/useRing';
 
@@ -17,7 +17,7 @@ const REFRESH_INTERVAL_MS = 15 * MS_PER_MINUTE;
 
 export function useBatteryOverview(): UseQueryResult<BatteryOverview> {
   return useStoreQuery({
-    key: ['batteryOverview', useNow(REFRESH_INTERVAL_MS)],
+    key: ['batteryOverview', useIntervalIndex(REFRESH_INTERVAL_MS)],
     sources: [batteryLogValue],
     load: ({ ring, platform }) => loadBatteryOverview(ring, platform.clock),
   });
