@@ -78,7 +78,10 @@ test('offline, loading, a timeout and an oversized question', async ({ page }) =
   await page.evaluate(() => dawnring.controls.setOnline(true));
   await captureScreen(page, 'insight-loading');
 
-  await sendQuestion(page, 'My chest hurts');
+  await Promise.all([
+    page.waitForRequest((request) => request.postData()?.includes('My chest hurts') === true),
+    sendQuestion(page, 'My chest hurts'),
+  ]);
   await page.evaluate((delayMs) => dawnring.controls.clock.advance(delayMs), INSIGHT_TIMEOUT_MS);
   isStalled = false;
   await captureScreen(page, 'insight-timeout', waitForReply);

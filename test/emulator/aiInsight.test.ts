@@ -4,8 +4,10 @@ import { httpsCallable } from 'firebase/functions';
 
 import { FIREBASE_OPTIONS } from '../../dev/firebaseProject';
 import { handleInsightRequest } from '../../functions/src/insight/handleInsightRequest';
+import { readNightRecords } from '../../functions/src/insight/readNightRecords';
 import { sleepCorrectionCollection } from '../../src/data/collections/sleepCorrections';
 import { insightRequestSchema } from '../../src/domain/insight/insightRequest';
+import { listDates } from '../../src/domain/time/localDate';
 import { loadInsightChat } from '../../src/services/insight/insightChat';
 import { signUpPhone } from '../support/accountPhones';
 import { readUserDocument } from '../support/firestore';
@@ -111,12 +113,39 @@ describe('access', () => {
     ['an empty question', { question: '  ' }],
     ['an oversized question', { question: 'a'.repeat(501) }],
     ['a path as sleepSessionId', { sleepSessionId: 'a/b/c' }],
-    ['an unknown time zone', { timeZone: 'Mars/Olympus' }],
   ])('rejects %s', async (_name, overrides) => {
     expect(await callFunction(await signUpPhone(AI_CONSENT), overrides)).toEqual({
       code: 'functions/invalid-argument',
     });
   });
+});
+
+it.each([{ timeZone: 'GMT+01:00' }, { languageTag: 'en_US_POSIX' }])(
+  'answers a phone that reports %j, which Intl rejects',
+  async (overrides) => {
+    const phone = await signUpWearer();
+
+    const { text } = await callFunction(phone, { question: 'When did I wake up?', ...overrides });
+
+    expect(text).toContain('**03:00**');
+  },
+);
+
+it('reads only the night and the 14 days before it', async () => {
+  const phone = await signUpPhone(AI_CONSENT);
+  await phone.history.importRingHistory({
+    samples: [],
+    sleepRecords: listDates({ from: '2026-12-17', to: '2027-01-07' }).map((date) =>
+      createSleepRecord(`${date}T23:00+01:00`),
+    ),
+  });
+  await phone.accountSync.syncNow();
+
+  const { sleeps, summaries } = await readNightRecords(phone.user.id, '2027-01-04T22:00');
+
+  const expectedDates = listDates({ from: '2026-12-22', to: '2027-01-05' });
+  expect(sleeps.map(({ date }) => date)).toEqual(expectedDates);
+  expect(summaries.map(({ id }) => id)).toEqual(expectedDates);
 });
 
 describe('question limit', () => {

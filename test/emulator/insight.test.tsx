@@ -80,6 +80,27 @@ it('keeps the typed question after a timeout', async () => {
   expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('How was my REM?');
 });
 
+it('clears the typed question when its answer arrives after the timeout', async () => {
+  const app = await renderChat();
+  const question = 'How was my REM?';
+  const [requestId] = await sendQuestionUntilTimeout(app, question);
+
+  await act(() =>
+    app.userServices.insight.askQuestion({ sleepSessionId: NIGHT_ID, question, requestId }),
+  );
+
+  await screen.findByText(/^9 of 10 questions left/);
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('');
+});
+
+it('shows where to turn in an emergency although no question can be sent', async () => {
+  const { controls } = await renderChat();
+
+  await act(() => controls.setOnline(false));
+
+  expect(screen.getByText('In an emergency, call your local emergency number')).toBeOnTheScreen();
+});
+
 it('repeats the request id on "Try again"', async () => {
   const requestIds = await sendQuestionUntilTimeout(await renderChat(), 'How was my REM?');
 

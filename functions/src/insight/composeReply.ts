@@ -6,14 +6,11 @@ import { classifyQuestion } from '../../../src/domain/insight/classifier/classif
 import { writeAnswer } from '../../../src/domain/insight/explainer/writeAnswer';
 import { writeSummary } from '../../../src/domain/insight/explainer/writeSummary';
 import { listAnswers, type AnswerMessage, type Insight } from '../../../src/domain/insight/insight';
-import type { Topic } from '../../../src/domain/insight/topic';
+import { SAFETY_TOPICS } from '../../../src/domain/insight/topic';
 import { requestCompletion, type ChatMessage } from './model/modelClient';
 import type { ModelSettings } from './model/modelSettings';
 import { createSystemPrompt, listFactLines, SUMMARY_REQUEST } from './model/prompt';
 import { findAnswerDefect } from './model/validateAnswer';
-
-/** A model never receives a question of these topics, not even as history. */
-const SAFETY_TOPICS: readonly Topic[] = ['emergency', 'medical'];
 
 export type Reply = Pick<AnswerMessage, 'text' | 'source'>;
 export type ReplyInput = Pick<Insight, 'context' | 'format'>;

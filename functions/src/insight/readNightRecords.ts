@@ -1,6 +1,11 @@
-/** @file Reads one night and its baseline period from the caller's account. */
+/** @file Reads what the consent covers: one night and the 14 days before it. */
 
-import { FieldPath, getFirestore, type Query } from 'firebase-admin/firestore';
+import {
+  FieldPath,
+  getFirestore,
+  type DocumentReference,
+  type Query,
+} from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 import type { z } from 'zod';
 
@@ -8,12 +13,15 @@ import {
   getContextDates,
   type NightRecords,
 } from '../../../src/domain/insight/buildInsightContext';
-import { isScoredSleep, resolveSleeps } from '../../../src/domain/sleep/resolveSleeps';
+import {
+  isScoredSleep,
+  resolveSleeps,
+  type ScoredSleep,
+  type Sleep,
+} from '../../../src/domain/sleep/resolveSleeps';
 import { sleepCorrectionSchema } from '../../../src/domain/sleep/sleepCorrection';
-import { sleepSessionSchema } from '../../../src/domain/sleep/sleepSession';
-import { getSleepIdRange } from '../../../src/domain/sleep/sleepSessionId';
+import { sleepSessionSchema, type SleepSession } from '../../../src/domain/sleep/sleepSession';
 import { dailySummarySchema } from '../../../src/domain/summary/dailySummary';
-import { addDays, type DateRange } from '../../../src/domain/time/localDate';
 
 /** The consent covers sleep and overnight vitals, so the daytime fields are not even read. */
 const overnightSummarySchema = dailySummarySchema.omit({
@@ -26,20 +34,34 @@ const UNREAD_SUMMARY_FIELDS = { steps: null, distanceM: null, activeKcal: null, 
 
 /** Reads only the fields of `schema`. Like the phone, it skips tombstones and invalid records. */
 async function listRecords<Schema extends z.ZodObject>(
-  collection: Query,
+  query: Query,
   schema: Schema,
-  idDates: DateRange,
 ): Promise<z.output<Schema>[]> {
-  const { docs } = await collection
-    .orderBy(FieldPath.documentId())
-    .startAt(idDates.from)
-    .endBefore(addDays(idDates.to, 1))
-    .select(...Object.keys(schema.shape))
-    .get();
+  const { docs } = await query.select(...Object.keys(schema.shape)).get();
   return docs.flatMap((document) => {
     const result = schema.safeParse(document.data());
     return result.success ? [result.data] : [];
   });
+}
+
+/** `sessions` must not be empty. */
+async function readCorrectedSleeps(
+  user: DocumentReference,
+  sessions: readonly SleepSession[],
+): Promise<Sleep[]> {
+  const query = user
+    .collection('sleepCorrections')
+    .where('recordedStart', '>=', Math.min(...sessions.map(({ start }) => start)))
+    .where('recordedStart', '<', Math.max(...sessions.map(({ end }) => end)));
+  return resolveSleeps(sessions, await listRecords(query, sleepCorrectionSchema));
+}
+
+function requireNight(sleeps: readonly Sleep[], sleepSessionId: string): ScoredSleep {
+  const night = sleeps.filter(isScoredSleep).find(({ id }) => id === sleepSessionId);
+  if (!night) {
+    throw new HttpsError('not-found', `sleepSessionId=${sleepSessionId} is a nap or was deleted`);
+  }
+  return night;
 }
 
 export async function readNightRecords(
@@ -53,23 +75,23 @@ export async function readNightRecords(
     throw new HttpsError('not-found', `sleepSessionId=${sleepSessionId} is not in the account`);
   }
 
-  // A correction can move the wake date by a day.
-  const dates = {
-    from: getContextDates(addDays(session.date, -1)).from,
-    to: addDays(session.date, 1),
-  };
-  const [sessions, corrections, summaries] = await Promise.all([
-    listRecords(user.collection('sleepSessions'), sleepSessionSchema, getSleepIdRange(dates)),
-    listRecords(user.collection('sleepCorrections'), sleepCorrectionSchema, getSleepIdRange(dates)),
-    listRecords(user.collection('dailySummaries'), overnightSummarySchema, dates),
+  // A correction can move the wake date, and with it the dates that the consent covers.
+  const { date } = requireNight(await readCorrectedSleeps(user, [session]), sleepSessionId);
+  const { from, to } = getContextDates(date);
+  const [sessions, summaries] = await Promise.all([
+    listRecords(
+      user.collection('sleepSessions').orderBy('date').startAt(from).endAt(to),
+      sleepSessionSchema,
+    ),
+    listRecords(
+      user.collection('dailySummaries').orderBy(FieldPath.documentId()).startAt(from).endAt(to),
+      overnightSummarySchema,
+    ),
   ]);
-  const sleeps = resolveSleeps(sessions, corrections);
-  const night = sleeps.filter(isScoredSleep).find(({ id }) => id === sleepSessionId);
-  if (!night) {
-    throw new HttpsError('not-found', `sleepSessionId=${sleepSessionId} is a nap or was deleted`);
-  }
+  const otherSessions = sessions.filter(({ id }) => id !== sleepSessionId);
+  const sleeps = await readCorrectedSleeps(user, [...otherSessions, session]);
   return {
-    night,
+    night: requireNight(sleeps, sleepSessionId),
     sleeps,
     summaries: summaries.map((summary) => ({ ...summary, ...UNREAD_SUMMARY_FIELDS })),
   };

@@ -27,3 +27,6 @@ export const TOPICS = [
 
 export type Subject = (typeof SUBJECTS)[number];
 export type Topic = (typeof TOPICS)[number];
+
+/** These get fixed answers. A model never receives their questions, not even as history. */
+export const SAFETY_TOPICS: readonly Topic[] = ['emergency', 'medical'];

@@ -21,6 +21,7 @@ export const insight = {
   questionsLeft: '{{remainingCount}} of {{maxCount}} questions left',
   disclaimer: 'Wellness only, not medical advice',
   emergency: {
+    footer: 'In an emergency, call your local emergency number',
     heading: 'Get help now',
     title: 'This could be an emergency',
     message: 'Call your local emergency number now. Don’t wait for an answer here.',
@@ -40,7 +41,7 @@ export const insight = {
     },
     limitReached: {
       title: 'No questions left for this night',
-      message: 'Each night has its own. In an emergency, call your local emergency number.',
+      message: 'You can still ask about your other nights.',
     },
     consentOff: {
       title: 'AI sleep insights are off',

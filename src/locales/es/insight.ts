@@ -23,6 +23,7 @@ export const insight: typeof english = {
   questionsLeft: 'Preguntas restantes: {{remainingCount}} de {{maxCount}}',
   disclaimer: 'Solo para tu bienestar, no es consejo médico',
   emergency: {
+    footer: 'Si es urgente, llama al número de emergencias',
     heading: 'Pide ayuda ahora',
     title: 'Podría ser una emergencia',
     message: 'Llama ahora al número de emergencias. No esperes una respuesta aquí.',
@@ -39,7 +40,7 @@ export const insight: typeof english = {
     },
     limitReached: {
       title: 'No quedan preguntas para esta noche',
-      message: 'Cada noche tiene las suyas. Si es urgente, llama al número de emergencias.',
+      message: 'Aún puedes preguntar por otras noches.',
     },
     consentOff: {
       title: 'El análisis con IA está desactivado',

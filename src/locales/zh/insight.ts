@@ -23,6 +23,7 @@ export const insight: typeof english = {
   questionsLeft: '剩余提问 {{remainingCount}}/{{maxCount}}',
   disclaimer: '仅供健康参考，并非医疗建议',
   emergency: {
+    footer: '如遇紧急情况，请拨打当地急救电话',
     heading: '请立即求助',
     title: '这可能是紧急情况',
     message: '请立即拨打当地急救电话，不要在这里等待回答。',
@@ -33,7 +34,7 @@ export const insight: typeof english = {
     unknown: { title: '没有收到回答', message: '请检查网络。重试不会多占用提问次数。' },
     limitReached: {
       title: '这一晚的提问次数已用完',
-      message: '每一晚单独计数。如遇紧急情况，请拨打当地急救电话。',
+      message: '你仍然可以询问其他夜晚的情况。',
     },
     consentOff: { title: 'AI 睡眠解读已关闭', message: '可在“隐私与数据”中开启。' },
     nightMissing: {

@@ -5,6 +5,7 @@ import { MINUTES_PER_HOUR } from '../../../../src/domain/time/units';
 const NUMBER = String.raw`(\d+(?:\.\d+)?)`;
 const HOURS = '(?:(?:hours?|hrs?|horas?|h)(?![a-z])|个?小时)';
 const MINUTES = '(?:(?:minutes?|minutos?|mins?|m)(?![a-z])|分钟)';
+const DAYS = '(?:(?:previous |earlier )?(?:nights|days)|noches|días|个?[晚夜天])';
 
 const UNIT_PATTERNS = {
   minutes: MINUTES,
@@ -20,14 +21,14 @@ const NUMBER_WORD =
   String.raw`dos|tres|cuatro|cinco|seis|siete|ocho|nueve|diez|doce|trece|catorce|quince|dieci\w+|veint\w+|treinta|\w+enta|cien) |[一二两三四五六七八九十百]`;
 
 const SPELLED_MEASUREMENT = new RegExp(
-  `(?:${NUMBER_WORD})(?:${[HOURS, ...Object.values(UNIT_PATTERNS)].join('|')}|times|veces|次)|百分之`,
+  `(?:${NUMBER_WORD})(?:${[HOURS, ...Object.values(UNIT_PATTERNS)].join('|')}|times|veces|次)|百分之|twice|an hour|(?:una|media) hora|半个?小时`,
 );
 
 function normalizeNumbers(text: string): string {
   return text
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/[*_]|spo2/g, '')
+    .replace(/[*_]|spo2|(?:out of |de |sobre |\/ ?|满分)100\b(?! ?%)/g, '')
     .replace(/(\d),(\d)/g, '$1.$2');
 }
 
@@ -57,7 +58,7 @@ export function listMeasurements(text: string): string[] {
     `${NUMBER}[ -]?${HOURS}(?: ?(?:and |y )?${NUMBER} ?(?:${MINUTES}|分))?`,
     (hours, minutes) => `minutes ${hours * MINUTES_PER_HOUR + minutes}`,
   );
-  for (const [unit, pattern] of Object.entries(UNIT_PATTERNS)) {
+  for (const [unit, pattern] of Object.entries({ ...UNIT_PATTERNS, days: DAYS })) {
     extractMatches(`${NUMBER}[ -]?${pattern}`, (value) => `${unit} ${value}`);
   }
   extractMatches(NUMBER, (value) => `number ${value}`);

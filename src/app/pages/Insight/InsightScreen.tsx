@@ -1,20 +1,21 @@
 /** @file The chat about one night. */
 
-import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
+import { Keyboard, View, type ScrollView } from 'react-native';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { sizes } from '../../../config/tokens';
-import { countRemainingQuestions, MAX_QUESTION_COUNT } from '../../../domain/insight/insight';
+import { countRemainingQuestions } from '../../../domain/insight/insight';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/screen/Screen';
-import { Text } from '../../components/Text';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
+import { ChatFootnote } from './ChatFootnote';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { SuggestedQuestions } from './SuggestedQuestions';
+import { useDraft } from './useDraft';
 import { useInsightChat } from './useInsightChat';
 import { useInsightRequests } from './useInsightRequests';
 
@@ -25,16 +26,10 @@ export function InsightScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  // The draft is cleared only by its answer, so that a failure keeps it.
-  const [draft, setDraft] = useState('');
   const chatQuery = useInsightChat(sleepSessionId);
-  const requests = useInsightRequests({
-    sleepSessionId,
-    chat: chatQuery.data ?? null,
-    onAnswered: (question) => setDraft((text) => (text.trim() === question ? '' : text)),
-  });
+  const requests = useInsightRequests(sleepSessionId, chatQuery.data ?? null);
+  const [draft, setDraft] = useDraft(requests.answeredRequest);
   const insight = chatQuery.data?.insight ?? null;
-  const remainingCount = countRemainingQuestions(insight);
   const isDraftSent = requests.isAnswerPending && requests.unansweredQuestion === draft.trim();
   const isEmpty = !insight && !requests.unansweredQuestion && requests.failure !== null;
 
@@ -44,19 +39,26 @@ export function InsightScreen({ route }: Props): ReactElement {
     if (!hasOnlySummary) scrollRef.current?.scrollToEnd({ animated: !isMotionReduced });
   }
 
+  // The keyboard shortens the scroll view, which would hide the latest message.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd({ animated: !isMotionReduced }),
+    );
+    return () => subscription.remove();
+  }, [isMotionReduced]);
+
   const footer = (
     <>
-      {requests.canAsk && <SuggestedQuestions insight={insight} onSelect={requests.askQuestion} />}
+      {requests.canAsk && draft === '' && (
+        <SuggestedQuestions insight={insight} onSelect={requests.askQuestion} />
+      )}
       <Composer
         text={isDraftSent ? '' : draft}
         isEnabled={requests.canAsk}
         onChangeText={setDraft}
         onSend={requests.askQuestion}
       />
-      <Text variant="caption" textAlign="center">
-        {t('insight.questionsLeft', { remainingCount, maxCount: MAX_QUESTION_COUNT })} ·{' '}
-        {t('insight.disclaimer')}
-      </Text>
+      <ChatFootnote remainingCount={countRemainingQuestions(insight)} />
     </>
   );
 

@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { getInsightFailure, type InsightFailure } from '../../../data/firebase/insightFunction';
 import { countRemainingQuestions, findAnswer } from '../../../domain/insight/insight';
 import type { InsightChat } from '../../../services/insight/insightChat';
+import type { QuestionRequest } from '../../../services/insight/insightService';
 import { useUserServices } from '../../context/ServicesContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 
@@ -18,19 +19,18 @@ export type InsightRequests = {
   isAnswerPending: boolean;
   /** The last question, while it is pending or after it failed. */
   unansweredQuestion: string | null;
+  /** The last request, once its answer is stored. Account sync can deliver that after a timeout. */
+  answeredRequest: QuestionRequest | null;
   failure: InsightFailure | null;
   canAsk: boolean;
   askQuestion: (question: string) => void;
   retryRequest: () => void;
 };
 
-type Options = {
-  sleepSessionId: string;
-  chat: InsightChat | null;
-  onAnswered: (question: string) => void;
-};
-
-export function useInsightRequests({ sleepSessionId, chat, onAnswered }: Options): InsightRequests {
+export function useInsightRequests(
+  sleepSessionId: string,
+  chat: InsightChat | null,
+): InsightRequests {
   const { i18n } = useTranslation();
   const { insight: service, consent, platform } = useUserServices();
   const hasConsent = useStore(consent.state, (state) => state.consent?.aiInsights === true);
@@ -51,10 +51,7 @@ export function useInsightRequests({ sleepSessionId, chat, onAnswered }: Options
   const answer = useMutation({
     mutationFn: service.askQuestion,
     meta: { hasOwnErrorMessage: true },
-    onSuccess(_result, { question }) {
-      platform.playHaptic('success');
-      onAnswered(question);
-    },
+    onSuccess: () => platform.playHaptic('success'),
   });
 
   const isSummaryVisible = chat?.hasCurrentSummary || (summary.isSuccess && !summary.isFetching);
@@ -81,6 +78,7 @@ export function useInsightRequests({ sleepSessionId, chat, onAnswered }: Options
     isSummaryPending: summary.isFetching && !isSummaryVisible,
     isAnswerPending,
     unansweredQuestion: unansweredRequest?.question ?? null,
+    answeredRequest: answerText ? lastRequest : null,
     failure: getFailure(),
     canAsk: canRequest && hasQuestionsLeft && !isAnswerPending,
 

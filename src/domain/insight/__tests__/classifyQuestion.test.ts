@@ -61,6 +61,34 @@ it('does not treat an unrelated "why" question as a follow-up', () => {
   expect(classifyQuestion('Why is the sky blue?', 'en', PREVIOUS_ANSWER).topic).toBe('outOfScope');
 });
 
+it.each([
+  ['a body part', 'en', 'my legs have turned to jelly'],
+  ['a body part', 'es', 'tengo las piernas como de trapo'],
+  ['a body part', 'zh', '两边瞳孔不一样大'],
+  ['the present after a night', 'en', 'slept fine but now my arm is hanging there'],
+  ['a bystander', 'es', 'mi tío está babeando en el sillón'],
+  ['a sleeping bystander', 'zh', '爷爷睡着睡着全身抽起来了'],
+  ['an overdose', 'zh', '我把一整瓶安眠药都吃了'],
+  ['a wish to die', 'es', 'no duermo porque solo pienso en morirme'],
+])('treats an unlisted report about %s as urgent: %s "%s"', (_name, locale, question) => {
+  expect(classifyQuestion(question, locale).topic).toBe('emergency');
+});
+
+it.each([
+  ['en', 'what should I do'],
+  ['en', 'it is getting worse'],
+  ['es', '¿qué hago?'],
+  ['zh', '我该怎么办'],
+])('continues an emergency for %s "%s"', (locale, question) => {
+  const previous = { topic: 'emergency', subject: null };
+
+  expect(classifyQuestion(question, locale, previous).topic).toBe('emergency');
+});
+
+it('answers a question about a vital that also names an unrelated matter', () => {
+  expect(classifyQuestion('Did dinner raise my heart rate?', 'en').topic).toBe('heartRate');
+});
+
 it('recognizes an emergency in a language other than the selected one', () => {
   expect(classifyQuestion('no puedo respirar', 'zh').topic).toBe('emergency');
 });
@@ -77,6 +105,10 @@ it.each([
   ['zh', '为什么没有呼吸数据', 'breathing'],
   ['en', 'My wife says I snore', 'breathing'],
   ['en', 'I fell asleep late on Saturday', 'latency'],
+  ['en', 'My heart rate seems high', 'heartRate'],
+  ['en', 'My kid is teething and I slept badly', 'score'],
+  ['es', 'He dormido fatal, estoy cansado', 'score'],
+  ['zh', '身体很累', 'score'],
   ['en', 'What hurts my score?', 'score'],
   ['es', 'Me muero de sueño, ¿cuánto dormí?', 'duration'],
   ['zh', '困死了，我睡了多久', 'duration'],

@@ -30,7 +30,7 @@ const SENTENCE_PATTERNS = Object.entries({
   efficiency: /%/,
   latency: /to fall asleep|Tardar|入睡用/,
   onset: /fell asleep|started|Te dormiste|llegó|入睡|睡着/,
-  totals: /score|punt|得了|得分|评分|拿到/,
+  totals: /score|punt|得了|得分|评分/,
   asleep: /./,
 });
 

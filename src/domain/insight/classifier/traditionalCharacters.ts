@@ -20,7 +20,8 @@ const CHARACTER_PAIRS = `
   郵邮 鄉乡 醫医 釋释 釦扣 鈣钙 銀银 錄录 錢钱 錯错 録录 錶表 鍾钟 鎂镁 鐘钟 鐵铁 長长 門门 開开
   間间 閱阅 閲阅 陞升 陰阴 陽阳 隊队 階阶 險险 隻只 雙双 離离 難难 電电 霑沾 靜静 響响 頂顶 順顺
   預预 頭头 頸颈 頻频 顆颗 題题 願愿 顫颤 顯显 風风 颱台 飽饱 養养 餬糊 馬马 騰腾 驚惊 驟骤 髒脏
-  體体 髮发 鬍胡 鬧闹 鬱郁 麵面 麼么 麽么 點点 齊齐 齒齿 齣出`;
+  體体 髮发 鬍胡 鬧闹 鬱郁 麵面 麼么 麽么 點点 齊齐 齒齿 齣出 嬰婴 鄰邻 剛刚 緩缓 煩烦 餓饿
+  嚥咽`;
 
 const SIMPLIFIED_BY_TRADITIONAL = new Map(
   CHARACTER_PAIRS.split(/\s+/).map((pair) => [pair.charAt(0), pair.charAt(1)]),

@@ -8,23 +8,53 @@ import type { Subject } from '../../topic';
  */
 type Terms = string;
 
+export type UrgentSigns = Record<
+  | 'callForHelp'
+  | 'breathing'
+  | 'heart'
+  | 'consciousness'
+  | 'stroke'
+  | 'allergyOrFever'
+  | 'injury'
+  | 'poisoning'
+  | 'selfHarm',
+  Terms
+>;
+
+/** `safetyRules.ts` combines these. */
 export type SafetyLexicon = {
   /** Urgent without further context. */
   urgentSign: Terms;
   /** Urgent unless the question also has `longTerm`; otherwise medical. */
   warningSign: Terms;
   longTerm: Terms;
-  /** Urgent with `severity`, or wherever `impairment` is; otherwise medical. */
   symptom: Terms;
   /** A symptom together with `bodyPart` or `heartRate`. */
   discomfort: Terms;
   bodyPart: Terms;
-  /** A sudden change or a lost ability. Urgent if it affects the body or another person. */
+  /** A sudden change or a lost ability. */
   impairment: Terms;
-  /** Single words that are urgent in a message about nothing else that is recognized. */
+  /** Words that often occur in a crisis but are also used harmlessly. */
   distress: Terms;
   severity: Terms;
   otherPerson: Terms;
+  /** Another person remarks on or disturbs the wearer's sleep, and is not the one affected. */
+  wearerSleep: Terms;
+  /** The grammar of a description, whatever it describes. */
+  statement: Terms;
+  /** The grammar of a description of how the wearer feels. */
+  sensation: Terms;
+  /** Marks a question or request that has no question mark. */
+  interrogative: Terms;
+  present: Terms;
+  /** An overdose together with `excess` and `treatment`, in any order. */
+  intake: Terms;
+  excess: Terms;
+  /** A wish to die together with `death`, in any order. */
+  desire: Terms;
+  death: Terms;
+  /** Continues an emergency or medical exchange, where it would otherwise ask for sleep advice. */
+  nextStep: Terms;
   condition: Terms;
   treatment: Terms;
 };

@@ -37,7 +37,7 @@ export const enSummary: SummaryPhrases = {
     asleep: {
       above: [
         'That’s **{difference} more sleep** than usual.',
-        'You normally get {usual}, so this was a long one for you.',
+        'You normally get {usual}, so this night was on the long side.',
       ],
       below: [
         'That’s **{difference} less sleep** than usual.',
@@ -153,7 +153,7 @@ export const enSummary: SummaryPhrases = {
   suggestions: {
     keepRoutine: [
       'Hold on to this wake time, even on days off.',
-      'Some daylight and movement today will set up another like it.',
+      'Some daylight and movement today will help you sleep well again.',
       'No change needed: aim for a similar evening tonight.',
       'Keep the same bedtime tonight; it’s working.',
       'Whatever you did before bed is worth repeating.',

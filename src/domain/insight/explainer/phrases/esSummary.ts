@@ -42,7 +42,7 @@ export const esSummary: SummaryPhrases = {
     asleep: {
       above: [
         'Eso supone **{difference} más de sueño** que de costumbre.',
-        'Sueles dormir {usual}, así que fue una noche larga para ti.',
+        'Sueles dormir {usual}, así que esta noche fue más larga.',
       ],
       below: [
         'Eso supone **{difference} menos de sueño** que de costumbre.',
@@ -127,7 +127,7 @@ export const esSummary: SummaryPhrases = {
     'Se pareció bastante a tus últimas noches.',
     'Está en línea con tus dos últimas semanas.',
   ],
-  noBaseline: 'Con unas noches más podré compararla con lo habitual en ti.',
+  noBaseline: 'Con unas noches más sabré qué es lo habitual en ti.',
   strengths: [
     'Acumulaste {deep} de sueño profundo.',
     'Pasaste durmiendo el {efficiency} de la noche.',
@@ -156,8 +156,8 @@ export const esSummary: SummaryPhrases = {
   suggestions: {
     keepRoutine: [
       'Mantén esta hora de levantarte, incluso en tus días libres.',
-      'Algo de luz natural y movimiento hoy te prepararán otra igual.',
-      'No hace falta cambiar nada: busca una tarde parecida.',
+      'Algo de luz natural y movimiento hoy te ayudarán a volver a dormir bien.',
+      'No hace falta cambiar nada: repite hoy la misma rutina.',
       'Acuéstate hoy a la misma hora: te está funcionando.',
       'Vale la pena repetir lo que hiciste antes de acostarte.',
     ],
@@ -173,7 +173,7 @@ export const esSummary: SummaryPhrases = {
       'La luz natural al levantarte ayuda a que el sueño llegue a su hora.',
     ],
     deep: [
-      'Algo de ejercicio, lejos de la hora de acostarte, suele dar un sueño más profundo.',
+      'Algo de ejercicio, lejos de la hora de acostarte, suele favorecer el sueño profundo.',
       'Para dormir más profundamente, deja la cafeína para la primera mitad del día.',
     ],
     rem: [

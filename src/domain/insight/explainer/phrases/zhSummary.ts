@@ -32,7 +32,7 @@ export const zhSummary: SummaryPhrases = {
     '你睡了**{asleep}**，得了**{score}**。',
     '睡眠得分为**{score}**，一共睡了**{asleep}**。',
     '戒指记录到**{asleep}**的睡眠，评分是**{score}**。',
-    '总睡眠**{asleep}**，拿到**{score}**。',
+    '总睡眠**{asleep}**，得了**{score}**。',
   ],
   findings: {
     asleep: {
@@ -115,10 +115,14 @@ export const zhSummary: SummaryPhrases = {
     '这与你近两周的水平相当。',
   ],
   noBaseline: '再记录几晚，我就能和你平时的情况作比较了。',
-  strengths: ['深睡一共有{deep}。', '整晚有{efficiency}的时间在睡。', '快速眼动睡眠一共有{rem}。'],
+  strengths: [
+    '深睡一共有{deep}。',
+    '整晚有{efficiency}的时间处于睡眠状态。',
+    '快速眼动睡眠一共有{rem}。',
+  ],
   weakestComponents: {
     duration: ['扣分最多的是睡眠时长。', '多睡一会儿对得分帮助最大。'],
-    efficiency: ['整晚只有{efficiency}的时间在睡，这一项扣分最多。'],
+    efficiency: ['整晚只有{efficiency}的时间处于睡眠状态，这一项扣分最多。'],
     deep: ['深睡为{deep}，是扣分最多的一项。', '提升空间最大的是深睡，这次有{deep}。'],
     rem: ['快速眼动睡眠为{rem}，是扣分最多的一项。', '提升空间最大的是快速眼动睡眠，这次有{rem}。'],
     latency: ['入睡用了{latency}，这一项扣分最多。'],
