@@ -14,7 +14,7 @@ export const cycle: typeof english = {
     outdated: '近期没有经期记录',
     range: '最可能在 {{from}} – {{to}}',
     nextRange: '下一次最可能在 {{from}} – {{to}}',
-    lateMessage: '如果已经开始，请点按那一天记录。如有担心，请咨询医生。',
+    lateMessage: '如果已经开始，请点按那一天记录。如有担心，请咨询专业医护人员。',
     outdatedMessage: '上一次始于 {{date}}。记录新的经期后即可获得预测。',
   },
   stats: { cycleDay: '周期第几天', predictedDate: '预计开始', usualCycle: '通常周期' },

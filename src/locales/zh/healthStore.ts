@@ -14,7 +14,7 @@ export const healthStore: typeof english = {
     restingHr: '静息心率',
     spo2: '血氧',
     sleep: '睡眠',
-    workouts: '锻炼',
+    workouts: '运动',
     height: '身高',
     weight: '体重',
     period: '经期记录',

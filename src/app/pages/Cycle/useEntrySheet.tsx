@@ -8,7 +8,7 @@ import type { LocalDate } from '../../../domain/time/localDate';
 import { loadEntry } from '../../../services/cycle/cycleReader';
 import { Sheet } from '../../components/Sheet';
 import { useUserServices } from '../../context/ServicesContext';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useRelativeDate } from '../../hooks/useRelativeDate';
 import { EntryForm } from './EntryForm';
 
 type EntrySheet = { sheet: ReactElement | null; openSheet: (date: LocalDate) => void };
@@ -18,7 +18,7 @@ type Selection = { date: LocalDate; entry: CycleEntry | null; formKey: number };
 
 export function useEntrySheet(): EntrySheet {
   const { store } = useUserServices();
-  const { formatRelativeDate } = useFormatter();
+  const formatRelativeDate = useRelativeDate();
   // The selection outlasts `isOpen`, so that the sheet keeps its content while it fades out.
   const [selection, setSelection] = useState<Selection | null>(null);
   const [isOpen, setIsOpen] = useState(false);

@@ -14,13 +14,15 @@ import { useUserServices } from '../../context/ServicesContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
 import { useTimeZone } from '../../hooks/useNow';
+import { useRelativeDate } from '../../hooks/useRelativeDate';
 
 type Props = { lastExportTs: number | null };
 
 export function ExportStatusCard({ lastExportTs }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatRelativeDate, formatTime } = useFormatter();
+  const { formatTime } = useFormatter();
+  const formatRelativeDate = useRelativeDate();
   const { healthExport } = useUserServices();
   const { status } = useStore(healthExport.state);
   const hasConsent = useHasStorageConsent();
