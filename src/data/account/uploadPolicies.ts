@@ -48,10 +48,15 @@ export const uploadedRing: UploadedCollection<RingRecord> = {
   writer: 'sync',
   initialRecordCount: 5,
 
-  /** A stale `lastSyncAt` only makes the next phone read a few hours again. */
+  /**
+   * A stale `lastSyncAt` only makes the next phone read a few hours again, but a stale
+   * `utcOffsetMin` makes it convert the buffer to wrong times.
+   */
   getUploadDelayMs(previous, next) {
     const isPairingChange =
-      previous?.historyStartAt !== next.historyStartAt || next.state === 'unpaired';
+      previous?.historyStartAt !== next.historyStartAt ||
+      previous.utcOffsetMin !== next.utcOffsetMin ||
+      next.state === 'unpaired';
     return isPairingChange ? 0 : MAX_UPLOAD_DELAY_MS;
   },
 };

@@ -47,3 +47,11 @@ export function listPeriodRanges(periods: ClockPeriods, now: number): ClockPerio
 export function getRingMidnight(periods: ClockPeriods, date: LocalDate): number {
   return convertWallTs(getUtcMidnight(date), periods[0]);
 }
+
+/** The periods of a clock that was wrong until `start`, so that no earlier record is imported. */
+export function restartClockPeriods(period: ClockPeriod, start: number): ClockPeriods {
+  return [
+    { ...period, start },
+    { ...period, start, isConfirmed: false },
+  ];
+}

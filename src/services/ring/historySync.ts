@@ -1,6 +1,6 @@
 /** @file Runs a sync plan. Each read is committed on its own: first its records, then its cursor. */
 
-import { convertWallTs } from '../../domain/ring/ringClock';
+import { convertWallTs, restartClockPeriods } from '../../domain/ring/ringClock';
 import { RING_LOG_TYPES, type LogSlot, type RingLogType } from '../../domain/ring/ringLog';
 import type { SyncCheckpoint } from '../../domain/ring/syncCheckpoint';
 import type { LocalDate } from '../../domain/time/localDate';
@@ -143,6 +143,10 @@ export async function discardUnsyncedHistory(context: RingContext): Promise<void
   await recordGap(context.store, 'clock-reset', {
     start: getLatestCursorTime(checkpoint, time),
     end: time.now,
+  });
+  // The checkpoint alone would not keep a later consent grant from importing those slots.
+  await context.pairingStore.update({
+    clockPeriods: restartClockPeriods(time.clockPeriods[0], time.now),
   });
   await saveCheckpoint(context, {
     ...checkpoint,

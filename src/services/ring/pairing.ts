@@ -1,14 +1,17 @@
 /** @file Creates and removes this phone's pairing. */
 
 import { RING_RETENTION_DAYS } from '../../domain/ring/ring';
-import type { ClockPeriod } from '../../domain/ring/ringClock';
+import {
+  restartClockPeriods,
+  type ClockPeriod,
+  type ClockPeriods,
+} from '../../domain/ring/ringClock';
 import { getUtcDate } from '../../domain/time/localDate';
-import { getUtcOffsetMin } from '../../domain/time/timeZone';
-import { MS_PER_DAY, MS_PER_MINUTE } from '../../domain/time/units';
+import { MS_PER_DAY } from '../../domain/time/units';
 import { createBatteryRequest } from '../../ring/protocol/battery';
-import { createStepsLogRequest } from '../../ring/protocol/stepsLog';
 import type { DiscoveredRing } from '../../ring/scanner';
-import { applyImportChoice, loadCheckpoint } from './checkpoints';
+import { checkBuffer, getFirstHistoryStart } from './bufferCheck';
+import { applyImportChoice, loadCheckpoint, saveCheckpoint } from './checkpoints';
 import type { RingContext } from './RingContext';
 import { recordGap } from './ringGaps';
 import { findLatestRecord, markRecordUnpaired, writeRingRecord } from './ringRecords';
@@ -29,21 +32,10 @@ async function findInheritedPeriod(
   return { start, utcOffsetMin: previous.utcOffsetMin, timeZone: null, isConfirmed: true };
 }
 
-/** Whether the newest day with steps contradicts the clock that the ring is assumed to hold. */
-async function detectWrongClock(
-  { client, platform: { clock } }: RingContext,
-  inherited: ClockPeriod | null,
-): Promise<boolean> {
-  const now = clock.getNow();
-  const utcOffsetMin = inherited?.utcOffsetMin ?? getUtcOffsetMin(now, clock.getTimeZone());
-  const wallNow = now + utcOffsetMin * MS_PER_MINUTE;
-  for (let daysAgo = 0; daysAgo < RING_RETENTION_DAYS; daysAgo += 1) {
-    const rows = await client.send(createStepsLogRequest(daysAgo));
-    if (rows.length === 0) continue;
-    const expectedDate = getUtcDate(wallNow - daysAgo * MS_PER_DAY);
-    return rows.some(({ wallTs }) => wallTs > wallNow || getUtcDate(wallTs) !== expectedDate);
-  }
-  return false;
+function joinPeriods(period: ClockPeriod, inherited: ClockPeriod | null): ClockPeriods {
+  return inherited && inherited.utcOffsetMin !== period.utcOffsetMin
+    ? [period, inherited]
+    : [period];
 }
 
 export async function createPairing(
@@ -55,15 +47,18 @@ export async function createPairing(
   await connection.connect(bleId, CONNECT_ATTEMPT_COUNT);
   const firmware = await connection.getLink().readFirmware();
   const inherited = await findInheritedPeriod(context, name);
-  const isClockWrong = await detectWrongClock(context, inherited).catch((error) => {
+  const buffer = await checkBuffer(context, inherited).catch((error) => {
     platform.logError('check ring clock', error);
-    return false;
+    return null;
   });
   // Only here is the clock set before the other logs are read: the reply states which of them exist.
   const { period, capabilities } = await maintenance.initializeClock();
   const batteryLevel = await client.send(createBatteryRequest());
 
   const latestRecord = await findLatestRecord(context);
+  // After an earlier pairing, the account can already hold steps of this hour.
+  const historyStartAt =
+    buffer && !latestRecord ? getFirstHistoryStart(buffer, period) : period.start;
   await pairingStore.save({
     id: `${getUtcDate(period.start)}_${platform.createId()}`,
     bleId,
@@ -72,13 +67,15 @@ export async function createPairing(
     capabilities,
     // This pairing must be the latest even if another phone's clock is ahead.
     pairedAt: Math.max(period.start, (latestRecord?.pairedAt ?? 0) + 1),
-    clockPeriods:
-      inherited && inherited.utcOffsetMin !== period.utcOffsetMin ? [period, inherited] : [period],
+    clockPeriods: buffer?.isClockWrong
+      ? restartClockPeriods(period, historyStartAt)
+      : joinPeriods(period, inherited),
     settingsVerifiedAt: null,
     lastSyncAt: null,
   });
+  await saveCheckpoint(context, { ...(await loadCheckpoint(context)), historyStartAt });
   connection.enableReconnect(bleId);
-  if (isClockWrong) {
+  if (buffer?.isClockWrong) {
     await applyImportChoice(context, false);
     if (inherited)
       await recordGap(context.store, 'clock-reset', { start: inherited.start, end: period.start });

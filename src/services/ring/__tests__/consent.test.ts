@@ -1,4 +1,4 @@
-import { MS_PER_DAY, MS_PER_HOUR } from '../../../domain/time/units';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../../domain/time/units';
 import { createRingFixture, createSyncedFixture, restartFixture } from './ringFixture';
 
 async function getFirstSampleTime(fixture) {
@@ -99,4 +99,61 @@ describe('without storage consent', () => {
 
     expect(await fixture.listSamples('hr')).toEqual([]);
   });
+});
+
+describe('import after a later consent grant', () => {
+  async function importAfterNewGrant(fixture) {
+    await fixture.setStorageConsent(false);
+    await fixture.clock.advance(MS_PER_HOUR);
+    await fixture.setStorageConsent(true);
+    await fixture.ring.answerImportChoice(true);
+    await fixture.sync();
+  }
+
+  it('omits the records of a clock that was wrong at pairing', async () => {
+    const fixture = await createRingFixture();
+    fixture.simulator.ring.setClockOffsetMs(8 * MS_PER_HOUR);
+    await fixture.clock.advance(MS_PER_DAY);
+    await fixture.pairAndSync();
+
+    await importAfterNewGrant(fixture);
+
+    expect(await getFirstSampleTime(fixture)).toBe('2027-01-09T08:30:00.000Z');
+  });
+
+  it('omits the records from before a clock reset', async () => {
+    const fixture = await createSyncedFixture();
+    fixture.simulator.ring.setClockOffsetMs(-400 * MS_PER_DAY - 5 * MS_PER_HOUR);
+    await fixture.clock.advance(6 * MS_PER_HOUR);
+    await fixture.sync();
+
+    await importAfterNewGrant(fixture);
+
+    expect(await getFirstSampleTime(fixture)).toBe('2027-01-08T14:30:00.000Z');
+  });
+});
+
+describe('an unused ring', () => {
+  it.each([0, 10])(
+    'keeps the steps of the hour in which it was paired, after %i minutes of wear',
+    async (wornMinutes) => {
+      const fixture = await createRingFixture({ isFactoryNew: true });
+      await fixture.clock.advance(wornMinutes * MS_PER_MINUTE);
+      await fixture.pairAndSync(false);
+      const start = fixture.clock.getNow();
+      fixture.simulator.wearer.override({ start, end: Infinity, stepsPerMinute: 0 });
+      fixture.simulator.wearer.override({
+        start,
+        end: start + 5 * MS_PER_MINUTE,
+        stepsPerMinute: 100,
+      });
+      await fixture.clock.advance(MS_PER_HOUR);
+
+      await fixture.sync();
+
+      expect(await fixture.listSamples('steps')).toMatchObject([
+        { ts: Date.parse('2027-01-08T09:00+01:00'), value: 500 },
+      ]);
+    },
+  );
 });
