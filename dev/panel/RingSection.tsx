@@ -35,6 +35,9 @@ export function RingSection({ controls, services }: SectionProps): ReactElement 
           isOn={ring.getState().hasPoorContact}
           onChange={ring.setPoorContact}
         />
+        {!userServices?.ring.state.getState().ring && (
+          <PanelButton label="Make factory-new" onPress={ring.resetToFactory} />
+        )}
       </PanelRow>
       <PanelRow>
         <PanelText>Battery</PanelText>

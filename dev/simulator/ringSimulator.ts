@@ -41,6 +41,8 @@ type RingControls = {
   setBattery: (override: BatteryOverride) => void;
   /** Ends the active workout from the ring's side. */
   endWorkout: () => void;
+  /** Has the effect of the `isFactoryNew` option. */
+  resetToFactory: () => void;
 };
 
 export type RingSimulator = {
@@ -87,6 +89,9 @@ function createRingControls(context: RingContext): RingControls {
     getBattery: () => getBattery(context),
     setBattery: (override) => setBattery(context, override),
     endWorkout: () => endWorkout(context),
+    resetToFactory() {
+      Object.assign(state, createRingState(clock, true), { wearerTimeZone: state.wearerTimeZone });
+    },
   };
 }
 

@@ -1,30 +1,9 @@
 import { test, type Page } from '@playwright/test';
 
 import { pairRing, signInNewUser, signInWearer } from './accounts';
-import { openApp } from './appDriver';
+import { openApp, openTab, pressButton } from './appDriver';
 import { captureScreen } from './captureScreen';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
-
-function openActivityTab(page: Page): Promise<void> {
-  return page.getByRole('tab', { name: 'Activity' }).click();
-}
-
-async function startWorkout(page: Page, typeName: string): Promise<void> {
-  await openActivityTab(page);
-  await pressButton(page, 'Start workout');
-  await pressButton(page, new RegExp(`^${typeName}, (Route|Time)`));
-  await page.getByRole('button', { name: 'Pause' }).waitFor();
-}
-
-/** Heart rates are timed on arrival, so the clock moves in short steps. */
-function advanceWorkout(page: Page, durationSec: number): Promise<void> {
-  return page.evaluate(async (stepCount) => {
-    for (let step = 0; step < stepCount; step += 1) await dawnring.controls.clock.advance(8000);
-  }, durationSec / 8);
-}
+import { advanceWorkout, startWorkout } from './workoutDriver';
 
 /** Moves two fingers together over the map's centre. Playwright's own touchscreen has one finger. */
 async function pinchMap(page: Page): Promise<void> {
@@ -47,18 +26,21 @@ async function pinchMap(page: Page): Promise<void> {
 test('activity, history and saved workouts', async ({ page }) => {
   await openApp(page);
   await signInWearer(page, { dayCount: 10 });
-  await openActivityTab(page);
+  await openTab(page, 'Activity');
   await page.getByText('Steps by hour').waitFor();
   await captureScreen(page, 'activity');
   await page.getByText('30 days').click();
   await captureScreen(page, 'activity-30-days');
 
-  for (const typeName of ['Run', 'Strength', 'Ride']) {
-    await pressButton(page, new RegExp(`^${typeName},`));
+  for (const typeName of ['Run', 'Strength', 'Cycle']) {
+    await page
+      .getByRole('button', { name: new RegExp(`^${typeName},`) })
+      .first()
+      .click();
     await page.getByText('Heart rate zones').waitFor();
     await page.waitForLoadState('networkidle');
     await captureScreen(page, `workout-summary-${typeName.toLowerCase()}`);
-    if (typeName !== 'Ride') await pressButton(page, 'Back');
+    if (typeName !== 'Cycle') await pressButton(page, 'Back');
   }
   await page.getByRole('img', { name: /^Map of your route/ }).hover();
   await page.mouse.down();
@@ -79,7 +61,7 @@ test('a live run, its interruptions and its end', async ({ page }) => {
   await openApp(page);
   await signInNewUser(page);
   await pairRing(page);
-  await openActivityTab(page);
+  await openTab(page, 'Activity');
   await pressButton(page, 'Start workout');
   await captureScreen(page, 'workout-picker');
   await pressButton(page, /^Run, Route/);
@@ -108,7 +90,7 @@ test('workouts without storage: inland, without location, and indoors', async ({
   await openApp(page);
   await signInNewUser(page, { storeHealthData: false, aiInsights: false });
   await pairRing(page);
-  await openActivityTab(page);
+  await openTab(page, 'Activity');
   await page.getByText('Start your first workout').waitFor();
   await captureScreen(page, 'activity-storage-off');
 

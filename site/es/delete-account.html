@@ -22,7 +22,7 @@
 <p>Tu acceso y todos los registros de tu cuenta. Si lo haces en la app, también se borran tus datos de ese teléfono, incluidos los del ciclo, y se desvincula el anillo. Cualquier otro teléfono puede conservar una copia hasta que desinstales Dawnring.</p>
 <p>Los archivos que hayas compartido y los registros que ya estén en la app de salud del teléfono no se borran.</p>
 <h2>Borrar solo los datos de salud</h2>
-<p>Para conservar tu cuenta, desactiva Guardar datos de salud en Más → Privacidad y datos.</p>
+<p>Para conservar tu cuenta, desactiva Almacenar datos de salud en Más → Privacidad y datos.</p>
 </main>
 </body>
 </html>

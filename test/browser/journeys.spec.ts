@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
 
 import { TEST_LOGINS } from '../../dev/seed/testLogins';
+import { pairRing, signInNewUser, signInWearer } from '../../scripts/screenshots/accounts';
 import { openApp } from '../../scripts/screenshots/appDriver';
+import { startStalledSync } from '../../scripts/screenshots/stalledSync';
 
 function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
@@ -51,4 +53,41 @@ test("the wearer login shows a night older than the ring's log, also after a rel
 
   await page.reload();
   await expectHistoryAndConnectedRing();
+});
+
+test('a factory-new ring pairs without history', async ({ page }) => {
+  await page.setViewportSize({ width: 1000, height: 880 });
+  await openApp(page, undefined, { hidesPanel: false });
+  await signInNewUser(page);
+
+  await pressButton(page, 'Make factory-new');
+  await pairRing(page);
+  await page.getByRole('tab', { name: 'Sleep' }).click();
+
+  await expect(page.getByText('Wear your ring tonight')).toBeVisible();
+});
+
+test('pressing the selected tab scrolls to its top', async ({ page }) => {
+  await openApp(page);
+  await signInWearer(page, { dayCount: 2 });
+  const title = page.getByRole('heading', { name: 'Today' });
+  await page.getByText(/^Connected ·/).scrollIntoViewIfNeeded();
+  await expect(title).not.toBeInViewport();
+
+  await page.getByRole('tab', { name: 'Today' }).click();
+
+  await expect(title).toBeInViewport();
+});
+
+test('the Spanish sync progress fits on one line at 320 points', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page);
+  await page.getByText('Español').click();
+  await signInNewUser(page);
+  await startStalledSync(page);
+
+  await page.getByRole('tab', { name: 'Actividad' }).click();
+
+  const pill = page.getByRole('button', { name: /^Anillo: Sincronizando día/ });
+  expect((await pill.getByText('Día').boundingBox()).height).toBeLessThan(25);
 });

@@ -92,3 +92,14 @@ it('shares a PDF with the chosen period and sections', async () => {
     { name: 'dawnring-2026-10-11-to-2027-01-08.pdf', content: expect.stringContaining('Iron') },
   ]);
 });
+
+it.each(['WeeklyReport', 'ProfessionalReport', 'MedicationChanges'])(
+  'says that %s needs storage while consent is off',
+  async (routeName) => {
+    await renderApp({ consent: { storeHealthData: false, aiInsights: false } });
+
+    await openScreen(routeName);
+
+    expect(await screen.findByText('Reports come from your history')).toBeOnTheScreen();
+  },
+);

@@ -100,6 +100,14 @@ describe('Today', () => {
     ).toBeOnTheScreen();
   });
 
+  it('marks an expired battery level as the last one seen', async () => {
+    const app = await renderWithRing();
+
+    await advanceOutOfRange(app, 5 * MS_PER_DAY);
+
+    expect(await screen.findByText(/^\d+% when last seen$/)).toBeOnTheScreen();
+  });
+
   it("warns before unsynced days expire from the ring's buffer", async () => {
     const app = await renderWithRing();
 
@@ -121,6 +129,20 @@ describe('Heart', () => {
     await openTab('Heart');
 
     expect(await screen.findByText('No readings · 02:00–03:00')).toBeOnTheScreen();
+  });
+
+  it('awaits the first readings of a newly paired ring', async () => {
+    await renderWithRing({
+      clock: createRunningClock(Date.parse('2027-01-08T09:32+01:00'), DEFAULT_TIME_ZONE),
+    });
+
+    await openTab('Heart');
+
+    await waitFor(() =>
+      expect(screen.getAllByText('No readings yet', { includeHiddenElements: true })).toHaveLength(
+        3,
+      ),
+    );
   });
 
   it('charts an earlier day', async () => {

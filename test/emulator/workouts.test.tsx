@@ -1,7 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createVirtualClock } from '../../dev/clock/virtualClock';
 import { createWorkoutRepository } from '../../src/data/repositories/workoutRepository';
-import { openScreen, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { MS_PER_DAY } from '../../src/domain/time/units';
+import { openScreen, openTab, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { DEFAULT_NOW, DEFAULT_TIME_ZONE } from '../support/time';
 import { createHeartRateEvents, createRunFixes, recordWorkout } from '../support/workout';
 import { advanceSeconds, renderActivityTab, startWorkout } from '../support/workoutScreens';
 
@@ -97,4 +100,49 @@ it('invites a first workout after the only one is deleted', async () => {
   await advanceSeconds(app, 1);
 
   expect(await screen.findByText('Start your first workout')).toBeOnTheScreen();
+});
+
+it('updates the relative date of a listed workout after midnight', async () => {
+  const { controls } = await openSavedRun();
+  await pressControl('Back');
+  await act(() => controls.setForeground(false));
+  await act(() => controls.simulator.radio.setInRange(false));
+  await act(() => controls.clock.advance(MS_PER_DAY));
+
+  await act(() => controls.setForeground(true));
+
+  expect(await screen.findByRole('button', { name: /^Run, Thu, Jan 7 ·/ })).toBeOnTheScreen();
+});
+
+describe('while a workout is recording', () => {
+  async function renderWithWorkout(storeHealthData) {
+    const { userServices } = await renderApp({
+      clock: createVirtualClock(Date.parse(DEFAULT_NOW), DEFAULT_TIME_ZONE),
+      consent: { storeHealthData, aiInsights: false },
+    });
+    await act(() => userServices.workout.begin('strength'));
+  }
+
+  it.each([
+    [true, /You can resume or save it when you next sign in/],
+    [false, 'Your workout in progress will be discarded.'],
+  ])('warns before sign-out with storeHealthData=%s', async (storeHealthData, expectedWarning) => {
+    await renderWithWorkout(storeHealthData);
+    await openTab('More');
+
+    await pressControl('Sign out');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(expectedWarning);
+  });
+
+  it('warns that a withdrawal discards the workout', async () => {
+    await renderWithWorkout(true);
+    await openScreen('Privacy');
+
+    await pressControl('Store health data', 'switch');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'Your workout in progress will be discarded.',
+    );
+  });
 });

@@ -24,6 +24,14 @@ const ROLE_PROPS: ViewProps =
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+
+  /** The event scrolls a tab that is already selected to its top. */
+  function selectTab(routeName: string): void {
+    const target = state.routes.find(({ name }) => name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <View {...ROLE_PROPS} style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}>
       {TABS.map(({ routeName, labelKey, icon }) => {
@@ -36,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             role="tab"
             aria-label={label}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => selectTab(routeName)}
             style={styles.tab}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={26} />

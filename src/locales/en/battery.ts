@@ -2,6 +2,7 @@ export const battery = {
   learning: 'Forecast after a day of wear',
   charging: 'charging',
   empty: 'charge it now',
+  lastSeen: '{{percent}} when last seen',
   left: {
     hours_one: 'about {{count}} hour left',
     hours_other: 'about {{count}} hours left',

@@ -31,7 +31,7 @@ export const metrics = {
     'not-downloaded': 'Not downloaded yet',
     charging: 'Charging',
     'no-readings': 'No readings',
-    'not-stored': 'Earlier readings not kept',
+    'not-stored': 'Before recording began',
     'not-synced': 'Not synced yet',
     expired: 'Not synced in time',
     'clock-change': 'Clock change',

@@ -2,6 +2,10 @@ export const reports = {
   timeAsleep: 'Time asleep',
   dateRange: '{{from}} – {{to}}',
   dismiss: 'Dismiss',
+  storageOff: {
+    title: 'Reports come from your history',
+    message: 'With storage on, they fill in as you wear your ring.',
+  },
   comparison: {
     noChange: 'No change',
     tooFewValues: 'A comparison needs {{minCount}} days of readings in each period.',

@@ -104,6 +104,7 @@ export const ring = {
     now: 'Sync now',
     running: 'Syncing…',
     progress: 'Syncing {{day}} of {{total}} days',
+    shortProgress: 'Day {{day}}/{{total}}',
     syncedAgo: 'synced {{time}}',
     last: 'Last sync',
     never: 'Not yet',

@@ -77,7 +77,7 @@ export const sleep = {
   },
   unsynced: {
     title: 'Your sleep hasn’t synced yet',
-    message: 'Keep your ring close and pull down to sync.',
+    message: 'Check that your ring is charged and close, then pull down to sync.',
   },
   routine: {
     title: 'Your routine',

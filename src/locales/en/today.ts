@@ -35,7 +35,8 @@ export const today = {
   },
   noSleep: {
     title: 'Waiting for a night’s sleep',
-    message: 'Wear your ring to bed. Your recovery score appears once the night has synced.',
+    message:
+      'Wear your ring to bed. Your recovery score and overnight vitals come from your sleep.',
   },
   syncing: { title: 'Reading your ring', message: 'Last night and today come first.' },
   vitals: {

@@ -1,6 +1,6 @@
 export const workout = {
   title: 'Workout',
-  types: { run: 'Run', walk: 'Walk', cycle: 'Ride', strength: 'Strength', other: 'Other' },
+  types: { run: 'Run', walk: 'Walk', cycle: 'Cycle', strength: 'Strength', other: 'Other' },
   picker: {
     title: 'Choose a workout',
     outdoor: 'Route, distance and heart rate',
@@ -22,6 +22,10 @@ export const workout = {
     resume: 'Resume workout',
   },
   notification: { title: 'Workout in progress', body: 'Dawnring is recording your route.' },
+  warnings: {
+    interrupted: 'Your workout stops recording. You can resume or save it when you next sign in.',
+    discarded: 'Your workout in progress will be discarded.',
+  },
   stats: {
     duration: 'Duration',
     distance: 'Distance',
@@ -61,7 +65,7 @@ export const workout = {
       threshold: 'Threshold',
       maximum: 'Maximum',
     },
-    note: 'Zones use an estimated maximum of {{maxHr}} bpm (220 minus your age). Calories are estimated from your heart rate and profile.',
+    note: 'Zones use an estimated maximum of {{maxHr}} bpm (220 minus your age, or minus 35 if your profile has no birth year). Calories are estimated from your heart rate and profile.',
   },
   gps: { good: 'GPS good', searching: 'Finding GPS', off: 'No GPS' },
   location: {

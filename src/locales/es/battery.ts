@@ -4,6 +4,7 @@ export const battery: typeof english = {
   learning: 'Previsión tras un día de uso',
   charging: 'cargando',
   empty: 'cárgalo ahora',
+  lastSeen: '{{percent}} la última vez',
   left: {
     hours_one: 'queda cerca de {{count}} hora',
     hours_other: 'quedan unas {{count}} horas',

@@ -3,14 +3,14 @@ import type { consent as english } from '../en/consent';
 export const consent: typeof english = {
   title: 'Tus datos, tú\u00a0decides',
   storage: {
-    title: 'Guardar datos de salud',
+    title: 'Almacenar datos de salud',
     description:
-      'Conserva tu historial en tu cuenta. Si está desactivado, solo verás lecturas en vivo.',
+      'Conserva tu historial en tu cuenta. Si está desactivado, solo verás lecturas en directo.',
   },
   ai: {
     title: 'Análisis del sueño con IA',
     description:
-      'Explica una noche con palabras sencillas. Nuestro servidor lee tus preguntas, y el sueño y las constantes de esa noche y de los 14 días previos. Requiere guardar datos.',
+      'Explica una noche con palabras sencillas. Nuestro servidor lee tus preguntas, y el sueño y las constantes de esa noche y de los 14 días previos. Requiere el almacenamiento.',
   },
   assurances: {
     neverSold: 'Nunca se venden, comparten ni usan para publicidad',

@@ -33,7 +33,7 @@ export const metrics: typeof english = {
     'not-downloaded': 'Aún sin descargar',
     charging: 'En carga',
     'no-readings': 'Sin lecturas',
-    'not-stored': 'Lecturas anteriores no guardadas',
+    'not-stored': 'Antes de empezar el registro',
     'not-synced': 'Aún sin sincronizar',
     expired: 'No se sincronizó a tiempo',
     'clock-change': 'Cambio de hora',

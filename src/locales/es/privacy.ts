@@ -27,7 +27,7 @@ export const privacy: typeof english = {
     json: { title: 'JSON para otras apps', subtitle: 'Tus registros, con todos sus campos' },
     cycle: { title: 'Sin datos del ciclo', subtitle: 'Nunca salen de este teléfono' },
     storageOff: {
-      title: 'No guardas datos de salud',
+      title: 'Almacenamiento desactivado',
       message: 'El archivo incluye tu perfil, medicamentos, ajustes y lecturas actuales.',
     },
     partial: {
@@ -51,7 +51,7 @@ export const privacy: typeof english = {
       paragraphs: [
         'csv/ se abre en una hoja de cálculo y json/ contiene los registros para otras apps. Las horas están en UTC (ISO 8601) y las unidades son métricas. Una celda vacía no se midió. El texto que podría ejecutarse como fórmula empieza por un apóstrofo.',
         'En samples/, los pasos, la distancia y las calorías son totales de la hora que empieza en el momento indicado. En sus archivos JSON, cada clave es el segundo del día UTC.',
-        'sleeps.csv y sleeps.json contienen tu sueño tal como lo muestra la app. sleepSessions.json contiene lo que registró el anillo, sin tus correcciones. La ruta y la frecuencia cardíaca de cada entrenamiento están en csv/workoutTracks/.',
+        'sleeps.csv y sleeps.json contienen tu sueño tal como lo muestra la app. sleepSessions.json contiene lo que registró el anillo, sin tus correcciones. La ruta y el pulso de cada entrenamiento están en csv/workoutTracks/.',
         'doses.csv recoge cada toma programada, con su fecha y hora locales; autoSkipped indica que no se marcó en 12 horas, y superseded, que un cambio de hora la dejó demasiado cerca de la siguiente. nightTags.csv recoge cada etiqueta con la fecha en que te despertaste. insights.messages.csv contiene tus conversaciones con la IA.',
         'No se incluyen los datos del ciclo: nunca salen de tu teléfono.',
       ],

@@ -96,7 +96,7 @@ export const accountDeletionPage: typeof english.accountDeletionPage = {
     {
       title: 'Borrar solo los datos de salud',
       paragraphs: [
-        'Para conservar tu cuenta, desactiva Guardar datos de salud en Más → Privacidad y datos.',
+        'Para conservar tu cuenta, desactiva Almacenar datos de salud en Más → Privacidad y datos.',
       ],
     },
   ],

@@ -3,7 +3,7 @@ import type { profile as english } from '../en/profile';
 export const profile: typeof english = {
   body: {
     title: 'Sobre ti',
-    description: 'Todo es opcional. Sirve para afinar tus zonas cardíacas, calorías y distancia.',
+    description: 'Todo es opcional. Sirve para afinar tus zonas de pulso, calorías y distancia.',
   },
   goals: {
     title: 'Metas diarias',

@@ -77,7 +77,7 @@ export const reminders: typeof english = {
   },
   settings: {
     morningBrief: 'Cómo dormiste, una vez sincronizada la noche.',
-    needsStorage: 'Requiere guardar datos. Actívalo en Privacidad y datos.',
+    needsStorage: 'Requiere el almacenamiento. Actívalo en Privacidad y datos.',
     briefTime: 'Hora de envío',
     hrAlerts: 'Si se mantiene fuera de estos límites 10 minutos en reposo.',
     hrHigh: 'Por encima de',

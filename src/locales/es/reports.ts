@@ -1,9 +1,13 @@
 import type { reports as english } from '../en/reports';
 
 export const reports: typeof english = {
-  timeAsleep: 'Tiempo dormido',
+  timeAsleep: 'Tiempo de sueño',
   dateRange: '{{from}} – {{to}}',
   dismiss: 'Descartar',
+  storageOff: {
+    title: 'Los informes salen de tu historial',
+    message: 'Con el almacenamiento activado, se completan mientras llevas el anillo.',
+  },
   comparison: {
     noChange: 'Sin cambios',
     tooFewValues: 'Para comparar hacen falta {{minCount}} días con lecturas en cada periodo.',
@@ -49,11 +53,11 @@ export const reports: typeof english = {
         'Duerme con el anillo. Con cuatro noches en una semana, el informe puede compararlas.',
       rest: 'Tu pulso en reposo estuvo {{amount}} lpm por encima de las semanas previas. Planea un par de días más tranquilos.',
       sleepLonger:
-        'Cada noche dormiste {{amount}} menos que tu objetivo. Prueba a acostarte entre 15 y 30 minutos antes.',
+        'Cada noche dormiste {{amount}} menos que tu meta. Prueba a acostarte entre 15 y 30 minutos antes.',
       sleepRegularly:
         'Tus horarios de sueño variaron cerca de {{amount}}. Prueba a levantarte cada día a la misma hora.',
       walkMore:
-        'Te faltaron unos {{amount}} pasos al día para tu objetivo. Prueba a pasear después de comer.',
+        'Te faltaron unos {{amount}} pasos al día para tu meta. Prueba a pasear después de comer.',
       keepRoutine:
         'No destaca nada que convenga cambiar. Mantén la misma rutina la próxima semana.',
     },
@@ -123,7 +127,7 @@ export const reports: typeof english = {
     efficiency: 'Eficiencia del sueño',
     breathing: 'Seguimiento respiratorio',
     noBreathing: 'Sin resultado en este periodo',
-    medications: 'Adherencia a la medicación',
+    medications: 'Cumplimiento de las tomas',
     medication: 'Medicamento y dosis actual',
     taken: 'Tomadas',
     skipped: 'Omitidas',

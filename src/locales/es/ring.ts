@@ -102,7 +102,8 @@ export const ring: typeof english = {
   sync: {
     now: 'Sincronizar ahora',
     running: 'Sincronizando…',
-    progress: 'Leyendo día {{day}} de {{total}}',
+    progress: 'Sincronizando día {{day}} de {{total}}',
+    shortProgress: 'Día {{day}}/{{total}}',
     syncedAgo: 'sincronizado {{time}}',
     last: 'Última sincronización',
     never: 'Todavía no',
@@ -118,7 +119,7 @@ export const ring: typeof english = {
   logs: {
     steps: 'actividad',
     sleep: 'sueño',
-    hr: 'frecuencia cardíaca',
+    hr: 'pulso',
     hrv: 'VFC',
     spo2: 'oxígeno en sangre',
     temp: 'temperatura de la piel',

@@ -8,7 +8,7 @@ export const sleep: typeof english = {
   asleep: 'Sueño total',
   fellAsleep: 'Te dormiste',
   wokeUp: 'Despertaste',
-  lowestHr: 'FC mínima',
+  lowestHr: 'Pulso mín.',
   kinds: { main: 'Sueño principal', other: 'Otro sueño', nap: 'Siesta' },
   bands: {
     excellent: 'Dormiste muy bien',
@@ -81,7 +81,7 @@ export const sleep: typeof english = {
   },
   unsynced: {
     title: 'Tu sueño aún no se ha sincronizado',
-    message: 'Mantén el anillo cerca y desliza hacia abajo para sincronizar.',
+    message: 'Con el anillo cargado y cerca, desliza hacia abajo para sincronizar.',
   },
   routine: {
     title: 'Tu rutina',
@@ -96,8 +96,8 @@ export const sleep: typeof english = {
     debt: 'Deuda de sueño',
     noDebt: 'Ninguna',
     debtMessage:
-      'Lo que faltó en tus últimas {{nightCount}} noches para tu objetivo de {{goal}}. Las noches largas y las siestas la reducen.',
-    noDebtMessage: 'Estás al día con tu objetivo de {{goal}} en tus últimas {{nightCount}} noches.',
+      'Lo que faltó en tus últimas {{nightCount}} noches para tu meta de {{goal}}. Las noches largas y las siestas la reducen.',
+    noDebtMessage: 'Estás al día con tu meta de {{goal}} en tus últimas {{nightCount}} noches.',
     regularity: 'Regularidad',
     regularityBands: { regular: 'Alta', fair: 'Media', irregular: 'Baja' },
     regularityMessage: 'Sueles dormir de {{onset}} a {{wake}}, con una variación de {{variation}}.',
@@ -107,7 +107,7 @@ export const sleep: typeof english = {
     title: 'Tendencias',
     duration: 'Tiempo de sueño',
     average: 'de media',
-    durationSummary: 'Tiempo de sueño por noche: media de {{average}}, objetivo de {{goal}}',
+    durationSummary: 'Tiempo de sueño por noche: media de {{average}}, meta de {{goal}}',
     empty: 'No hay noches en este periodo',
   },
   edit: {

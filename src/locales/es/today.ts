@@ -41,12 +41,13 @@ export const today: typeof english = {
   },
   noSleep: {
     title: 'Falta una noche de sueño',
-    message: 'Duerme con el anillo. Verás tu recuperación cuando se sincronice la noche.',
+    message:
+      'Duerme con el anillo. Tu recuperación y tus constantes se calculan a partir del sueño.',
   },
   syncing: { title: 'Leyendo tu anillo', message: 'Primero llegan los datos de anoche y de hoy.' },
   vitals: {
     names: {
-      restingHr: 'FC reposo',
+      restingHr: 'En reposo',
       hrv: 'VFC',
       temperatureDeviation: 'Temp. piel',
       stress: 'Estrés',

@@ -24,6 +24,11 @@ export const workout: typeof english = {
     resume: 'Reanudar entrenamiento',
   },
   notification: { title: 'Entrenamiento en curso', body: 'Dawnring está grabando tu ruta.' },
+  warnings: {
+    interrupted:
+      'Tu entrenamiento dejará de grabarse. Podrás reanudarlo o guardarlo al volver a iniciar sesión.',
+    discarded: 'Se descartará tu entrenamiento en curso.',
+  },
   stats: {
     duration: 'Duración',
     distance: 'Distancia',
@@ -40,7 +45,7 @@ export const workout: typeof english = {
     shortDistance: { metric: 'm', imperial: 'ft' },
   },
   heartRate: {
-    title: 'Frecuencia cardíaca',
+    title: 'Pulso',
     measuring: 'Buscando tu pulso…',
     interrupted: 'Reanuda para volver a medir tu pulso.',
     disconnected:
@@ -64,7 +69,7 @@ export const workout: typeof english = {
       threshold: 'Umbral',
       maximum: 'Máxima',
     },
-    note: 'Las zonas usan un máximo estimado de {{maxHr}} lpm (220 menos tu edad). Las calorías se estiman con tu pulso y tu perfil.',
+    note: 'Las zonas usan un máximo estimado de {{maxHr}} lpm (220 menos tu edad, o menos 35 si tu perfil no tiene año de nacimiento). Las calorías se estiman con tu pulso y tu perfil.',
   },
   gps: { good: 'GPS listo', searching: 'Buscando GPS', off: 'Sin GPS' },
   location: {

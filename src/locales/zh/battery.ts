@@ -4,6 +4,7 @@ export const battery: typeof english = {
   learning: '佩戴一天后显示续航预测',
   charging: '正在充电',
   empty: '请立即充电',
+  lastSeen: '上次电量 {{percent}}',
   left: {
     hours_one: '约剩 {{count}} 小时',
     hours_other: '约剩 {{count}} 小时',

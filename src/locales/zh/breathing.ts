@@ -103,7 +103,7 @@ export const breathing: typeof english = {
     mild: { name: '轻度', range: '5 至 14.9' },
     elevated: { name: '偏高', range: '15 及以上' },
   },
-  disclaimer: '这是根据脉搏得出的实验性估算，仅供一般健康参考，不构成诊断。Dawnring 不是医疗器械。',
+  disclaimer: '这是根据脉搏得出的实验性估算，仅供日常健康参考，不构成诊断。Dawnring 不是医疗器械。',
   past: {
     title: '过往监测',
     empty: '已结束的监测会显示在这里。',

@@ -49,7 +49,7 @@ export const heart: typeof english = {
       },
       sensorBusy: {
         title: '戒指正在进行其他测量',
-        message: '请在锻炼或呼吸记录结束后重试。',
+        message: '请在运动或呼吸记录结束后重试。',
       },
       interrupted: {
         title: '测量已中断',

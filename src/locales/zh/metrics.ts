@@ -30,7 +30,7 @@ export const metrics: typeof english = {
     'not-downloaded': '尚未下载',
     charging: '充电中',
     'no-readings': '没有读数',
-    'not-stored': '此前的读数未保存',
+    'not-stored': '开始记录之前',
     'not-synced': '尚未同步',
     expired: '未及时同步',
     'clock-change': '时间调整',

@@ -27,7 +27,7 @@ export const profile: typeof english = {
   about: {
     version: '版本 {{version}}',
     wellnessTitle: '仅供日常健康参考',
-    wellnessAdvice: '读数均为估算值。做出医疗决定前，请咨询专业医务人员。',
+    wellnessAdvice: '读数均为估算值。做出医疗决定前，请咨询专业医护人员。',
     libraries: '开源许可',
     libraryCount: '{{libraryCount}} 个开源库',
     licenseOnly: '依据以下许可发布：{{license}}。',

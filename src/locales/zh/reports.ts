@@ -4,6 +4,7 @@ export const reports: typeof english = {
   timeAsleep: '睡眠时长',
   dateRange: '{{from}} – {{to}}',
   dismiss: '忽略',
+  storageOff: { title: '报告来自你的历史记录', message: '开启存储后，报告会随着佩戴逐步生成。' },
   comparison: {
     noChange: '无变化',
     tooFewValues: '每个时段各需 {{minCount}} 天的读数才能比较。',
@@ -11,7 +12,7 @@ export const reports: typeof english = {
   },
   bodySignals: {
     title: '身体信号',
-    intro: '睡眠期间，以下指标明显超出了你的平常范围。',
+    intro: '睡眠期间，以下指标明显超出了你的平时范围。',
     above: '比平时高 {{difference}}',
     below: '比平时低 {{difference}}',
     advice: '单独一晚说明不了太多。留意自己的感受，需要时放慢节奏。',
@@ -104,7 +105,7 @@ export const reports: typeof english = {
     efficiency: '睡眠效率',
     breathing: '呼吸监测',
     noBreathing: '这段时间没有结果',
-    medications: '用药依从性',
+    medications: '服药率',
     medication: '药物及当前剂量',
     taken: '已服用',
     skipped: '已跳过',
@@ -118,7 +119,7 @@ export const reports: typeof english = {
     noTags: '这段时间没有标签',
     methods: '测量方法',
     methodsText:
-      '心脏、呼吸、血氧和温度数据均来自主睡眠。静息心率是其中最低的 30 分钟平均值。睡眠阶段、心率变异性和每小时一次的血氧来自戒指厂商未公开的算法，可能漏掉血氧下降。呼吸频率根据脉搏估算。温度是手指皮肤温度与此前 14 天的差值。以上指标均未经临床验证。',
+      '心脏、呼吸、血氧和温度数据均来自主要睡眠。静息心率是其中最低的 30 分钟平均值。睡眠阶段、心率变异性和每小时一次的血氧来自戒指厂商未公开的算法，可能漏掉血氧下降。呼吸频率根据脉搏估算。温度是手指皮肤温度与此前 14 天的差值。以上指标均未经临床验证。',
     page: '第 {{pageNumber}} 页，共 {{pageCount}} 页',
   },
 };

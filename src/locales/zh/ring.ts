@@ -79,6 +79,7 @@ export const ring: typeof english = {
     now: '立即同步',
     running: '正在同步…',
     progress: '同步第 {{day}}/{{total}} 天',
+    shortProgress: '第 {{day}}/{{total}} 天',
     syncedAgo: '{{time}}同步',
     last: '上次同步',
     never: '尚未同步',

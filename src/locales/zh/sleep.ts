@@ -63,7 +63,7 @@ export const sleep: typeof english = {
     storageMessage: '睡眠阶段、得分和趋势都属于你的历史记录。',
     showLatest: '查看最近一次睡眠',
   },
-  unsynced: { title: '睡眠数据尚未同步', message: '请将戒指放在手机附近，然后下拉同步。' },
+  unsynced: { title: '睡眠数据尚未同步', message: '请确认戒指有电并在手机附近，然后下拉同步。' },
   routine: {
     title: '你的作息',
     learningTitle: '正在了解你的作息',

@@ -37,7 +37,7 @@ export const today: typeof english = {
   },
   noSleep: {
     title: '等待一晚的睡眠记录',
-    message: '请戴着戒指入睡。睡眠同步后即可看到恢复得分。',
+    message: '请戴着戒指入睡。恢复得分和夜间体征都来自你的睡眠。',
   },
   syncing: { title: '正在读取戒指', message: '会先同步昨晚和今天的数据。' },
   vitals: {

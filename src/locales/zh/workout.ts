@@ -24,6 +24,10 @@ export const workout: typeof english = {
     resume: '继续运动',
   },
   notification: { title: '运动进行中', body: 'Dawnring 正在记录你的路线。' },
+  warnings: {
+    interrupted: '运动将停止记录，下次登录时可以继续或保存。',
+    discarded: '正在进行的运动将不会保存。',
+  },
   stats: {
     duration: '时长',
     distance: '距离',
@@ -55,7 +59,7 @@ export const workout: typeof english = {
     number: '区间 {{number}}',
     below: '低于区间 1',
     names: { warmUp: '热身', easy: '轻松', aerobic: '有氧', threshold: '阈值', maximum: '极限' },
-    note: '区间按估算的最大心率 {{maxHr}} 次/分（220 减去年龄）划分。热量根据心率和个人资料估算。',
+    note: '区间按估算的最大心率 {{maxHr}} 次/分（220 减去年龄，未填写出生年份时按 35 岁计）划分。热量根据心率和个人资料估算。',
   },
   gps: { good: 'GPS 良好', searching: '正在搜索 GPS', off: '无 GPS' },
   location: {

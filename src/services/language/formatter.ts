@@ -53,7 +53,7 @@ export type Formatter = {
   formatTime: (ts: number, utcOffsetMin?: number) => string;
   formatDate: (date: LocalDate, style: DateStyle) => string;
   /** "Today", "Yesterday" or the date. */
-  formatRelativeDate: (date: LocalDate) => string;
+  formatRelativeDate: (date: LocalDate, today?: LocalDate) => string;
   formatTimeAgo: (ts: number) => string;
 };
 
@@ -163,8 +163,7 @@ export function createFormatter({
     formatTime: (ts, utcOffsetMin = getUtcOffsetMin(ts, clock.getTimeZone())) =>
       formatMinuteOfDay(getMinuteOfDayAtOffset(ts, utcOffsetMin)),
 
-    formatRelativeDate(date) {
-      const today = getLocalDate(clock.getNow(), clock.getTimeZone());
+    formatRelativeDate(date, today = getLocalDate(clock.getNow(), clock.getTimeZone())) {
       const daysAgo = countDaysBetween(date, today);
       if (daysAgo === -1) return t('common.tomorrow');
       if (daysAgo === 0) return t('common.today');

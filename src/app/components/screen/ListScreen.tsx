@@ -1,6 +1,6 @@
 /** @file A screen whose content is followed by a virtualized list. */
 
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { styled } from '@tamagui/core';
 import { YStack } from '@tamagui/stacks';
@@ -31,10 +31,12 @@ export function ListScreen<Item>({
   children,
   ...frameProps
 }: Props<Item>): ReactElement {
+  const listRef = useRef<FlatList<Item>>(null);
   return (
-    <ScreenFrame {...frameProps}>
+    <ScreenFrame {...frameProps} scrollRef={listRef}>
       {(header, scrollProps) => (
         <FlatList
+          ref={listRef}
           {...scrollProps}
           data={items}
           keyExtractor={getItemKey}

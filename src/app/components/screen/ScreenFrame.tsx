@@ -8,6 +8,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useScrollToTop } from '@react-navigation/native';
 import { YStack } from '@tamagui/stacks';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,11 +33,26 @@ type ScrollProps = Pick<
   | 'contentContainerStyle'
 >;
 
+type ScrollRef = Parameters<typeof useScrollToTop>[0];
+
 type Props = ScreenFrameProps & {
+  scrollRef: ScrollRef;
   children: (header: ReactElement, scrollProps: ScrollProps) => ReactElement;
 };
 
-export function ScreenFrame({ footer, refresh, children, ...headerProps }: Props): ReactElement {
+/** A component, because `useScrollToTop` throws in a screen outside the navigator. */
+function TabPressScroller({ scrollRef }: { scrollRef: ScrollRef }): null {
+  useScrollToTop(scrollRef);
+  return null;
+}
+
+export function ScreenFrame({
+  footer,
+  refresh,
+  scrollRef,
+  children,
+  ...headerProps
+}: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const scrollOffset = useSharedValue(0);
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
@@ -65,6 +81,7 @@ export function ScreenFrame({ footer, refresh, children, ...headerProps }: Props
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {isAboveTabBar && <TabPressScroller scrollRef={scrollRef} />}
       <TopBar scrollOffset={scrollOffset}>
         {!headerProps.isRoot && (
           <BackRow title={headerProps.title} action={headerProps.headerAction} />

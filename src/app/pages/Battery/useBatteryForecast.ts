@@ -40,7 +40,9 @@ export function useBatteryText(): string | null {
   const { formatPercent } = useFormatter();
   const forecastText = useForecastText();
   const level = useRingState(({ battery }) => battery?.percent ?? null);
+  const isConnected = useRingState(({ connection }) => connection === 'connected');
   if (level === null) return null;
   const percent = formatPercent(level);
-  return forecastText ? `${percent} · ${forecastText}` : t('ring.batteryLevel', { percent });
+  if (forecastText) return `${percent} · ${forecastText}`;
+  return t(isConnected ? 'ring.batteryLevel' : 'battery.lastSeen', { percent });
 }

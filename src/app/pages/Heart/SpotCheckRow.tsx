@@ -9,6 +9,7 @@ import { getDateAtOffset } from '../../../domain/time/localDate';
 import { ListRow } from '../../components/ListRow';
 import { Quantity } from '../../components/Quantity';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useRelativeDate } from '../../hooks/useRelativeDate';
 import { METRIC_STYLES } from '../Metrics/metricStyles';
 import { useMetricFormat } from '../Metrics/useMetricFormat';
 import { SPOT_CHECK_METRICS } from './spotCheckMetrics';
@@ -16,7 +17,8 @@ import { SPOT_CHECK_METRICS } from './spotCheckMetrics';
 export function SpotCheckRow({ spotCheck }: { spotCheck: SpotCheck }): ReactElement {
   const { type, ts, utcOffsetMin, value } = spotCheck;
   const { t } = useTranslation();
-  const { formatRelativeDate, formatTime } = useFormatter();
+  const { formatTime } = useFormatter();
+  const formatRelativeDate = useRelativeDate();
   const { formatValue, unit } = useMetricFormat(SPOT_CHECK_METRICS[type]);
   const { icon, color } = METRIC_STYLES[SPOT_CHECK_METRICS[type]];
   const date = getDateAtOffset(ts, utcOffsetMin);

@@ -15,6 +15,7 @@ import { ListScreen } from '../../components/screen/ListScreen';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow, useToday } from '../../hooks/useNow';
+import { useRelativeDate } from '../../hooks/useRelativeDate';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { AdherenceCard, AdherenceHeadline } from './AdherenceSummary';
 import { DoseRow } from './DoseRow';
@@ -23,7 +24,8 @@ const INITIAL_DAY_COUNT = 7;
 
 export function DoseHistoryScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber, formatRelativeDate } = useFormatter();
+  const { formatNumber } = useFormatter();
+  const formatRelativeDate = useRelativeDate();
   const [dayCount, setDayCount] = useState(INITIAL_DAY_COUNT);
   const dateRange = getTrailingRange(useToday(), dayCount);
   const reportQuery = useStoreQuery({

@@ -14,9 +14,9 @@ import {
 import { Dial } from '../../components/Dial';
 import { Headline } from '../../components/Headline';
 import { Screen } from '../../components/screen/Screen';
-import { useFormatter } from '../../hooks/useFormatter';
 import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
 import { useToday } from '../../hooks/useNow';
+import { useRelativeDate } from '../../hooks/useRelativeDate';
 import { StorageOffNotice } from '../Ring/StorageOffNotice';
 import { useTodayActivity } from '../Today/useTodayActivity';
 import { MetricInfoRow } from './MetricInfoButton';
@@ -28,7 +28,7 @@ import { DEFAULT_TREND_DAY_COUNT, useMetricTrend } from './useMetricTrend';
 type LatestValueDialProps = { metric: TrendMetric; trend: MetricTrend | undefined };
 
 function LatestValueDial({ metric, trend }: LatestValueDialProps): ReactElement {
-  const { formatRelativeDate } = useFormatter();
+  const formatRelativeDate = useRelativeDate();
   const { formatValue, unit } = useMetricFormat(metric);
   const { icon, color } = METRIC_STYLES[metric];
   const latest = trend?.values.at(-1);

@@ -1,9 +1,11 @@
 /** @file A card that charts one metric's samples over a day or a sleep and names its gaps. */
 
 import type { ReactElement, ReactNode } from 'react';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import type { Baseline } from '../../../domain/baseline/baseline';
+import type { Gap } from '../../../domain/gaps/gaps';
 import type { Sample } from '../../../domain/samples/sample';
 import type { TimeRange } from '../../../domain/time/timeZone';
 import { MS_PER_MINUTE } from '../../../domain/time/units';
@@ -57,6 +59,11 @@ type Props = {
   height?: number;
 };
 
+/** A history that starts inside an empty chart still awaits its first reading. */
+function formatEmptyCause(cause: Gap['cause'], t: TFunction): string {
+  return t(cause === 'not-stored' ? 'metrics.emptyTitle' : `metrics.gapCauses.${cause}`);
+}
+
 function SampleChart(props: Props): ReactNode {
   const formatter = useFormatter();
   const {
@@ -76,7 +83,7 @@ function SampleChart(props: Props): ReactNode {
   const gaps = useGaps(samples, range, maxIntervalMs);
   const downloadStatus = useSampleDownloadStatus(range);
   const emptyMessage = useIsMetricSupported(metric)
-    ? t(`metrics.gapCauses.${gaps[0]?.cause ?? 'no-readings'}`)
+    ? formatEmptyCause(gaps[0]?.cause ?? 'no-readings', t)
     : t('metrics.unsupported');
 
   const { color, limits } = METRIC_STYLES[metric];

@@ -2,7 +2,7 @@
 
 import { colors } from '../../../config/tokens';
 
-export const MENU_GROUPS = [
+export const FEATURE_GROUPS = [
   [
     { routeName: 'Cycle', icon: 'water-outline', iconColor: colors.cycle },
     { routeName: 'Medications', icon: 'medical-outline', iconColor: colors.accent },
@@ -14,6 +14,9 @@ export const MENU_GROUPS = [
     { routeName: 'MedicationChanges', icon: 'swap-horizontal', iconColor: colors.heartRate },
     { routeName: 'ProfessionalReport', icon: 'document-text-outline', iconColor: colors.spo2 },
   ],
+] as const;
+
+export const SETTINGS_GROUPS = [
   [
     { routeName: 'Reminders', icon: 'notifications-outline', iconColor: colors.temperature },
     { routeName: 'HealthStoreSync', icon: 'sync-outline', iconColor: colors.hrv },

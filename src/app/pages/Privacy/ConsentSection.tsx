@@ -14,6 +14,7 @@ import { useUserServices } from '../../context/ServicesContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { ConsentToggles } from '../Consent/ConsentToggles';
 import { ImportChoiceCard } from '../Ring/ImportChoiceCard';
+import { ActiveWorkoutWarning } from '../Workout/ActiveWorkoutWarning';
 import { WithdrawalPendingNotice } from './WithdrawalPendingNotice';
 
 const NO_CONSENT: ConsentChoice = { storeHealthData: false, aiInsights: false };
@@ -65,6 +66,7 @@ export function ConsentSection(): ReactElement {
         onConfirm={withdrawal.mutate}
         onClose={() => setIsConfirming(false)}
       >
+        <ActiveWorkoutWarning outcome="discarded" />
         <Button
           icon="download-outline"
           label={t('privacy.export.exportFirst')}

@@ -9,7 +9,9 @@ import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ErrorText } from '../../components/ErrorText';
 import { useUserServices } from '../../context/ServicesContext';
+import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { ActiveWorkoutWarning } from '../Workout/ActiveWorkoutWarning';
 
 function useSignOutWarning(): string | null {
   const { t } = useTranslation();
@@ -27,6 +29,7 @@ export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const { auth, accountSync } = useUserServices();
   const isOnline = useIsOnline();
+  const hasStorageConsent = useHasStorageConsent();
   const warning = useSignOutWarning();
   const [isConfirming, setIsConfirming] = useState(false);
   const signOut = useMutation({ mutationFn: auth.signOut });
@@ -62,6 +65,7 @@ export function SignOutButton(): ReactElement {
         onClose={() => setIsConfirming(false)}
       >
         {warning && <ErrorText message={warning} />}
+        <ActiveWorkoutWarning outcome={hasStorageConsent ? 'interrupted' : 'discarded'} />
       </ConfirmSheet>
     </>
   );

@@ -16,13 +16,15 @@ import { ListScreen } from '../../components/screen/ListScreen';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTimeZone } from '../../hooks/useNow';
+import { useRelativeDate } from '../../hooks/useRelativeDate';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 
 type UploadCardProps = { ts: number; entries: UploadLogEntry[]; timeZone: string };
 
 function UploadCard({ ts, entries, timeZone }: UploadCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatRelativeDate, formatTime } = useFormatter();
+  const { formatTime } = useFormatter();
+  const formatRelativeDate = useRelativeDate();
   const labelsByKind: Record<string, string> = t('storage.uploadKinds', { returnObjects: true });
 
   return (

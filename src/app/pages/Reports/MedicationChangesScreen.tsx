@@ -11,15 +11,18 @@ import { Headline } from '../../components/Headline';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { QueryContent } from '../../components/QueryContent';
 import { ListScreen } from '../../components/screen/ListScreen';
+import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
 import { useToday } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { describeMedicationEvent } from './medicationEventText';
+import { ReportStorageOffScreen } from './ReportStorageOffScreen';
 import { useFormatContext } from './useFormatContext';
 
 export function MedicationChangesScreen(): ReactElement {
   const context = useFormatContext();
   const { t } = context;
   const navigation = useNavigation();
+  const hasConsent = useHasStorageConsent();
   const today = useToday();
   const query = useStoreQuery({
     key: ['medicationEvents', today],
@@ -56,9 +59,12 @@ export function MedicationChangesScreen(): ReactElement {
     );
   }
 
+  const title = t('reports.medication.listTitle');
+  if (!hasConsent) return <ReportStorageOffScreen title={title} />;
+
   return (
     <ListScreen
-      title={t('reports.medication.listTitle')}
+      title={title}
       hasBrandRing={isEmpty}
       items={query.data ?? []}
       getItemKey={({ medicationId, date }) => `${date}_${medicationId}`}

@@ -15,11 +15,12 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/screen/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useUserServices } from '../../context/ServicesContext';
+import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
 import { useToday } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { StorageOffNotice } from '../Ring/StorageOffNotice';
 import { renderReportDocument } from './pdf/reportDocument';
 import { ReportContentList } from './ReportContentList';
+import { ReportStorageOffScreen } from './ReportStorageOffScreen';
 import { useFormatContext } from './useFormatContext';
 
 const DAY_COUNTS = [30, 90];
@@ -33,6 +34,7 @@ export function ProfessionalReportScreen(): ReactElement {
   const context = useFormatContext();
   const { t } = context;
   const services = useUserServices();
+  const hasConsent = useHasStorageConsent();
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const { dayCount } = options;
   const query = useStoreQuery({
@@ -50,10 +52,13 @@ export function ProfessionalReportScreen(): ReactElement {
     },
   });
 
+  const title = t('reports.professional.title');
+  if (!hasConsent) return <ReportStorageOffScreen title={title} />;
+
   const nightCount = query.data?.nightCount ?? null;
   return (
     <Screen
-      title={t('reports.professional.title')}
+      title={title}
       hero={
         <Dial
           value={context.formatter.formatNumber(nightCount)}
@@ -78,7 +83,6 @@ export function ProfessionalReportScreen(): ReactElement {
               title={t(`reports.professional.${isEmpty ? 'empty' : 'ready'}.title`)}
               message={t(`reports.professional.${isEmpty ? 'empty' : 'ready'}.message`)}
             />
-            <StorageOffNotice />
             <SegmentedControl
               label={t('common.trendRange')}
               options={DAY_COUNTS.map((count) => ({

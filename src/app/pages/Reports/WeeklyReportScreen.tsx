@@ -18,6 +18,7 @@ import { useToday } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { RingNotices } from '../Ring/RingNotices';
 import { formatDateRange } from './reportFormat';
+import { ReportStorageOffScreen } from './ReportStorageOffScreen';
 import { useFormatContext } from './useFormatContext';
 import { WeeklyContent } from './WeeklyContent';
 
@@ -70,7 +71,8 @@ export function WeeklyReportScreen(): ReactElement {
   const emptyHeadline = (
     <Headline title={t('reports.weekly.empty.title')} message={t('reports.weekly.empty.message')} />
   );
-  if (!hasConsent || report?.firstWeekStart === null) {
+  if (!hasConsent) return <ReportStorageOffScreen title={title} />;
+  if (report?.firstWeekStart === null) {
     return (
       <Screen title={title} hasBrandRing>
         {emptyHeadline}

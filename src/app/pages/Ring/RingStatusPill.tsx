@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { colors } from '../../../config/tokens';
 import { Pill } from '../../components/Pill';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatRingStatus, getRingColor } from './ringStatus';
+import { formatRingStatus, getRingColor, getSyncDay } from './ringStatus';
 import { useRingState } from './useRing';
 
 export function RingStatusPill(): ReactElement | null {
@@ -19,14 +19,16 @@ export function RingStatusPill(): ReactElement | null {
   if (!ring) return null;
 
   const status = formatRingStatus(state, t);
-  const percent =
-    connection === 'connected' && !syncProgress && battery ? formatPercent(battery.percent) : null;
+  const percent = connection === 'connected' && battery ? formatPercent(battery.percent) : null;
+  // The full sync status does not fit beside a title, so the icon stands for its verb.
+  const syncDay = getSyncDay(state);
+  const label = syncDay ? t('ring.sync.shortProgress', syncDay) : (percent ?? status);
   const idleIcon = percent && battery?.isCharging ? 'flash' : 'ellipse-outline';
   return (
     <Pill
-      label={percent ?? status}
+      label={label}
       accessibilityLabel={t('ring.statusLabel', {
-        status: percent ? t('ring.batteryLevel', { percent }) : status,
+        status: percent && !syncProgress ? t('ring.batteryLevel', { percent }) : status,
       })}
       icon={syncProgress ? 'sync' : idleIcon}
       iconColor={syncProgress ? colors.accent : getRingColor(state)}

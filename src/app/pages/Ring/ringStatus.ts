@@ -11,14 +11,17 @@ import type { IconName } from '../../components/Icon';
 const LOW_BATTERY_PERCENT = 20;
 const FULL_BATTERY_PERCENT = 80;
 
-export function formatRingStatus({ connection, syncProgress }: RingState, t: TFunction): string {
-  if (!syncProgress) return t(`ring.connection.${connection}`);
+/** The 1-based day that a sync of several days is reading; otherwise null. */
+export function getSyncDay({ syncProgress }: RingState): { day: number; total: number } | null {
+  if (!syncProgress || syncProgress.totalDayCount === 1) return null;
   const { completedDayCount, totalDayCount } = syncProgress;
-  if (totalDayCount === 1) return t('ring.sync.running');
-  return t('ring.sync.progress', {
-    day: Math.min(completedDayCount + 1, totalDayCount),
-    total: totalDayCount,
-  });
+  return { day: Math.min(completedDayCount + 1, totalDayCount), total: totalDayCount };
+}
+
+export function formatRingStatus(state: RingState, t: TFunction): string {
+  if (!state.syncProgress) return t(`ring.connection.${state.connection}`);
+  const syncDay = getSyncDay(state);
+  return syncDay ? t('ring.sync.progress', syncDay) : t('ring.sync.running');
 }
 
 export function formatLogTypes(logTypes: readonly RingLogType[], t: TFunction): string {

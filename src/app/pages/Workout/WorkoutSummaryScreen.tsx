@@ -15,6 +15,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useRelativeDate } from '../../hooks/useRelativeDate';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { StorageOffNotice } from '../Ring/StorageOffNotice';
 import { DurationText } from './DurationText';
@@ -28,7 +29,8 @@ import { ZonesCard } from './ZonesCard';
 
 function SummaryCards(detail: WorkoutDetail): ReactElement {
   const { t } = useTranslation();
-  const { formatRelativeDate, formatTime } = useFormatter();
+  const { formatTime } = useFormatter();
+  const formatRelativeDate = useRelativeDate();
   const { getMainStats } = useWorkoutFormat();
   const { workout, track } = detail;
   return (

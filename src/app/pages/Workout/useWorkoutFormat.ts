@@ -15,6 +15,7 @@ import { MISSING_VALUE, type FormattedQuantity } from '../../../services/languag
 import type { Stat } from '../../components/Quantity';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useUnitSystem } from '../../hooks/useProfile';
+import { useRelativeDate } from '../../hooks/useRelativeDate';
 import { formatStopwatch } from './stopwatch';
 
 type WorkoutFormat = {
@@ -28,7 +29,8 @@ type WorkoutFormat = {
 
 export function useWorkoutFormat(): WorkoutFormat {
   const { t } = useTranslation();
-  const { formatDistance, formatNumber, formatRelativeDate } = useFormatter();
+  const { formatDistance, formatNumber } = useFormatter();
+  const formatRelativeDate = useRelativeDate();
   const unitSystem = useUnitSystem();
 
   const formatCalories = (calories: number | null): FormattedQuantity => ({

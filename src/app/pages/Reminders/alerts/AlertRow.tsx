@@ -9,11 +9,13 @@ import type { HeartRateAlert } from '../../../../domain/alerts/heartRateAlert';
 import { getDateAtOffset } from '../../../../domain/time/localDate';
 import { ListRow } from '../../../components/ListRow';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useRelativeDate } from '../../../hooks/useRelativeDate';
 
 export function AlertRow({ alert }: { alert: HeartRateAlert }): ReactElement {
   const { kind, end, utcOffsetMin, meanBpm } = alert;
   const { t } = useTranslation();
-  const { formatNumber, formatRelativeDate, formatTime } = useFormatter();
+  const { formatNumber, formatTime } = useFormatter();
+  const formatRelativeDate = useRelativeDate();
   const details = [
     `${formatNumber(meanBpm)} ${t('common.units.bpm')}`,
     formatRelativeDate(getDateAtOffset(end, utcOffsetMin)),
