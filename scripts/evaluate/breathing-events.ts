@@ -18,8 +18,9 @@ import {
 } from '../../src/domain/breathing/signal/disturbances';
 import { roundToDecimals } from '../../src/domain/summary/sampleStatistics';
 import { MINUTES_PER_HOUR, MS_PER_SECOND } from '../../src/domain/time/units';
-import { calculatePercentage, crossValidate } from './breathing/crossValidation';
-import { readRecordings } from './breathing/dataset';
+import { crossValidate } from './support/crossValidation';
+import { readDataFiles } from './support/dataset';
+import { calculatePercentage } from './support/percentage';
 
 const THRESHOLD_CANDIDATES = cross(
   range(56, 67).map((hundredths) => hundredths / 100),
@@ -47,9 +48,9 @@ type Summary = {
   normalAsNormalPct: number;
 };
 
-const nights = readRecordings('spo2', 'hugcdn-', nightSchema);
+const nights = readDataFiles('datasets/breathing/spo2/hugcdn-*.json', nightSchema);
 /** From another hospital and device. No parameter was chosen on these nights. */
-const externalNights = readRecordings('spo2', 'ucddb-', nightSchema);
+const externalNights = readDataFiles('datasets/breathing/spo2/ucddb-*.json', nightSchema);
 
 /** Analyses one segment of every `periodMs`. */
 function analyzeNight(heartRateBpm: number[], periodMs: number): SegmentAnalysis[] {

@@ -15,8 +15,9 @@ import {
 import { findCleanBeats } from '../../src/domain/breathing/signal/signalQuality';
 import { roundToDecimals } from '../../src/domain/summary/sampleStatistics';
 import { MS_PER_SECOND } from '../../src/domain/time/units';
-import { calculatePercentage, crossValidate } from './breathing/crossValidation';
-import { readRecordings } from './breathing/dataset';
+import { crossValidate } from './support/crossValidation';
+import { readDataFiles } from './support/dataset';
+import { calculatePercentage } from './support/percentage';
 
 const FRAME_LOSS_PROBABILITY = 0.045;
 const SETTLING_SEC = 3;
@@ -74,7 +75,7 @@ function summarizeOutcomes(outcomes: Outcome[]): Summary {
   };
 }
 
-const recordings = readRecordings('ppg', '', recordingSchema)
+const recordings = readDataFiles('datasets/breathing/ppg/*.json', recordingSchema)
   .map((recording) => ({
     subjectId: recording.subjectId,
     referenceRates: recording.windows.flatMap(({ breathsPerMin }) => breathsPerMin ?? []),

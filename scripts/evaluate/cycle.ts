@@ -1,7 +1,5 @@
 /** @file Logs recorded cycle lengths as calendar entries, and compares each prediction with the next period. */
 
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { mean } from 'd3-array';
 import { z } from 'zod';
 
@@ -10,6 +8,7 @@ import { listPeriods } from '../../src/domain/cycle/periods';
 import { predictNextPeriod } from '../../src/domain/cycle/prediction';
 import { roundToDecimals } from '../../src/domain/summary/sampleStatistics';
 import { addDays, countDaysBetween, listDates } from '../../src/domain/time/localDate';
+import { readDataFiles } from './support/dataset';
 
 const MIN_EARLIER_CYCLE_COUNT = 3;
 const FIRST_START_DATE = '2020-01-01';
@@ -51,15 +50,8 @@ function evaluateSequence({
   return outcomes;
 }
 
-const dataDirectory = process.argv[2];
-if (!dataDirectory)
-  throw new Error('dataDirectory is required: npm run evaluate -- cycle <dataDirectory>');
-const cycleDirectory = join(dataDirectory, 'datasets', 'cycles');
-
-const outcomes = readdirSync(cycleDirectory)
-  .filter((fileName) => fileName.endsWith('.json'))
-  .map((fileName) => readFileSync(join(cycleDirectory, fileName), 'utf8'))
-  .flatMap((text) => subjectsSchema.parse(JSON.parse(text)))
+const outcomes = readDataFiles('datasets/cycles/*.json', subjectsSchema)
+  .flat()
   .flatMap(({ sequences }) => sequences.flatMap(evaluateSequence));
 
 function calculateMean(getValue: (outcome: Outcome) => number): number {

@@ -1,13 +1,12 @@
 /** @file Feeds recorded tracks and their pauses to the workout recorder, and compares its distance with the device's. */
 
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { max, mean } from 'd3-array';
 import { z } from 'zod';
 
 import { roundToDecimals } from '../../src/domain/summary/sampleStatistics';
 import { MS_PER_SECOND } from '../../src/domain/time/units';
 import { START_TS, startScriptedRecorder } from '../bench/workout/scriptedRecorder';
+import { readDataFiles } from './support/dataset';
 
 /** Most watches record no accuracy, and the recorder drops a fix without one. This is typical under open sky. */
 const ASSUMED_ACCURACY_M = 5;
@@ -60,14 +59,8 @@ async function recordDistanceM({
   return (await saveWorkout()).workout.distanceM ?? 0;
 }
 
-const dataDirectory = process.argv[2];
-if (!dataDirectory)
-  throw new Error('dataDirectory is required: npm run evaluate -- gps <dataDirectory>');
-const trackDirectory = join(dataDirectory, 'datasets', 'gps');
-
 const errorsPct: number[] = [];
-for (const fileName of readdirSync(trackDirectory).filter((name) => name.endsWith('.json'))) {
-  const track = trackSchema.parse(JSON.parse(readFileSync(join(trackDirectory, fileName), 'utf8')));
+for (const track of readDataFiles('datasets/gps/*.json', trackSchema)) {
   const errorPct = 100 * ((await recordDistanceM(track)) / track.expected.deviceDistanceM - 1);
   console.log(`${track.trackId}: ${errorPct.toFixed(2)}%`);
   errorsPct.push(Math.abs(errorPct));

@@ -14,7 +14,6 @@ import {
   type MetricEffect,
 } from '../../src/domain/patterns/patterns';
 import type { DailySummary } from '../../src/domain/summary/dailySummary';
-import { roundToDecimals } from '../../src/domain/summary/sampleStatistics';
 import { BUILT_IN_TAG_IDS, type NightTags, type Tag } from '../../src/domain/tags/tag';
 import { countDaysBetween } from '../../src/domain/time/localDate';
 import { readOuraSummaries } from './patterns/ouraSummaries';
@@ -24,6 +23,7 @@ import {
   selectRandomQuarter,
   type TagSchedule,
 } from './patterns/tagSchedules';
+import { calculatePercentage } from './support/percentage';
 
 const TRIAL_COUNT = 1000;
 const DAILY_CHECK_TRIAL_COUNT = 200;
@@ -35,19 +35,13 @@ const TAGS: Tag[] = BUILT_IN_TAG_IDS.slice(0, 5).map((id) => ({ id, name: null }
 
 type Trial = { summaries: DailySummary[]; nightTags: NightTags[] };
 
-const dataDirectory = process.argv[2];
-if (!dataDirectory) throw new Error('dataDirectory is required as the first argument');
-const subjects = readOuraSummaries(dataDirectory);
+const subjects = readOuraSummaries();
 const trialSubjects = subjects.filter(({ length }) => length >= TRIAL_NIGHT_COUNT);
 
-function getPercent<Item>(items: Item[], isMatch: (item: Item) => boolean): number {
-  return roundToDecimals((100 * items.filter(isMatch).length) / items.length, 1);
-}
-
-/** Subjects take turns, each with a random window of consecutive recorded nights. */
+/** Selects the subject round-robin, and a random window of consecutive recorded nights. */
 function createTrial(trialIndex: number, selectDates: TagSchedule, addedBpm: number): Trial {
   const subject = trialSubjects[trialIndex % trialSubjects.length];
-  if (!subject) throw new Error(`no subject in ${dataDirectory} has ${TRIAL_NIGHT_COUNT} nights`);
+  if (!subject) throw new Error(`no subject has ${TRIAL_NIGHT_COUNT} nights`);
   const { getUniform } = createRandom(trialIndex);
   let drawCount = 0;
   const getRandom = (): number => getUniform('trial', drawCount++);
@@ -104,16 +98,19 @@ function evaluateSchedule(
   selectDates: TagSchedule,
   transformTrial = (trial: Trial): Trial => trial,
 ): Record<string, number> {
-  const trialIndexes = range(TRIAL_COUNT);
-  const effects = trialIndexes.map((index) =>
+  const trialIndices = range(TRIAL_COUNT);
+  const effects = trialIndices.map((index) =>
     findAddedEffect(transformTrial(createTrial(index, selectDates, ADDED_BPM))),
   );
   return {
-    falsePositivePct: getPercent(trialIndexes, (index) =>
+    falsePositivePct: calculatePercentage(trialIndices, (index) =>
       hasPattern(transformTrial(createTrial(index, selectDates, 0))),
     ),
-    detectionPct: getPercent(effects, (effect) => effect?.isClear === true && effect.low > 0),
-    coveragePct: getPercent(
+    detectionPct: calculatePercentage(
+      effects,
+      (effect) => effect?.isClear === true && effect.low > 0,
+    ),
+    coveragePct: calculatePercentage(
       effects.filter((effect) => effect !== undefined),
       ({ low, high }) => low <= ADDED_BPM && ADDED_BPM <= high,
     ),
@@ -134,10 +131,13 @@ console.log(
   JSON.stringify({
     trialCount: TRIAL_COUNT,
     ...evaluateSchedule(selectRandomQuarter),
-    anomalyRatePct: getPercent(signalCounts, (signalCount) => signalCount > 0),
+    anomalyRatePct: calculatePercentage(signalCounts, (signalCount) => signalCount > 0),
     anomalyNightCount: signalCounts.length,
     trialSubjectCount: trialSubjects.length,
-    dailyCheckFalsePositivePct: getPercent(range(DAILY_CHECK_TRIAL_COUNT), hasPatternOnAnyMorning),
+    dailyCheckFalsePositivePct: calculatePercentage(
+      range(DAILY_CHECK_TRIAL_COUNT),
+      hasPatternOnAnyMorning,
+    ),
     calendarWindow: evaluateSchedule(selectRandomQuarter, restrictToCalendarWindow),
     lateStart: evaluateSchedule(selectMostlyWeekends, omitEarlyTags),
     otherSchedules: Object.fromEntries(

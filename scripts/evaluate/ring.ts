@@ -1,7 +1,5 @@
 /** @file Runs every captured vector through the production framing and codecs. */
 
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 
@@ -9,6 +7,7 @@ import { DEVICE_DECODERS } from './ring/deviceDecoders';
 import { HISTORY_DECODERS } from './ring/historyDecoders';
 import { encodeRequest } from './ring/requestEncoder';
 import { vectorSchema, type Vector } from './ring/vector';
+import { readDataFile } from './support/dataset';
 
 /** The app never sends `3c` or `a1`, and never reads `2f`. */
 const UNUSED_KINDS = ['deviceSupport', 'rawSensor', 'packetSize'];
@@ -35,12 +34,7 @@ function isPassing(vector: Vector): boolean {
   }
 }
 
-const dataDirectory = process.argv[2];
-if (!dataDirectory)
-  throw new Error('dataDirectory is required: npm run evaluate -- ring <dataDirectory>');
-
-const capturesJson = readFileSync(join(dataDirectory, 'ring/captures.json'), 'utf8');
-const vectors = z.array(vectorSchema).parse(JSON.parse(capturesJson));
+const vectors = readDataFile('ring/captures.json', z.array(vectorSchema));
 const usedVectors = vectors.filter(({ kind }) => !UNUSED_KINDS.includes(kind));
 const failedIds = usedVectors.filter((vector) => !isPassing(vector)).map(({ id }) => id);
 

@@ -1,25 +1,18 @@
 /** @file Compares the sleep statistics with expert-scored nights, and the score with Oura's. */
 
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { mean, median, sampleCorrelation } from 'simple-statistics';
 import { z } from 'zod';
 
 import { calculateScore, calculateScoreComponents } from '../../src/domain/sleep/sleepScore';
-import { SLEEP_STAGES, type SleepStage } from '../../src/domain/sleep/sleepSession';
+import { SLEEP_STAGES } from '../../src/domain/sleep/sleepSession';
 import { getSleepStatistics, type SleepStatistics } from '../../src/domain/sleep/sleepStatistics';
 import { roundToDecimals } from '../../src/domain/summary/sampleStatistics';
 import { MS_PER_SECOND } from '../../src/domain/time/units';
+import { readDataFile, readDataFiles } from './support/dataset';
+import { parseOuraStages } from './support/ouraStages';
 
 /** The reference statistics are rounded to two decimals. */
 const TOLERANCE = 0.0051;
-const OURA_EPOCH_SEC = 300;
-const STAGES_BY_LETTER: Record<string, SleepStage> = {
-  A: 'awake',
-  L: 'light',
-  D: 'deep',
-  R: 'rem',
-};
 
 const stageSchema = z.enum(SLEEP_STAGES);
 const hypnogramSchema = z.object({
@@ -33,10 +26,6 @@ const subjectSchema = z.object({
 
 type Hypnogram = z.infer<typeof hypnogramSchema>;
 type ScorePair = { actual: number; expected: number };
-
-function readJson(path: string): unknown {
-  return JSON.parse(readFileSync(path, 'utf8'));
-}
 
 function getRunStatistics(runs: Hypnogram['runs'], epochSec: number): SleepStatistics {
   let end = 0;
@@ -69,11 +58,7 @@ function hasMismatch({ runs, epochSec, expected }: Hypnogram): boolean {
 }
 
 function scoreStageLetters(letters: string): number {
-  const runs = (letters.match(/(.)\1*/g) ?? []).map((run): [SleepStage, number] => [
-    stageSchema.parse(STAGES_BY_LETTER[run.charAt(0)]),
-    run.length,
-  ]);
-  return calculateScore(calculateScoreComponents(getRunStatistics(runs, OURA_EPOCH_SEC)));
+  return calculateScore(calculateScoreComponents(getSleepStatistics(parseOuraStages(letters))));
 }
 
 function getPearsonR(pairs: ScorePair[]): number {
@@ -87,22 +72,14 @@ function getMae(pairs: ScorePair[]): number {
   return mean(pairs.map(({ actual, expected }) => Math.abs(actual - expected)));
 }
 
-const dataDirectory = process.argv[2];
-if (!dataDirectory) throw new Error('dataDirectory is required as the first argument');
-const sleepDirectory = join(dataDirectory, 'datasets', 'sleep');
-
-const hypnograms = z
-  .array(hypnogramSchema)
-  .parse(readJson(join(sleepDirectory, 'hypnograms.json')));
-const pairsBySubject = readdirSync(join(sleepDirectory, 'ring'))
-  .filter((fileName) => fileName.endsWith('.json'))
-  .map((fileName) => subjectSchema.parse(readJson(join(sleepDirectory, 'ring', fileName))))
-  .map(({ nights }) =>
+const hypnograms = readDataFile('datasets/sleep/hypnograms.json', z.array(hypnogramSchema));
+const pairsBySubject = readDataFiles('datasets/sleep/ring/*.json', subjectSchema).map(
+  ({ nights }) =>
     nights.map(({ stages5Min, oura }) => ({
       actual: scoreStageLetters(stages5Min),
       expected: oura.sleepScore,
     })),
-  );
+);
 const pairs = pairsBySubject.flat();
 const comparableSubjects = pairsBySubject.filter(({ length }) => length > 1);
 

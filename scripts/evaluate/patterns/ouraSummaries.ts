@@ -1,7 +1,5 @@
 /** @file Converts Oura nights to daily summaries with the app's own score and vitals. */
 
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { greatest, rollups } from 'd3-array';
 import { z } from 'zod';
 
@@ -12,12 +10,9 @@ import { calculateSummaryVitals } from '../../../src/domain/sleep/sleepVitals';
 import type { DailySummary } from '../../../src/domain/summary/dailySummary';
 import { createEmptySummary } from '../../../src/domain/summary/summaryValues';
 import { getDayRange } from '../../../src/domain/time/timeZone';
-import { MS_PER_MINUTE } from '../../../src/domain/time/units';
+import { readDataFiles } from '../support/dataset';
+import { OURA_EPOCH_MS, parseOuraStages } from '../support/ouraStages';
 
-const EPOCH_MS = 5 * MS_PER_MINUTE;
-const STAGES_BY_LETTER = { A: 'awake', L: 'light', D: 'deep', R: 'rem' } as const;
-
-const letterSchema = z.enum(['A', 'L', 'D', 'R']);
 const nightSchema = z.object({
   date: z.string(),
   stages5Min: z.string(),
@@ -31,17 +26,13 @@ const subjectSchema = z.object({ nights: z.array(nightSchema) });
 /** A value of 0 is missing. */
 function listSamples(type: Sample['type'], values: number[]): Sample[] {
   return values
-    .map((value, index): Sample => ({ type, source: 'ring', ts: index * EPOCH_MS, value }))
+    .map((value, index): Sample => ({ type, source: 'ring', ts: index * OURA_EPOCH_MS, value }))
     .filter(({ value }) => value > 0);
 }
 
 function createSummary(night: z.infer<typeof nightSchema>): DailySummary {
-  const stages = [...night.stages5Min.matchAll(/(.)\1*/g)].map((run) => ({
-    stage: STAGES_BY_LETTER[letterSchema.parse(run[1])],
-    start: run.index * EPOCH_MS,
-    end: (run.index + run[0].length) * EPOCH_MS,
-  }));
-  const sleep = { start: 0, end: night.stages5Min.length * EPOCH_MS, stages, utcOffsetMin: 0 };
+  const stages = parseOuraStages(night.stages5Min);
+  const sleep = { start: 0, end: night.stages5Min.length * OURA_EPOCH_MS, stages, utcOffsetMin: 0 };
   const hr = listSamples('hr', night.hr5Min);
   const hrv = listSamples('hrv', night.rmssd5Min);
   return {
@@ -56,13 +47,9 @@ function createSummary(night: z.infer<typeof nightSchema>): DailySummary {
 }
 
 /** Returns each subject's main sleeps in date order. */
-export function readOuraSummaries(dataDirectory: string): DailySummary[][] {
-  const directory = join(dataDirectory, 'datasets', 'sleep', 'ring');
-  return readdirSync(directory)
-    .filter((fileName) => fileName.endsWith('.json'))
-    .sort()
-    .map((fileName) => readFileSync(join(directory, fileName), 'utf8'))
-    .map((text) => subjectSchema.parse(JSON.parse(text)).nights.map(createSummary))
+export function readOuraSummaries(): DailySummary[][] {
+  return readDataFiles('datasets/sleep/ring/*.json', subjectSchema)
+    .map(({ nights }) => nights.map(createSummary))
     .map((summaries) =>
       rollups(
         summaries.filter(({ sleepScore }) => sleepScore !== null),

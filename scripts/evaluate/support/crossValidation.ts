@@ -2,8 +2,6 @@
 
 import { greatest } from 'd3-array';
 
-import { roundToDecimals } from '../../../src/domain/summary/sampleStatistics';
-
 /**
  * `outcomesByCandidate` holds every subject's outcomes for each parameter candidate. Returns each
  * subject's outcomes under the candidate with the highest score on all other subjects.
@@ -19,8 +17,4 @@ export function crossValidate<Outcome extends { subjectId: string }>(
     );
     return bestOutcomes?.filter(({ subjectId }) => subjectId === heldOutId) ?? [];
   });
-}
-
-export function calculatePercentage<Item>(items: Item[], isMatch: (item: Item) => boolean): number {
-  return roundToDecimals((100 * items.filter(isMatch).length) / items.length, 1);
 }
