@@ -15,6 +15,12 @@ function waitForTabs(page: Page): Promise<void> {
   return page.getByRole('tab').first().waitFor();
 }
 
+export async function signUp(page: Page): Promise<void> {
+  await page.evaluate(async (credentials) => {
+    await dawnring.services.auth.signUp(credentials);
+  }, createCredentials());
+}
+
 /** Ends on Today, without a ring. */
 export async function signInNewUser(
   page: Page,

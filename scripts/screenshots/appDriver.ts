@@ -22,3 +22,12 @@ export async function openApp(
   await page.goto('/');
   await page.waitForFunction(() => 'dawnring' in globalThis);
 }
+
+/** Presses the last match, which is the one in the front sheet when a sheet is open. */
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
+}

@@ -3,12 +3,8 @@ import { test, type Page } from '@playwright/test';
 import { INTERMITTENT_PERIOD_MS } from '../../src/domain/breathing/nightRecording';
 import { MS_PER_DAY } from '../../src/domain/time/units';
 import { pairRing, signInNewUser, signInWearer } from './accounts';
-import { openApp } from './appDriver';
+import { openApp, pressButton } from './appDriver';
 import { captureScreen } from './captureScreen';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function openBreathing(page: Page): Promise<void> {
   return page.evaluate(() => dawnring.navigation.navigate('Breathing'));

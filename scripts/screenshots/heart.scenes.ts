@@ -1,12 +1,8 @@
 import { test, type Page } from '@playwright/test';
 
 import { pairRing, signInNewUser, signInWearer } from './accounts';
-import { openApp } from './appDriver';
+import { openApp, openTab, pressButton } from './appDriver';
 import { captureScreen } from './captureScreen';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function advanceClock(page: Page, durationMs: number): Promise<void> {
   return page.evaluate((duration) => dawnring.controls.clock.advance(duration), durationMs);
@@ -30,7 +26,7 @@ async function dragScrubber(page: Page, fraction: number): Promise<void> {
 test('heart with the scrubber and a charging gap', async ({ page }) => {
   await openApp(page);
   await signInWearer(page);
-  await page.getByRole('tab', { name: 'Heart' }).click();
+  await openTab(page, 'Heart');
   await page.getByText('The shaded band is your usual range.').first().waitFor();
   await captureScreen(page, 'heart');
 
@@ -63,7 +59,7 @@ test('heart on a 25 hour day, with a constant series and one-point trends', asyn
     simulator.wearer.override({ start: 0, end: clock.getNow(), stress: 30 });
   });
   await signInWearer(page, { dayCount: 1.5 });
-  await page.getByRole('tab', { name: 'Heart' }).click();
+  await openTab(page, 'Heart');
   await page.getByRole('radio', { name: '7 days' }).click();
   await captureScreen(page, 'heart-25-hour-day');
 });
@@ -74,7 +70,7 @@ test('spot check', async ({ page }) => {
   await openApp(page);
   await signInNewUser(page);
   await pairRing(page);
-  await page.getByRole('tab', { name: 'Heart' }).click();
+  await openTab(page, 'Heart');
   await pressButton(page, 'Spot check');
   await captureScreen(page, 'spot-check-idle');
 

@@ -2,7 +2,7 @@ import { test, type Page } from '@playwright/test';
 
 import { INSIGHT_TIMEOUT_MS } from '../../src/domain/insight/insightRequest';
 import { signInWearer } from './accounts';
-import { openApp } from './appDriver';
+import { openApp, openTab, pressButton } from './appDriver';
 import { captureScreen } from './captureScreen';
 
 const FUNCTION_URL = '**/aiInsight';
@@ -19,12 +19,8 @@ const QUESTIONS = [
   ['zh', '我胸口很痛'],
 ] as const;
 
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
 async function openChat(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Sleep' }).click();
+  await openTab(page, 'Sleep');
   await pressButton(page, 'Explain my night');
 }
 

@@ -1,21 +1,17 @@
 import { test, type Page } from '@playwright/test';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { AccountSyncState } from '../../src/services/accountSync/AccountSync';
+import type { AccountSyncState } from '../../src/services/accountSync/AccountSyncService';
 import { signInNewUser, signInWearer } from './accounts';
-import { openApp } from './appDriver';
+import { openApp, openTab, pressButton } from './appDriver';
 import { captureScreen } from './captureScreen';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 function setOnline(page: Page, isOnline: boolean): Promise<void> {
   return page.evaluate((value) => dawnring.controls.setOnline(value), isOnline);
 }
 
 async function openMoreRow(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name: 'More' }).click();
+  await openTab(page, 'More');
   await pressButton(page, name);
 }
 

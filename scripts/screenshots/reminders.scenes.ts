@@ -3,12 +3,8 @@ import { test, type Page } from '@playwright/test';
 import type { FakePushState } from '../../dev/FakePushService';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../src/domain/time/units';
 import { pairRing, signInNewUser, signInWearer } from './accounts';
-import { openApp } from './appDriver';
+import { openApp, openTab, pressButton } from './appDriver';
 import { captureScreen } from './captureScreen';
-
-function pressButton(page: Page, name: RegExp): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
 
 function changeSystemSettings(page: Page, changes: Partial<FakePushState>): Promise<void> {
   return page.evaluate((state) => {
@@ -119,7 +115,7 @@ test('battery forecast and heart rate alert', async ({ page }) => {
   await page.getByText('High heart rate at rest').waitFor();
   await captureScreen(page, 'today-alert');
 
-  await page.getByRole('tab', { name: 'Heart' }).click();
+  await openTab(page, 'Heart');
   await page.getByText('Alert limits').waitFor();
   await captureScreen(page, 'heart-alerts');
 
@@ -134,11 +130,11 @@ test('battery forecast on More and Sleep', async ({ page }) => {
   await openApp(page);
   await page.evaluate(() => dawnring.controls.simulator.wearer.removeSleep('2027-01-08'));
   await signInWearer(page, { dayCount: 2 });
-  await page.getByRole('tab', { name: 'Sleep' }).click();
+  await openTab(page, 'Sleep');
   await page.getByText('Enough charge for tonight').waitFor();
   await captureScreen(page, 'battery-sleep');
 
-  await page.getByRole('tab', { name: 'More' }).click();
+  await openTab(page, 'More');
   await page.getByText('Connected · about').waitFor();
   await captureScreen(page, 'battery-more');
 });

@@ -2,7 +2,7 @@ import { test, type Page } from '@playwright/test';
 
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../src/domain/time/units';
 import { signInNewUser, signInWearer } from './accounts';
-import { openApp } from './appDriver';
+import { openApp, openTab, pressButton } from './appDriver';
 import { captureScreen } from './captureScreen';
 
 /** The first day of a week, so that the weekly report is new. */
@@ -14,10 +14,6 @@ const ROUTE_NAMES = [
   'MedicationChanges',
   'ProfessionalReport',
 ] as const;
-
-function pressButton(page: Page, name: RegExp): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
 
 async function openRoute(page: Page, routeName: (typeof ROUTE_NAMES)[number]): Promise<void> {
   await page.evaluate((name) => dawnring.navigation.navigate(name), routeName);
@@ -74,7 +70,7 @@ test('cards on Today and the tag sheet', async ({ page }) => {
   await captureScreen(page, 'reports-card-tags');
 
   await captureRoutes(page, 'reports-partial');
-  await page.getByRole('tab', { name: 'Sleep' }).click();
+  await openTab(page, 'Sleep');
   await captureScreen(page, 'reports-sleep-tags');
 });
 

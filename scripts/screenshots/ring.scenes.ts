@@ -3,12 +3,8 @@ import { test, type Page } from '@playwright/test';
 
 import type { BleAvailability } from '../../src/platform/BleTransport';
 import { pairRing, signInNewUser } from './accounts';
-import { openApp } from './appDriver';
+import { openApp, openTab, pressButton } from './appDriver';
 import { captureScreen } from './captureScreen';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function captureAfterText(page: Page, text: string, name: string): Promise<void> {
   await page.getByText(text).filter({ visible: true }).first().waitFor();
@@ -82,7 +78,7 @@ test('ring screen', async ({ page }) => {
   await openApp(page);
   await signInNewUser(page);
   await pairRing(page);
-  await page.getByRole('tab', { name: 'More' }).click();
+  await openTab(page, 'More');
   await captureAfterText(page, 'R09_4F2A', 'ring-summary');
   await pressButton(page, /R09_4F2A/);
   await captureAfterText(page, 'Sync now', 'ring');

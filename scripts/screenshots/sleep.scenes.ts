@@ -2,16 +2,12 @@ import { test, type Page } from '@playwright/test';
 
 import { MS_PER_DAY } from '../../src/domain/time/units';
 import { pairRing, signInNewUser, signInWearer } from './accounts';
-import { openApp } from './appDriver';
+import { openApp, openTab, pressButton } from './appDriver';
 import { captureScreen } from './captureScreen';
 import { startStalledSync } from './stalledSync';
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function openSleepTab(page: Page, expectedText: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Sleep' }).click();
+  await openTab(page, 'Sleep');
   await waitForText(page, expectedText);
 }
 

@@ -2,13 +2,9 @@ import { test, type Page } from '@playwright/test';
 
 import { MS_PER_DAY } from '../../src/domain/time/units';
 import { pairRing, signInNewUser, signInWearer } from './accounts';
-import { openApp } from './appDriver';
+import { openApp, openTab, pressButton } from './appDriver';
 import { captureScreen } from './captureScreen';
 import { startStalledSync } from './stalledSync';
-
-function pressButton(page: Page, name: RegExp): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
 
 test('today, recovery and metric details', async ({ page }) => {
   await openApp(page);
@@ -68,6 +64,6 @@ test('today without storage consent', async ({ page }) => {
   });
   await captureScreen(page, 'today-storage-off');
 
-  await page.getByRole('tab', { name: 'Heart' }).click();
+  await openTab(page, 'Heart');
   await captureScreen(page, 'heart-storage-off');
 });

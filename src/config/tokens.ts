@@ -104,6 +104,9 @@ export const typography = {
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400', color: colors.textSecondary },
 } as const;
 
+/** Limits the text of pills, segments and steppers, which cannot grow in width. */
+export const MAX_COMPACT_FONT_SCALE = 1.4;
+
 /** `hexColor` must have the form `#RRGGBB`. */
 export function applyOpacity(hexColor: string, opacity: number): string {
   return (

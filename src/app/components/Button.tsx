@@ -23,8 +23,6 @@ type Props = {
   icon?: IconName;
   isBusy?: boolean;
   isDisabled?: boolean;
-  /** Takes an equal share of a row's width. */
-  isFlexible?: boolean;
 };
 
 export function Button({
@@ -34,7 +32,6 @@ export function Button({
   icon,
   isBusy = false,
   isDisabled,
-  isFlexible,
 }: Props): ReactElement {
   const color = LABEL_COLORS[variant];
   return (
@@ -43,7 +40,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={isBusy ? undefined : () => onPress()}
-      style={[styles.button, styles[variant], isFlexible && styles.flexible]}
+      style={[styles.button, styles[variant]]}
     >
       {variant === 'primary' && (
         <LinearGradient
@@ -53,7 +50,11 @@ export function Button({
           style={styles.gradient}
         />
       )}
-      {isBusy ? <ActivityIndicator color={color} /> : icon && <Icon name={icon} color={color} />}
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={color} />
+      ) : (
+        icon && <Icon name={icon} color={color} />
+      )}
       <Text
         variant="bodyStrong"
         fontWeight="700"
@@ -99,7 +100,7 @@ const styles = StyleSheet.create({
     gap: 8,
     minHeight: sizes.control,
     paddingHorizontal: 14,
-    paddingVertical: 6,
+    paddingVertical: 4,
     borderRadius: radii.button,
   },
   gradient: { position: 'absolute', inset: 0, zIndex: -1, borderRadius: radii.button },
@@ -111,6 +112,5 @@ const styles = StyleSheet.create({
     borderColor: applyOpacity(colors.error, 0.5),
   },
   link: { minHeight: sizes.touchTarget },
-  flexible: { flex: 1 },
   iconButton: { alignItems: 'center' },
 });

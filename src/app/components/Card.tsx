@@ -26,29 +26,42 @@ export function Card({ children, style, onPress }: Props): ReactElement {
   return onPress ? <Touchable onPress={() => onPress()}>{card}</Touchable> : card;
 }
 
-type CardHeaderProps = { title: string; icon?: IconName; iconColor?: string; trailing?: ReactNode };
+type CardHeaderProps = {
+  title: string;
+  icon?: IconName;
+  iconColor?: string;
+  /** Moves below the title when both do not fit on one line. */
+  trailing?: ReactNode;
+  /** An icon or icon button that stays at the right edge. */
+  accessory?: ReactNode;
+};
 
 export function CardHeader({
   title,
   icon,
   iconColor = colors.accent,
   trailing,
+  accessory,
 }: CardHeaderProps): ReactElement {
   return (
-    <XStack
-      alignItems="center"
-      justifyContent="space-between"
-      flexWrap="wrap"
-      columnGap={8}
-      rowGap={2}
-    >
-      <XStack alignItems="center" gap={8} flexShrink={1}>
-        {icon && <Icon name={icon} color={iconColor} size={18} />}
-        <Text role="heading" variant="bodyStrong" flexShrink={1}>
-          {title}
-        </Text>
+    <XStack alignItems="center" gap={6}>
+      <XStack
+        flex={1}
+        alignItems="center"
+        justifyContent="space-between"
+        flexWrap="wrap"
+        columnGap={8}
+        rowGap={2}
+      >
+        <XStack alignItems="center" gap={8} flexShrink={1}>
+          {icon && <Icon name={icon} color={iconColor} size={18} />}
+          <Text role="heading" variant="bodyStrong" flexShrink={1}>
+            {title}
+          </Text>
+        </XStack>
+        {trailing}
       </XStack>
-      {trailing}
+      {accessory}
     </XStack>
   );
 }

@@ -14,7 +14,13 @@ export function Icon({ name, color = colors.text, size = 20 }: Props): ReactElem
   return <Ionicons name={name} color={color} size={size} aria-hidden />;
 }
 
+function isIconName(name: string): name is IconName {
+  return name in Ionicons.glyphMap;
+}
+
+/** Always draws the outline variant of `name`. */
 export function IconBadge({ name, color = colors.accent, size = 38 }: Props): ReactElement {
+  const outlineName = `${name}-outline`;
   return (
     <YStack
       width={size}
@@ -24,7 +30,11 @@ export function IconBadge({ name, color = colors.accent, size = 38 }: Props): Re
       borderRadius={radii.field}
       backgroundColor={applyOpacity(color, 0.17)}
     >
-      <Icon name={name} color={color} size={Math.round(size * 0.53)} />
+      <Icon
+        name={isIconName(outlineName) ? outlineName : name}
+        color={color}
+        size={Math.round(size * 0.53)}
+      />
     </YStack>
   );
 }

@@ -4,6 +4,7 @@ import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { XStack, YStack } from '@tamagui/stacks';
 
 import { colors } from '../../config/tokens';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { Card } from './Card';
 import { Icon, IconBadge, type IconName } from './Icon';
 import { Text } from './Text';
@@ -32,9 +33,11 @@ export function ListRow({
   onPress,
   isDisabled,
 }: Props): ReactElement {
+  // Enlarged text takes the icon's width, so that long words stay on one line.
+  const hasLargeText = useHasLargeText();
   const row = (
     <XStack alignItems="center" gap={12} minHeight={62} paddingVertical={10}>
-      {icon && <IconBadge name={icon} color={iconColor} />}
+      {icon && !hasLargeText && <IconBadge name={icon} color={iconColor} />}
       <YStack flex={1}>
         <Text variant="bodyStrong">{title}</Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}

@@ -14,12 +14,16 @@ type Props = {
   icon: IconName;
   iconColor?: string;
   action?: { label: string; onPress: () => void; isBusy?: boolean };
+  /** Shown below the message. */
+  children?: ReactElement;
 };
 
-export function Notice({ title, message, icon, iconColor, action }: Props): ReactElement {
+export function Notice({ title, message, icon, iconColor, action, children }: Props): ReactElement {
+  const hasFooter = action !== undefined || children !== undefined;
   return (
-    <Card style={{ gap: 4, paddingTop: 6, paddingBottom: action ? sizes.cardPadding : 6 }}>
+    <Card style={{ gap: 4, paddingTop: 6, paddingBottom: hasFooter ? sizes.cardPadding : 6 }}>
       <ListRow title={title} subtitle={message} icon={icon} iconColor={iconColor} />
+      {children}
       {action && <Button variant="secondary" {...action} />}
     </Card>
   );

@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { XStack } from '@tamagui/stacks';
 
-import { colors, radii } from '../../config/tokens';
+import { colors, MAX_COMPACT_FONT_SCALE, radii } from '../../config/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -15,6 +15,8 @@ type Props = {
   iconColor?: string;
   /** When defined, the pill is a checkbox. */
   isSelected?: boolean;
+  /** Fits a long label beside a screen's title. */
+  isSmall?: boolean;
   onPress?: () => void;
 };
 
@@ -24,6 +26,7 @@ export function Pill({
   icon,
   iconColor,
   isSelected,
+  isSmall,
   onPress,
 }: Props): ReactElement {
   const content = (
@@ -32,7 +35,7 @@ export function Pill({
       flexShrink={1}
       gap={6}
       minHeight={36}
-      paddingHorizontal={13}
+      paddingHorizontal={isSmall ? 10 : 13}
       paddingVertical={4}
       borderRadius={radii.card}
       borderWidth={1}
@@ -40,7 +43,13 @@ export function Pill({
       backgroundColor={isSelected ? colors.accent : colors.inset}
     >
       {icon && <Icon name={icon} color={isSelected ? colors.textOnLight : iconColor} size={16} />}
-      <Text variant="label" color={isSelected ? colors.textOnLight : colors.text} flexShrink={1}>
+      <Text
+        variant={isSmall ? 'caption' : 'label'}
+        fontWeight="600"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        color={isSelected ? colors.textOnLight : colors.text}
+        flexShrink={1}
+      >
         {label}
       </Text>
     </XStack>

@@ -37,7 +37,7 @@ export function ProgressRing({
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - animatedProgress.get()),
   }));
-  const halfTurn = `a${radius},${radius} 0 0 1 0,`;
+  const semicircle = `a${radius},${radius} 0 0 1 0,`;
 
   return (
     <YStack width={size} height={size}>
@@ -60,7 +60,7 @@ export function ProgressRing({
         />
         {progress > 0 && (
           <AnimatedPath
-            d={`M${center},${strokeWidth / 2} ${halfTurn}${2 * radius} ${halfTurn}${-2 * radius}`}
+            d={`M${center},${strokeWidth / 2} ${semicircle}${2 * radius} ${semicircle}${-2 * radius}`}
             fill="none"
             stroke={color ?? `url(#${gradientId})`}
             strokeWidth={strokeWidth}

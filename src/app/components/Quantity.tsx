@@ -1,10 +1,13 @@
 /** @file A number with its unit, alone or in a labelled row. */
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { XStack } from '@tamagui/stacks';
 
 import { Text, type TextVariant } from './Text';
+
+/** The width that the labels of a `StatRow` share on the smallest phone. */
+const TOTAL_LABEL_WIDTH = 264;
 
 type Props = { value: string; unit?: string; variant?: TextVariant; isLive?: boolean };
 
@@ -26,12 +29,14 @@ export function StatRow({
   stats: readonly Stat[];
   isLive?: boolean;
 }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const maxLabelWidth = (TOTAL_LABEL_WIDTH * fontScale) / stats.length;
   return (
     <XStack flexWrap="wrap" justifyContent="space-around" gap={8} paddingBottom={4}>
       {stats.map(({ label, value, unit }) => (
         <View key={label} accessible style={{ alignItems: 'center' }}>
           <Quantity value={value} unit={unit} isLive={isLive} />
-          <Text variant="caption" textAlign="center" maxWidth={264 / stats.length}>
+          <Text variant="caption" textAlign="center" maxWidth={maxLabelWidth}>
             {label}
           </Text>
         </View>

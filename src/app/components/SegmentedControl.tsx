@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from '@tamagui/stacks';
 
-import { colors, radii } from '../../config/tokens';
+import { colors, MAX_COMPACT_FONT_SCALE, radii } from '../../config/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -47,6 +47,7 @@ export function SegmentedControl<Value extends string | number>({
             >
               <Text
                 variant="label"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 textAlign="center"
                 color={isSelected ? colors.textOnLight : colors.text}
               >

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { escapeHtml } from '../../utils/html';
 import * as en from '../en/privacyPolicy';
 import * as es from '../es/privacyPolicy';
 import * as zh from '../zh/privacyPolicy';
@@ -13,6 +14,6 @@ describe.each(Object.entries({ en, es, zh }))('site/%s', (locale, pages) => {
 
     const texts = [page.summary, ...page.sections.flatMap(({ paragraphs }) => paragraphs)];
 
-    expect(texts.filter((text) => !html.includes(text.replaceAll('&', '&#38;')))).toEqual([]);
+    expect(texts.filter((text) => !html.includes(escapeHtml(text)))).toEqual([]);
   });
 });

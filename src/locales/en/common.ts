@@ -41,6 +41,7 @@ export const common = {
   goal: 'Goal',
   noReadings: 'No readings',
   notMeasured: 'Not measured',
+  listSeparator: ', ',
   percent: '{{value}}%',
   duration: {
     minutes: '{{minutes}}m',

@@ -3,7 +3,6 @@ export const medications = {
   addMedication: 'Add medication',
   yourMedications: 'Your medications',
   paused: 'Paused',
-  listSeparator: ', ',
   moreDue_one: '{{count}} more dose is due',
   moreDue_other: '{{count}} more doses are due',
   empty: {

@@ -8,7 +8,6 @@ export const patterns = {
     travel: 'Travel',
     illness: 'Illness',
   },
-  listSeparator: ', ',
   nightCount_one: '{{count}} night',
   nightCount_other: '{{count}} nights',
   tagThisEvening: 'Tag this evening',

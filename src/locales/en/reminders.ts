@@ -43,8 +43,7 @@ export const reminders = {
   },
   offer: {
     title: 'Get a nudge when it matters',
-    message:
-      'Your morning brief, heart rate alerts and a reminder before your ring runs out of charge.',
+    message: 'Your morning brief, heart rate alerts and a reminder to charge.',
     accept: 'Turn on',
   },
   access: {

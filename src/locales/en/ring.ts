@@ -126,7 +126,6 @@ export const ring = {
     temp: 'skin temperature',
     stress: 'stress',
   },
-  listSeparator: ', ',
   find: {
     title: 'Find ring',
     message: 'Flashes its green light',

@@ -38,7 +38,7 @@ export const today = {
     message:
       'Wear your ring to bed. Your recovery score and overnight vitals come from your sleep.',
   },
-  syncing: { title: 'Reading your ring', message: 'Last night and today come first.' },
+  syncing: { title: 'Reading your ring…', message: 'Last night and today come first.' },
   vitals: {
     names: {
       restingHr: 'Resting HR',

@@ -43,6 +43,7 @@ export const common: typeof english = {
   goal: 'Meta',
   noReadings: 'Sin lecturas',
   notMeasured: 'Sin medir',
+  listSeparator: ', ',
   percent: '{{value}}\u00a0%',
   duration: {
     minutes: '{{minutes}} min',

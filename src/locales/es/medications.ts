@@ -5,7 +5,6 @@ export const medications: typeof english = {
   addMedication: 'Añadir medicamento',
   yourMedications: 'Tus medicamentos',
   paused: 'En pausa',
-  listSeparator: ', ',
   moreDue_one: '{{count}} toma pendiente más',
   moreDue_other: '{{count}} tomas pendientes más',
   empty: {

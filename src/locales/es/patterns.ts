@@ -10,7 +10,6 @@ export const patterns: typeof english = {
     travel: 'Viaje',
     illness: 'Enfermedad',
   },
-  listSeparator: ', ',
   nightCount_one: '{{count}} noche',
   nightCount_other: '{{count}} noches',
   tagThisEvening: 'Etiquetar esta noche',

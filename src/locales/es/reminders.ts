@@ -51,8 +51,7 @@ export const reminders: typeof english = {
   },
   offer: {
     title: 'Avisos cuando los necesitas',
-    message:
-      'Tu resumen matutino, alertas de pulso y un aviso antes de que el anillo se quede sin batería.',
+    message: 'Resumen matutino, alertas de pulso y aviso de batería.',
     accept: 'Activar',
   },
   access: {

@@ -125,7 +125,6 @@ export const ring: typeof english = {
     temp: 'temperatura de la piel',
     stress: 'estrés',
   },
-  listSeparator: ', ',
   find: {
     title: 'Encontrar anillo',
     message: 'Enciende su luz verde',

@@ -44,7 +44,7 @@ export const today: typeof english = {
     message:
       'Duerme con el anillo. Tu recuperación y tus constantes se calculan a partir del sueño.',
   },
-  syncing: { title: 'Leyendo tu anillo', message: 'Primero llegan los datos de anoche y de hoy.' },
+  syncing: { title: 'Leyendo tu anillo…', message: 'Primero llegan los datos de anoche y de hoy.' },
   vitals: {
     names: {
       restingHr: 'En reposo',

@@ -41,6 +41,7 @@ export const common: typeof english = {
   goal: '目标',
   noReadings: '暂无读数',
   notMeasured: '未测量',
+  listSeparator: '、',
   percent: '{{value}}%',
   duration: {
     minutes: '{{minutes}}分钟',

@@ -14,7 +14,7 @@ export const heart: typeof english = {
     disclaimer: '仅用于日常健康管理，不是医疗器械。',
     idle: {
       title: '准备好就开始吧',
-      message: '请坐下并放松手部，测量需要 30 秒。',
+      message: '请坐下，放松手部，用时 30 秒。',
     },
     connecting: { title: '正在连接戒指', message: '请让戒指靠近手机。' },
     warmingUp: '正在预热',

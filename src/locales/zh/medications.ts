@@ -5,7 +5,6 @@ export const medications: typeof english = {
   addMedication: '添加药物',
   yourMedications: '我的药物',
   paused: '已暂停',
-  listSeparator: '、',
   moreDue_one: '还有 {{count}} 次待服用',
   moreDue_other: '还有 {{count}} 次待服用',
   empty: {

@@ -10,7 +10,6 @@ export const patterns: typeof english = {
     travel: '旅行',
     illness: '生病',
   },
-  listSeparator: '、',
   nightCount_one: '{{count}} 晚',
   nightCount_other: '{{count}} 晚',
   tagThisEvening: '为今晚添加标签',

@@ -36,7 +36,7 @@ export const reminders: typeof english = {
   },
   offer: {
     title: '重要时刻，及时提醒',
-    message: '接收晨间简报、心率提醒，以及戒指电量耗尽前的充电提醒。',
+    message: '接收晨间简报、心率提醒和充电提醒。',
     accept: '开启',
   },
   access: {

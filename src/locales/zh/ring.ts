@@ -101,7 +101,6 @@ export const ring: typeof english = {
     temp: '皮肤温度',
     stress: '压力',
   },
-  listSeparator: '、',
   find: { title: '查找戒指', message: '让戒指闪烁绿灯', started: '请留意绿色灯光' },
   unpair: {
     action: '解除戒指配对',

@@ -39,7 +39,7 @@ export const today: typeof english = {
     title: '等待一晚的睡眠记录',
     message: '请戴着戒指入睡。恢复得分和夜间体征都来自你的睡眠。',
   },
-  syncing: { title: '正在读取戒指', message: '会先同步昨晚和今天的数据。' },
+  syncing: { title: '正在读取戒指…', message: '会先同步昨晚和今天的数据。' },
   vitals: {
     names: {
       restingHr: '静息心率',

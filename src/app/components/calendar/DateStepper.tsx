@@ -1,11 +1,11 @@
 /** @file Selects a date with previous and next arrows, or from a calendar sheet. */
 
 import { useState, type ReactElement } from 'react';
-import { XStack } from '@tamagui/stacks';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { colors, radii } from '../../../config/tokens';
+import { colors, MAX_COMPACT_FONT_SCALE, radii } from '../../../config/tokens';
 import { addDays, type LocalDate } from '../../../domain/time/localDate';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
@@ -17,6 +17,8 @@ import { MonthCalendar } from './MonthCalendar';
 
 /** On a narrower screen, the label needs the calendar icon's space. */
 const MIN_ICON_SCREEN_WIDTH = 375;
+/** Extends the calendar into the sheet's padding, so that seven touch targets fit in 320 points. */
+const CALENDAR_OVERHANG = 14;
 
 type Props = Pick<CalendarDayOptions, 'minDate' | 'maxDate' | 'getMark'> & {
   date: LocalDate;
@@ -84,7 +86,12 @@ export function DateStepper({
         style={{ flexDirection: 'row', alignItems: 'center', gap: 6, flexGrow: 1, flexShrink: 1 }}
       >
         {hasIcon && <Icon name="calendar-outline" size={16} />}
-        <Text variant="label" textAlign="center" flexShrink={1}>
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          textAlign="center"
+          flexShrink={1}
+        >
           {label}
         </Text>
       </Touchable>
@@ -95,14 +102,16 @@ export function DateStepper({
         onPress={() => onChange(followingDate)}
       />
       <Sheet title={sheetTitle} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <MonthCalendar
-          month={month}
-          minDate={minDate}
-          maxDate={maxDate}
-          getMark={(markDate) => (markDate === date ? selectedMark : getMark?.(markDate))}
-          onMonthChange={showMonth}
-          onSelect={selectDate}
-        />
+        <YStack marginHorizontal={-CALENDAR_OVERHANG}>
+          <MonthCalendar
+            month={month}
+            minDate={minDate}
+            maxDate={maxDate}
+            getMark={(markDate) => (markDate === date ? selectedMark : getMark?.(markDate))}
+            onMonthChange={showMonth}
+            onSelect={selectDate}
+          />
+        </YStack>
       </Sheet>
     </XStack>
   );

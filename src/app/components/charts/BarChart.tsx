@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { max } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { useTranslation } from 'react-i18next';
-import { Line, Rect } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 
 import { colors } from '../../../config/tokens';
 import { ChartFrame } from './ChartFrame';
 import { getValueTicks, type AxisTick } from './chartGeometry';
+import { GridLines } from './GridLines';
 import type { ChartSelection } from './Scrubber';
 
 const TOP_PADDING = 8;
@@ -91,20 +92,8 @@ export function BarChart({
     >
       {(width) => (
         <>
-          {valueTicks.map(({ y }) => (
-            <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.divider} />
-          ))}
-          {goalTicks.map(({ y }) => (
-            <Line
-              key={y}
-              x1={0}
-              x2={width}
-              y1={y}
-              y2={y}
-              stroke={colors.textSecondary}
-              strokeDasharray={[3, 4]}
-            />
-          ))}
+          <GridLines ticks={valueTicks} width={width} />
+          <GridLines isDashed ticks={goalTicks} width={width} />
           {values.map(
             (value, index) => value !== null && renderBar(value, index, width / values.length),
           )}

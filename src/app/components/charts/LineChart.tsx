@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { least } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { useTranslation } from 'react-i18next';
-import { Line, Rect } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 
 import { colors } from '../../../config/tokens';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -17,6 +17,7 @@ import {
   type ChartPoint,
   type ValueLimits,
 } from './chartGeometry';
+import { GridLines } from './GridLines';
 import { LineSeries, type SeriesProps } from './LineSeries';
 import type { ChartSelection } from './Scrubber';
 
@@ -87,9 +88,7 @@ export function LineChart({
     >
       {(width) => (
         <>
-          {yTicks.map(({ y }) => (
-            <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.divider} />
-          ))}
+          <GridLines ticks={yTicks} width={width} />
           {gaps.map(({ start, end }) => (
             <Rect
               key={start}

@@ -12,6 +12,7 @@ import {
 import { Circle, Line } from 'react-native-svg';
 
 import { colors, radii } from '../../../config/tokens';
+import { clampNumber } from '../../../domain/math/arithmetic';
 import { Text } from '../Text';
 import { estimateLabelWidth } from './chartGeometry';
 import { PlotSvg } from './PlotSvg';
@@ -53,8 +54,7 @@ export function Scrubber({ width, height, findSelection }: Props): ReactElement 
     return () => clearTimeout(timeoutId);
   }, [touchX, isDragging]);
 
-  const selection =
-    touchX === null ? null : findSelection(Math.max(0, Math.min(1, touchX / width)));
+  const selection = touchX === null ? null : findSelection(clampNumber(touchX / width, 0, 1));
 
   return (
     <GestureDetector gesture={gesture}>

@@ -19,6 +19,8 @@ import { createHillPaths, createSparklePath, SPARKLES, STARS } from './skyGeomet
 const HILL_HEIGHT = 104;
 const RING = { radius: 62, strokeWidth: 20, centerAboveBottom: 114 };
 const GLOW_RADIUS = 150;
+/** In a taller sky only the darkest band stretches, so that white text keeps its contrast. */
+const MAX_GRADIENT_HEIGHT = 360;
 
 // The stars stay below the title and above the hills.
 const TALL_STAR_FIELD = { topAboveBottom: 208, height: 92 };
@@ -32,6 +34,11 @@ type Props = {
   hasBrandRing: boolean;
 };
 
+function getStopOffsets(height: number): number[] {
+  const scale = Math.min(1, MAX_GRADIENT_HEIGHT / height);
+  return SKY_STOP_OFFSETS.map((offset) => (offset === 0 ? 0 : 1 - (1 - offset) * scale));
+}
+
 export const Sky = memo(function Sky({
   name,
   width,
@@ -41,6 +48,7 @@ export const Sky = memo(function Sky({
 }: Props): ReactElement {
   const id = useId();
   const { stops, hills, hasStars } = skies[name];
+  const stopOffsets = getStopOffsets(height);
   const hillFills = [hills[0], hills[1], `url(#${id}hill)`];
   const ringCenterY = height - RING.centerAboveBottom;
   const starField = hasGlow ? TALL_STAR_FIELD : SHORT_STAR_FIELD;
@@ -52,7 +60,7 @@ export const Sky = memo(function Sky({
       <Defs>
         <LinearGradient id={`${id}sky`} x1="0" y1="0" x2="0" y2="1">
           {stops.map((color, index) => (
-            <Stop key={color} offset={SKY_STOP_OFFSETS[index]} stopColor={color} />
+            <Stop key={color} offset={stopOffsets[index]} stopColor={color} />
           ))}
         </LinearGradient>
         <LinearGradient id={`${id}hill`} x1="0" y1="0" x2="0" y2="1">

@@ -34,7 +34,7 @@ export function AboutScreen(): ReactElement {
       <Headline title={t('common.appName')} message={t('profile.about.version', { version })} />
       <Card>
         <CardHeader
-          icon="leaf-outline"
+          icon="leaf"
           iconColor={colors.positive}
           title={t('profile.about.wellnessTitle')}
         />

@@ -13,10 +13,11 @@ import { RingNotices } from '../Ring/RingNotices';
 import { RingStatusPill } from '../Ring/RingStatusPill';
 import { useIsRingPaired, useRingRefresh } from '../Ring/useRing';
 import { useIsHistoryEmpty } from '../Today/useIsHistoryEmpty';
+import { GoalBars } from './GoalBars';
 import { HistorySection } from './HistorySection';
 import { HourlyStepsCard } from './HourlyStepsCard';
 import { StartWorkoutButton } from './StartWorkoutButton';
-import { GoalBars, StepsDial } from './TodayGoals';
+import { StepsDial } from './StepsDial';
 import { useRecentWorkouts } from './useRecentWorkouts';
 import { WorkoutRow } from './WorkoutRow';
 

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { colors } from '../../../config/tokens';
 import type { BatteryReading } from '../../../domain/ring/batteryLog';
 import { getTrailingRange } from '../../../domain/time/localDate';
+import { containsInstant } from '../../../domain/time/ranges';
 import { getDayRange, getLocalDate } from '../../../domain/time/timeZone';
 import { MS_PER_HOUR } from '../../../domain/time/units';
 import { getDateTicks } from '../../components/charts/axisTicks';
@@ -27,7 +28,7 @@ export function BatteryChart({ readings }: { readings: readonly BatteryReading[]
   const { start } = getDayRange(dateRange.from, timeZone);
   const { end } = getDayRange(dateRange.to, timeZone);
   const points = readings
-    .filter(({ ts }) => ts >= start && ts < end)
+    .filter(({ ts }) => containsInstant({ start, end }, ts))
     .map(({ ts, percent }) => ({ x: ts, y: percent }));
   const [min, max] = extent(points, ({ y }) => y);
 

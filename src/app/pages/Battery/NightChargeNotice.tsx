@@ -21,12 +21,12 @@ export function NightChargeNotice(): ReactElement | null {
   );
   if (!battery || !forecast || !batteryText) return null;
 
-  const isEnough = hasChargeForNight(forecast, battery.percent, time);
+  const isChargeSufficient = hasChargeForNight(forecast, battery.percent, time);
   return (
     <Notice
       icon={getBatteryIcon(battery)}
-      iconColor={isEnough ? colors.positive : colors.warning}
-      title={t(isEnough ? 'battery.night.enough' : 'battery.night.low')}
+      iconColor={isChargeSufficient ? colors.positive : colors.warning}
+      title={t(isChargeSufficient ? 'battery.night.enough' : 'battery.night.low')}
       message={batteryText}
     />
   );

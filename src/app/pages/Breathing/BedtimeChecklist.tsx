@@ -40,13 +40,13 @@ function ChargeRow({ isNightOpen }: Props): ReactElement {
   const { formatPercent } = useFormatter();
   const percent = useRingState(({ battery }) => battery?.percent ?? null);
 
-  function getLevel(): 'unknown' | 'recording' | 'enough' | 'low' {
+  function getChargeStatus(): 'unknown' | 'recording' | 'enough' | 'low' {
     if (percent === null) return 'unknown';
     if (isNightOpen && percent > BATTERY_RESERVE_PCT) return 'recording';
     return percent >= RECOMMENDED_BATTERY_PCT ? 'enough' : 'low';
   }
 
-  const level = getLevel();
+  const level = getChargeStatus();
   return (
     <ListRow
       icon="battery-charging"

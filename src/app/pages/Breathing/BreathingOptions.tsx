@@ -5,36 +5,42 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { colors } from '../../../config/tokens';
 import type { BreathingOverview } from '../../../services/breathing/breathingOverview';
 import { ListGroup, ListRow } from '../../components/ListRow';
-import { ToggleRow } from '../../components/ToggleRow';
+import { ToggleCard } from '../../components/ToggleCard';
 import { useUserServices } from '../../context/ServicesContext';
 
 type Props = { overview: BreathingOverview };
 
-export function BreathingOptions({ overview }: Props): ReactElement | null {
+export function BreathingOptions({ overview }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const rateSetting = useMutation({ mutationFn: useUserServices().breathing.setRateEnabled });
   const hasRateSetting = overview.support !== 'unsupportedModel';
-  if (!overview.hasPastStudies && !hasRateSetting) return null;
 
   return (
-    <ListGroup>
+    <>
       {overview.hasPastStudies && (
-        <ListRow
-          title={t('breathing.past.title')}
-          onPress={() => navigation.navigate('BreathingHistory')}
-        />
+        <ListGroup>
+          <ListRow
+            icon="time-outline"
+            iconColor={colors.breathing}
+            title={t('breathing.past.title')}
+            onPress={() => navigation.navigate('BreathingHistory')}
+          />
+        </ListGroup>
       )}
       {hasRateSetting && (
-        <ToggleRow
+        <ToggleCard
+          icon="cloudy-night-outline"
+          iconColor={colors.breathing}
           title={t('breathing.rate.title')}
           subtitle={t('breathing.rate.description')}
           value={overview.isRateEnabled}
           onChange={rateSetting.mutate}
         />
       )}
-    </ListGroup>
+    </>
   );
 }

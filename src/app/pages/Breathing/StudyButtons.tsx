@@ -1,12 +1,12 @@
 /** @file The actions of a study. */
 
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { BreathingOverview } from '../../../services/breathing/breathingOverview';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DestructiveButton } from '../../components/DestructiveButton';
 import { useUserServices } from '../../context/ServicesContext';
 
 const ACTIONS = {
@@ -49,27 +49,16 @@ export function MainActionButton({ overview }: { overview: BreathingOverview }):
 
 export function CancelStudyButton(): ReactElement {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const cancellation = useMutation({ mutationFn: useUserServices().breathing.cancelStudy });
+  const { breathing } = useUserServices();
   return (
-    <>
-      <Button
-        label={t('breathing.cancel.action')}
-        variant="destructive"
-        isBusy={cancellation.isPending}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        title={t('breathing.cancel.title')}
-        message={t('breathing.cancel.message')}
-        confirmLabel={t('breathing.cancel.confirm')}
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        onConfirm={() => {
-          setIsConfirming(false);
-          cancellation.mutate();
-        }}
-      />
-    </>
+    <DestructiveButton
+      label={t('breathing.cancel.action')}
+      confirmation={{
+        title: t('breathing.cancel.title'),
+        message: t('breathing.cancel.message'),
+        confirmLabel: t('breathing.cancel.confirm'),
+      }}
+      runAction={breathing.cancelStudy}
+    />
   );
 }

@@ -1,24 +1,11 @@
 /** @file The storage and AI consent switches with their explanations. */
 
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
 import type { ConsentChoice } from '../../../domain/account/consent';
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
-import { ToggleRow } from '../../components/ToggleRow';
-
-type ToggleCardProps = ComponentProps<typeof ToggleRow> & { description: string };
-
-function ToggleCard({ description, ...toggleProps }: ToggleCardProps): ReactElement {
-  return (
-    <Card style={{ gap: 0, paddingTop: 4 }}>
-      <ToggleRow {...toggleProps} />
-      <Text variant="secondary">{description}</Text>
-    </Card>
-  );
-}
+import { ToggleCard } from '../../components/ToggleCard';
 
 type Props = {
   choice: ConsentChoice;
@@ -34,7 +21,7 @@ export function ConsentToggles({ choice, isDisabled, onChange }: Props): ReactEl
         icon="cloud-outline"
         iconColor={colors.spo2}
         title={t('consent.storage.title')}
-        description={t('consent.storage.description')}
+        subtitle={t('consent.storage.description')}
         value={choice.storeHealthData}
         isDisabled={isDisabled}
         onChange={(storeHealthData) => onChange({ storeHealthData, aiInsights: false })}
@@ -42,7 +29,7 @@ export function ConsentToggles({ choice, isDisabled, onChange }: Props): ReactEl
       <ToggleCard
         icon="sparkles-outline"
         title={t('consent.ai.title')}
-        description={t('consent.ai.description')}
+        subtitle={t('consent.ai.description')}
         value={choice.aiInsights}
         isDisabled={isDisabled || !choice.storeHealthData}
         onChange={(aiInsights) => onChange({ ...choice, aiInsights })}

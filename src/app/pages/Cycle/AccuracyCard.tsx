@@ -31,11 +31,7 @@ export function AccuracyCard({ statistics }: Props): ReactElement {
   const { meanErrorDays, inRangeCount, cycleCount } = statistics;
   return (
     <Card>
-      <CardHeader
-        title={t('cycle.accuracy.title')}
-        icon="locate-outline"
-        iconColor={colors.cycle}
-      />
+      <CardHeader title={t('cycle.accuracy.title')} icon="locate" iconColor={colors.cycle} />
       <StatRow
         stats={[
           {

@@ -9,6 +9,7 @@ import { colors, radii } from '../../../config/tokens';
 import { cycleEntryCollection } from '../../../data/cycle/cycleRepository';
 import { isBleedingDay } from '../../../domain/cycle/periods';
 import type { DateRange, LocalDate } from '../../../domain/time/localDate';
+import { containsDate } from '../../../domain/time/ranges';
 import { loadMonthEntries } from '../../../services/cycle/cycleReader';
 import type { DayMark } from '../../components/calendar/CalendarDay';
 import { getMonthStart, MonthCalendar } from '../../components/calendar/MonthCalendar';
@@ -40,7 +41,7 @@ export function CycleCalendar({ predictedRange, onSelect }: Props): ReactElement
   function getMark(date: LocalDate): DayMark | undefined {
     const entry = query.data?.find(({ id }) => id === date);
     if (entry) return isBleedingDay(entry) ? marks.period : marks.noFlow;
-    const isPredicted = predictedRange && date >= predictedRange.from && date <= predictedRange.to;
+    const isPredicted = predictedRange && containsDate(predictedRange, date);
     return isPredicted ? marks.predicted : undefined;
   }
 

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { Pill } from '../../components/Pill';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
@@ -14,7 +15,6 @@ import { CycleHeadline } from './CycleHeadline';
 import { DeleteCycleDataButton } from './DeleteCycleDataButton';
 import { ImportButton } from './ImportButton';
 import { RecentCycles } from './RecentCycles';
-import { StoredOnPhoneLabel } from './StoredOnPhoneLabel';
 import { useCycleOverview } from './useCycleOverview';
 import { useEntrySheet } from './useEntrySheet';
 
@@ -30,7 +30,7 @@ export function CycleScreen(): ReactElement {
     <Screen
       title={t('more.rows.Cycle')}
       sky="dusk"
-      headerAction={<StoredOnPhoneLabel />}
+      headerAction={<Pill isSmall icon="lock-closed" label={t('cycle.storedOnPhone')} />}
       footer={<Button label={t('cycle.logToday')} onPress={() => openSheet(today)} />}
     >
       <QueryContent query={query}>

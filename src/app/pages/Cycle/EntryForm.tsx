@@ -25,7 +25,7 @@ export function EntryForm({ date, entry, onDone }: Props): ReactElement {
   const { cycle, platform } = useUserServices();
   const [flow, setFlow] = useState<Flow | null>(entry?.flow ?? null);
   const [symptoms, setSymptoms] = useState(entry?.symptoms ?? []);
-  const saving = useMutation({
+  const saveRequest = useMutation({
     mutationFn: () => cycle.saveEntry({ id: date, flow: flow ?? 'none', symptoms }),
     onSuccess() {
       platform.playHaptic('success');
@@ -74,8 +74,8 @@ export function EntryForm({ date, entry, onDone }: Props): ReactElement {
       <Button
         label={t('common.save')}
         isDisabled={flow === null && symptoms.length === 0}
-        isBusy={saving.isPending}
-        onPress={saving.mutate}
+        isBusy={saveRequest.isPending}
+        onPress={saveRequest.mutate}
       />
       {entry && (
         <Button

@@ -59,7 +59,7 @@ export function ExportStatusCard({ lastExportTs }: Props): ReactElement {
           iconColor={lastExportTs === null ? colors.textSecondary : colors.positive}
           title={t('healthStore.status.exported')}
           subtitle={describeLastExport()}
-          trailing={status === 'running' && <ActivityIndicator color={colors.accent} />}
+          trailing={status === 'running' && <ActivityIndicator aria-hidden color={colors.accent} />}
         />
       </ListGroup>
       {status === 'failed' && (

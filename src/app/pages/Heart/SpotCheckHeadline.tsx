@@ -22,7 +22,13 @@ function Countdown({ startedAt, message }: { startedAt: number; message: string 
   return <Headline title={title} message={message} />;
 }
 
-function Result({ result, isSaved }: { result: SpotCheck; isSaved: boolean }): ReactElement {
+function ResultHeadline({
+  result,
+  isSaved,
+}: {
+  result: SpotCheck;
+  isSaved: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const savedKey = useHasStorageConsent() ? 'saved' : 'notStored';
   return (
@@ -37,7 +43,7 @@ type Props = { type: SpotCheckType; state: SpotCheckState };
 
 export function SpotCheckHeadline({ type, state }: Props): ReactElement {
   const { t } = useTranslation();
-  if (state.status === 'complete') return <Result {...state} />;
+  if (state.status === 'complete') return <ResultHeadline {...state} />;
   if (state.status === 'measuring') {
     const message =
       state.liveValue === null

@@ -2,7 +2,7 @@
 
 import { useState, type ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import { XStack, YStack } from '@tamagui/stacks';
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -10,6 +10,7 @@ import { sizes } from '../../../config/tokens';
 import { SPOT_CHECK_TYPES, type SpotCheckType } from '../../../domain/spotCheck/spotCheck';
 import type { SpotCheckSession } from '../../../services/spotCheck/spotCheckSession';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Screen } from '../../components/screen/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
@@ -37,15 +38,14 @@ function SpotCheckActions({ type, session }: SpotCheckActionsProps): ReactElemen
       return <Button label={t('common.tryAgain')} onPress={startMeasurement} />;
     case 'complete':
       return (
-        <XStack gap={sizes.cardGap}>
+        <ButtonRow>
           <Button
-            isFlexible
             variant="secondary"
             label={t(state.isSaved ? 'heart.spotCheck.measureAgain' : 'heart.spotCheck.saveAgain')}
             onPress={state.isSaved ? startMeasurement : () => void session.retrySave()}
           />
-          <Button isFlexible label={t('common.done')} onPress={() => navigation.goBack()} />
-        </XStack>
+          <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+        </ButtonRow>
       );
   }
 }

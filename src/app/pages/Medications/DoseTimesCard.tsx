@@ -26,7 +26,7 @@ export function DoseTimesCard({ control }: { control: Control<MedicationFields> 
 
   return (
     <Card>
-      <CardHeader icon="alarm-outline" title={t('medications.form.times')} />
+      <CardHeader icon="alarm" title={t('medications.form.times')} />
       {times.map((time, index) => (
         <XStack key={index}>
           <YStack flex={1}>

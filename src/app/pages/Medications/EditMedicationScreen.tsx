@@ -7,13 +7,11 @@ import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
 import type { Medication } from '../../../domain/medications/medication';
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DestructiveButton } from '../../components/DestructiveButton';
 import { Headline } from '../../components/Headline';
-import { ListGroup } from '../../components/ListRow';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/screen/Screen';
-import { ToggleRow } from '../../components/ToggleRow';
+import { ToggleCard } from '../../components/ToggleCard';
 import { useUserServices } from '../../context/ServicesContext';
 import { MedicationForm } from './MedicationForm';
 import { useMedications } from './useMedications';
@@ -21,13 +19,9 @@ import { useMedications } from './useMedications';
 function MedicationEditor({ id, name, dose, times, days, active }: Medication): ReactElement {
   const { t } = useTranslation();
   const { medications } = useUserServices();
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [isDeleted, setIsDeleted] = useState(false);
   const pause = useMutation({
     mutationFn: (isPaused: boolean) => medications.edit(id, { active: !isPaused }),
-  });
-  const deletion = useMutation({
-    mutationFn: () => medications.remove(id),
-    onSuccess: () => setIsConfirmingDeletion(false),
   });
 
   return (
@@ -36,32 +30,25 @@ function MedicationEditor({ id, name, dose, times, days, active }: Medication): 
       note={t('medications.form.editNote')}
       initialFields={{ name, dose, times, days }}
       saveFields={(fields) => medications.edit(id, fields)}
-      isDiscarded={deletion.isSuccess}
+      isDiscarded={isDeleted}
     >
-      <ListGroup>
-        <ToggleRow
-          icon="pause"
-          iconColor={colors.textSecondary}
-          title={t('medications.form.pause')}
-          subtitle={t('medications.form.pauseHint')}
-          value={!active}
-          onChange={pause.mutate}
-        />
-      </ListGroup>
-      <Button
-        variant="destructive"
-        icon="trash-outline"
-        label={t('medications.deletion.action')}
-        onPress={() => setIsConfirmingDeletion(true)}
+      <ToggleCard
+        icon="pause"
+        iconColor={colors.textSecondary}
+        title={t('medications.form.pause')}
+        subtitle={t('medications.form.pauseHint')}
+        value={!active}
+        onChange={pause.mutate}
       />
-      <ConfirmSheet
-        title={t('medications.deletion.title')}
-        message={t('medications.deletion.message')}
-        confirmLabel={t('common.delete')}
-        isOpen={isConfirmingDeletion}
-        isBusy={deletion.isPending}
-        onConfirm={deletion.mutate}
-        onClose={() => setIsConfirmingDeletion(false)}
+      <DestructiveButton
+        label={t('medications.deletion.action')}
+        confirmation={{
+          title: t('medications.deletion.title'),
+          message: t('medications.deletion.message'),
+          confirmLabel: t('common.delete'),
+        }}
+        runAction={() => medications.remove(id)}
+        onSuccess={() => setIsDeleted(true)}
       />
     </MedicationForm>
   );

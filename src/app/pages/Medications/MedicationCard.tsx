@@ -20,9 +20,7 @@ export function MedicationCard({ medication }: { medication: Medication }): Reac
   const { formatMinuteOfDay } = useFormatter();
   const navigation = useNavigation();
   const scheduleText = active
-    ? times
-        .map((time) => formatMinuteOfDay(parseClockTime(time)))
-        .join(t('medications.listSeparator'))
+    ? times.map((time) => formatMinuteOfDay(parseClockTime(time))).join(t('common.listSeparator'))
     : t('medications.paused');
 
   return (

@@ -99,7 +99,7 @@ export function MedicationForm({
       </Card>
       <DoseTimesCard control={control} />
       <Card>
-        <CardHeader icon="calendar-outline" title={t('medications.form.days')} />
+        <CardHeader icon="calendar" title={t('medications.form.days')} />
         <Controller
           control={control}
           name="days"

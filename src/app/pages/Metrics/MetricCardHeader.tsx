@@ -1,9 +1,8 @@
 /** @file The header of a metric's chart card. It opens the metric's trend or its explanation. */
 
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
@@ -30,34 +29,34 @@ export function MetricCardHeader({ metric, title, figure, trendMetric }: Props):
   const navigation = useNavigation();
   const { icon, color } = METRIC_STYLES[metric];
   const header = (
-    <YStack flex={1}>
-      <CardHeader
-        title={title ?? t(`metrics.${metric}.name`)}
-        icon={icon}
-        iconColor={color}
-        trailing={figure && <Quantity {...figure} />}
-      />
-    </YStack>
+    <CardHeader
+      title={title ?? t(`metrics.${metric}.name`)}
+      icon={icon}
+      iconColor={color}
+      trailing={figure && <Quantity {...figure} />}
+      accessory={
+        trendMetric ? (
+          <Icon name="chevron-forward" color={colors.textSecondary} size={18} />
+        ) : (
+          <MetricInfoButton metric={metric} />
+        )
+      }
+    />
   );
 
-  return trendMetric ? (
+  if (!trendMetric) return header;
+
+  return (
     <Touchable
       onPress={() => navigation.navigate('Metric', { metric: trendMetric })}
-      style={[styles.row, styles.link]}
+      style={styles.link}
     >
       {header}
-      <Icon name="chevron-forward" color={colors.textSecondary} size={18} />
     </Touchable>
-  ) : (
-    <View style={styles.row}>
-      {header}
-      <MetricInfoButton metric={metric} />
-    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   // The touch target extends into the card's padding, so that the header keeps its height.
   link: { marginVertical: -9, paddingVertical: 9, marginRight: -4 },
 });

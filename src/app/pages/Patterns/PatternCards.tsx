@@ -37,7 +37,7 @@ function listClearDifferences(effects: readonly MetricEffect[], t: TFunction): s
     .map(({ metric, low }) => t(`patterns.differences.${metric}.${low > 0 ? 'higher' : 'lower'}`));
   if (phrases.length === 1) return phrases.join('');
   return t('patterns.listEnd', {
-    items: phrases.slice(0, -1).join(t('patterns.listSeparator')),
+    items: phrases.slice(0, -1).join(t('common.listSeparator')),
     lastItem: phrases.at(-1),
   });
 }

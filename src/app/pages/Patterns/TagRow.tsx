@@ -23,10 +23,10 @@ export function TagRow({ wakeDate, title, hasChevron = true }: Props): ReactElem
   return (
     <>
       <ListRow
-        icon={isTagged ? 'pricetags' : 'pricetags-outline'}
+        icon="pricetags-outline"
         iconColor={isTagged ? colors.accent : colors.textSecondary}
         title={title ?? t('patterns.tagEveningBefore')}
-        subtitle={isTagged ? names.join(t('patterns.listSeparator')) : t('patterns.noTags')}
+        subtitle={isTagged ? names.join(t('common.listSeparator')) : t('patterns.noTags')}
         trailing={hasChevron ? undefined : null}
         onPress={() => setIsOpen(true)}
       />

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { colors } from '../../../config/tokens';
-import type { DownloadProgress } from '../../../services/accountSync/AccountSync';
+import type { DownloadProgress } from '../../../services/accountSync/AccountSyncService';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';

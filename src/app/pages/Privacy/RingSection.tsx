@@ -14,11 +14,7 @@ export function RingSection(): ReactElement {
   const isRingPaired = useIsRingPaired();
   return (
     <Card>
-      <CardHeader
-        icon="lock-open-outline"
-        iconColor={colors.warning}
-        title={t('privacy.ringLink.title')}
-      />
+      <CardHeader icon="lock-open" iconColor={colors.warning} title={t('privacy.ringLink.title')} />
       <Text variant="secondary">{t('privacy.ringLink.message')}</Text>
       {isRingPaired && <UnpairButton />}
     </Card>

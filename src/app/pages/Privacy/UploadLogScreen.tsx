@@ -30,7 +30,7 @@ function UploadCard({ ts, entries, timeZone }: UploadCardProps): ReactElement {
   return (
     <Card style={{ gap: 8 }}>
       <CardHeader
-        icon="cloud-upload-outline"
+        icon="cloud-upload"
         iconColor={colors.breathing}
         title={`${formatRelativeDate(getLocalDate(ts, timeZone))} · ${formatTime(ts)}`}
       />

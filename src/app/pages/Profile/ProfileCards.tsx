@@ -43,7 +43,7 @@ export function BodyCard({ unitSystem, ...inputProps }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
-      <CardHeader icon="person-outline" iconColor={colors.spo2} title={t('profile.body.title')} />
+      <CardHeader icon="person" iconColor={colors.spo2} title={t('profile.body.title')} />
       <Text variant="secondary">{t('profile.body.description')}</Text>
       <ProfileNumberInput {...inputProps} name="birthYear" icon="calendar-outline" />
       {unitSystem === 'metric' ? (
@@ -71,7 +71,7 @@ export function GoalsCard({ unitSystem, ...inputProps }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
-      <CardHeader icon="flag-outline" title={t('profile.goals.title')} />
+      <CardHeader icon="flag" title={t('profile.goals.title')} />
       <Text variant="secondary">{t('profile.goals.description')}</Text>
       <ProfileNumberInput {...inputProps} name="steps" icon="footsteps-outline" />
       <ProfileNumberInput

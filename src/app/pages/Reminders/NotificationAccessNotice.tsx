@@ -22,7 +22,7 @@ export function NotificationAccessNotice({ channels }: Props): ReactElement | nu
   const openSettings = useMutation({ mutationFn: useServices().platform.push.openSettings });
   const blockedChannels = channels.filter((channel) => access?.blockedChannels.includes(channel));
 
-  function getProblem(): 'denied' | 'blocked' | 'inexact' | null {
+  function getAccessProblem(): 'denied' | 'blocked' | 'inexact' | null {
     if (!access) return null;
     if (!access.isAllowed) return 'denied';
     if (blockedChannels.length > 0) return 'blocked';
@@ -40,7 +40,7 @@ export function NotificationAccessNotice({ channels }: Props): ReactElement | nu
     );
   }
 
-  const problem = getProblem();
+  const problem = getAccessProblem();
   if (!problem) return null;
   const channelNames = blockedChannels.map((channel) => t(`reminders.channels.${channel}`));
   return (
@@ -49,7 +49,7 @@ export function NotificationAccessNotice({ channels }: Props): ReactElement | nu
       iconColor={colors.warning}
       title={t(`reminders.access.${problem}.title`)}
       message={t(`reminders.access.${problem}.message`, {
-        channels: channelNames.join(t('medications.listSeparator')),
+        channels: channelNames.join(t('common.listSeparator')),
       })}
       action={{
         label: t('common.openSettings'),

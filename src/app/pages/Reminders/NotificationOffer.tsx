@@ -1,13 +1,12 @@
 /** @file The one-time offer of notifications on Today, after the first sync. */
 
 import type { ReactElement } from 'react';
-import { XStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Notice } from '../../components/Notice';
 import { useUserServices } from '../../context/ServicesContext';
 import { useRequestNotifications } from './useReminders';
 
@@ -17,26 +16,19 @@ export function NotificationOffer(): ReactElement {
   const decline = useMutation({ mutationFn: useUserServices().reminders.declineOffer });
 
   return (
-    <Card style={{ gap: 4, paddingTop: 6 }}>
-      <ListRow
-        icon="notifications-outline"
-        title={t('reminders.offer.title')}
-        subtitle={t('reminders.offer.message')}
-      />
-      <XStack gap={12}>
+    <Notice
+      icon="notifications-outline"
+      title={t('reminders.offer.title')}
+      message={t('reminders.offer.message')}
+    >
+      <ButtonRow>
+        <Button variant="secondary" label={t('common.notNow')} onPress={decline.mutate} />
         <Button
-          isFlexible
-          variant="secondary"
-          label={t('common.notNow')}
-          onPress={decline.mutate}
-        />
-        <Button
-          isFlexible
           variant="secondary"
           label={t('reminders.offer.accept')}
           onPress={requestNotifications}
         />
-      </XStack>
-    </Card>
+      </ButtonRow>
+    </Notice>
   );
 }

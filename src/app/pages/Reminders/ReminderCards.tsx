@@ -1,19 +1,17 @@
 /** @file One card for each reminder. Its switch applies at once; its fields belong to the form. */
 
 import type { ReactElement, ReactNode } from 'react';
-import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { colors, sizes } from '../../../config/tokens';
+import { colors } from '../../../config/tokens';
 import { INACTIVE_STEP_LIMIT } from '../../../domain/alerts/moveReminder';
 import type { ReminderSwitch } from '../../../domain/reminders/reminderSettings';
 import { updateReminderSettings } from '../../../services/reminders/reminderSettings';
-import { Card } from '../../components/Card';
 import type { ListRowContent } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { ToggleRow } from '../../components/ToggleRow';
+import { ToggleCard } from '../../components/ToggleCard';
 import { WeekdayPicker } from '../../components/Weekdays';
 import { useUserServices } from '../../context/ServicesContext';
 import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
@@ -23,7 +21,7 @@ import { useReminderSettings, useRequestNotifications } from './useReminders';
 type Props = { control: ReminderControl };
 type ReminderCardProps = ListRowContent & { name: ReminderSwitch; children?: ReactNode };
 
-function ReminderCard({ name, subtitle, children, ...content }: ReminderCardProps): ReactElement {
+function ReminderCard({ name, ...content }: ReminderCardProps): ReactElement {
   const { store } = useUserServices();
   const isOn = useReminderSettings().data?.[name] ?? false;
   const requestNotifications = useRequestNotifications();
@@ -34,15 +32,7 @@ function ReminderCard({ name, subtitle, children, ...content }: ReminderCardProp
     },
   });
 
-  return (
-    <Card style={{ gap: 2, paddingVertical: 4 }}>
-      <ToggleRow {...content} value={isOn} onChange={toggle.mutate} />
-      <YStack gap={sizes.cardGap} paddingBottom={12}>
-        <Text variant="secondary">{subtitle}</Text>
-        {children}
-      </YStack>
-    </Card>
-  );
+  return <ToggleCard {...content} value={isOn} onChange={toggle.mutate} />;
 }
 
 export function MorningBriefSettings({ control }: Props): ReactElement {

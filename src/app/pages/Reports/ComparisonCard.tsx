@@ -2,11 +2,7 @@
 
 import type { ReactElement } from 'react';
 
-import {
-  MIN_COMPARED_VALUE_COUNT,
-  type Period,
-  type PeriodComparison,
-} from '../../../domain/reports/period';
+import type { Period, PeriodComparison } from '../../../domain/reports/period';
 import { MISSING_VALUE } from '../../../services/language/formatter';
 import { Card, CardHeader } from '../../components/Card';
 import type { Stat } from '../../components/Quantity';
@@ -42,7 +38,7 @@ export function ComparisonCard({ comparison, labels, goal }: Props): ReactElemen
     );
   }
 
-  function getFigure({ average }: Period, label: string): Stat {
+  function getAverageStat({ average }: Period, label: string): Stat {
     if (average === null) return { label, value: MISSING_VALUE };
     return { label, value: format.formatValue(average), unit: format.unit };
   }
@@ -73,18 +69,13 @@ export function ComparisonCard({ comparison, labels, goal }: Props): ReactElemen
     <Card>
       <CardHeader {...header} trailing={changeText} />
       <PeriodFigures
-        before={getFigure(before, labels.before)}
-        after={getFigure(after, labels.after)}
+        before={getAverageStat(before, labels.before)}
+        after={getAverageStat(after, labels.after)}
       />
       {goal === undefined ? (
         <ComparisonChart comparison={comparison} summary={summary} />
       ) : (
         <GoalBarChart comparison={comparison} summary={summary} goal={goal} />
-      )}
-      {change === null && (
-        <Text variant="caption">
-          {t('reports.comparison.tooFewValues', { minCount: MIN_COMPARED_VALUE_COUNT })}
-        </Text>
       )}
     </Card>
   );

@@ -14,6 +14,7 @@ import {
   getValueTicks,
   type ChartPoint,
 } from '../../components/charts/chartGeometry';
+import { GridLines } from '../../components/charts/GridLines';
 import { LineSeries } from '../../components/charts/LineSeries';
 import type { ChartSelection } from '../../components/charts/Scrubber';
 import { createReportFormat, formatWithUnit } from './reportFormat';
@@ -95,9 +96,7 @@ export function ComparisonChart({ comparison, summary }: Props): ReactElement {
     >
       {(width) => (
         <>
-          {yTicks.map(({ y }) => (
-            <Line key={y} x2={width} y1={y} y2={y} stroke={colors.divider} />
-          ))}
+          <GridLines ticks={yTicks} width={width} />
           {[before, after].map((period) => renderPeriod(period, width))}
         </>
       )}

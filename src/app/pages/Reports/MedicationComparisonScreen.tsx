@@ -24,6 +24,7 @@ import { useToday } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { StorageOffNotice } from '../Ring/StorageOffNotice';
 import { ComparisonCard } from './ComparisonCard';
+import { ComparisonNote } from './ComparisonNote';
 import { describeMedicationEvent } from './medicationEventText';
 import { PeriodFigures } from './PeriodFigures';
 import { useFormatContext } from './useFormatContext';
@@ -44,7 +45,10 @@ function ComparisonContent({
     after: t('reports.medication.after', { dayCount: COMPARED_DAY_COUNT }),
   };
 
-  function getFigure({ takenPercent, takenCount, settledCount }: Adherence, label: string): Stat {
+  function getAdherenceStat(
+    { takenPercent, takenCount, settledCount }: Adherence,
+    label: string,
+  ): Stat {
     if (takenPercent === null) return { label, value: t('reports.medication.noDoses') };
     const unit = t('reports.medication.doseCount', { takenCount, settledCount });
     return { label, value: formatter.formatPercent(takenPercent), unit };
@@ -70,10 +74,11 @@ function ComparisonContent({
       <Card>
         <CardHeader title={t('reports.medication.adherence')} icon="medical" />
         <PeriodFigures
-          before={getFigure(adherence.before, labels.before)}
-          after={getFigure(adherence.after, labels.after)}
+          before={getAdherenceStat(adherence.before, labels.before)}
+          after={getAdherenceStat(adherence.after, labels.after)}
         />
       </Card>
+      <ComparisonNote comparisons={comparisons} />
       {comparisons.map((comparison) => (
         <ComparisonCard key={comparison.metric} comparison={comparison} labels={labels} />
       ))}

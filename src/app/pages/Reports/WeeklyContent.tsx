@@ -9,6 +9,7 @@ import type { ScoredSleep } from '../../../domain/sleep/resolveSleeps';
 import { Headline, SectionTitle } from '../../components/Headline';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { ComparisonCard } from './ComparisonCard';
+import { ComparisonNote } from './ComparisonNote';
 import { SuggestionCard } from './SuggestionCard';
 import { useFormatContext } from './useFormatContext';
 
@@ -65,6 +66,7 @@ export function WeeklyContent({ report }: Props): ReactElement {
     <>
       <WeeklyHeadline report={report} />
       <SuggestionCard suggestion={report.suggestion} />
+      <ComparisonNote comparisons={Object.values(comparisons)} />
       <ComparisonCard labels={labels} comparison={comparisons.recovery} />
 
       <SectionTitle title={t('common.tabs.sleep')} />

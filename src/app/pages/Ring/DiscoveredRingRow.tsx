@@ -19,7 +19,7 @@ const SIGNAL_ICONS = {
   unknown: { name: 'bluetooth', color: colors.textSecondary },
 } as const;
 
-function getSignal(rssi: number | null): keyof typeof SIGNAL_ICONS {
+function getSignalStrength(rssi: number | null): keyof typeof SIGNAL_ICONS {
   if (rssi === null) return 'unknown';
   if (rssi >= STRONG_MIN_RSSI) return 'strong';
   return rssi >= FAIR_MIN_RSSI ? 'fair' : 'weak';
@@ -29,7 +29,7 @@ type Props = { ring: DiscoveredRing; pendingBleId?: string; onPress: () => void 
 
 export function DiscoveredRingRow({ ring, pendingBleId, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const signal = getSignal(ring.rssi);
+  const signal = getSignalStrength(ring.rssi);
   const isPending = pendingBleId === ring.bleId;
   return (
     <ListRow
@@ -38,7 +38,11 @@ export function DiscoveredRingRow({ ring, pendingBleId, onPress }: Props): React
       title={ring.name}
       subtitle={t(`ring.pair.signal.${signal}`)}
       trailing={
-        isPending ? <ActivityIndicator color={colors.accent} /> : <Icon {...SIGNAL_ICONS[signal]} />
+        isPending ? (
+          <ActivityIndicator aria-hidden color={colors.accent} />
+        ) : (
+          <Icon {...SIGNAL_ICONS[signal]} />
+        )
       }
       isDisabled={pendingBleId !== undefined}
       onPress={isPending ? undefined : onPress}

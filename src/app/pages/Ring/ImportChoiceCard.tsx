@@ -24,7 +24,7 @@ export function ImportQuestion({ isPrimary, onAnswered }: Props): ReactElement {
   });
   return (
     <Card>
-      <CardHeader icon="download-outline" title={t('ring.import.title')} />
+      <CardHeader icon="download" title={t('ring.import.title')} />
       <Text variant="secondary">{t('ring.import.message')}</Text>
       <Button
         label={t('ring.import.accept')}

@@ -39,6 +39,7 @@ export function RingDetails({ firmware, isConnected }: Props): ReactElement {
         iconColor={colors.positive}
         title={t('ring.find.title')}
         subtitle={t('ring.find.message')}
+        trailing={null}
         isDisabled={!isConnected || findRequest.isPending}
         onPress={() => findRequest.mutate()}
       />

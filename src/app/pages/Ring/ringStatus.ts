@@ -25,7 +25,7 @@ export function formatRingStatus(state: RingState, t: TFunction): string {
 }
 
 export function formatLogTypes(logTypes: readonly RingLogType[], t: TFunction): string {
-  return logTypes.map((logType) => t(`ring.logs.${logType}`)).join(t('ring.listSeparator'));
+  return logTypes.map((logType) => t(`ring.logs.${logType}`)).join(t('common.listSeparator'));
 }
 
 export function formatPairingInvitation({ isPairedElsewhere }: RingState, t: TFunction): string {

@@ -13,7 +13,7 @@ import type { EditableSleep } from '../../../services/sleep/editableSleep';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useSleepClock } from '../../components/charts/useSleepClock';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DestructiveButton } from '../../components/DestructiveButton';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
@@ -28,7 +28,7 @@ export function EditSleepForm({ sleep, recorded, otherSleeps }: EditableSleep): 
   const { history } = useUserServices();
   const { formatTimeRange } = useSleepClock(recorded);
   const now = useNow();
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [isDeleted, setIsDeleted] = useState(false);
   const {
     control,
     handleSubmit,
@@ -41,16 +41,16 @@ export function EditSleepForm({ sleep, recorded, otherSleeps }: EditableSleep): 
   const [start, end] = useWatch({ control, name: ['start', 'end'] });
   const change = useMutation({
     mutationFn: (writeChange: () => Promise<void>) => writeChange(),
-    onSuccess: () => setIsConfirmingDeletion(false),
   });
+  const isFinished = change.isSuccess || isDeleted;
   const saveRange = handleSubmit((range) =>
     change.mutate(() => history.correctSleep(sleep.id, range)),
   );
 
   // Runs after the render that disables `UnsavedChangesGuard`.
   useEffect(() => {
-    if (change.isSuccess) navigation.goBack();
-  }, [change.isSuccess, navigation]);
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
 
   return (
     <Screen
@@ -89,22 +89,17 @@ export function EditSleepForm({ sleep, recorded, otherSleeps }: EditableSleep): 
           onPress={() => change.mutate(() => history.restoreSleep(sleep.id))}
         />
       )}
-      <Button
-        variant="destructive"
-        icon="trash-outline"
+      <DestructiveButton
         label={t('sleep.edit.delete')}
-        onPress={() => setIsConfirmingDeletion(true)}
+        confirmation={{
+          title: t('sleep.edit.deleteTitle'),
+          message: t('sleep.edit.deleteMessage'),
+          confirmLabel: t('sleep.edit.deleteConfirm'),
+        }}
+        runAction={() => history.deleteSleep(sleep.id)}
+        onSuccess={() => setIsDeleted(true)}
       />
-      <ConfirmSheet
-        title={t('sleep.edit.deleteTitle')}
-        message={t('sleep.edit.deleteMessage')}
-        confirmLabel={t('sleep.edit.deleteConfirm')}
-        isOpen={isConfirmingDeletion}
-        isBusy={change.isPending}
-        onConfirm={() => change.mutate(() => history.deleteSleep(sleep.id))}
-        onClose={() => setIsConfirmingDeletion(false)}
-      />
-      <UnsavedChangesGuard hasUnsavedChanges={isDirty && !change.isSuccess} />
+      <UnsavedChangesGuard hasUnsavedChanges={isDirty && !isFinished} />
     </Screen>
   );
 }

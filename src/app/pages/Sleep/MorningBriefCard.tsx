@@ -43,13 +43,11 @@ function BriefContent({ brief }: { brief: MorningBrief }): ReactElement {
         icon="sunny"
         title={t('sleep.brief.title')}
         trailing={
-          <XStack alignItems="center" gap={4}>
-            {sleep.date !== today && (
-              <Text variant="secondary">{formatter.formatRelativeDate(sleep.date)}</Text>
-            )}
-            <Icon name="chevron-forward" color={colors.textSecondary} />
-          </XStack>
+          sleep.date !== today && (
+            <Text variant="secondary">{formatter.formatRelativeDate(sleep.date)}</Text>
+          )
         }
+        accessory={<Icon name="chevron-forward" color={colors.textSecondary} />}
       />
       <XStack alignItems="center" flexWrap="wrap" columnGap={18} rowGap={10}>
         <YStack>

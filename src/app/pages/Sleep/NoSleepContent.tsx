@@ -13,7 +13,7 @@ import { useToday } from '../../hooks/useNow';
 import { NightChargeNotice } from '../Battery/NightChargeNotice';
 import { RingNotices } from '../Ring/RingNotices';
 import { useRingState } from '../Ring/useRing';
-import { DeletedSleepNotice } from './SleepRows';
+import { DeletedSleepNotice } from './DeletedSleepNotice';
 import { useIsSleepUnsynced } from './useIsSleepUnsynced';
 
 function NoSleepReason({ date }: { date: LocalDate }): ReactElement {

@@ -3,14 +3,15 @@
 import type { ReactElement } from 'react';
 import { scaleLinear } from 'd3-scale';
 import { useTranslation } from 'react-i18next';
-import { Line, Rect } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 
-import { colors, stageColors } from '../../../config/tokens';
+import { stageColors } from '../../../config/tokens';
 import type { SleepHabits } from '../../../domain/sleep/sleepHabits';
 import { getClockDifferenceMin, wrapMinuteOfDay } from '../../../domain/sleep/sleepTiming';
 import { addDays, countDaysBetween, type DateRange } from '../../../domain/time/localDate';
 import { getDateTicks } from '../../components/charts/axisTicks';
 import { ChartFrame } from '../../components/charts/ChartFrame';
+import { GridLines } from '../../components/charts/GridLines';
 import type { ChartSelection } from '../../components/charts/Scrubber';
 import { useFormatter } from '../../hooks/useFormatter';
 
@@ -67,17 +68,7 @@ export function ScheduleChart({ habits, range }: Props): ReactElement {
     >
       {(width) => (
         <>
-          {yTicks.map(({ y }) => (
-            <Line
-              key={y}
-              x1={0}
-              x2={width}
-              y1={y}
-              y2={y}
-              stroke={colors.textSecondary}
-              strokeDasharray={[3, 4]}
-            />
-          ))}
+          <GridLines isDashed ticks={yTicks} width={width} />
           {bars.map(({ fraction, top, bottom }) => (
             <Rect
               key={fraction}

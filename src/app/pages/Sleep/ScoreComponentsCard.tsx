@@ -74,7 +74,7 @@ export function ScoreComponentsCard({ sleep }: Props): ReactElement {
     <Card style={{ gap: 14 }}>
       <CardHeader
         title={t('sleep.components.title')}
-        trailing={<MetricInfoButton metric="sleepScore" />}
+        accessory={<MetricInfoButton metric="sleepScore" />}
       />
       {SCORE_COMPONENTS.map((component) => (
         <ComponentRow

@@ -7,10 +7,11 @@ import type { SleepDay, SleepDetail } from '../../../services/sleep/sleepDay';
 import { ListGroup } from '../../components/ListRow';
 import { ExplainNightButton } from '../Insight/ExplainNightButton';
 import { SleepTagCard } from '../Patterns/SleepTagCard';
+import { DeletedSleepNotice } from './DeletedSleepNotice';
 import { OvernightCharts } from './OvernightCharts';
 import { ScoreComponentsCard } from './ScoreComponentsCard';
 import { SleepOverview } from './SleepOverview';
-import { DeletedSleepNotice, EditSleepRow, OtherSleepRow } from './SleepRows';
+import { EditSleepRow, OtherSleepRow } from './SleepRows';
 import { StagesCard } from './StagesCard';
 
 type Props = { day: SleepDay; detail: SleepDetail; onSelectSleep: (sleepId: string) => void };

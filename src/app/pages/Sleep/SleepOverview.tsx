@@ -1,42 +1,17 @@
-/** @file The dial, the sentence and the key figures of a sleep. */
+/** @file The sentence and the key figures of a sleep. */
 
 import type { ReactElement } from 'react';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { stageColors } from '../../../config/tokens';
 import type { Sleep } from '../../../domain/sleep/resolveSleeps';
 import { getScoreBand } from '../../../domain/sleep/sleepScore';
 import { getSleepStatistics } from '../../../domain/sleep/sleepStatistics';
 import { getSleepOnset } from '../../../domain/sleep/sleepTiming';
 import { formatMorningBriefLine, type MorningBrief } from '../../../services/sleep/morningBrief';
 import { useSleepClock } from '../../components/charts/useSleepClock';
-import { Dial } from '../../components/Dial';
 import { Headline } from '../../components/Headline';
 import { StatRow } from '../../components/Quantity';
 import { useFormatter } from '../../hooks/useFormatter';
-
-export function SleepDial({ sleep }: { sleep: Sleep }): ReactElement {
-  const { t } = useTranslation();
-  const { formatDuration, formatNumber } = useFormatter();
-  const navigation = useNavigation();
-
-  return sleep.score === null ? (
-    <Dial
-      icon="moon"
-      color={stageColors.light}
-      value={formatDuration(getSleepStatistics(sleep.stages).asleepMin)}
-      label={t('sleep.kinds.nap')}
-    />
-  ) : (
-    <Dial
-      value={formatNumber(sleep.score)}
-      label={t('sleep.score')}
-      progress={sleep.score / 100}
-      onPress={() => navigation.navigate('Metric', { metric: 'sleepScore' })}
-    />
-  );
-}
 
 type Props = { sleep: Sleep; brief: MorningBrief | null };
 

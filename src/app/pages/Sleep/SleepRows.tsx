@@ -1,18 +1,14 @@
-/** @file The rows that switch to another sleep of the day, edit a sleep and undo a deletion. */
+/** @file The rows that switch to another sleep of the day and edit a sleep. */
 
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { colors, stageColors } from '../../../config/tokens';
+import { stageColors } from '../../../config/tokens';
 import type { Sleep } from '../../../domain/sleep/resolveSleeps';
-import type { SleepSession } from '../../../domain/sleep/sleepSession';
 import { getSleepStatistics } from '../../../domain/sleep/sleepStatistics';
 import { useSleepClock } from '../../components/charts/useSleepClock';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
-import { useUserServices } from '../../context/ServicesContext';
 import { useFormatter } from '../../hooks/useFormatter';
 
 type OtherSleepRowProps = { sleep: Sleep; isMainSleep: boolean; onPress: () => void };
@@ -45,22 +41,6 @@ export function EditSleepRow({ sleep }: { sleep: Sleep }): ReactElement {
       title={t('sleep.edit.title')}
       subtitle={t(sleep.isCorrected ? 'sleep.edit.edited' : 'sleep.edit.hint')}
       onPress={() => navigation.navigate('EditSleep', { sleepSessionId: sleep.id })}
-    />
-  );
-}
-
-export function DeletedSleepNotice({ session }: { session: SleepSession }): ReactElement {
-  const { t } = useTranslation();
-  const { history } = useUserServices();
-  const { formatTimeRange } = useSleepClock(session);
-  const restore = useMutation({ mutationFn: () => history.restoreSleep(session.id) });
-  return (
-    <Notice
-      icon="trash-outline"
-      iconColor={colors.textSecondary}
-      title={t('sleep.edit.deleted')}
-      message={formatTimeRange(session)}
-      action={{ label: t('sleep.edit.undo'), isBusy: restore.isPending, onPress: restore.mutate }}
     />
   );
 }

@@ -21,7 +21,7 @@ import { NightPicker } from './NightPicker';
 import { NoSleepContent } from './NoSleepContent';
 import { RoutineSection } from './RoutineSection';
 import { SleepDetailCards } from './SleepDetailCards';
-import { SleepDial } from './SleepOverview';
+import { SleepDial } from './SleepDial';
 import { TrendsSection } from './TrendsSection';
 import { useSleepSelection, type SleepRouteParams } from './useSleepSelection';
 

@@ -11,7 +11,8 @@ import {
   type SleepRecord,
   type SleepStage,
 } from '../../../domain/sleep/sleepSession';
-import { getDurationMin, getSleepStatistics } from '../../../domain/sleep/sleepStatistics';
+import { getSleepStatistics } from '../../../domain/sleep/sleepStatistics';
+import { getDurationMin } from '../../../domain/time/ranges';
 import { Card, CardHeader } from '../../components/Card';
 import { estimateLabelWidth } from '../../components/charts/chartGeometry';
 import { Hypnogram } from '../../components/charts/Hypnogram';
@@ -57,7 +58,7 @@ export function StagesCard({ sleep }: Props): ReactElement {
     <Card>
       <CardHeader
         title={t('sleep.stages.title')}
-        trailing={<MetricInfoButton metric="sleepStages" />}
+        accessory={<MetricInfoButton metric="sleepStages" />}
       />
       <Hypnogram sleep={sleep} />
       <XStack flexWrap="wrap" columnGap={6} rowGap={10}>

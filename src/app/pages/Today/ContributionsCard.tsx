@@ -24,7 +24,10 @@ import { Touchable } from '../../components/Touchable';
 import { METRIC_STYLES } from '../Metrics/metricStyles';
 import { useMetricFormat } from '../Metrics/useMetricFormat';
 
-function Points({ points, maxPoints }: Pick<Contribution, 'points' | 'maxPoints'>): ReactElement {
+function PointsLabel({
+  points,
+  maxPoints,
+}: Pick<Contribution, 'points' | 'maxPoints'>): ReactElement {
   const { t } = useTranslation();
   return <Quantity value={String(points)} unit={t('today.recovery.maxPoints', { maxPoints })} />;
 }
@@ -57,7 +60,7 @@ function ContributionRow({ input, contribution }: ContributionRowProps): ReactEl
             <Text variant="bodyStrong" flex={1}>
               {t(`metrics.${input}.name`)}
             </Text>
-            {contribution ? <Points {...contribution} /> : <Quantity value={MISSING_VALUE} />}
+            {contribution ? <PointsLabel {...contribution} /> : <Quantity value={MISSING_VALUE} />}
           </XStack>
           <Text variant="secondary">{formatDetail()}</Text>
         </YStack>
@@ -87,7 +90,7 @@ export function ContributionsCard({ recovery }: { recovery: Recovery }): ReactEl
         style={{ flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' }}
       >
         <Text variant="bodyStrong">{t('today.recovery.total')}</Text>
-        <Points points={recovery.score} maxPoints={MAX_RECOVERY_SCORE} />
+        <PointsLabel points={recovery.score} maxPoints={MAX_RECOVERY_SCORE} />
       </View>
     </Card>
   );

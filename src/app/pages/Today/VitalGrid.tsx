@@ -15,7 +15,7 @@ const MIN_CELL_WIDTH = 128;
 
 const Grid = styled(XStack, { flexWrap: 'wrap', gap: sizes.cardGap });
 
-function Cell({ children }: { children: ReactNode }): ReactElement {
+function GridCell({ children }: { children: ReactNode }): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <YStack flexGrow={1} flexShrink={1} flexBasis={MIN_CELL_WIDTH * fontScale} minWidth="40%">
@@ -28,9 +28,9 @@ export function VitalGridSkeleton(): ReactElement {
   return (
     <Grid>
       {VITAL_METRICS.map((metric) => (
-        <Cell key={metric}>
+        <GridCell key={metric}>
           <Skeleton contentHeight={40} />
-        </Cell>
+        </GridCell>
       ))}
     </Grid>
   );
@@ -43,9 +43,9 @@ export function VitalGrid({ vitals }: { vitals: readonly Vital[] }): ReactElemen
   return (
     <Grid>
       {vitals.map((vital) => (
-        <Cell key={vital.metric}>
+        <GridCell key={vital.metric}>
           <VitalTile vital={vital} />
-        </Cell>
+        </GridCell>
       ))}
     </Grid>
   );

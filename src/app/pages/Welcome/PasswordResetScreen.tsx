@@ -7,11 +7,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { colors } from '../../../config/tokens';
 import { passwordResetSchema } from '../../../domain/account/credentials';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Headline } from '../../components/Headline';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/screen/Screen';
 import { TextField } from '../../components/TextField';
 import { useServices } from '../../context/ServicesContext';
@@ -35,37 +34,37 @@ export function PasswordResetScreen(): ReactElement {
     if (!request.isPending) void handleSubmit(({ email }) => request.mutate(email))();
   }
 
-  return (
-    <Screen title={t('welcome.reset.title')}>
-      {request.isSuccess ? (
-        <Notice
-          icon="mail-open-outline"
-          iconColor={colors.positive}
+  if (request.isSuccess) {
+    return (
+      <Screen hasBrandRing title={t('welcome.reset.title')}>
+        <Headline
           title={t('welcome.reset.sentTitle')}
           message={t('welcome.reset.sentMessage', { email: request.variables })}
-          action={{ label: t('welcome.reset.backToSignIn'), onPress: () => navigation.goBack() }}
         />
-      ) : (
-        <>
-          <Headline title={t('welcome.forgotPassword')} message={t('welcome.reset.message')} />
-          <Card>
-            <TextField
-              {...EMAIL_INPUT_PROPS}
-              control={control}
-              label={t('welcome.email')}
-              errorMessage={t('welcome.errors.invalidEmail')}
-              enterKeyHint="send"
-              onSubmitEditing={submitForm}
-            />
-            <AuthSubmitButton
-              label={t('welcome.reset.submit')}
-              isBusy={request.isPending}
-              error={request.error}
-              onPress={submitForm}
-            />
-          </Card>
-        </>
-      )}
+        <Button label={t('welcome.reset.backToSignIn')} onPress={() => navigation.goBack()} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={t('welcome.reset.title')}>
+      <Headline title={t('welcome.forgotPassword')} message={t('welcome.reset.message')} />
+      <Card>
+        <TextField
+          {...EMAIL_INPUT_PROPS}
+          control={control}
+          label={t('welcome.email')}
+          errorMessage={t('welcome.errors.invalidEmail')}
+          enterKeyHint="send"
+          onSubmitEditing={submitForm}
+        />
+        <AuthSubmitButton
+          label={t('welcome.reset.submit')}
+          isBusy={request.isPending}
+          error={request.error}
+          onPress={submitForm}
+        />
+      </Card>
     </Screen>
   );
 }

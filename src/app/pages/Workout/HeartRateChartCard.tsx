@@ -32,10 +32,11 @@ export function HeartRateChartCard({ workout, track }: WorkoutDetail): ReactElem
     [track, start, end, stepMs],
   );
   const coveragePct = Math.floor((100 * workout.heartRateSec) / getActiveSec(workout));
-  const xTicks = [0, 0.5, 1].map((fraction) => ({
+  const timeTicks = [0, 0.5, 1].map((fraction) => ({
     fraction,
     label: formatTime(start + fraction * (end - start), utcOffsetMin),
   }));
+  const xTicks = timeTicks.filter(({ label }, index) => label !== timeTicks[index - 1]?.label);
 
   return (
     <Card>

@@ -2,12 +2,13 @@
 
 import { useState, type ReactElement } from 'react';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { XStack, YStack } from '@tamagui/stacks';
+import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { colors, sizes } from '../../../config/tokens';
+import { colors } from '../../../config/tokens';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useUserServices } from '../../context/ServicesContext';
@@ -70,21 +71,19 @@ export function LiveControls(): ReactElement {
 
   return (
     <YStack>
-      <XStack gap={sizes.cardGap}>
+      <ButtonRow>
         <Button
           label={t('workout.stop')}
           icon="stop"
           variant="secondary"
-          isFlexible
           onPress={() => setIsStopping(true)}
         />
         <Button
           label={t(isRecording ? 'workout.pause' : 'workout.resume')}
           icon={isRecording ? 'pause' : 'play'}
-          isFlexible
           onPress={togglePause}
         />
-      </XStack>
+      </ButtonRow>
       {isStopping && <StopSheet onClose={() => setIsStopping(false)} />}
     </YStack>
   );

@@ -1,6 +1,6 @@
 /** @file Shares a saved workout as GPX, or deletes it after confirmation. */
 
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { createWorkoutRepository } from '../../../data/repositories/workoutRepos
 import { createGpx } from '../../../domain/workout/gpx';
 import type { WorkoutDetail } from '../../../domain/workout/trackCodec';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DestructiveButton } from '../../components/DestructiveButton';
 import { showToast } from '../../components/Toast';
 import { useUserServices } from '../../context/ServicesContext';
 
@@ -17,7 +17,6 @@ export function SummaryActions({ workout, track }: WorkoutDetail): ReactElement 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { platform, store } = useUserServices();
-  const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   const shareRequest = useMutation({
     mutationFn: () =>
       platform.fileSharing.shareFile({
@@ -25,14 +24,6 @@ export function SummaryActions({ workout, track }: WorkoutDetail): ReactElement 
         mimeType: 'application/gpx+xml',
         content: createGpx(workout, track),
       }),
-  });
-  const deleteRequest = useMutation({
-    mutationFn: () => createWorkoutRepository(store).remove(workout.id),
-    onSuccess() {
-      setIsConfirmOpen(false);
-      showToast('success', t('workout.summary.deleted'));
-      navigation.goBack();
-    },
   });
 
   return (
@@ -46,20 +37,18 @@ export function SummaryActions({ workout, track }: WorkoutDetail): ReactElement 
           onPress={shareRequest.mutate}
         />
       )}
-      <Button
+      <DestructiveButton
         label={t('workout.summary.delete')}
-        icon="trash-outline"
-        variant="destructive"
-        onPress={() => setIsConfirmOpen(true)}
-      />
-      <ConfirmSheet
-        title={t('workout.summary.deleteTitle')}
-        message={t('workout.summary.deleteMessage')}
-        confirmLabel={t('common.delete')}
-        isOpen={isConfirmOpen}
-        isBusy={deleteRequest.isPending}
-        onConfirm={deleteRequest.mutate}
-        onClose={() => setIsConfirmOpen(false)}
+        confirmation={{
+          title: t('workout.summary.deleteTitle'),
+          message: t('workout.summary.deleteMessage'),
+          confirmLabel: t('common.delete'),
+        }}
+        runAction={() => createWorkoutRepository(store).remove(workout.id)}
+        onSuccess={() => {
+          showToast('success', t('workout.summary.deleted'));
+          navigation.goBack();
+        }}
       />
     </>
   );

@@ -1,16 +1,14 @@
 /** @file A template tag that escapes every interpolated string, so that text cannot become markup. */
 
+import { escapeHtml } from '../../../../utils/html';
+
 export type Markup = { readonly source: string };
 
 type Content = Markup | readonly Markup[] | string | number | null;
 
-function escapeText(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
-
 function serializeContent(content: Content): string {
   if (content === null) return '';
-  if (typeof content !== 'object') return escapeText(String(content));
+  if (typeof content !== 'object') return escapeHtml(String(content));
   return 'source' in content ? content.source : content.map(serializeContent).join('');
 }
 

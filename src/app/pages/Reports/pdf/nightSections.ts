@@ -82,7 +82,7 @@ export function renderBreathingResult(
     <div class="columns">${rate} ${bands}</div>
     ${hasLowCoverage(study) ? renderCoverageWarning(study, context) : null}
     <p class="note">
-      ${summary} · ${dates.join(t('patterns.listSeparator'))}<br />${t('breathing.disclaimer')}
+      ${summary} · ${dates.join(t('common.listSeparator'))}<br />${t('breathing.disclaimer')}
     </p>
   </div>`;
 }

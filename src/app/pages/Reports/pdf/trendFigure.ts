@@ -4,7 +4,7 @@ import { bisector, mean } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 
-import { roundToDecimals } from '../../../../domain/summary/sampleStatistics';
+import { roundToDecimals } from '../../../../domain/math/arithmetic';
 import { addDays, countDaysBetween } from '../../../../domain/time/localDate';
 import type { ReportTrend } from '../../../../services/reports/professionalReport';
 import {

@@ -12,7 +12,7 @@ import { Text } from '../../../components/Text';
 
 const MARKER_DIAMETER = 22;
 
-function Disc({
+function CircleMarker({
   center,
   diameter,
   ...props
@@ -54,7 +54,7 @@ export function RouteMarkers({ camera, size, route, currentPoint }: Props): Reac
   return (
     <>
       {selectVisibleMarkers(route, camera.scale).map((marker) => (
-        <Disc
+        <CircleMarker
           key={marker.unitCount}
           center={getCenter(marker)}
           diameter={marker.unitCount < 100 ? MARKER_DIAMETER : MARKER_DIAMETER + 6}
@@ -65,22 +65,22 @@ export function RouteMarkers({ camera, size, route, currentPoint }: Props): Reac
           <Text variant="label" fontSize={11} lineHeight={14} maxFontSizeMultiplier={1}>
             {marker.unitCount}
           </Text>
-        </Disc>
+        </CircleMarker>
       ))}
       {route.start && (
-        <Disc center={getCenter(route.start)} diameter={12} backgroundColor={colors.text} />
+        <CircleMarker center={getCenter(route.start)} diameter={12} backgroundColor={colors.text} />
       )}
       {route.end && !currentPoint && (
-        <Disc
+        <CircleMarker
           center={getCenter(route.end)}
           diameter={MARKER_DIAMETER}
           backgroundColor={colors.text}
         >
           <Icon name="flag" color={colors.textOnLight} size={12} />
-        </Disc>
+        </CircleMarker>
       )}
       {currentPoint && (
-        <Disc
+        <CircleMarker
           center={getCenter(currentPoint)}
           diameter={34}
           backgroundColor={applyOpacity(colors.accent, 0.24)}
@@ -93,7 +93,7 @@ export function RouteMarkers({ camera, size, route, currentPoint }: Props): Reac
             borderColor={colors.text}
             backgroundColor={colors.accent}
           />
-        </Disc>
+        </CircleMarker>
       )}
     </>
   );

@@ -1,4 +1,4 @@
-/** @file Today's steps, distance and active calories against their goals. Each opens its metric. */
+/** @file Today's distance and active calories against their goals. Each opens its metric. */
 
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
@@ -6,33 +6,14 @@ import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
 import { sizes } from '../../../config/tokens';
-import { Dial } from '../../components/Dial';
 import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Quantity } from '../../components/Quantity';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useFormatter } from '../../hooks/useFormatter';
 import { METRIC_STYLES } from '../Metrics/metricStyles';
 import { useMetricFormat } from '../Metrics/useMetricFormat';
 import { useTodayActivity } from '../Today/useTodayActivity';
-
-export function StepsDial(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { formatNumber } = useFormatter();
-  const activity = useTodayActivity();
-  const steps = activity?.totals.steps ?? null;
-  const goal = activity?.goals.steps ?? null;
-  return (
-    <Dial
-      value={formatNumber(steps)}
-      label={t('activity.stepGoal', { goal: formatNumber(goal) })}
-      progress={steps && goal ? steps / goal : 0}
-      onPress={() => navigation.navigate('Metric', { metric: 'steps' })}
-    />
-  );
-}
 
 type GoalBarProps = { metric: 'distance' | 'calories'; value: number | null; goal: number };
 

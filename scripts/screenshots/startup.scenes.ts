@@ -1,0 +1,24 @@
+import { test } from '@playwright/test';
+
+import { signUp } from './accounts';
+import { openApp } from './appDriver';
+import { captureScreen } from './captureScreen';
+
+test('the recovery screen after a failed start', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => {
+    dawnring.services.platform.keyValueStore.getItem = (key) =>
+      Promise.reject(new Error(`simulated read failure for key=${key}`));
+  });
+  await signUp(page);
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await captureScreen(page, 'startup-error');
+});
+
+test('an unreachable account on a phone without a stored consent', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => dawnring.controls.setOnline(false));
+  await signUp(page);
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await captureScreen(page, 'account-unreachable');
+});

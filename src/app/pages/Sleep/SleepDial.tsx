@@ -1,0 +1,33 @@
+/** @file The dial with a sleep's score, or with a nap's duration. */
+
+import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { stageColors } from '../../../config/tokens';
+import type { Sleep } from '../../../domain/sleep/resolveSleeps';
+import { getSleepStatistics } from '../../../domain/sleep/sleepStatistics';
+import { Dial } from '../../components/Dial';
+import { useFormatter } from '../../hooks/useFormatter';
+
+export function SleepDial({ sleep }: { sleep: Sleep }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration, formatNumber } = useFormatter();
+  const navigation = useNavigation();
+
+  return sleep.score === null ? (
+    <Dial
+      icon="moon"
+      color={stageColors.light}
+      value={formatDuration(getSleepStatistics(sleep.stages).asleepMin)}
+      label={t('sleep.kinds.nap')}
+    />
+  ) : (
+    <Dial
+      value={formatNumber(sleep.score)}
+      label={t('sleep.score')}
+      progress={sleep.score / 100}
+      onPress={() => navigation.navigate('Metric', { metric: 'sleepScore' })}
+    />
+  );
+}
