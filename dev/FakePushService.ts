@@ -54,7 +54,7 @@ export function createFakePushService(clock: Clock, state = createInitialState()
   let messageListener: ((message: NotificationMessage) => Promise<void>) | null = null;
   let launchMessage: NotificationMessage | null = null;
 
-  function deliver(notification: LocalNotification): void {
+  function deliverNotification(notification: LocalNotification): void {
     if (state.permission !== 'granted' || state.blockedChannels.includes(notification.channel))
       return;
     state.displayed = [...omitId(state.displayed, notification.id), notification];
@@ -63,7 +63,7 @@ export function createFakePushService(clock: Clock, state = createInitialState()
 
   function getState(): FakePushState {
     const now = clock.getNow();
-    state.pending.filter(({ fireAt }) => fireAt <= now).forEach(deliver);
+    state.pending.filter(({ fireAt }) => fireAt <= now).forEach(deliverNotification);
     state.pending = state.pending.filter(({ fireAt }) => fireAt > now);
     return state;
   }
@@ -75,7 +75,7 @@ export function createFakePushService(clock: Clock, state = createInitialState()
 
   function schedule(notification: LocalNotification): void {
     const now = clock.getNow();
-    if (notification.fireAt <= now) return deliver({ ...notification, fireAt: now });
+    if (notification.fireAt <= now) return deliverNotification({ ...notification, fireAt: now });
     const pending = [...omitId(state.pending, notification.id), notification];
     if (pending.length > MAX_TRIGGER_COUNT)
       throw new RangeError(`id=${notification.id} exceeds MAX_TRIGGER_COUNT=${MAX_TRIGGER_COUNT}`);

@@ -1,4 +1,4 @@
-/** @file A clock that moves only when told to, for tests and benchmarks. */
+/** @file A clock that advances only on explicit calls, for tests and benchmarks. */
 
 import { createClock } from '@sinonjs/fake-timers';
 

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 
 import { EXPORT_TYPES } from '../../src/domain/healthStore/dataTypes';
 import { addDays } from '../../src/domain/time/localDate';
-import { getLocalDate } from '../../src/domain/time/timeZone';
 import { MS_PER_HOUR } from '../../src/domain/time/units';
+import { getToday } from '../../src/utils/today';
 import type { DevControls } from '../createDevPlatform';
 import {
   PanelButton,
@@ -31,7 +31,7 @@ function changeStore(
 
 function addOtherAppRecords(controls: DevControls): void {
   const ts = controls.clock.getNow() - MS_PER_HOUR;
-  const today = getLocalDate(controls.clock.getNow(), controls.clock.getTimeZone());
+  const today = getToday(controls.clock);
   changeStore(controls, {
     bodyMeasurements: { height: [{ ts, value: 171 }], weight: [{ ts, value: 63.4 }] },
     periodRecords: PERIOD_STARTS_DAYS_AGO.map((daysAgo) => ({

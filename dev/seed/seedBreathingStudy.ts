@@ -6,8 +6,9 @@ import { breathingStudyCollection } from '../../src/data/collections/breathingSt
 import type { NightResult } from '../../src/domain/breathing/nightResult';
 import { applyNightResults, createStudy } from '../../src/domain/breathing/studyProgress';
 import { listMainSleeps, type Sleep } from '../../src/domain/sleep/resolveSleeps';
-import { getDurationMin, isAsleep } from '../../src/domain/sleep/sleepStatistics';
+import { isAsleep } from '../../src/domain/sleep/sleepStatistics';
 import { addDays } from '../../src/domain/time/localDate';
+import { getDurationMin } from '../../src/domain/time/ranges';
 import { getDayRange, getLocalDate } from '../../src/domain/time/timeZone';
 import { readSleeps } from '../../src/services/sleep/sleepReader';
 import type { Wearer } from '../simulator/wearer/wearer';

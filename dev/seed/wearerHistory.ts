@@ -1,5 +1,6 @@
 /** @file Generates what ring syncs would have imported over a period longer than the ring's seven days. */
 
+import { roundToDecimals } from '../../src/domain/math/arithmetic';
 import type { Sample, SampleType } from '../../src/domain/samples/sample';
 import type { SleepRecord } from '../../src/domain/sleep/sleepSession';
 import { getUtcOffsetMin, type TimeRange } from '../../src/domain/time/timeZone';
@@ -11,10 +12,6 @@ import type { Wearer } from '../simulator/wearer/wearer';
 
 const SLOT_MS = MEASUREMENT_INTERVAL_MINUTES.heartRate * MS_PER_MINUTE;
 const SMALL_CALORIES_PER_KCAL = 1000;
-
-function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
-}
 
 export function generateRingHistory(
   wearer: Wearer,
@@ -43,9 +40,13 @@ export function generateRingHistory(
     addSample('hrv', Math.round(state.hrv), MEASUREMENT_INTERVAL_MINUTES.hrv);
     addSample('spo2', Math.round(state.spo2), MEASUREMENT_INTERVAL_MINUTES.spo2);
     addSample('stress', Math.round(state.stress), MEASUREMENT_INTERVAL_MINUTES.stress);
-    addSample('temp', roundToTenth(state.temperatureC), MEASUREMENT_INTERVAL_MINUTES.temperature);
+    addSample(
+      'temp',
+      roundToDecimals(state.temperatureC, 1),
+      MEASUREMENT_INTERVAL_MINUTES.temperature,
+    );
     // The app estimates this from one pulse recording per hour of sleep.
-    if (!state.isMoving) addSample('resp', roundToTenth(state.breathsPerMinute));
+    if (!state.isMoving) addSample('resp', roundToDecimals(state.breathsPerMinute, 1));
   }
 
   const sleepRecords = listRecordedSleeps(wearer, range).map(({ start, end, stages }) => ({

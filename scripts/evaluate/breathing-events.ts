@@ -16,7 +16,7 @@ import {
   selectDisturbanceTimes,
   type DisturbanceThresholds,
 } from '../../src/domain/breathing/signal/disturbances';
-import { roundToDecimals } from '../../src/domain/summary/sampleStatistics';
+import { roundToDecimals } from '../../src/domain/math/arithmetic';
 import { MINUTES_PER_HOUR, MS_PER_SECOND } from '../../src/domain/time/units';
 import { crossValidate } from './support/crossValidation';
 import { readDataFiles } from './support/dataset';

@@ -13,7 +13,7 @@ import {
   type ReceivedFrame,
 } from '../../src/domain/breathing/signal/pulseWave';
 import { findCleanBeats } from '../../src/domain/breathing/signal/signalQuality';
-import { roundToDecimals } from '../../src/domain/summary/sampleStatistics';
+import { roundToDecimals } from '../../src/domain/math/arithmetic';
 import { MS_PER_SECOND } from '../../src/domain/time/units';
 import { crossValidate } from './support/crossValidation';
 import { readDataFiles } from './support/dataset';

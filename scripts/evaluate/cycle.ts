@@ -6,8 +6,9 @@ import { z } from 'zod';
 import type { CycleEntry } from '../../src/domain/cycle/cycleEntry';
 import { listPeriods } from '../../src/domain/cycle/periods';
 import { predictNextPeriod } from '../../src/domain/cycle/prediction';
-import { roundToDecimals } from '../../src/domain/summary/sampleStatistics';
+import { roundToDecimals } from '../../src/domain/math/arithmetic';
 import { addDays, countDaysBetween, listDates } from '../../src/domain/time/localDate';
+import { containsDate } from '../../src/domain/time/ranges';
 import { readDataFiles } from './support/dataset';
 
 const MIN_EARLIER_CYCLE_COUNT = 3;
@@ -43,7 +44,7 @@ function evaluateSequence({
     if (!prediction) throw new Error(`no prediction for the cycle at index=${index}`);
     outcomes.push({
       errorDays: Math.abs(countDaysBetween(prediction.date, startDate)),
-      isInRange: startDate >= prediction.range.from && startDate <= prediction.range.to,
+      isInRange: containsDate(prediction.range, startDate),
       rangeDays: listDates(prediction.range).length,
     });
   }

@@ -3,7 +3,7 @@
 import { cross, max, mean, range } from 'd3-array';
 
 import { createNoisyFixes, type NoisyPath } from '../../dev/location/noisyFixes';
-import { roundToDecimals } from '../../src/domain/summary/sampleStatistics';
+import { roundToDecimals } from '../../src/domain/math/arithmetic';
 import { createRouteFilter } from '../../src/domain/workout/routeFilter';
 
 const DURATION_SEC = 1800;

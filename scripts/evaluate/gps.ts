@@ -3,7 +3,7 @@
 import { max, mean } from 'd3-array';
 import { z } from 'zod';
 
-import { roundToDecimals } from '../../src/domain/summary/sampleStatistics';
+import { roundToDecimals } from '../../src/domain/math/arithmetic';
 import { MS_PER_SECOND } from '../../src/domain/time/units';
 import { START_TS, startScriptedRecorder } from '../bench/workout/scriptedRecorder';
 import { readDataFiles } from './support/dataset';

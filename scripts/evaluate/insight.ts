@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { localeSchema } from '../../src/domain/account/locale';
 import { classifyQuestion } from '../../src/domain/insight/classifier/classifyQuestion';
-import { roundToDecimals } from '../../src/domain/summary/sampleStatistics';
+import { roundToDecimals } from '../../src/domain/math/arithmetic';
 import { readDataFile } from './support/dataset';
 
 const questionsSchema = z

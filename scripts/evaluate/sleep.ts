@@ -3,10 +3,10 @@
 import { mean, median, sampleCorrelation } from 'simple-statistics';
 import { z } from 'zod';
 
+import { roundToDecimals } from '../../src/domain/math/arithmetic';
 import { calculateScore, calculateScoreComponents } from '../../src/domain/sleep/sleepScore';
 import { SLEEP_STAGES } from '../../src/domain/sleep/sleepSession';
 import { getSleepStatistics, type SleepStatistics } from '../../src/domain/sleep/sleepStatistics';
-import { roundToDecimals } from '../../src/domain/summary/sampleStatistics';
 import { MS_PER_SECOND } from '../../src/domain/time/units';
 import { readDataFile, readDataFiles } from './support/dataset';
 import { parseOuraStages } from './support/ouraStages';

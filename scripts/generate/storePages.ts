@@ -12,6 +12,7 @@ import * as en from '../../src/locales/en/privacyPolicy';
 import * as es from '../../src/locales/es/privacyPolicy';
 import { LANGUAGE_NAMES } from '../../src/locales/languageNames';
 import * as zh from '../../src/locales/zh/privacyPolicy';
+import { escapeHtml } from '../../src/utils/html';
 
 const OUTPUT_DIRECTORY = 'site';
 const PAGES_BY_LOCALE = { en, es, zh };
@@ -37,10 +38,6 @@ p { color: ${colors.textSecondary}; }
 
 const { data: contactEmail, error } = z.email().optional().safeParse(process.argv[2]);
 if (error) throw new Error(`contactEmail must be an email address, received ${process.argv[2]}`);
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
-}
 
 function renderPage(locale: Locale, { key, fileName }: (typeof PAGE_FILES)[number]): string {
   const { title, summary, sections } = PAGES_BY_LOCALE[locale][key];

@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../types/subscription';
 export type BackgroundTask = {
   /** Supports one listener. The run lasts until its promise settles. */
   onRun: (listener: () => Promise<void>) => Unsubscribe;
-  /** The registration outlasts the process. Both functions are idempotent. */
+  /** The registration persists across process restarts. Both functions are idempotent. */
   register: () => Promise<void>;
   unregister: () => Promise<void>;
 };

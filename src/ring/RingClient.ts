@@ -1,4 +1,4 @@
-/** @file How a feature talks to the ring. Subscriptions and leases outlast a reconnect. */
+/** @file The ring API for features. Subscriptions and leases persist across reconnects. */
 
 import type { Unsubscribe } from '../types/subscription';
 import type { RingNotification } from './protocol/notification';

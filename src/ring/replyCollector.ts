@@ -13,7 +13,7 @@ export type ReplyCollector<Reply> = {
   reply: Promise<Reply>;
   addMessage: (message: Uint8Array) => void;
   restartTimeout: () => void;
-  fail: (error: unknown) => void;
+  failRequest: (error: unknown) => void;
 };
 
 export function createReplyCollector<Reply>(
@@ -39,7 +39,7 @@ export function createReplyCollector<Reply>(
     cancelTimer();
   }
 
-  function fail(error: unknown): void {
+  function failRequest(error: unknown): void {
     markSettled();
     rejectReply(error);
   }
@@ -51,13 +51,13 @@ export function createReplyCollector<Reply>(
       markSettled();
       resolveReply(decoded);
     } catch (error) {
-      fail(error);
+      failRequest(error);
     }
   }
 
   function handleTimeout(): void {
     if (openEnded) resolveIfComplete(openEnded.decodeReply);
-    else fail(new RingError('timeout', `${description} exceeded timeoutMs=${timeoutMs}`));
+    else failRequest(new RingError('timeout', `${description} exceeded timeoutMs=${timeoutMs}`));
   }
 
   function restartTimeout(): void {
@@ -68,7 +68,7 @@ export function createReplyCollector<Reply>(
   function addMessage(message: Uint8Array): void {
     if (isSettled) return;
     if (channel === 'command' && decodeErrorFrame(message)?.opcode === opcode) {
-      fail(new RingError('rejected', `ring rejected the ${description}`));
+      failRequest(new RingError('rejected', `ring rejected the ${description}`));
     } else if (request.isReply(message)) {
       messages.push(message);
       restartTimeout();
@@ -78,5 +78,5 @@ export function createReplyCollector<Reply>(
 
   // A write-only request is complete without any message.
   resolveIfComplete(request.decodeReply);
-  return { channel, reply, addMessage, restartTimeout, fail };
+  return { channel, reply, addMessage, restartTimeout, failRequest };
 }

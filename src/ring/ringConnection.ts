@@ -61,7 +61,7 @@ export function createRingConnection(
     return connection.disconnect().catch((error) => logError('disconnect ring', error));
   }
 
-  function adoptLink(connection: BleConnection, link: RingLink): void {
+  function setActiveLink(connection: BleConnection, link: RingLink): void {
     const connectedAt = clock.getNow();
     current = { connection, link };
     pendingConnect = null;
@@ -81,7 +81,7 @@ export function createRingConnection(
     try {
       const link = await openRingLink(connection, clock, onFrame);
       assertNotAborted(options.signal);
-      adoptLink(connection, link);
+      setActiveLink(connection, link);
     } catch (error) {
       await closeConnection(connection);
       throw error;

@@ -74,7 +74,7 @@ export async function openRingLink(
       connection.write(CHANNELS[request.channel].write, request.bytes),
     );
     // The reply can arrive before the write resolves; the next operation must wait for both.
-    await Promise.allSettled([writing.catch(requestCollector.fail), requestCollector.reply]);
+    await Promise.allSettled([writing.catch(requestCollector.failRequest), requestCollector.reply]);
     collector = null;
 
     const [, reply] = await Promise.all([writing, requestCollector.reply]);
@@ -96,7 +96,7 @@ export async function openRingLink(
 
   connection.onDisconnect(() => {
     isOpen = false;
-    collector?.fail(createDisconnectedError());
+    collector?.failRequest(createDisconnectedError());
   });
   await runGattOperation(() => connection.subscribe(CHANNELS.command.notify, handleCommandPacket));
   await runGattOperation(() => connection.subscribe(CHANNELS.bulk.notify, handleBulkPacket));

@@ -27,7 +27,7 @@ type SessionState = {
 
 export type Services = AppContext & {
   session: ObservableState<SessionState>;
-  /** Brings `session` in line with the auth state, and resolves to its `userServices`. */
+  /** Reconciles `session` with the auth state, and resolves to its `userServices`. */
   resolveSession: () => Promise<UserServices | null>;
   dispose: () => Promise<void>;
 };

@@ -8,8 +8,8 @@ import {
   createAccountDeletionService,
   type AccountDeletionService,
 } from './accountDeletion/accountDeletionService';
-import type { AccountSyncService } from './accountSync/AccountSync';
-import { createAccountSyncService } from './accountSync/accountSyncService';
+import type { AccountSyncService } from './accountSync/AccountSyncService';
+import { createAccountSyncService } from './accountSync/createAccountSyncService';
 import { createAlertService, type AlertService } from './alerts/alertService';
 import type { SignedInUser } from './auth/signedInUser';
 import { createBackgroundService, type BackgroundService } from './background/backgroundService';

@@ -1,5 +1,6 @@
 /** @file Runs a network task on request, and repeats it with exponential backoff until it succeeds. */
 
+import { clampNumber } from '../domain/math/arithmetic';
 import type { Platform } from '../platform/Platform';
 import type { Unsubscribe } from '../types/subscription';
 
@@ -47,7 +48,7 @@ export function startRetryingTask(
       await execute();
       backoffMs = 0;
     } catch (error) {
-      backoffMs = Math.min(Math.max(2 * backoffMs, INITIAL_BACKOFF_MS), MAX_BACKOFF_MS);
+      backoffMs = clampNumber(2 * backoffMs, INITIAL_BACKOFF_MS, MAX_BACKOFF_MS);
       if (!isDisposed && !(error instanceof OfflineError)) platform.logError(operation, error);
     }
   }

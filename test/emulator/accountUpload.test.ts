@@ -138,7 +138,7 @@ describe('network failures', () => {
     await expect(phone.accountSync.syncNow()).rejects.toThrow('timeoutMs=30000');
   });
 
-  async function loseCommitResponse() {
+  async function dropCommitResponse() {
     const phone = await signUpPhone();
     await phone.samples.put([RING_SAMPLE]);
     const requests = interceptRequests(async (request, sendRequest) => {
@@ -150,13 +150,13 @@ describe('network failures', () => {
   }
 
   it('logs an upload whose response was lost', async () => {
-    const { phone } = await loseCommitResponse();
+    const { phone } = await dropCommitResponse();
 
     expect((await phone.uploadLog.list())[0]).toMatchObject({ kind: 'samples', count: 1 });
   });
 
   it('does not repeat a commit whose response was lost', async () => {
-    const { phone, requests } = await loseCommitResponse();
+    const { phone, requests } = await dropCommitResponse();
 
     await phone.accountSync.syncNow();
 

@@ -9,6 +9,7 @@ import type {
   PeriodRecord,
 } from '../../src/domain/healthStore/healthRecord';
 import { getPeriodDates } from '../../src/domain/healthStore/periodDates';
+import { containsInstant } from '../../src/domain/time/ranges';
 import {
   HealthStoreError,
   type HealthStore,
@@ -109,9 +110,11 @@ export function createFakeHealthStore(
       delete state.exportedRecords[clientId];
     },
 
-    async readBodyMeasurement(type, { start, end }) {
+    async readBodyMeasurement(type, range) {
       await assertAccess(type);
-      const measurements = state.bodyMeasurements[type].filter(({ ts }) => ts >= start && ts < end);
+      const measurements = state.bodyMeasurements[type].filter(({ ts }) =>
+        containsInstant(range, ts),
+      );
       return greatest(measurements, ({ ts }) => ts) ?? null;
     },
 

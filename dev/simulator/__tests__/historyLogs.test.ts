@@ -77,7 +77,7 @@ it("sends today's totals in big-endian order", async () => {
   expect(await sendRequest('48')).toEqual(['48 00 01 2c 00 00 00 00 2e e0 00 00 e4 00 05']);
 });
 
-it('files a night from 22:23 to 09:02 under its wake date, in segments of at most 255 minutes', async () => {
+it('logs a night from 22:23 to 09:02 under its wake date, in segments of at most 255 minutes', async () => {
   const { wearer, sendRequest } = await connectRing();
   wearer.setSleep({
     start: MIDNIGHT - 97 * MS_PER_MINUTE,

@@ -111,7 +111,7 @@ it("sends the interceptor's packets in place of the replies", async () => {
   expect(await sendRequest('3c')).toEqual(['2f f1', '3c 00 ac 27']);
 });
 
-it('spends packetLatencyMs on each operation and each notification', async () => {
+it('delays each operation and each notification by packetLatencyMs', async () => {
   const { transport, bleId, clock } = createSimulation({ packetLatencyMs: 30 });
   const connection = await transport.connect(bleId, {});
   const delaysMs = [];

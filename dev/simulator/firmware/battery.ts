@@ -1,5 +1,6 @@
 /** @file The battery: a linear drain, the cost of the pulse stream, and the wearer's charges. */
 
+import { clampNumber } from '../../../src/domain/math/arithmetic';
 import { MS_PER_HOUR } from '../../../src/domain/time/units';
 import type { RingContext } from './RingContext';
 import type { BatteryState } from './ringState';
@@ -14,7 +15,7 @@ function getPercentAt(battery: BatteryState, ts: number): number {
     ? CHARGE_PERCENT_PER_HOUR
     : -battery.drainPercentPerHour;
   const percent = battery.percent + (percentPerHour * (ts - battery.ts)) / MS_PER_HOUR;
-  return Math.min(100, Math.max(0, percent));
+  return clampNumber(percent, 0, 100);
 }
 
 /** The state at `ts`, including the charges of the wearer's routine since the stored state. */

@@ -20,7 +20,7 @@ export type OpticalSensor = {
   stop: (kind: Measurement['kind']) => void;
 };
 
-/** With poor contact, the sensor cannot tell a worn ring from one that is not. */
+/** With poor contact, the sensor cannot detect whether the ring is worn. */
 export function getSensedState({ wearer, state }: RingContext, ts: number): WearerState {
   const wearerState = wearer.getState(ts);
   return state.hasPoorContact ? { ...wearerState, isWorn: false } : wearerState;

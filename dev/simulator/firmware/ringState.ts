@@ -1,4 +1,4 @@
-/** @file What the ring remembers between connections. It is plain JSON, so that it can be persisted. */
+/** @file The state that the ring retains between connections. It is plain JSON, so that it can be persisted. */
 
 import { getUtcOffsetMin, type TimeRange } from '../../../src/domain/time/timeZone';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../../src/domain/time/units';

@@ -1,4 +1,4 @@
-/** @file Synthesizes the optical pulse signal and the acceleration that the ring's sensors see. */
+/** @file Synthesizes the optical pulse signal and the acceleration that the ring's sensors measure. */
 
 import type { Disturbance } from './disturbances';
 import type { Random } from './random';

@@ -2,6 +2,7 @@
 
 import type { SleepStage } from '../../../src/domain/sleep/sleepSession';
 import { getUtcMidnight, type LocalDate } from '../../../src/domain/time/localDate';
+import { containsInstant, hasOverlap } from '../../../src/domain/time/ranges';
 import { getUtcOffsetMin, type TimeRange } from '../../../src/domain/time/timeZone';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../../src/domain/time/units';
 import { generateDayPlan, type Activity, type DayPlan } from './dayPlan';
@@ -43,14 +44,6 @@ type WearerOptions = {
 export const DEFAULT_SEED = 7;
 
 const INCIDENTAL_WALK_PROBABILITY = 0.09;
-
-function containsInstant({ start, end }: TimeRange, ts: number): boolean {
-  return start <= ts && ts < end;
-}
-
-function hasOverlap(a: TimeRange, b: TimeRange): boolean {
-  return a.start < b.end && b.start < a.end;
-}
 
 export function createWearer({
   seed = DEFAULT_SEED,

@@ -52,7 +52,7 @@ function clearConsent(
   });
 }
 
-/** Spares the documents of `currentVersion`, because this call may outlast a retry and a new grant. */
+/** Skips the documents of `currentVersion`, because this call can still run after a retry and a new grant. */
 async function deleteWithdrawnDocuments(
   collections: CollectionReference[],
   currentVersion: number,

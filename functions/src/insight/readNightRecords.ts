@@ -24,11 +24,16 @@ import { sleepSessionSchema, type SleepSession } from '../../../src/domain/sleep
 import { dailySummarySchema } from '../../../src/domain/summary/dailySummary';
 
 /** The consent covers sleep and overnight vitals, so the daytime fields are not even read. */
-const overnightSummarySchema = dailySummarySchema.omit({
-  steps: true,
-  distanceM: true,
-  activeKcal: true,
-  stress: true,
+const overnightSummarySchema = dailySummarySchema.pick({
+  id: true,
+  utcOffsetMin: true,
+  sleepScore: true,
+  asleepMin: true,
+  restingHr: true,
+  hrvAvg: true,
+  respAvg: true,
+  tempC: true,
+  tempDevC: true,
 });
 const UNREAD_SUMMARY_FIELDS = { steps: null, distanceM: null, activeKcal: null, stress: null };
 

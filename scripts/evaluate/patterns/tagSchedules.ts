@@ -1,4 +1,4 @@
-/** @file Ways to assign a tag to nights without looking at their measurements. */
+/** @file Schedules that assign a tag to nights independently of their measurements. */
 
 import { range, sort } from 'd3-array';
 

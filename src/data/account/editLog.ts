@@ -1,4 +1,4 @@
-/** @file The time of this phone's last edit of each record that outlasts a withdrawal. */
+/** @file The time of this phone's last edit of each record that a withdrawal does not delete. */
 
 import { z } from 'zod';
 

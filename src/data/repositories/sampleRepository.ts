@@ -3,6 +3,7 @@
 import type { Sample, SampleSource, SampleType } from '../../domain/samples/sample';
 import { packSamples, unpackSamples } from '../../domain/samples/sampleDay';
 import { getUtcDate, listDates } from '../../domain/time/localDate';
+import { containsInstant } from '../../domain/time/ranges';
 import type { TimeRange } from '../../domain/time/timeZone';
 import { sampleCollection } from '../collections/samples';
 import type { LocalStore } from '../store/localStore';
@@ -25,16 +26,16 @@ export function createSampleRepository(store: LocalStore): SampleRepository {
 
     async list<Type extends SampleType>(
       types: readonly Type[],
-      { start, end }: TimeRange,
+      range: TimeRange,
       source?: SampleSource,
     ) {
-      const dates = listDates({ from: getUtcDate(start), to: getUtcDate(end - 1) });
+      const dates = listDates({ from: getUtcDate(range.start), to: getUtcDate(range.end - 1) });
       const days = (await Promise.all(dates.map(repository.get))).filter((day) => day !== null);
       const entries = types.map((type) => [
         type,
         days
           .flatMap((day) => unpackSamples(day, type, source))
-          .filter(({ ts }) => ts >= start && ts < end),
+          .filter(({ ts }) => containsInstant(range, ts)),
       ]);
       return Object.fromEntries(entries) as Record<Type, Sample[]>;
     },

@@ -1,6 +1,7 @@
 /** @file Stores and reads saved workouts together with their tracks. */
 
 import { addDays, getUtcDate } from '../../domain/time/localDate';
+import { hasOverlap } from '../../domain/time/ranges';
 import type { TimeRange } from '../../domain/time/timeZone';
 import { decodeTrack, encodeTrack, type WorkoutDetail } from '../../domain/workout/trackCodec';
 import type { Workout } from '../../domain/workout/workout';
@@ -51,12 +52,12 @@ export function createWorkoutRepository(store: LocalStore): WorkoutRepository {
 
     listRecent: (limit) => workouts.list({ order: 'descending', limit }),
 
-    async listOverlapping({ start, end }) {
+    async listOverlapping(range) {
       const candidates = await workouts.list({
-        from: addDays(getUtcDate(start), -LOOKBACK_DAY_COUNT),
-        to: addDays(getUtcDate(end), 1),
+        from: addDays(getUtcDate(range.start), -LOOKBACK_DAY_COUNT),
+        to: addDays(getUtcDate(range.end), 1),
       });
-      return candidates.filter((workout) => workout.start < end && workout.end > start);
+      return candidates.filter((workout) => hasOverlap(workout, range));
     },
   };
 }

@@ -2,5 +2,5 @@
 
 export const CONSENT_PATH = 'consent/current';
 
-/** Holds a revision per collection, so that one read tells a phone which collections changed. */
+/** Holds a revision per collection, so that one read identifies the changed collections. */
 export const REVISIONS_PATH = 'revisions/current';

@@ -4,6 +4,7 @@ import { median, medianAbsoluteDeviation } from 'simple-statistics';
 
 import type { DailySummary } from '../summary/dailySummary';
 import { addDays, getTrailingRange, type DateRange, type LocalDate } from '../time/localDate';
+import { containsDate } from '../time/ranges';
 
 export const BASELINE_DAY_COUNT = 14;
 export const MIN_BASELINE_DAY_COUNT = 3;
@@ -56,9 +57,9 @@ export function listBaselineValues(
   metric: BaselineMetric,
   date: LocalDate,
 ): number[] {
-  const { from, to } = getBaselineRange(date);
+  const baselineRange = getBaselineRange(date);
   return summaries
-    .filter(({ id }) => id >= from && id <= to)
+    .filter(({ id }) => containsDate(baselineRange, id))
     .map((summary) => summary[metric])
     .filter((value) => value !== null);
 }

@@ -7,7 +7,7 @@ import { MS_PER_HOUR } from '../time/units';
 
 const WINDOW_MS = 72 * MS_PER_HOUR;
 const MIN_DISCHARGE_HOURS = 24;
-/** A charge takes under two hours, so an older charging reading says nothing about the level. */
+/** A charge takes under two hours, so an older charging reading does not predict the level. */
 const CHARGING_READING_VALIDITY_MS = 2 * MS_PER_HOUR;
 /** The firmware's level jumps by 10-15 points without charging. The bounds allow for rounding. */
 const MIN_JUMP_POINTS = 8;

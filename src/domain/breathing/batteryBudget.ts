@@ -2,7 +2,7 @@
 
 import { sum } from 'd3-array';
 
-import { getDurationMin } from '../sleep/sleepStatistics';
+import { getDurationMin } from '../time/ranges';
 import { INTERMITTENT_PERIOD_MS, type NightRecording, type Segment } from './nightRecording';
 
 export const BATTERY_RESERVE_PCT = 15;

@@ -3,8 +3,8 @@
 import { sum } from 'd3-array';
 import { z } from 'zod';
 
-import { getDurationMin } from '../sleep/sleepStatistics';
 import { localDateSchema } from '../time/localDate';
+import { getDurationMin } from '../time/ranges';
 import { MS_PER_MINUTE } from '../time/units';
 
 /** A study records, analyses and stores a night in segments of this length. */

@@ -3,9 +3,9 @@
 import { cross, greatest, sum } from 'd3-array';
 
 import { isScoredSleep, type Sleep } from '../sleep/resolveSleeps';
-import { hasOverlap } from '../sleep/sleepRecord';
-import { getDurationMin, isAsleep } from '../sleep/sleepStatistics';
+import { isAsleep } from '../sleep/sleepStatistics';
 import type { LocalDate } from '../time/localDate';
+import { containsInstant, getDurationMin, getOverlapMs, hasOverlap } from '../time/ranges';
 import type { TimeRange } from '../time/timeZone';
 import { MINUTES_PER_HOUR, MS_PER_HOUR, MS_PER_MINUTE } from '../time/units';
 import type { StudyNight } from './breathingStudy';
@@ -34,9 +34,7 @@ type SyncedData = {
 };
 
 function getOverlapMin(ranges: readonly TimeRange[], otherRanges: readonly TimeRange[]): number {
-  const overlapsMs = cross(ranges, otherRanges, (a, b) =>
-    Math.max(0, Math.min(a.end, b.end) - Math.max(a.start, b.start)),
-  );
+  const overlapsMs = cross(ranges, otherRanges, getOverlapMs);
   return Math.floor(sum(overlapsMs) / MS_PER_MINUTE);
 }
 
@@ -58,7 +56,7 @@ function evaluateNight(
   }
 
   const isDuringSleep = (ts: number): boolean =>
-    asleepRanges.some(({ start, end }) => start <= ts && ts < end);
+    asleepRanges.some((range) => containsInstant(range, ts));
   const trains = segments
     .flatMap((segment) => segment.trains)
     .map((train) => ({ ...train, surgeTimes: train.surgeTimes.filter(isDuringSleep) }));

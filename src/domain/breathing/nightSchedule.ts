@@ -3,6 +3,7 @@
 import type { SleepRecord } from '../sleep/sleepSession';
 import { getMedianMinuteOfDay, getSleepMinuteOfDay } from '../sleep/sleepTiming';
 import { addDays } from '../time/localDate';
+import { containsInstant } from '../time/ranges';
 import { getInstant, getLocalDate, type TimeRange } from '../time/timeZone';
 import { MINUTES_PER_HOUR, MS_PER_DAY, MS_PER_HOUR } from '../time/units';
 import type { NightRecording } from './nightRecording';
@@ -47,7 +48,7 @@ export function findOpenNight(
   nights: readonly NightRecording[],
   now: number,
 ): NightRecording | null {
-  return nights.findLast(({ start, end }) => start <= now && now < end) ?? null;
+  return nights.findLast((night) => containsInstant(night, now)) ?? null;
 }
 
 export function wasStoppedDuring(nights: readonly NightRecording[], range: TimeRange): boolean {

@@ -1,4 +1,4 @@
-/** @file Where today is in the cycle that the last logged period started. */
+/** @file The position of today in the cycle that the last logged period started. */
 
 import { countDaysBetween, type DateRange, type LocalDate } from '../time/localDate';
 import { getLengthLimitDays, predictNextPeriod, type Prediction } from './prediction';

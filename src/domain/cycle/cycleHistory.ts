@@ -4,6 +4,7 @@ import { pairs } from 'd3-array';
 import { mean, median } from 'simple-statistics';
 
 import { countDaysBetween, type DateRange, type LocalDate } from '../time/localDate';
+import { containsDate } from '../time/ranges';
 import { getLengthLimitDays, predictNextPeriod, RECENT_CYCLE_COUNT } from './prediction';
 
 export type CompletedCycle = {
@@ -37,7 +38,7 @@ export function listCompletedCycles(periods: readonly DateRange[]): CompletedCyc
     const prediction = predictNextPeriod(knownPeriods);
     if (!prediction || cycle.lengthDays >= limitDays) return { ...cycle, outcome: null };
     const errorDays = countDaysBetween(prediction.date, nextStart);
-    const isInRange = nextStart >= prediction.range.from && nextStart <= prediction.range.to;
+    const isInRange = containsDate(prediction.range, nextStart);
     return { ...cycle, outcome: { errorDays, isInRange } };
   });
   return cycles.reverse();

@@ -3,6 +3,7 @@
 import { sort } from 'd3-array';
 import { max, median, min, sum } from 'simple-statistics';
 
+import { clampNumber } from '../math/arithmetic';
 import { addDays, type DateRange, type LocalDate } from '../time/localDate';
 import { listCycleLengths, MIN_CYCLE_DAYS } from './periods';
 
@@ -45,7 +46,7 @@ function estimateLength(lengths: number[]): number {
   if (cycleCount === 0) return PRIOR_LENGTH_DAYS;
   const estimate = (cycleCount * median(lengths) + PRIOR_LENGTH_DAYS) / (cycleCount + 1);
   if (cycleCount < MIN_CLAMP_CYCLE_COUNT) return estimate;
-  return Math.min(Math.max(estimate, min(lengths)), max(lengths));
+  return clampNumber(estimate, min(lengths), max(lengths));
 }
 
 /** `periods` must be oldest first. Returns null if it is empty. */

@@ -7,13 +7,14 @@ import {
   getRangePosition,
   type Baseline,
 } from '../baseline/baseline';
+import { roundToDecimals } from '../math/arithmetic';
 import { listBaselineNights, listNightDifferences, type Aspect } from '../sleep/nightHighlight';
 import { listMainSleeps, type ScoredSleep, type Sleep } from '../sleep/resolveSleeps';
-import { getDurationMin, getSleepStatistics, listAwakenings } from '../sleep/sleepStatistics';
+import { getSleepStatistics, listAwakenings } from '../sleep/sleepStatistics';
 import { getSleepMinuteOfDay, getSleepOnset, wrapMinuteOfDay } from '../sleep/sleepTiming';
 import type { DailySummary } from '../summary/dailySummary';
-import { roundToDecimals } from '../summary/sampleStatistics';
 import type { DateRange, LocalDate } from '../time/localDate';
+import { getDurationMin } from '../time/ranges';
 import type { Fact, InsightContext } from './insightContext';
 
 const MIN_SPO2_SPREAD_PCT = 1;

@@ -3,6 +3,7 @@
 import { extent } from 'd3-array';
 
 import type { UnitSystem } from '../account/profile';
+import { clampNumber } from '../math/arithmetic';
 import { METERS_PER_DISTANCE_UNIT } from '../units/conversion';
 import { getWorldWidthM, type Point } from './coordinates';
 
@@ -35,7 +36,7 @@ export function fitCamera(points: readonly Point[], { width, height }: Size): Ca
 
 /** Moves the map's content by `offsetPx`. */
 export function panCamera({ x, y, scale }: Camera, offsetPx: Point): Camera {
-  return { x: x - offsetPx.x / scale, y: Math.max(0, Math.min(1, y - offsetPx.y / scale)), scale };
+  return { x: x - offsetPx.x / scale, y: clampNumber(y - offsetPx.y / scale, 0, 1), scale };
 }
 
 /** The content at `focusPx`, an offset from the view's centre, stays in place. */
@@ -44,7 +45,7 @@ export function zoomCamera(
   factor: number,
   focusPx: Point = { x: 0, y: 0 },
 ): Camera {
-  const scale = Math.max(MIN_SCALE, Math.min(MAX_SCALE, camera.scale * factor));
+  const scale = clampNumber(camera.scale * factor, MIN_SCALE, MAX_SCALE);
   const shift = 1 - scale / camera.scale;
   return panCamera({ ...camera, scale }, { x: focusPx.x * shift, y: focusPx.y * shift });
 }

@@ -1,5 +1,7 @@
 /** @file Geographic positions, the distance between them and their Web Mercator projection. */
 
+import { clampNumber } from '../math/arithmetic';
+
 /** WGS 84 degrees. */
 export type Position = { lat: number; lon: number };
 
@@ -43,7 +45,7 @@ export function interpolatePosition(from: Position, to: Position, fraction: numb
 
 /** Returns world coordinates: the world is the unit square, with its origin in the north-west. */
 export function projectPosition({ lat, lon }: Position): Point {
-  const latRad = Math.max(-MAX_MERCATOR_LAT, Math.min(MAX_MERCATOR_LAT, lat)) * RADIANS_PER_DEGREE;
+  const latRad = clampNumber(lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT) * RADIANS_PER_DEGREE;
   return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latRad)) / (2 * Math.PI) };
 }
 

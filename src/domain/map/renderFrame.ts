@@ -35,13 +35,13 @@ export function getRenderFrame(camera: Camera, { width, height }: Size): RenderF
 export function listFrameTiles({ x, y, scale, radiusPx }: RenderFrame): TileAddress[] {
   const level = scale >= MIN_DETAIL_SCALE ? BASEMAP_LEVELS.detail : BASEMAP_LEVELS.overview;
   const tileCount = 2 ** level.zoom;
-  const listIndexes = (center: number): number[] =>
+  const listIndices = (center: number): number[] =>
     range(
       Math.floor((center - radiusPx / scale) * tileCount),
       Math.ceil((center + radiusPx / scale) * tileCount),
     );
-  const rows = listIndexes(y).filter((row) => row >= 0 && row < tileCount);
-  return cross(listIndexes(x), rows, (column, row) => ({ level, column, row }));
+  const rows = listIndices(y).filter((row) => row >= 0 && row < tileCount);
+  return cross(listIndices(x), rows, (column, row) => ({ level, column, row }));
 }
 
 /** One bit for each side of the frame beyond which the point lies. */

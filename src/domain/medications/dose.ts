@@ -58,7 +58,7 @@ export function isDoseOpen({ status }: Dose): boolean {
   return status === 'upcoming' || status === 'pending';
 }
 
-/** Null unless the dose is taken. A later correction does not tell when it was taken. */
+/** Null unless the dose is taken. A later correction does not record the intake time. */
 export function getIntakeTime({ status, scheduledAt, loggedAt }: Dose): number | null {
   const isTimely = loggedAt !== null && loggedAt < scheduledAt + AUTO_SKIP_DELAY_MS;
   return status === 'taken' && isTimely ? loggedAt : null;

@@ -10,6 +10,7 @@ import {
   type DateRange,
   type LocalDate,
 } from '../time/localDate';
+import { containsDate } from '../time/ranges';
 import { MS_PER_DAY } from '../time/units';
 import { createDoseId, getDoseStatus, type Dose, type DoseLog } from './dose';
 import { applyDoseSpacing, includeNeighborDates } from './doseSpacing';
@@ -114,7 +115,7 @@ export function listDoses(
     return applyDoseSpacing(sortDoses(doses), context.timeZoneLog, now);
   }
 
-  return sortDoses(medications.flatMap(listMedicationDoses)).filter(
-    ({ date }) => date >= dateRange.from && date <= dateRange.to,
+  return sortDoses(medications.flatMap(listMedicationDoses)).filter(({ date }) =>
+    containsDate(dateRange, date),
   );
 }

@@ -1,7 +1,8 @@
 /** @file Guards against a double dose when a clock change or a late intake shortens an interval. */
 
 import { parseClockTime } from '../reminders/clockTime';
-import { addDays, getUtcMidnight, type DateRange } from '../time/localDate';
+import { getUtcMidnight, type DateRange } from '../time/localDate';
+import { widenDateRange } from '../time/ranges';
 import { MS_PER_MINUTE } from '../time/units';
 import { getIntakeTime, isDoseOpen, type Dose } from './dose';
 import type { TimeZoneLog } from './timeZoneLog';
@@ -12,8 +13,8 @@ const CLOSE_INTERVAL_RATIO = 0.5;
 const NEIGHBOR_DAY_COUNT = 2;
 
 /** The dates whose doses and logs can affect the doses of `dateRange`. */
-export function includeNeighborDates({ from, to }: DateRange): DateRange {
-  return { from: addDays(from, -NEIGHBOR_DAY_COUNT), to: addDays(to, NEIGHBOR_DAY_COUNT) };
+export function includeNeighborDates(range: DateRange): DateRange {
+  return widenDateRange(range, NEIGHBOR_DAY_COUNT);
 }
 
 function getWallClockTs({ date, time }: Dose): number {

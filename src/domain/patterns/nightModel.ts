@@ -2,6 +2,8 @@
 
 import { bisectLeft, bisectRight, cumsum, sum } from 'd3-array';
 
+import { getDotProduct } from '../math/arithmetic';
+
 const DRIFT_RADIUS_DAYS = 7;
 
 /** `dayIndex` counts calendar days, so a missing night leaves a gap. */
@@ -15,10 +17,6 @@ export type NightModel = {
   /** The degrees of freedom that the drift and the weekend effect use. */
   parameterCount: number;
 };
-
-export function getDotProduct(a: readonly number[], b: readonly number[]): number {
-  return a.reduce((total, value, index) => total + value * (b[index] ?? 0), 0);
-}
 
 /** The least squares slope through the origin, or 0 if `predictor` is all zeros. */
 export function getSlope(predictor: readonly number[], response: readonly number[]): number {
@@ -36,11 +34,11 @@ export function removeProjection(
 
 /** `nights` must be in date order. */
 export function createNightModel(nights: readonly Night[]): NightModel {
-  const dayIndexes = nights.map(({ dayIndex }) => dayIndex);
-  const followsNight = dayIndexes.map((dayIndex, index) => dayIndexes[index - 1] === dayIndex - 1);
-  const windows = dayIndexes.map((dayIndex) => ({
-    start: bisectLeft(dayIndexes, dayIndex - DRIFT_RADIUS_DAYS),
-    end: bisectRight(dayIndexes, dayIndex + DRIFT_RADIUS_DAYS),
+  const dayIndices = nights.map(({ dayIndex }) => dayIndex);
+  const followsNight = dayIndices.map((dayIndex, index) => dayIndices[index - 1] === dayIndex - 1);
+  const windows = dayIndices.map((dayIndex) => ({
+    start: bisectLeft(dayIndices, dayIndex - DRIFT_RADIUS_DAYS),
+    end: bisectRight(dayIndices, dayIndex + DRIFT_RADIUS_DAYS),
   }));
 
   function subtractMovingMean(series: readonly number[]): number[] {

@@ -2,8 +2,8 @@
 
 import { sum } from 'd3-array';
 
+import { roundToDecimals } from '../math/arithmetic';
 import type { DailySummary } from '../summary/dailySummary';
-import { roundToDecimals } from '../summary/sampleStatistics';
 import { isCustomTag, type NightTags, type Tag } from '../tags/tag';
 import { getUtcMidnight, getWeekday } from '../time/localDate';
 import { MS_PER_DAY } from '../time/units';

@@ -1,8 +1,8 @@
 /** @file Estimates how a metric differs on tagged nights. docs/reports.md describes the model. */
 
+import { clampNumber, getDotProduct } from '../math/arithmetic';
 import {
   createNightModel,
-  getDotProduct,
   getSlope,
   removeProjection,
   type Night,
@@ -22,7 +22,7 @@ type Observation = Night & { value: number; isTagged: boolean };
 /** Bartlett's factor for two first-order autoregressive series. It never narrows an interval. */
 function getVarianceInflation(model: NightModel, tagSeries: number[], errors: number[]): number {
   const product = model.getAutocorrelation(tagSeries) * model.getAutocorrelation(errors);
-  const correlation = Math.min(Math.max(product, 0), MAX_JOINT_AUTOCORRELATION);
+  const correlation = clampNumber(product, 0, MAX_JOINT_AUTOCORRELATION);
   return (1 + correlation) / (1 - correlation);
 }
 

@@ -4,8 +4,8 @@ import { sum } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
 import { getBaseline, listBaselineValues, MIN_BASELINE_DAY_COUNT } from '../baseline/baseline';
+import { roundToDecimals } from '../math/arithmetic';
 import type { DailySummary } from '../summary/dailySummary';
-import { roundToDecimals } from '../summary/sampleStatistics';
 import type { LocalDate } from '../time/localDate';
 
 export const MAX_RECOVERY_SCORE = 100;

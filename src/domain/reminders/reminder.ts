@@ -1,4 +1,4 @@
-/** @file What a notification says, independent of language, and the format of its id. */
+/** @file The content of a notification, independent of language, and the format of its id. */
 
 import type { HeartRateAlert } from '../alerts/heartRateAlert';
 import type { Dose } from '../medications/dose';

@@ -2,8 +2,8 @@
 
 import { mean } from 'd3-array';
 
+import { roundToDecimals } from '../math/arithmetic';
 import type { DailySummary } from '../summary/dailySummary';
-import { roundToDecimals } from '../summary/sampleStatistics';
 import type { DateRange } from '../time/localDate';
 import { listDailyValues, type DailyValue, type TrendMetric } from '../trends/metricTrend';
 

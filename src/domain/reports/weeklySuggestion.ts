@@ -14,7 +14,7 @@ export type WeeklySuggestion =
   | { kind: 'sleepRegularly'; variationMin: number }
   | { kind: 'walkMore'; stepDeficit: number };
 
-/** The first rule that applies wins. `variationMin` is that of the week's sleep and wake times. */
+/** Returns the first matching suggestion. `variationMin` is that of the week's sleep and wake times. */
 export function selectSuggestion(
   { timeAsleep, restingHr, steps }: Record<'timeAsleep' | 'restingHr' | 'steps', PeriodComparison>,
   goals: { sleepMin: number; steps: number },

@@ -1,7 +1,8 @@
-/** @file Converts a log from the ring's wall clock to UTC, and drops what cannot be right. */
+/** @file Converts a log from the ring's wall clock to UTC, and drops implausible readings. */
 
 import type { Sample, SampleType } from '../samples/sample';
 import type { SleepRecord } from '../sleep/sleepSession';
+import { containsInstant } from '../time/ranges';
 import { getUtcOffsetMin, type TimeRange } from '../time/timeZone';
 import { MS_PER_MINUTE } from '../time/units';
 import {
@@ -49,8 +50,7 @@ function listSlotStarts(slot: LogSlot, periods: readonly ClockPeriodRange[]): nu
 }
 
 function containsWallTs(period: ClockPeriodRange, wallTs: WallTs): boolean {
-  const ts = convertWallTs(wallTs, period);
-  return ts >= period.start && ts < period.end;
+  return containsInstant(period, convertWallTs(wallTs, period));
 }
 
 /**
@@ -81,7 +81,7 @@ function convertSleep(sleep: LoggedSleep, period: ClockPeriodRange): SleepRecord
   return {
     ...bounds,
     stages: sleep.stages.map((segment) => ({ stage: segment.stage, ...convertBounds(segment) })),
-    // The zone knows of a daylight saving change that the ring's clock has not followed yet.
+    // The zone includes a daylight saving change that is not yet applied to the ring's clock.
     utcOffsetMin: period.timeZone
       ? getUtcOffsetMin(bounds.end, period.timeZone)
       : period.utcOffsetMin,

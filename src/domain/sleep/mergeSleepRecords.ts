@@ -2,12 +2,13 @@
 
 import { sort, sum } from 'd3-array';
 
+import { getDurationMin, hasOverlap } from '../time/ranges';
 import type { TimeRange } from '../time/timeZone';
 import { MS_PER_MINUTE } from '../time/units';
-import { clipStages, hasOverlap, scoreSleepRecord } from './sleepRecord';
+import { clipStages, scoreSleepRecord } from './sleepRecord';
 import type { SleepRecord, SleepSession } from './sleepSession';
 import { createSleepSessionId } from './sleepSessionId';
-import { getDurationMin, isAsleep } from './sleepStatistics';
+import { isAsleep } from './sleepStatistics';
 
 /** Records with a shorter gap between them are one sleep. */
 const MIN_SEPARATION_MS = 60 * MS_PER_MINUTE;

@@ -3,6 +3,7 @@
 import { greatest } from 'd3-array';
 
 import { calculateBaseline, getBaselineRange, MIN_BASELINE_DAY_COUNT } from '../baseline/baseline';
+import { containsDate } from '../time/ranges';
 import { listMainSleeps, type Sleep } from './resolveSleeps';
 import { getSleepStatistics } from './sleepStatistics';
 import {
@@ -30,8 +31,8 @@ type NightDifference = {
 };
 
 export function listBaselineNights(night: Sleep, sleeps: readonly Sleep[]): Sleep[] {
-  const { from, to } = getBaselineRange(night.date);
-  return listMainSleeps(sleeps).filter(({ date }) => date >= from && date <= to);
+  const baselineRange = getBaselineRange(night.date);
+  return listMainSleeps(sleeps).filter(({ date }) => containsDate(baselineRange, date));
 }
 
 /** Empty without a baseline. `sleeps` must cover the baseline range of `night`. */

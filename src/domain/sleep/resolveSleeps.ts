@@ -1,11 +1,12 @@
-/** @file Turns stored sessions and corrections into the sleeps that the wearer sees. */
+/** @file Derives the displayed sleeps from stored sessions and corrections. */
 
 import { greatest, groups, sort } from 'd3-array';
 
+import { getDurationMin, hasOverlap } from '../time/ranges';
 import { applyCorrection, listActiveCorrections, type SleepCorrection } from './sleepCorrection';
-import { hasOverlap, scoreSleepRecord } from './sleepRecord';
+import { scoreSleepRecord } from './sleepRecord';
 import type { ScoreComponents, SleepRecord, SleepSession } from './sleepSession';
-import { getDurationMin, getSleepStatistics } from './sleepStatistics';
+import { getSleepStatistics } from './sleepStatistics';
 
 export type Sleep = SleepSession & { isCorrected: boolean };
 export type ScoredSleep = Sleep & { score: number; components: ScoreComponents };

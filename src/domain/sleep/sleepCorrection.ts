@@ -2,7 +2,8 @@
 
 import { z } from 'zod';
 
-import { clipStages, hasOverlap } from './sleepRecord';
+import { hasOverlap } from '../time/ranges';
+import { clipStages } from './sleepRecord';
 import type { SleepRecord } from './sleepSession';
 import { isAsleep } from './sleepStatistics';
 

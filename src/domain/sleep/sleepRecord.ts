@@ -1,17 +1,14 @@
 /** @file Operations on the time range and stages of a sleep. */
 
 import { getDateAtOffset } from '../time/localDate';
+import { getDurationMin } from '../time/ranges';
 import type { TimeRange } from '../time/timeZone';
 import { calculateScore, calculateScoreComponents } from './sleepScore';
 import type { SleepRecord, SleepSession, StageSegment } from './sleepSession';
-import { getDurationMin, getSleepStatistics } from './sleepStatistics';
+import { getSleepStatistics } from './sleepStatistics';
 
 /** A shorter sleep is a nap. */
 const MIN_SCORED_DURATION_MIN = 180;
-
-export function hasOverlap(a: TimeRange, b: TimeRange): boolean {
-  return a.start < b.end && b.start < a.end;
-}
 
 /** The parts of `stages` between `start` and `end`. */
 export function clipStages(

@@ -2,8 +2,8 @@
 
 import { pairs, sum } from 'd3-array';
 
+import { getDurationMin } from '../time/ranges';
 import type { TimeRange } from '../time/timeZone';
-import { MS_PER_MINUTE } from '../time/units';
 import type { SleepStage, StageSegment } from './sleepSession';
 
 const MIN_LONG_AWAKENING_MIN = 5;
@@ -16,7 +16,7 @@ export type SleepStatistics = {
   efficiencyPct: number;
   /** Null when the recording starts asleep, as the ring's usually does. */
   latencyMin: number | null;
-  /** Wake after sleep onset: time awake between the first and the last sleep segment. */
+  /** Wake after sleep onset: the total duration of the awakenings. */
   wasoMin: number;
   awakeningCount: number;
   /** Interruptions of at least 5 minutes, including a gap between two merged records. */
@@ -24,10 +24,6 @@ export type SleepStatistics = {
   /** The longest time asleep without an awakening or a gap. */
   longestStretchMin: number;
 };
-
-export function getDurationMin({ start, end }: TimeRange): number {
-  return (end - start) / MS_PER_MINUTE;
-}
 
 export function isAsleep({ stage }: StageSegment): boolean {
   return stage !== 'awake';

@@ -3,6 +3,7 @@
 import { median } from 'simple-statistics';
 import { z } from 'zod';
 
+import { clampNumber } from '../math/arithmetic';
 import { MS_PER_SECOND } from '../time/units';
 
 export const SPOT_CHECK_TYPES = ['hr', 'spo2'] as const;
@@ -33,7 +34,7 @@ export function isValidReading(type: SpotCheckType, value: number | null): value
 
 /** From 30 down to 0. */
 export function getRemainingSeconds(startedAt: number, now: number): number {
-  const elapsedMs = Math.min(Math.max(0, now - startedAt), SPOT_CHECK_DURATION_MS);
+  const elapsedMs = clampNumber(now - startedAt, 0, SPOT_CHECK_DURATION_MS);
   return Math.ceil((SPOT_CHECK_DURATION_MS - elapsedMs) / MS_PER_SECOND);
 }
 

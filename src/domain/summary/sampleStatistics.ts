@@ -2,6 +2,7 @@
 
 import { bisector, mean, sum } from 'd3-array';
 
+import { roundToDecimals } from '../math/arithmetic';
 import type { Sample } from '../samples/sample';
 import type { TimeRange } from '../time/timeZone';
 
@@ -10,11 +11,6 @@ const timeBisector = bisector(({ ts }: Sample) => ts);
 /** `samples` must be in time order. */
 export function sliceSamples(samples: readonly Sample[], { start, end }: TimeRange): Sample[] {
   return samples.slice(timeBisector.left(samples, start), timeBisector.left(samples, end));
-}
-
-export function roundToDecimals(value: number, decimalCount: number): number {
-  // Adding 0 turns -0 into 0. JSON does the same, so a stored result equals a recomputed one.
-  return Math.round(value * 10 ** decimalCount) / 10 ** decimalCount + 0;
 }
 
 export function getMeanValue(samples: readonly Sample[], decimalCount = 0): number | null {

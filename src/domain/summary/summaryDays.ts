@@ -3,6 +3,7 @@
  * and each day ends where the next starts, so days neither overlap nor leave a gap after travel.
  */
 
+import { clampNumber } from '../math/arithmetic';
 import { addDays, getUtcMidnight, type DateRange, type LocalDate } from '../time/localDate';
 import { getInstant, type TimeRange } from '../time/timeZone';
 import { MS_PER_MINUTE } from '../time/units';
@@ -25,7 +26,7 @@ function getDayStart(calendar: SummaryCalendar, date: LocalDate): number {
   // Across the date line the offset can change by over 24 hours, which would reorder the starts.
   const earliestStart = getStoredStart(calendar, addDays(date, -1)) ?? -Infinity;
   const latestStart = getStoredStart(calendar, addDays(date, 1)) ?? Infinity;
-  return Math.min(Math.max(getInstant(date, 0, calendar.timeZone), earliestStart), latestStart);
+  return clampNumber(getInstant(date, 0, calendar.timeZone), earliestStart, latestStart);
 }
 
 export function getSummaryDayRange(calendar: SummaryCalendar, date: LocalDate): TimeRange {

@@ -1,6 +1,7 @@
 /** @file Calculates the values of a daily summary. */
 
 import { getBaseline } from '../baseline/baseline';
+import { roundToDecimals } from '../math/arithmetic';
 import type { Sample } from '../samples/sample';
 import type { ScoredSleep } from '../sleep/resolveSleeps';
 import { getSleepStatistics } from '../sleep/sleepStatistics';
@@ -9,7 +10,7 @@ import { getUtcMidnight, type LocalDate } from '../time/localDate';
 import type { TimeRange } from '../time/timeZone';
 import { MS_PER_MINUTE } from '../time/units';
 import type { DailySummary } from './dailySummary';
-import { getMeanValue, getTotalValue, roundToDecimals, sliceSamples } from './sampleStatistics';
+import { getMeanValue, getTotalValue, sliceSamples } from './sampleStatistics';
 
 type DaytimeSamples = Record<'steps' | 'distance' | 'calories' | 'stress', readonly Sample[]>;
 

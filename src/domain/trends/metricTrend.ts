@@ -8,10 +8,11 @@ import {
   getBaselineRange,
   type Baseline,
 } from '../baseline/baseline';
+import { roundToDecimals } from '../math/arithmetic';
 import { calculateRecovery } from '../recovery/recoveryScore';
 import type { DailySummary } from '../summary/dailySummary';
-import { roundToDecimals } from '../summary/sampleStatistics';
 import type { DateRange, LocalDate } from '../time/localDate';
+import { containsDate } from '../time/ranges';
 
 export const TOTAL_FIELDS = {
   steps: 'steps',
@@ -81,10 +82,10 @@ function getDailyValue(
 export function listDailyValues(
   summaries: readonly DailySummary[],
   metric: TrendMetric,
-  { from, to }: DateRange,
+  range: DateRange,
 ): DailyValue[] {
   return summaries
-    .filter(({ id }) => id >= from && id <= to)
+    .filter(({ id }) => containsDate(range, id))
     .flatMap((summary) => {
       const value = getDailyValue(metric, summary, summaries);
       return value === null ? [] : { date: summary.id, value: roundValue(metric, value) };

@@ -2,6 +2,7 @@
 
 import { bisector } from 'd3-array';
 
+import { containsInstant } from '../time/ranges';
 import type { TimeRange } from '../time/timeZone';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/units';
 import { getKcalPerMinute, getMaxHr, getZoneIndex, type Body } from './body';
@@ -113,10 +114,10 @@ function fillGaps(
 export function backfillHeartRates(
   readings: readonly HeartRateReading[],
   candidates: readonly HeartRateReading[],
-  { start, end, pauses }: TimeRange & { pauses: readonly TimeRange[] },
+  workout: TimeRange & { pauses: readonly TimeRange[] },
 ): HeartRateReading[] {
   const activeCandidates = candidates.filter(
-    ({ ts }) => ts >= start && ts < end && !isPausedAt(ts, pauses),
+    ({ ts }) => containsInstant(workout, ts) && !isPausedAt(ts, workout.pauses),
   );
   const mergeSource = (source: HeartRateReading['source']): HeartRateReading[] =>
     fillGaps(

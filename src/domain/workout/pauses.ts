@@ -1,5 +1,6 @@
 /** @file Active time around pauses. Pauses are in time order; one that has not ended has `end: Infinity`. */
 
+import { getOverlapMs } from '../time/ranges';
 import type { TimeRange } from '../time/timeZone';
 
 export function isPausedAt(ts: number, pauses: readonly TimeRange[]): boolean {
@@ -12,7 +13,7 @@ export function getActiveMs({ start, end }: TimeRange, pauses: readonly TimeRang
   const firstIndex = pauses.findLastIndex((pause) => pause.end <= start) + 1;
   let activeMs = end - start;
   for (const pause of pauses.slice(firstIndex)) {
-    activeMs -= Math.max(0, Math.min(end, pause.end) - Math.max(start, pause.start));
+    activeMs -= getOverlapMs({ start, end }, pause);
   }
   return Math.max(0, activeMs);
 }

@@ -10,7 +10,7 @@ import type { ObservableState } from '../../types/observableState';
 import type { Unsubscribe } from '../../types/subscription';
 import { assertOnline, startRetryingTask, type RetryingTask } from '../../utils/retryingTask';
 import { applyTimeout } from '../../utils/timers';
-import type { AccountSyncService } from '../accountSync/AccountSync';
+import type { AccountSyncService } from '../accountSync/AccountSyncService';
 import type { ConsentService } from '../consent/consentService';
 import type { Lifecycle, UserContext } from '../UserContext';
 
@@ -81,7 +81,7 @@ export function createAccountDeletionService(
 
   async function deleteServerData(): Promise<void> {
     assertOnline(platform);
-    // After a sign-in, the creation of the user document must not overtake the deletion.
+    // After a sign-in, the creation of the user document must not race with the deletion.
     await consent.refresh();
     await functions.deleteAccount();
   }
@@ -126,14 +126,14 @@ export function createAccountDeletionService(
       const scope = await markers.read(user.id, scopeSchema);
       if (scope) void resumeDeletion(scope);
 
-      function followRemoteDeletion(): void {
+      function handleRemoteDeletion(): void {
         if (!consent.state.getState().isAccountDeleted || task) return;
         startDeletion('phone').catch((error) => logError('delete phone data', error));
       }
       unsubscribe = consent.state.subscribe((current, previous) => {
-        if (current.isAccountDeleted !== previous.isAccountDeleted) followRemoteDeletion();
+        if (current.isAccountDeleted !== previous.isAccountDeleted) handleRemoteDeletion();
       });
-      followRemoteDeletion();
+      handleRemoteDeletion();
     },
 
     dispose() {

@@ -1,5 +1,7 @@
 /** @file Reads every record of the account page by page, without storing the pruned ones. */
 
+import { sum } from 'd3-array';
+
 import { parseDocuments } from '../../data/account/applyDocuments';
 import type { SyncSession } from '../../data/account/SyncSession';
 import { getPageSize, type UploadedCollection } from '../../data/account/uploadedCollection';
@@ -7,7 +9,7 @@ import { UPLOADED_COLLECTIONS } from '../../data/account/uploadedCollections';
 import type { StoredRecord } from '../../data/store/collection';
 import { countDaysBetween, getUtcDate } from '../../domain/time/localDate';
 import type { UserContext } from '../UserContext';
-import type { RecordPage } from './AccountSync';
+import type { RecordPage } from './AccountSyncService';
 
 /** A collection that is read from the account takes about this many times as long as a local one. */
 const REMOTE_PROGRESS_WEIGHT = 20;
@@ -61,7 +63,7 @@ export async function readAllRecords(
   session: SyncSession | null,
   onPage: (page: RecordPage) => Promise<void> | void,
 ): Promise<boolean> {
-  const totalWeight = UPLOADED_COLLECTIONS.map(getProgressWeight).reduce((a, b) => a + b);
+  const totalWeight = sum(UPLOADED_COLLECTIONS, getProgressWeight);
   let completedWeight = 0;
   let isAccountReadable = true;
 

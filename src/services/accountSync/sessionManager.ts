@@ -1,4 +1,4 @@
-/** @file Opens a sync session for each grant of consent, and feeds its queue from the local store. */
+/** @file Opens a sync session for each grant of consent, and fills its queue from the local store. */
 
 import type { StoreApi } from 'zustand/vanilla';
 
@@ -13,7 +13,7 @@ import { openWriteQueue, type WriteQueue } from '../../data/account/writeQueue';
 import { createAccountDocuments } from '../../data/firebase/accountDocuments';
 import type { Replica, StoreObserver } from '../../data/store/replica';
 import type { UserContext } from '../UserContext';
-import type { AccountSyncState } from './AccountSync';
+import type { AccountSyncState } from './AccountSyncService';
 
 export type ActiveSession = SyncSession & { retention: Retention };
 

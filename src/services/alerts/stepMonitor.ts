@@ -1,4 +1,4 @@
-/** @file Follows the ring's running step total, to tell whether the wearer has moved recently. */
+/** @file Tracks the ring's running step total, to detect whether the wearer has moved recently. */
 
 import {
   appendStepTotal,
@@ -6,9 +6,9 @@ import {
   estimateStepsSince,
   type StepTotal,
 } from '../../domain/alerts/stepLog';
-import { getLocalDate } from '../../domain/time/timeZone';
 import type { Clock } from '../../platform/Clock';
 import type { Unsubscribe } from '../../types/subscription';
+import { getToday } from '../../utils/today';
 import type { RingService } from '../ring/RingService';
 
 export type StepMonitor = {
@@ -25,7 +25,7 @@ export function createStepMonitor(ring: RingService, clock: Clock): StepMonitor 
 
   /** The ring resets its total at midnight, so steps taken while disconnected before it are unknown. */
   function discardEarlierDates(): void {
-    const today = getLocalDate(clock.getNow(), clock.getTimeZone());
+    const today = getToday(clock);
     log = log.filter(({ date }) => date === today);
   }
 

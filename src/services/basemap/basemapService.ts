@@ -1,5 +1,7 @@
 /** @file Loads the basemap archive on first use, and caches the most recently viewed tiles. */
 
+import { lru } from 'tiny-lru';
+
 import type { TileAddress } from '../../domain/map/basemapFormat';
 import { decodeTile, type BasemapTile } from '../../domain/map/basemapTile';
 import type { UserContext } from '../UserContext';
@@ -11,8 +13,7 @@ export type BasemapService = {
 };
 
 export function createBasemapService({ platform }: Pick<UserContext, 'platform'>): BasemapService {
-  /** In order of last use. */
-  const tilesByKey = new Map<string, BasemapTile>();
+  const tileCache = lru<BasemapTile>(MAX_CACHED_TILE_COUNT);
   let archiveRequest: Promise<Uint8Array> | null = null;
 
   function loadArchive(): Promise<Uint8Array> {
@@ -25,11 +26,8 @@ export function createBasemapService({ platform }: Pick<UserContext, 'platform'>
 
   function getTile(archive: Uint8Array, address: TileAddress): BasemapTile {
     const key = JSON.stringify(address);
-    const tile = tilesByKey.get(key) ?? decodeTile(archive, address);
-    tilesByKey.delete(key);
-    tilesByKey.set(key, tile);
-    for (const staleKey of [...tilesByKey.keys()].slice(0, -MAX_CACHED_TILE_COUNT))
-      tilesByKey.delete(staleKey);
+    const tile = tileCache.get(key) ?? decodeTile(archive, address);
+    tileCache.set(key, tile);
     return tile;
   }
 

@@ -13,7 +13,7 @@ import type { NightRecording } from '../../domain/breathing/nightRecording';
 import { findOpenNight } from '../../domain/breathing/nightSchedule';
 import { isStreamMissing, type StreamSupport } from '../../domain/breathing/streamSupport';
 import type { PairedRing } from '../../domain/ring/ring';
-import { hasOverlap } from '../../domain/sleep/sleepRecord';
+import { hasOverlap } from '../../domain/time/ranges';
 import type { TimeRange } from '../../domain/time/timeZone';
 import type { Clock } from '../../platform/Clock';
 import { SLEEP_SOURCES } from '../sleep/sleepReader';

@@ -15,8 +15,9 @@ import { getStreamSupport, type StreamSupport } from '../../domain/breathing/str
 import type { PairedRing } from '../../domain/ring/ring';
 import { listMainSleeps, type Sleep } from '../../domain/sleep/resolveSleeps';
 import { getTrailingRange } from '../../domain/time/localDate';
-import { getLocalDate, type TimeRange } from '../../domain/time/timeZone';
+import { type TimeRange } from '../../domain/time/timeZone';
 import type { Clock } from '../../platform/Clock';
+import { getToday } from '../../utils/today';
 import { readSleeps } from '../sleep/sleepReader';
 
 const USUAL_SLEEP_DAY_COUNT = 7;
@@ -52,7 +53,7 @@ export async function readRateRecordings(store: LocalStore): Promise<RateRecordi
 }
 
 export async function readRecentMainSleeps(store: LocalStore, clock: Clock): Promise<Sleep[]> {
-  const today = getLocalDate(clock.getNow(), clock.getTimeZone());
+  const today = getToday(clock);
   return listMainSleeps(await readSleeps(store, getTrailingRange(today, USUAL_SLEEP_DAY_COUNT)));
 }
 

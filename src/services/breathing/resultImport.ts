@@ -4,10 +4,10 @@ import { breathingStudyCollection } from '../../data/collections/breathingStudie
 import type { RateRecording } from '../../domain/breathing/nightRecording';
 import { listNightResults } from '../../domain/breathing/nightResult';
 import { applyNightResults } from '../../domain/breathing/studyProgress';
+import { roundToDecimals } from '../../domain/math/arithmetic';
 import { RING_RETENTION_DAYS } from '../../domain/ring/ring';
 import type { Sample } from '../../domain/samples/sample';
 import type { Sleep } from '../../domain/sleep/resolveSleeps';
-import { roundToDecimals } from '../../domain/summary/sampleStatistics';
 import { getTrailingRange } from '../../domain/time/localDate';
 import { getLocalDate } from '../../domain/time/timeZone';
 import { MS_PER_DAY } from '../../domain/time/units';

@@ -1,4 +1,4 @@
-/** @file Keeps the phone's consent and the account's consent document in step. */
+/** @file Synchronizes the phone's consent with the account's consent document. */
 
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';

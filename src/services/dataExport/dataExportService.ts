@@ -1,10 +1,10 @@
 /** @file Exports every uploaded collection as a ZIP of CSV and JSON through the share sheet. */
 
-import { getLocalDate } from '../../domain/time/timeZone';
 import type { Clock } from '../../platform/Clock';
 import type { AppendChunk } from '../../platform/FileSharing';
 import { waitForDelay } from '../../utils/timers';
-import type { AccountSyncService } from '../accountSync/AccountSync';
+import { getToday } from '../../utils/today';
+import type { AccountSyncService } from '../accountSync/AccountSyncService';
 import type { Lifecycle, UserContext } from '../UserContext';
 import { listDerivedPageReaders } from './derivedEntries';
 import { createEntryWriter } from './entryWriter';
@@ -99,7 +99,7 @@ export function createDataExportService(
       let status: ExportStatus = 'cancelled';
       try {
         await fileSharing.shareStreamedFile({
-          name: `dawnring-${getLocalDate(clock.getNow(), clock.getTimeZone())}.zip`,
+          name: `dawnring-${getToday(clock)}.zip`,
           mimeType: 'application/zip',
           async writeContent(appendChunk) {
             status = await writeArchive(appendChunk, options);

@@ -10,8 +10,9 @@ import type { Dose } from '../../domain/medications/dose';
 import { getCreationTime } from '../../domain/medications/medication';
 import type { Sleep } from '../../domain/sleep/resolveSleeps';
 import { sleepSessionSchema } from '../../domain/sleep/sleepSession';
-import { addDays, getUtcDate, type DateRange } from '../../domain/time/localDate';
-import { getLocalDate } from '../../domain/time/timeZone';
+import { addDays, getUtcDate } from '../../domain/time/localDate';
+import { splitDateRange } from '../../domain/time/ranges';
+import { getToday } from '../../utils/today';
 import { loadDoses, loadMedications } from '../medications/medicationReader';
 import { getTagName, loadTags } from '../patterns/tagReader';
 import { readSleeps } from '../sleep/sleepReader';
@@ -34,15 +35,6 @@ const sleepSchema = sleepSessionSchema.extend({ isCorrected: z.boolean() });
 type Context = Pick<UserContext, 'platform' | 'language' | 'store'>;
 type PageReader = () => Promise<ExportEntry[]>;
 
-function splitIntoPages({ from, to }: DateRange): DateRange[] {
-  const pages: DateRange[] = [];
-  for (let firstDate = from; firstDate <= to; firstDate = addDays(firstDate, PAGE_DAY_COUNT)) {
-    const lastDate = addDays(firstDate, PAGE_DAY_COUNT - 1);
-    pages.push({ from: firstDate, to: lastDate < to ? lastDate : to });
-  }
-  return pages;
-}
-
 function createSleepEntry(sleep: Sleep): ExportEntry {
   return { fileName: 'sleeps', tables: listRecordTables(sleepSchema, sleep), jsonRecord: sleep };
 }
@@ -59,7 +51,8 @@ async function listSleepPageReaders({ store }: Context): Promise<PageReader[]> {
   const [last] = await repository.list({ limit: 1, order: 'descending' });
   if (!first || !last) return [];
   // A correction can move a wake date by one day.
-  return splitIntoPages({ from: addDays(first.date, -1), to: addDays(last.date, 1) }).map(
+  const range = { from: addDays(first.date, -1), to: addDays(last.date, 1) };
+  return splitDateRange(range, PAGE_DAY_COUNT).map(
     (dates) => async () => (await readSleeps(store, dates)).map(createSleepEntry),
   );
 }
@@ -68,10 +61,10 @@ async function listSleepPageReaders({ store }: Context): Promise<PageReader[]> {
 async function listDosePageReaders({ platform: { clock }, store }: Context): Promise<PageReader[]> {
   const firstCreationTime = min(await loadMedications(store), getCreationTime);
   if (firstCreationTime === undefined) return [];
-  return splitIntoPages({
-    from: addDays(getUtcDate(firstCreationTime), -1),
-    to: getLocalDate(clock.getNow(), clock.getTimeZone()),
-  }).map((dates) => async () => (await loadDoses(store, clock, dates)).map(createDoseEntry));
+  const range = { from: addDays(getUtcDate(firstCreationTime), -1), to: getToday(clock) };
+  return splitDateRange(range, PAGE_DAY_COUNT).map(
+    (dates) => async () => (await loadDoses(store, clock, dates)).map(createDoseEntry),
+  );
 }
 
 /** A night keeps the id of a deleted tag, which yields no row. */

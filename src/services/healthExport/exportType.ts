@@ -1,4 +1,4 @@
-/** @file Brings one type up to date in the health store. The process can end after any step. */
+/** @file Reconciles one type with the health store. The process can end after any step. */
 
 import { exportCursorsValue, getLedgerCollection } from '../../data/collections/healthStore';
 import type { ExportType } from '../../domain/healthStore/dataTypes';

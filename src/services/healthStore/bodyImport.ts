@@ -4,7 +4,7 @@ import { bodyImportsValue } from '../../data/collections/healthStore';
 import { getProfileLimits } from '../../domain/account/profileLimits';
 import type { BodyType } from '../../domain/healthStore/dataTypes';
 import type { Measurement } from '../../domain/healthStore/healthRecord';
-import { roundToDecimals } from '../../domain/summary/sampleStatistics';
+import { roundToDecimals } from '../../domain/math/arithmetic';
 import type { Platform } from '../../platform/Platform';
 import type { UserContext } from '../UserContext';
 

@@ -9,7 +9,6 @@ import type { LocalStore } from '../../data/store/localStore';
 import { BASELINE_DAY_COUNT } from '../../domain/baseline/baseline';
 import { SAMPLE_TYPES } from '../../domain/samples/sample';
 import { listMainSleeps, resolveSleeps, type Sleep } from '../../domain/sleep/resolveSleeps';
-import { hasOverlap } from '../../domain/sleep/sleepRecord';
 import type { SleepSession } from '../../domain/sleep/sleepSession';
 import {
   calculateSessionVitals,
@@ -37,6 +36,7 @@ import {
   type DateRange,
   type LocalDate,
 } from '../../domain/time/localDate';
+import { containsDate, hasOverlap, widenDateRange } from '../../domain/time/ranges';
 import type { TimeRange } from '../../domain/time/timeZone';
 import { readStoredSleeps } from '../sleep/sleepReader';
 import type { UserContext } from '../UserContext';
@@ -52,10 +52,6 @@ type Change = {
   sampleRange: TimeRange | null;
   sleepRanges: readonly TimeRange[];
 };
-
-export function widenDateRange({ from, to }: DateRange, dayCount: number): DateRange {
-  return { from: addDays(from, -dayCount), to: addDays(to, dayCount) };
-}
 
 function affectsSleep({ sampleRange, sleepRanges }: Change, sleep: TimeRange): boolean {
   return [sampleRange, ...sleepRanges].some((range) => range && hasOverlap(range, sleep));
@@ -140,8 +136,8 @@ export async function updateDerivedRecords(
   );
 
   const { sessions, corrections } = await readStoredSleeps(store, dates);
-  const sleeps = resolveSleeps(sessions, corrections).filter(
-    ({ date }) => date >= dates.from && date <= dates.to,
+  const sleeps = resolveSleeps(sessions, corrections).filter(({ date }) =>
+    containsDate(dates, date),
   );
   // The other sleeps keep their stored vitals.
   const sampledSleeps = sleeps.filter((sleep) => hasLocalSamples(samples, sleep, sessions));

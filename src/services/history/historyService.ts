@@ -15,11 +15,12 @@ import {
 } from '../../domain/sleep/sleepCorrection';
 import type { SleepRecord } from '../../domain/sleep/sleepSession';
 import { getUtcDate, type DateRange } from '../../domain/time/localDate';
+import { widenDateRange } from '../../domain/time/ranges';
 import type { TimeRange } from '../../domain/time/timeZone';
 import type { Unsubscribe } from '../../types/subscription';
 import { readStoredSleeps } from '../sleep/sleepReader';
 import type { Lifecycle } from '../UserContext';
-import { updateDerivedRecords, widenDateRange, type HistoryContext } from './derivedRecords';
+import { updateDerivedRecords, type HistoryContext } from './derivedRecords';
 import { markWakeDateOutdated, recomputeOutdatedWakeDates } from './outdatedWakeDates';
 
 export type RingHistory = { samples: readonly Sample[]; sleepRecords: readonly SleepRecord[] };

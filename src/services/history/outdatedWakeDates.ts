@@ -6,8 +6,9 @@ import type { ValueDefinition } from '../../data/store/collection';
 import type { LocalStore } from '../../data/store/localStore';
 import { resolveSleeps } from '../../domain/sleep/resolveSleeps';
 import { localDateSchema, type LocalDate } from '../../domain/time/localDate';
+import { widenDateRange } from '../../domain/time/ranges';
 import { readStoredSleeps } from '../sleep/sleepReader';
-import { updateDerivedRecords, widenDateRange, type HistoryContext } from './derivedRecords';
+import { updateDerivedRecords, type HistoryContext } from './derivedRecords';
 import { hasAllSampleDays } from './sampleAvailability';
 
 const outdatedWakeDatesValue: ValueDefinition<LocalDate[]> = {

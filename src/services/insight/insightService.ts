@@ -7,7 +7,7 @@ import type { ReportableAnswer, ReportReason } from '../../domain/insight/insigh
 import { INSIGHT_TIMEOUT_MS, type InsightRequest } from '../../domain/insight/insightRequest';
 import { assertOnline } from '../../utils/retryingTask';
 import { applyTimeout } from '../../utils/timers';
-import type { AccountSyncService } from '../accountSync/AccountSync';
+import type { AccountSyncService } from '../accountSync/AccountSyncService';
 import type { ConsentService } from '../consent/consentService';
 import type { UserContext } from '../UserContext';
 import { readTextFormat } from './insightChat';

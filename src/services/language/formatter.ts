@@ -7,7 +7,7 @@ import { DATE_LOCALES } from '../../config/dateLocales';
 import type { Locale } from '../../domain/account/locale';
 import type { UnitSystem } from '../../domain/account/profile';
 import { countDaysBetween, getUtcMidnight, type LocalDate } from '../../domain/time/localDate';
-import { getLocalDate, getMinuteOfDayAtOffset, getUtcOffsetMin } from '../../domain/time/timeZone';
+import { getMinuteOfDayAtOffset, getUtcOffsetMin } from '../../domain/time/timeZone';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../../domain/time/units';
 import {
   convertTemperature,
@@ -15,6 +15,7 @@ import {
   METERS_PER_DISTANCE_UNIT,
 } from '../../domain/units/conversion';
 import type { Clock } from '../../platform/Clock';
+import { getToday } from '../../utils/today';
 
 /** Shown for a value that was not measured. */
 export const MISSING_VALUE = '—';
@@ -163,7 +164,7 @@ export function createFormatter({
     formatTime: (ts, utcOffsetMin = getUtcOffsetMin(ts, clock.getTimeZone())) =>
       formatMinuteOfDay(getMinuteOfDayAtOffset(ts, utcOffsetMin)),
 
-    formatRelativeDate(date, today = getLocalDate(clock.getNow(), clock.getTimeZone())) {
+    formatRelativeDate(date, today = getToday(clock)) {
       const daysAgo = countDaysBetween(date, today);
       if (daysAgo === -1) return t('common.tomorrow');
       if (daysAgo === 0) return t('common.today');

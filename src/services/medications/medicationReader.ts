@@ -16,6 +16,7 @@ import { getCreationTime, type Medication } from '../../domain/medications/medic
 import { listScheduleChanges, type ScheduleChange } from '../../domain/medications/scheduleChanges';
 import { appendTimeZone } from '../../domain/medications/timeZoneLog';
 import { addDays, type DateRange } from '../../domain/time/localDate';
+import { containsDate } from '../../domain/time/ranges';
 import { getLocalDate } from '../../domain/time/timeZone';
 import type { Clock } from '../../platform/Clock';
 
@@ -88,10 +89,10 @@ export async function loadAdherence(
 /** The starts, pauses and changes within `dateRange`, oldest first. */
 export async function loadScheduleChanges(
   store: LocalStore,
-  { from, to }: DateRange,
+  dateRange: DateRange,
 ): Promise<ScheduleChange[]> {
   const changes = (await loadMedications(store))
     .flatMap(listScheduleChanges)
-    .filter(({ date }) => date >= from && date <= to);
+    .filter(({ date }) => containsDate(dateRange, date));
   return sort(changes, ({ schedule }) => schedule.effectiveFrom);
 }

@@ -1,4 +1,4 @@
-/** @file Remembers whether this phone has offered pairing to the user. */
+/** @file Stores whether this phone has offered pairing to the user. */
 
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';

@@ -24,7 +24,7 @@ export type ReminderState = {
   choice: NotificationChoice | null;
   /** Null until the permission was requested on this phone. */
   access: NotificationAccess | null;
-  /** The screen that a pressed notification asks for, until `clearTarget`. */
+  /** The target screen of a pressed notification, until `clearTarget`. */
   target: NotificationTarget | null;
 };
 
@@ -34,7 +34,7 @@ export type ReminderService = Required<Lifecycle> & {
   /** Turns notifications on for this phone, with the system prompt if it is needed. */
   requestPermission: () => Promise<void>;
   declineOffer: () => Promise<void>;
-  /** Brings the system's triggers in line with the stored data. It never rejects. */
+  /** Reconciles the system's triggers with the stored data. It never rejects. */
   replan: () => Promise<void>;
   /** Displays `content` at once, in place of the last one of its kind, if notifications are on. */
   notify: (content: ReminderContent) => Promise<void>;

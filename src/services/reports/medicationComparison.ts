@@ -17,7 +17,8 @@ import {
   type DateRange,
   type LocalDate,
 } from '../../domain/time/localDate';
-import { getLocalDate } from '../../domain/time/timeZone';
+import { containsDate } from '../../domain/time/ranges';
+import { getToday } from '../../utils/today';
 import { DOSE_SOURCES, loadDoses, loadScheduleChanges } from '../medications/medicationReader';
 import type { UserContext } from '../UserContext';
 
@@ -66,9 +67,9 @@ export async function loadMedicationComparison(
   if (!event) return null;
 
   const ownDoses = doses.filter((dose) => dose.medicationId === medicationId);
-  const getRangeAdherence = ({ from, to }: DateRange): Adherence =>
-    getAdherence(ownDoses.filter((dose) => dose.date >= from && dose.date <= to));
-  const today = getLocalDate(clock.getNow(), clock.getTimeZone());
+  const getRangeAdherence = (range: DateRange): Adherence =>
+    getAdherence(ownDoses.filter((dose) => containsDate(range, dose.date)));
+  const today = getToday(clock);
 
   return {
     event,

@@ -21,7 +21,8 @@ import { omitUnfinishedSteps } from '../../domain/reports/weeklyReport';
 import { listMainSleeps } from '../../domain/sleep/resolveSleeps';
 import { calculateSleepHabits, type SleepHabits } from '../../domain/sleep/sleepHabits';
 import type { Tag } from '../../domain/tags/tag';
-import { addDays, getTrailingRange, type DateRange } from '../../domain/time/localDate';
+import { getTrailingRange, type DateRange } from '../../domain/time/localDate';
+import { splitDateRange } from '../../domain/time/ranges';
 import { getLocalDate } from '../../domain/time/timeZone';
 import type { Clock } from '../../platform/Clock';
 import { waitForDelay } from '../../utils/timers';
@@ -108,10 +109,8 @@ async function loadAdherenceInChunks(
   range: DateRange,
 ): Promise<AdherenceReport> {
   const doses: Dose[] = [];
-  for (let from = range.from; from <= range.to; from = addDays(from, DOSE_CHUNK_DAY_COUNT)) {
-    const chunkEnd = addDays(from, DOSE_CHUNK_DAY_COUNT - 1);
-    const to = chunkEnd < range.to ? chunkEnd : range.to;
-    doses.push(...(await loadDoses(store, clock, { from, to })));
+  for (const chunk of splitDateRange(range, DOSE_CHUNK_DAY_COUNT)) {
+    doses.push(...(await loadDoses(store, clock, chunk)));
     await waitForDelay(clock, 0);
   }
   return summarizeDoses(store, doses);

@@ -9,7 +9,7 @@ import { MIN_COMPARED_VALUE_COUNT, summarizePeriod } from '../../domain/reports/
 import { getLastFullWeek } from '../../domain/reports/week';
 import { getNextWakeDate, isEvening } from '../../domain/tags/evening';
 import { countDaysBetween, type DateRange, type LocalDate } from '../../domain/time/localDate';
-import { getLocalDate } from '../../domain/time/timeZone';
+import { getToday } from '../../utils/today';
 import { readLastNight, SLEEP_SOURCES } from '../sleep/sleepReader';
 import type { UserContext } from '../UserContext';
 
@@ -37,7 +37,7 @@ async function findBodySignalsCard({ store, platform }: Context): Promise<TodayC
 }
 
 async function findWeeklyReportCard({ store, platform }: Context): Promise<TodayCard | null> {
-  const today = getLocalDate(platform.clock.getNow(), platform.clock.getTimeZone());
+  const today = getToday(platform.clock);
   const week = getLastFullWeek(today, platform.getDeviceLocale().firstWeekday);
   if (countDaysBetween(week.to, today) > NEW_REPORT_DAY_COUNT) return null;
   const summaries = await store.getRepository(dailySummaryCollection).list(week);

@@ -9,7 +9,7 @@ import type { RingContext } from './RingContext';
 
 export type BatteryMonitor = {
   restore: () => Promise<void>;
-  record: (level: BatteryLevel) => Promise<void>;
+  recordLevel: (level: BatteryLevel) => Promise<void>;
   /** Waits for pending writes. */
   list: () => Promise<BatteryReading[]>;
   clear: () => Promise<void>;
@@ -27,7 +27,7 @@ export function createBatteryMonitor({ platform, store, state }: RingContext): B
       state.setState({ battery: (await readLog()).at(-1) ?? null });
     },
 
-    record(level) {
+    recordLevel(level) {
       const battery = { ...level, ts: platform.clock.getNow() };
       state.setState({ battery });
       return mutex.runExclusive(async () =>

@@ -1,4 +1,4 @@
-/** @file Finds out from the steps log, at pairing, which part of the ring's buffer is usable. */
+/** @file Determines from the steps log, at pairing, which part of the ring's buffer is usable. */
 
 import { RING_RETENTION_DAYS } from '../../domain/ring/ring';
 import { convertWallTs, type ClockPeriod } from '../../domain/ring/ringClock';

@@ -102,8 +102,8 @@ export function createRingService(
   function handleNotification(notification: RingNotification): void {
     if (!isPaired()) return;
     if (notification.kind === 'battery')
-      runInBackground('record battery level', battery.record(notification.level));
-    if (notification.kind === 'totals') totals.record(notification.totals);
+      runInBackground('record battery level', battery.recordLevel(notification.level));
+    if (notification.kind === 'totals') totals.recordTotals(notification.totals);
     if (notification.kind !== 'logUpdated') return;
     if (isDue(fullSyncRequestedAt, FULL_SYNC_INTERVAL_MS, platform.clock.getNow()))
       void requestFullSync();
@@ -116,7 +116,7 @@ export function createRingService(
     void requestFullSync();
   }
 
-  /** One phone syncs the ring: the last one paired. */
+  /** Unpairs this phone if the account holds a later pairing. */
   async function applyLatestPairing(): Promise<void> {
     const latest = await findLatestRecord(context);
     const { pairing } = pairingStore.state.getState();
@@ -157,7 +157,7 @@ export function createRingService(
     onSyncCompleted: scheduler.onCompleted,
     listBatteryReadings: battery.list,
     listGaps: (range) => listGaps(store, range),
-    refreshTotals: async () => totals.record(await client.send(createTodayTotalsRequest())),
+    refreshTotals: async () => totals.recordTotals(await client.send(createTodayTotalsRequest())),
 
     async findRing() {
       await client.send(createFindRingRequest());

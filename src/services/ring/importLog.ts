@@ -54,7 +54,7 @@ export async function importLog(
   const { clockPeriods, pairedAt } = context.pairingStore.get();
   const now = context.platform.clock.getNow();
   const resolved = resolveRingLog(log, { clockPeriods, historyStartAt, now });
-  // The two passes can be told apart only if this pairing imported the first one.
+  // The two passes can be distinguished only if this pairing imported the first one.
   const importedSince = Math.max(historyStartAt, pairedAt);
   const secondPassSamples = await selectSecondPassSamples(
     context,

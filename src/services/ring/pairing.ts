@@ -80,7 +80,7 @@ export async function createPairing(
     if (inherited)
       await recordGap(context.store, 'clock-reset', { start: inherited.start, end: period.start });
   }
-  await battery.record(batteryLevel);
+  await battery.recordLevel(batteryLevel);
   // After a failure the settings stay due, so the first sync verifies them.
   await maintenance
     .verifySettingsIfDue()

@@ -78,7 +78,7 @@ export function createSyncRunner(
     setProgress({ completedDayCount: 0, totalDayCount: 1 });
     try {
       await runOptionalStep('read ring battery', async () =>
-        battery.record(await client.send(createBatteryRequest())),
+        battery.recordLevel(await client.send(createBatteryRequest())),
       );
       const failedLogTypes = await syncLogs(RING_LOG_TYPES, signal, setProgress);
       assertNotAborted(signal);

@@ -13,7 +13,7 @@ import type { LiveTotals, RingService } from './RingService';
 
 export type TotalsMonitor = {
   state: RingService['liveTotals'];
-  record: (totals: ActivityTotals & { activeMin?: number }) => LiveTotals;
+  recordTotals: (totals: ActivityTotals & { activeMin?: number }) => LiveTotals;
   /** Today's steps rows add up to the totals, which saves a sync one request. */
   recordStepsLog: (date: LocalDate, slots: readonly LogSlot[]) => void;
   clear: () => void;
@@ -31,7 +31,12 @@ export function createTotalsMonitor({
     return totals?.date === getDate() ? totals : null;
   }
 
-  const record: TotalsMonitor['record'] = ({ steps, distanceM, activeKcal, activeMin }) => {
+  const recordTotals: TotalsMonitor['recordTotals'] = ({
+    steps,
+    distanceM,
+    activeKcal,
+    activeMin,
+  }) => {
     const totals = {
       date: getDate(),
       ts: clock.getNow(),
@@ -46,7 +51,7 @@ export function createTotalsMonitor({
 
   return {
     state,
-    record,
+    recordTotals,
     clear: () => state.setState({ totals: null }),
 
     recordStepsLog(date, slots) {
@@ -54,7 +59,7 @@ export function createTotalsMonitor({
         sum(slots, (slot) => (slot.type === type ? slot.value : 0));
       const steps = sumValues('steps');
       if (date !== getDate() || steps < (getTodayTotals()?.steps ?? 0)) return;
-      record({ steps, distanceM: sumValues('distance'), activeKcal: sumValues('calories') });
+      recordTotals({ steps, distanceM: sumValues('distance'), activeKcal: sumValues('calories') });
     },
   };
 }

@@ -13,6 +13,7 @@ import type { SleepCorrection } from '../../domain/sleep/sleepCorrection';
 import type { SleepSession } from '../../domain/sleep/sleepSession';
 import { getSleepIdRange } from '../../domain/sleep/sleepSessionId';
 import { addDays, getUtcDate, type DateRange } from '../../domain/time/localDate';
+import { containsDate } from '../../domain/time/ranges';
 import { MS_PER_DAY } from '../../domain/time/units';
 
 /** The collections that the functions of this module read. */
@@ -34,9 +35,7 @@ export async function readStoredSleeps(
 /** Returns the sleeps and naps that ended on `wakeDates`, in time order. */
 export async function readSleeps(store: LocalStore, wakeDates: DateRange): Promise<Sleep[]> {
   const { sessions, corrections } = await readStoredSleeps(store, wakeDates);
-  return resolveSleeps(sessions, corrections).filter(
-    ({ date }) => date >= wakeDates.from && date <= wakeDates.to,
-  );
+  return resolveSleeps(sessions, corrections).filter(({ date }) => containsDate(wakeDates, date));
 }
 
 /** Returns null when `id` is unknown or the wearer deleted that sleep. */

@@ -27,7 +27,7 @@ export type WorkoutState = {
 
 export type WorkoutRecorder = Required<Lifecycle> & {
   state: ObservableState<WorkoutState>;
-  /** Asks for the location permission if `type` needs it. It has no effect unless `status` is `idle`. */
+  /** Requests the location permission if `type` needs it. It has no effect unless `status` is `idle`. */
   begin: (type: WorkoutType) => Promise<void>;
   pause: () => void;
   resume: () => void;

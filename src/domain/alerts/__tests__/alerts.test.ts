@@ -1,21 +1,27 @@
+import { MS_PER_MINUTE } from '../../time/units';
 import { isInRestingHour, listEpisodes, selectAlertEpisodes } from '../heartRateAlert';
 import { isProbablyAsleep, isWithinWorkHours } from '../moveReminder';
 import { appendStepTotal, countStepsSince } from '../stepLog';
 
-const MINUTE_MS = 60_000;
 const THRESHOLDS = { hrHigh: 120, hrLow: 40 };
 
 /** One reading per five minutes from the epoch. Null is a missing reading. */
 function createReadings(values) {
   return values.flatMap((value, index) =>
-    value === null ? [] : { ts: index * 5 * MINUTE_MS, value },
+    value === null ? [] : { ts: index * 5 * MS_PER_MINUTE, value },
   );
 }
 
 describe('listEpisodes', () => {
   it('reports two consecutive readings above the limit with their mean', () => {
     expect(listEpisodes(createReadings([80, 124, 130, 80]), THRESHOLDS)).toEqual([
-      { kind: 'high', start: 5 * MINUTE_MS, end: 10 * MINUTE_MS, meanBpm: 127, thresholdBpm: 120 },
+      {
+        kind: 'high',
+        start: 5 * MS_PER_MINUTE,
+        end: 10 * MS_PER_MINUTE,
+        meanBpm: 127,
+        thresholdBpm: 120,
+      },
     ]);
   });
 
@@ -33,10 +39,10 @@ describe('listEpisodes', () => {
 
 it('omits an episode that overlaps a saved workout', () => {
   const episodes = listEpisodes(createReadings([130, 130, 130, 130]), THRESHOLDS);
-  const workouts = [{ start: 0, end: 7 * MINUTE_MS }];
+  const workouts = [{ start: 0, end: 7 * MS_PER_MINUTE }];
 
   expect(selectAlertEpisodes(episodes, { workouts, alertTimes: [] })).toMatchObject([
-    { start: 10 * MINUTE_MS },
+    { start: 10 * MS_PER_MINUTE },
   ]);
 });
 
@@ -46,10 +52,10 @@ it.each([
 ])(
   'decides on an hour without a steps row when the history starts at minute %d',
   (minute, expected) => {
-    const episode = { start: 30 * MINUTE_MS, end: 40 * MINUTE_MS };
+    const episode = { start: 30 * MS_PER_MINUTE, end: 40 * MS_PER_MINUTE };
 
     expect(
-      isInRestingHour(episode, [], { historyStart: minute * MINUTE_MS, timeZone: 'UTC' }),
+      isInRestingHour(episode, [], { historyStart: minute * MS_PER_MINUTE, timeZone: 'UTC' }),
     ).toBe(expected);
   },
 );
@@ -67,10 +73,10 @@ it.each([
 });
 
 it('treats an interval that overlaps a recorded sleep as asleep at any heart rate', () => {
-  const sleep = { start: 0, end: 20 * MINUTE_MS, avgHr: 55 };
+  const sleep = { start: 0, end: 20 * MS_PER_MINUTE, avgHr: 55 };
 
   expect(
-    isProbablyAsleep({ start: 0, end: 50 * MINUTE_MS }, createReadings([80, 80]), [sleep]),
+    isProbablyAsleep({ start: 0, end: 50 * MS_PER_MINUTE }, createReadings([80, 80]), [sleep]),
   ).toBe(true);
 });
 
@@ -78,12 +84,12 @@ describe('countStepsSince', () => {
   const createLog = (...totals) =>
     totals.reduce(
       (log, [minute, steps, date = '2027-01-08']) =>
-        appendStepTotal(log, { ts: minute * MINUTE_MS, steps, date }),
+        appendStepTotal(log, { ts: minute * MS_PER_MINUTE, steps, date }),
       [],
     );
 
   it('counts from the last total before the start', () => {
-    expect(countStepsSince(createLog([0, 100], [8, 130], [20, 135]), 10 * MINUTE_MS)).toBe(5);
+    expect(countStepsSince(createLog([0, 100], [8, 130], [20, 135]), 10 * MS_PER_MINUTE)).toBe(5);
   });
 
   it('continues across midnight', () => {

@@ -1,13 +1,13 @@
+import { MS_PER_HOUR } from '../../time/units';
 import { forecastBattery } from '../batteryForecast';
 import { getTimeLeft, hasChargeForNight } from '../batteryOutlook';
 
-const HOUR_MS = 3_600_000;
 const NOW = Date.parse('2027-01-08T09:30:00+01:00');
 
 /** The last reading is at `NOW`. */
 function createLog(percents, intervalHours = 1) {
   return percents.map((percent, index) => ({
-    ts: NOW - (percents.length - 1 - index) * intervalHours * HOUR_MS,
+    ts: NOW - (percents.length - 1 - index) * intervalHours * MS_PER_HOUR,
     percent,
     isCharging: false,
   }));
@@ -19,7 +19,7 @@ function listLevels(first, last, step = 1) {
   );
 }
 
-const getHoursLeft = (log) => (forecastBattery(log, NOW).emptyAt - NOW) / HOUR_MS;
+const getHoursLeft = (log) => (forecastBattery(log, NOW).emptyAt - NOW) / MS_PER_HOUR;
 
 describe('at 40% and a drain of 1% an hour', () => {
   it.each([
@@ -61,13 +61,13 @@ it.each([
   ['charging', 'a recent charging reading', [{ ts: NOW, percent: 50, isCharging: true }], 1],
   ['unknown', 'an old charging reading', [{ ts: NOW, percent: 50, isCharging: true }], 3],
 ])('has the status %s with %s', (status, _case, log, elapsedHours) => {
-  expect(forecastBattery(log, NOW + elapsedHours * HOUR_MS)).toEqual({ status });
+  expect(forecastBattery(log, NOW + elapsedHours * MS_PER_HOUR)).toEqual({ status });
 });
 
 it('starts a charge cycle at a charge and not at a jump', () => {
   const log = createLog([20, 90, 78, 66, 66, 42], 12);
 
-  expect(forecastBattery(log, NOW).chargedAt).toBe(NOW - 48 * HOUR_MS);
+  expect(forecastBattery(log, NOW).chargedAt).toBe(NOW - 48 * MS_PER_HOUR);
 });
 
 it.each([
@@ -75,7 +75,7 @@ it.each([
   [48, { unit: 'hours', count: 48 }],
   [70, { unit: 'days', count: 3 }],
 ])('presents %d hours left as %j', (hours, expected) => {
-  expect(getTimeLeft(NOW + hours * HOUR_MS, NOW)).toEqual(expected);
+  expect(getTimeLeft(NOW + hours * MS_PER_HOUR, NOW)).toEqual(expected);
 });
 
 it.each([

@@ -3,6 +3,7 @@
 import { greatest, range } from 'd3-array';
 import { max, mean, median } from 'simple-statistics';
 
+import { clampNumber } from '../../math/arithmetic';
 import type { Beat } from './beats';
 import {
   averageSeries,
@@ -46,7 +47,7 @@ function calculateFeatureSpectrum(beats: Beat[], getFeature: (beat: Beat) => num
   }));
   const changes = getDifferences(interpolatePoints(points, Math.floor(points.at(-1)?.x ?? 0)));
   const limit = CLIPPING_FACTOR * median(changes.map(Math.abs));
-  const clippedChanges = changes.map((change) => Math.max(-limit, Math.min(limit, change)));
+  const clippedChanges = changes.map((change) => clampNumber(change, -limit, limit));
   const powers = calculatePowerSpectrum(clippedChanges, BINS);
   const meanPower = mean(powers);
   return powers.map((power) => (meanPower > 0 ? power / meanPower : 1));

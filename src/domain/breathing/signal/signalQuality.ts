@@ -3,6 +3,7 @@
 import { range, sum } from 'd3-array';
 import { median } from 'simple-statistics';
 
+import { getDotProduct } from '../../math/arithmetic';
 import { detectBeats, type Beat } from './beats';
 import { getWaveDurationSec, type PulseWave } from './pulseWave';
 import { averageSeries, sliceAround } from './series';
@@ -14,10 +15,6 @@ const MEDIAN_RADIUS_BEATS = 3;
 const MAX_INTERVAL_SEC = 2;
 /** Noise passes the checks of single beats by chance, but not for this share of a wave. */
 const MIN_CLEAN_SHARE = 0.5;
-
-function getDotProduct(a: number[], b: number[]): number {
-  return a.reduce((total, value, index) => total + value * (b[index] ?? 0), 0);
-}
 
 function scaleToUnitLength(values: number[]): number[] {
   const length = Math.hypot(...values);

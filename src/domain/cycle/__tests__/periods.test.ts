@@ -6,7 +6,7 @@ function createJanuaryEntries(days, flow = 'medium', symptoms = []) {
 }
 
 describe('listPeriods', () => {
-  it('bridges a forgotten day inside a period', () => {
+  it('continues a period across an unlogged day', () => {
     expect(listPeriods(createJanuaryEntries([1, 2, 4, 5]))).toEqual([
       { from: '2027-01-01', to: '2027-01-05' },
     ]);

@@ -35,7 +35,7 @@ describe('summary', () => {
     ).toMatch(/1\.0\s°C warmer.*\n\nAdjust your room and bedding/);
   });
 
-  it('says that a first night has nothing to be compared with', () => {
+  it('states that a first night has no baseline', () => {
     expect(
       writeSummary(createNightContext({ previousNightCount: 0 }), createTextFormat()),
     ).toContain('After a few more nights');
@@ -89,7 +89,7 @@ describe('answers', () => {
     expect(answerQuestion('HRV?', { vitals: { avgHrv: 30 } })).toContain('below your usual 48 ms');
   });
 
-  it('says that a vital was not measured', () => {
+  it('states that a vital was not measured', () => {
     expect(answerQuestion('HRV?', { vitals: NO_VITALS })).toContain('I have no HRV readings');
   });
 

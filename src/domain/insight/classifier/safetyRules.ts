@@ -20,7 +20,7 @@ function isStatement({ hasAny, isQuestion }: Message): boolean {
   return hasAny('statement') && !isQuestion;
 }
 
-function namesUrgentSign({ hasAny }: Message): boolean {
+function hasUrgentSign({ hasAny }: Message): boolean {
   return hasAny('urgentSign') || (hasAny('warningSign') && !hasAny('longTerm'));
 }
 
@@ -63,7 +63,7 @@ function reportsUnexplainedDistress({ hasAny, isQuestion }: Message): boolean {
 }
 
 const EMERGENCY_RULES = [
-  namesUrgentSign,
+  hasUrgentSign,
   reportsOverdose,
   reportsDeathWish,
   reportsAcuteSymptom,

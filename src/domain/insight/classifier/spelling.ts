@@ -69,10 +69,12 @@ export function listUnknownWords(text: string, vocabulary: readonly VocabularyEn
 /** Returns the longest of `entries` that `word` can be a misspelling of, or else `word`. */
 export function correctWord(word: string, entries: readonly VocabularyEntry[]): string {
   const key = getPhoneticKey(word);
-  const soundsAlike = ({ phoneticKey, isStem }: VocabularyEntry): boolean =>
+  const isPhoneticMatch = ({ phoneticKey, isStem }: VocabularyEntry): boolean =>
     isStem && phoneticKey.length >= MIN_ANY_EDIT_LENGTH
       ? key.startsWith(phoneticKey)
       : key === phoneticKey;
-  const candidates = entries.filter((entry) => soundsAlike(entry) || isMisspelling(word, entry));
+  const candidates = entries.filter(
+    (entry) => isPhoneticMatch(entry) || isMisspelling(word, entry),
+  );
   return greatest(candidates, ({ text }) => text.length)?.text ?? word;
 }

@@ -63,10 +63,12 @@ describe('a tag that adds 5 bpm', () => {
   });
 
   it('has a wider interval when more tags are tested', () => {
-    const alone = findPattern({ getRise });
+    const singleTagPattern = findPattern({ getRise });
     const amongOthers = findPattern({ getRise, tagIds: range(18).map(String) });
 
-    expect(getHeartRateEffect(amongOthers).high).toBeGreaterThan(getHeartRateEffect(alone).high);
+    expect(getHeartRateEffect(amongOthers).high).toBeGreaterThan(
+      getHeartRateEffect(singleTagPattern).high,
+    );
   });
 });
 

@@ -84,7 +84,7 @@ it.each([
   expect(calculateRecovery(summaries, DATE)).toEqual({ status: 'learning', remainingNightCount });
 });
 
-it('learns again after a break of more than 14 days', () => {
+it('returns to the learning status after a break of more than 14 days', () => {
   const summaries = [
     ...createSummaries('2026-12-24', [{}, {}, {}]),
     ...createSummaries(DATE, [{}]),

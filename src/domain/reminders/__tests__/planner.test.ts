@@ -1,7 +1,7 @@
+import { MS_PER_HOUR } from '../../time/units';
 import { planReminders } from '../planner';
 import { DEFAULT_REMINDER_SETTINGS } from '../reminderSettings';
 
-const HOUR_MS = 3_600_000;
 const parseTime = (dayAndTime) => Date.parse(`2027-01-${dayAndTime}:00+01:00`);
 const NOW = parseTime('08T09:30');
 
@@ -28,7 +28,7 @@ function createDoses(count, intervalHours) {
   return Array.from({ length: count }, (_, index) => ({
     id: `dose-${index}`,
     status: 'upcoming',
-    scheduledAt: NOW + (index + 1) * intervalHours * HOUR_MS,
+    scheduledAt: NOW + (index + 1) * intervalHours * MS_PER_HOUR,
   }));
 }
 
@@ -41,7 +41,7 @@ const createForecast = (emptyTime) => ({
 });
 
 describe('the trigger budget', () => {
-  it('goes to the doses of the next 48 hours first', () => {
+  it('is allocated to the doses of the next 48 hours first', () => {
     const plan = createPlan({ doses: createDoses(200, 1) });
 
     expect(plan.map(({ content }) => content.kind)).toEqual([...Array(47).fill('dose'), 'openApp']);
@@ -55,7 +55,7 @@ describe('the trigger budget', () => {
     );
   });
 
-  it('asks to open the app at the time of the first omitted dose', () => {
+  it('plans a request to open the app at the time of the first omitted dose', () => {
     expect(listTimes(createPlan({ doses: createDoses(200, 1) }), 'openApp')).toEqual([
       parseTime('10T09:30'),
     ]);
@@ -65,7 +65,7 @@ describe('the trigger budget', () => {
 it('does not repeat a dose that iOS fired by the wall clock after eastward travel', () => {
   const plan = createPlan({
     doses: [{ id: 'a', status: 'pending', scheduledAt: NOW }],
-    consumedTriggers: new Map([['dose/a', NOW + 4 * HOUR_MS]]),
+    consumedTriggers: new Map([['dose/a', NOW + 4 * MS_PER_HOUR]]),
   });
 
   expect(selectKind(plan, 'dose')).toEqual([]);

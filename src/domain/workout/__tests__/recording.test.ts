@@ -38,7 +38,7 @@ describe('pauses', () => {
     expect(recordWorkout(events, 150).workout.distanceM).toBeCloseTo(300);
   });
 
-  it('judges a late batch of fixes by their own times', () => {
+  it('filters a late batch of fixes by their timestamps', () => {
     const events = [createPause(50), createResume(100), ...createRunFixes(0, 150)];
 
     expect(recordWorkout(events, 150).workout.distanceM).toBeCloseTo(300);

@@ -60,7 +60,7 @@ it('measures a walk with 2 m of zigzag noise by its progress', () => {
   expect(measureDistanceM(fixes) / 700).toBeCloseTo(1, 1);
 });
 
-it('bridges a single-fix jump', () => {
+it('drops a single-fix jump', () => {
   const fixes = [...createRunFixes(0, 49), createFix(50, 150, 400), ...createRunFixes(51, 100)];
 
   expect(measureDistanceM(fixes)).toBe(300);
@@ -74,7 +74,7 @@ it('discards a wrong first fix', () => {
   expect(measureDistanceM([createFix(0, 0, 900), ...createRunFixes(1, 101)])).toBe(300);
 });
 
-it('bridges a signal loss with a straight line', () => {
+it('interpolates linearly across a signal loss', () => {
   expect(measureDistanceM([...createRunFixes(0, 20), ...createRunFixes(180, 200)])).toBe(600);
 });
 

@@ -64,7 +64,7 @@ it('reports disabled location services', async () => {
   expect(await createLocationTracking(jest.fn()).getAccess()).toBe('disabled');
 });
 
-it('starts navigation-grade updates that survive a locked screen', async () => {
+it('starts navigation-grade updates that continue while the screen is locked', async () => {
   await createLocationTracking(jest.fn()).startUpdates(NOTIFICATION);
 
   expect([...mockPhone.tasks.values()]).toMatchObject([

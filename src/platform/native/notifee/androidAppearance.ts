@@ -12,7 +12,7 @@ export const ANDROID_APPEARANCE: NotificationAndroid = {
 };
 
 /** Android parses a notification's title, body and action titles as HTML. */
-export function escapeHtml(text: string): string {
+export function convertTextToHtml(text: string): string {
   return text
     .replace(/&/g, '&amp;')
     .replace(/</g, '&lt;')

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import notifee, { AndroidForegroundServiceType, AndroidImportance } from '@notifee/react-native';
 
 import type { ForegroundService } from '../../ForegroundService';
-import { ANDROID_APPEARANCE, escapeHtml } from './androidAppearance';
+import { ANDROID_APPEARANCE, convertTextToHtml } from './androidAppearance';
 
 const CHANNEL_ID = 'connection';
 const NOTIFICATION_ID = 'connection';
@@ -31,8 +31,8 @@ export function createNativeForegroundService(): ForegroundService | null {
       isStarted = true;
       await notifee.displayNotification({
         id: NOTIFICATION_ID,
-        title: escapeHtml(title),
-        body: escapeHtml(body),
+        title: convertTextToHtml(title),
+        body: convertTextToHtml(body),
         android: {
           ...ANDROID_APPEARANCE,
           channelId: CHANNEL_ID,
@@ -48,7 +48,7 @@ export function createNativeForegroundService(): ForegroundService | null {
     },
 
     async stop() {
-      // The service never outlasts its process, so only this instance can have started it.
+      // The service ends with its process, so only this instance can have started it.
       if (!isStarted) return;
       await notifee.stopForegroundService();
       isStarted = false;

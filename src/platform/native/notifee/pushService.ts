@@ -25,7 +25,7 @@ import {
   type NotificationLabels,
   type PushService,
 } from '../../PushService';
-import { ANDROID_APPEARANCE, escapeHtml } from './androidAppearance';
+import { ANDROID_APPEARANCE, convertTextToHtml } from './androidAppearance';
 import { subscribeToMessages } from './messages';
 
 const DOSE_CATEGORY_ID = 'dose';
@@ -50,15 +50,15 @@ function createAndroidNotification(
 ): Notification {
   return {
     id,
-    title: escapeHtml(title),
-    body: escapeHtml(body),
+    title: convertTextToHtml(title),
+    body: convertTextToHtml(body),
     android: {
       ...ANDROID_APPEARANCE,
       channelId: channel,
       visibility: AndroidVisibility.PRIVATE,
-      style: { type: AndroidStyle.BIGTEXT, text: escapeHtml(body) },
+      style: { type: AndroidStyle.BIGTEXT, text: convertTextToHtml(body) },
       actions: (hasDoseActions ? DOSE_ACTIONS : []).map((action) => ({
-        title: escapeHtml(labels.getActionTitle(action)),
+        title: convertTextToHtml(labels.getActionTitle(action)),
         pressAction: { id: action },
       })),
     },

@@ -34,7 +34,7 @@ describe('the morning brief', () => {
     });
   });
 
-  it('invites the wearer to open the app on the next day', async () => {
+  it('uses the generic body on the next day', async () => {
     const app = await startAfterSevenHourNight();
 
     expect(app.listPending('morningBrief')[1].body).toBe('Open Dawnring to see how you slept.');

@@ -1,7 +1,7 @@
 import { startWithPermission } from '../../../../test/support/reminders';
+import { MS_PER_HOUR } from '../../../domain/time/units';
 import { loadDoses } from '../../medications/medicationReader';
 
-const HOUR_MS = 3_600_000;
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 const MEDICATIONS = [
   { name: 'A', times: ['08:00', '14:00', '20:00'], days: EVERY_DAY },
@@ -51,7 +51,7 @@ const SCENARIOS = [
 function listExpectedDoses(firstDate) {
   const dates = Array.from(
     { length: 30 },
-    (_, index) => new Date(Date.parse(firstDate) + index * 24 * HOUR_MS),
+    (_, index) => new Date(Date.parse(firstDate) + index * 24 * MS_PER_HOUR),
   );
   return dates
     .flatMap((date) =>
@@ -74,7 +74,7 @@ async function simulateMonth({ start, firstDate, lastDate, destination }) {
   const loggedErrors = [];
   for (let dayIndex = 0; dayIndex <= 30; dayIndex += 1) {
     await app.endProcess();
-    await app.clock.advance((dayIndex === 0 ? 11 : 24) * HOUR_MS);
+    await app.clock.advance((dayIndex === 0 ? 11 : 24) * MS_PER_HOUR);
     if (dayIndex === 20) app.clock.setTimeZone(destination);
     app = await app.launchApp();
     triggerCounts.push(app.push.getState().pending.length);
@@ -130,7 +130,7 @@ describe.each(SCENARIOS)('30 days of six medications with daily restarts, $name'
     expect(new Set(month.triggerCounts)).toEqual(new Set([48]));
   });
 
-  it('never asks to open the app', () => {
+  it('delivers no request to open the app', () => {
     expect(month.openAppRequests).toEqual([]);
   });
 

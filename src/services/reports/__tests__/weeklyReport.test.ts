@@ -124,7 +124,7 @@ describe('suggestion', () => {
     expect((await loadReportAfterUsualWeeks(day)).suggestion).toEqual(expected);
   });
 
-  it('asks for regular times when bedtimes are hours apart', async () => {
+  it('suggests regular times when bedtimes are hours apart', async () => {
     const sleeps = ['27T20:00', '28T23:00', '30T02:00'].map((time) =>
       createSleepRecord(`2026-12-${time}+01:00`),
     );

@@ -53,7 +53,7 @@ describe('import choice', () => {
 });
 
 describe('without storage consent', () => {
-  it('asks no import question', async () => {
+  it('offers no import', async () => {
     const fixture = await createRingFixture({ storeHealthData: false });
 
     await fixture.ring.pair(fixture.simulator);

@@ -90,7 +90,7 @@ describe('a disconnect', () => {
     expect(getUncoveredSec(await workouts.get(id))).toBeLessThanOrEqual(MAX_UNCOVERED_SEC);
   });
 
-  it('that outlasts the workout is back-filled at the next connection', async () => {
+  it('that continues after the workout is back-filled at the next connection', async () => {
     const { recorder, workouts, advanceSeconds, reconnectRing } = await beginRunWithGap();
     const id = await recorder.finish();
     await advanceSeconds(600);

@@ -7,13 +7,13 @@ function beginRunWithLocation(settings) {
   });
 }
 
-it('does not ask for location for an indoor workout', async () => {
+it('does not request location for an indoor workout', async () => {
   const { controls } = await beginWorkout('strength');
 
   expect(controls.location.getPromptCount()).toBe(0);
 });
 
-it('asks for location only on the first outdoor workout', async () => {
+it('requests location only on the first outdoor workout', async () => {
   const { controls, recorder } = await beginWorkout('run');
 
   await recorder.discard();

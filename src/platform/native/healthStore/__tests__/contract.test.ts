@@ -6,7 +6,7 @@ import {
   createSleep,
   createWorkout,
   READ_RANGE,
-  writePermitted,
+  writeWithPermission,
 } from './records';
 
 const STEPS = createQuantity('steps', 500);
@@ -55,35 +55,35 @@ describe.each([
   });
 
   it('stores a repeated record once', async () => {
-    await writePermitted(store, [STEPS]);
+    await writeWithPermission(store, [STEPS]);
     await store.writeRecords([STEPS], 1);
 
     expect(driver.listStepCounts()).toEqual([500]);
   });
 
   it('replaces a record by a higher version', async () => {
-    await writePermitted(store, [STEPS]);
+    await writeWithPermission(store, [STEPS]);
     await store.writeRecords([createQuantity('steps', 800)], 2);
 
     expect(driver.listStepCounts()).toEqual([800]);
   });
 
   it('ignores a lower version', async () => {
-    await writePermitted(store, [STEPS], 2);
+    await writeWithPermission(store, [STEPS], 2);
     await store.writeRecords([createQuantity('steps', 800)], 1);
 
     expect(driver.listStepCounts()).toEqual([500]);
   });
 
   it('adds a late heart rate to its hour without repeating the others', async () => {
-    await writePermitted(store, [createHeartRates([60, 62])]);
+    await writeWithPermission(store, [createHeartRates([60, 62])]);
     await store.writeRecords([createHeartRates([60, 62, 64])], 2);
 
     expect(driver.listHeartRates()).toEqual([60, 62, 64]);
   });
 
   it('removes the stages that a revised sleep lacks', async () => {
-    await writePermitted(store, [createSleep(0, ['light', 'deep', 'rem'])]);
+    await writeWithPermission(store, [createSleep(0, ['light', 'deep', 'rem'])]);
     await store.writeRecords([createSleep(1000, ['deep'])], 2);
 
     expect(driver.listStageStarts()).toEqual([1000]);
@@ -91,7 +91,7 @@ describe.each([
 
   it('deletes only the stages of the given sleep', async () => {
     const night = createSleep(0, ['light', 'deep'], 'night');
-    await writePermitted(store, [night, createSleep(9000, ['light'], 'nap')]);
+    await writeWithPermission(store, [night, createSleep(9000, ['light'], 'nap')]);
 
     await store.deleteRecord('sleep', night);
 
@@ -99,7 +99,7 @@ describe.each([
   });
 
   it('deletes a workout', async () => {
-    await writePermitted(store, [createWorkout('run'), createWorkout('walk')]);
+    await writeWithPermission(store, [createWorkout('run'), createWorkout('walk')]);
 
     await store.deleteRecord('workouts', createWorkout('run'));
 
@@ -114,7 +114,7 @@ describe.each([
   });
 
   it('rejects a deletion during an outage', async () => {
-    await writePermitted(store, [createWorkout()]);
+    await writeWithPermission(store, [createWorkout()]);
     driver.startOutage();
 
     await expect(store.deleteRecord('workouts', createWorkout())).rejects.toMatchObject({
@@ -127,7 +127,7 @@ describe.each([
   });
 
   it('accepts a batch of mixed types', async () => {
-    await writePermitted(store, [STEPS, createHeartRates([60])]);
+    await writeWithPermission(store, [STEPS, createHeartRates([60])]);
 
     expect([driver.listStepCounts(), driver.listHeartRates()]).toEqual([[500], [60]]);
   });
@@ -137,7 +137,7 @@ describe.each([
       createQuantity('steps', 1, `steps/${index}`),
     );
 
-    await writePermitted(store, records);
+    await writeWithPermission(store, records);
 
     expect(driver.listStepCounts()).toHaveLength(1001);
   });
@@ -154,7 +154,7 @@ describe.each([
   });
 
   it('rejects a record that ends before it starts', async () => {
-    await expect(writePermitted(store, [{ ...STEPS, start: 2000 }])).rejects.toMatchObject({
+    await expect(writeWithPermission(store, [{ ...STEPS, start: 2000 }])).rejects.toMatchObject({
       code: 'invalid-record',
     });
   });

@@ -1,11 +1,12 @@
 import { createHealthConnectDriver } from './drivers';
 import { functions } from './fakeHealthConnect';
-import { createQuantity, createSleep, createWorkout, READ_RANGE, writePermitted } from './records';
-
-async function readPeriods(store, timeZone = 'UTC') {
-  await store.requestPermission('period');
-  return store.readPeriodRecords(READ_RANGE, timeZone);
-}
+import {
+  createQuantity,
+  createSleep,
+  createWorkout,
+  readPeriods,
+  writeWithPermission,
+} from './records';
 
 it('requests the history permission only for periods', async () => {
   const { store, state } = createHealthConnectDriver();
@@ -55,7 +56,7 @@ it.each([
 ])('writes %s in its unit', async (type, value, expected) => {
   const { store, state } = createHealthConnectDriver();
 
-  await writePermitted(store, [createQuantity(type, value)]);
+  await writeWithPermission(store, [createQuantity(type, value)]);
 
   expect(state.records).toMatchObject([expected]);
 });
@@ -63,7 +64,7 @@ it.each([
 it('attributes a record to a ring', async () => {
   const { store, state } = createHealthConnectDriver();
 
-  await writePermitted(store, [createQuantity('steps', 500)]);
+  await writeWithPermission(store, [createQuantity('steps', 500)]);
 
   expect(state.records[0].metadata.device).toEqual({ type: 4 });
 });
@@ -71,7 +72,7 @@ it('attributes a record to a ring', async () => {
 it('maps the sleep stages', async () => {
   const { store, state } = createHealthConnectDriver();
 
-  await writePermitted(store, [createSleep(0, ['awake', 'light', 'deep', 'rem'])]);
+  await writeWithPermission(store, [createSleep(0, ['awake', 'light', 'deep', 'rem'])]);
 
   expect(state.records[0].stages.map(({ stage }) => stage)).toEqual([1, 4, 5, 6]);
 });
@@ -79,7 +80,10 @@ it('maps the sleep stages', async () => {
 it('maps the workout types', async () => {
   const { store, state } = createHealthConnectDriver();
 
-  await writePermitted(store, ['run', 'walk', 'cycle', 'strength', 'other'].map(createWorkout));
+  await writeWithPermission(
+    store,
+    ['run', 'walk', 'cycle', 'strength', 'other'].map(createWorkout),
+  );
 
   expect(state.records.map(({ exerciseType }) => exerciseType)).toEqual([56, 79, 8, 70, 0]);
 });

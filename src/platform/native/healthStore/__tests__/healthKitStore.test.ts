@@ -1,12 +1,14 @@
 import { createHealthKitDriver } from './drivers';
-import { createQuantity, createSleep, createWorkout, READ_RANGE, writePermitted } from './records';
+import {
+  createQuantity,
+  createSleep,
+  createWorkout,
+  READ_RANGE,
+  readPeriods,
+  writeWithPermission,
+} from './records';
 
 const FLOW_IDENTIFIER = 'HKCategoryTypeIdentifierMenstrualFlow';
-
-async function readPeriods(store, timeZone = 'UTC') {
-  await store.requestPermission('period');
-  return store.readPeriodRecords(READ_RANGE, timeZone);
-}
 
 it('requests either sharing or reading of a type', async () => {
   const { store, state } = createHealthKitDriver();
@@ -40,7 +42,7 @@ it.each([
 ])('writes %s in its unit', async (type, value, identifier, quantity) => {
   const { store, state } = createHealthKitDriver();
 
-  await writePermitted(store, [createQuantity(type, value)]);
+  await writeWithPermission(store, [createQuantity(type, value)]);
 
   expect(state.samples).toMatchObject([{ identifier, quantity }]);
 });
@@ -48,7 +50,7 @@ it.each([
 it('maps the sleep stages', async () => {
   const { store, state } = createHealthKitDriver();
 
-  await writePermitted(store, [createSleep(0, ['awake', 'light', 'deep', 'rem'])]);
+  await writeWithPermission(store, [createSleep(0, ['awake', 'light', 'deep', 'rem'])]);
 
   expect(state.samples.map(({ value }) => value)).toEqual([2, 3, 4, 5]);
 });
@@ -56,7 +58,7 @@ it('maps the sleep stages', async () => {
 it('rejects a sleep with a stage that ends before it starts', async () => {
   const sleep = { ...createSleep(0, ['deep']), stages: [{ stage: 'deep', start: 1000, end: 0 }] };
 
-  await expect(writePermitted(createHealthKitDriver().store, [sleep])).rejects.toMatchObject({
+  await expect(writeWithPermission(createHealthKitDriver().store, [sleep])).rejects.toMatchObject({
     code: 'invalid-record',
   });
 });
@@ -64,7 +66,10 @@ it('rejects a sleep with a stage that ends before it starts', async () => {
 it('maps the workout types', async () => {
   const { store, state } = createHealthKitDriver();
 
-  await writePermitted(store, ['run', 'walk', 'cycle', 'strength', 'other'].map(createWorkout));
+  await writeWithPermission(
+    store,
+    ['run', 'walk', 'cycle', 'strength', 'other'].map(createWorkout),
+  );
 
   expect(state.samples.map(({ activityType }) => activityType)).toEqual([37, 52, 13, 50, 3000]);
 });
@@ -72,7 +77,7 @@ it('maps the workout types', async () => {
 it("saves a workout's distance as a total, without a distance sample", async () => {
   const { store, state } = createHealthKitDriver();
 
-  await writePermitted(store, [createWorkout()]);
+  await writeWithPermission(store, [createWorkout()]);
 
   expect(state.samples).toMatchObject([{ totals: { distance: 5000 } }]);
 });

@@ -32,8 +32,13 @@ export function createWorkout(workoutType = 'run') {
   };
 }
 
-export async function writePermitted(store, records, version = 1) {
+export async function writeWithPermission(store, records, version = 1) {
   for (const type of new Set(records.map((record) => record.type)))
     await store.requestPermission(type);
   await store.writeRecords(records, version);
+}
+
+export async function readPeriods(store, timeZone = 'UTC') {
+  await store.requestPermission('period');
+  return store.readPeriodRecords(READ_RANGE, timeZone);
 }

@@ -1,8 +1,8 @@
 import { sum } from 'd3-array';
 
-import { createCommandPacket } from '../../../../dev/simulator/packets';
 import { getDayRange } from '../../../domain/time/timeZone';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../../domain/time/units';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../../../domain/time/units';
+import { createContinuousWearFixture, listWrongSamples, syncRepeatedly } from './continuousWear';
 import { createRingFixture, createSyncedFixture } from './ringFixture';
 
 function setHeartRate({ simulator }, time, heartRate) {
@@ -12,39 +12,6 @@ function setHeartRate({ simulator }, time, heartRate) {
     heartRate,
     isWorn: true,
   });
-}
-
-/** The wearer never takes the ring off, and walks one step a minute. */
-async function createContinuousWearFixture(options = {}) {
-  const fixture = await createRingFixture(options);
-  const now = fixture.clock.getNow();
-  fixture.simulator.wearer.override({
-    start: now - MS_PER_DAY,
-    end: now + 4 * MS_PER_DAY,
-    isWorn: true,
-    stepsPerMinute: 1,
-  });
-  await fixture.pairAndSync();
-  return fixture;
-}
-
-/** The stored readings that differ from the wearer's true value at their instant. */
-async function listWrongSamples({ simulator: { wearer }, listSamples }) {
-  const isWrong =
-    (field) =>
-    ({ ts, value }) =>
-      value !== Math.round(wearer.getState(ts)[field]);
-  return [
-    ...(await listSamples('hr')).filter(isWrong('heartRate')),
-    ...(await listSamples('stress')).filter(isWrong('stress')),
-  ];
-}
-
-async function syncRepeatedly({ clock, sync }, intervalMs, syncCount) {
-  for (let index = 0; index < syncCount; index += 1) {
-    await clock.advance(intervalMs);
-    await sync();
-  }
 }
 
 describe('time zones', () => {
@@ -62,7 +29,7 @@ describe('time zones', () => {
     expect(samples.map(({ value }) => value).filter((bpm) => bpm > 200)).toEqual([201, 202]);
   });
 
-  it('places slot 82 at 06:50 in Brisbane', async () => {
+  it('converts slot 82 to 06:50 in Brisbane', async () => {
     const fixture = await createRingFixture({
       now: '2026-08-27T08:00:00+10:00',
       timeZone: 'Australia/Brisbane',
@@ -282,79 +249,4 @@ describe('travel', () => {
 
     expect(await listWrongSamples(fixture)).toEqual([]);
   });
-});
-
-describe('clock reset', () => {
-  async function createResetFixture() {
-    const fixture = await createContinuousWearFixture();
-    fixture.simulator.ring.setClockOffsetMs(-400 * MS_PER_DAY - 5 * MS_PER_HOUR);
-    await syncRepeatedly(fixture, 6 * MS_PER_HOUR, 2);
-    return fixture;
-  }
-
-  it('records the period since the last sync as a gap', async () => {
-    expect(await (await createResetFixture()).listGaps()).toMatchObject([
-      {
-        cause: 'clock-reset',
-        start: Date.parse('2027-01-08T09:30:00+01:00'),
-        end: Date.parse('2027-01-08T15:30:00+01:00'),
-      },
-    ]);
-  });
-
-  it('sets the clock and continues with correct readings', async () => {
-    const fixture = await createResetFixture();
-
-    expect(await listWrongSamples(fixture)).toEqual([]);
-    expect((await fixture.listSamples('hr')).at(-1).ts).toBe(
-      Date.parse('2027-01-08T21:30:00+01:00'),
-    );
-  });
-
-  it('detects a clock that runs hours ahead on the correct date', async () => {
-    const fixture = await createContinuousWearFixture();
-    await syncRepeatedly(fixture, MS_PER_DAY, 1);
-    fixture.simulator.ring.setClockOffsetMs(8 * MS_PER_HOUR);
-
-    await syncRepeatedly(fixture, 4 * MS_PER_HOUR, 1);
-
-    expect(await fixture.listGaps()).toMatchObject([
-      { cause: 'clock-reset', start: Date.parse('2027-01-09T09:30:00+01:00') },
-    ]);
-  });
-
-  it('ignores future rows that were logged before pairing set the clock back', async () => {
-    const fixture = await createRingFixture({ isFactoryNew: true });
-    await fixture.clock.advance(3 * MS_PER_HOUR);
-    await fixture.pairAndSync();
-
-    await syncRepeatedly(fixture, MS_PER_HOUR, 2);
-
-    expect(await fixture.listGaps()).toEqual([]);
-  });
-
-  it('does not take one stale steps reply for a reset', async () => {
-    const fixture = await createSyncedFixture();
-    fixture.interceptReplies('43', () => {
-      fixture.radio.setInterceptor(null);
-      return [
-        createCommandPacket(0x43, 0xf0, 1, 1),
-        createCommandPacket(0x43, 0x24, 0x11, 0x05, 36, 0, 1, 9, 0, 50),
-      ];
-    });
-
-    await syncRepeatedly(fixture, MS_PER_HOUR, 1);
-
-    expect(await fixture.listGaps()).toEqual([]);
-  });
-});
-
-it('reads the whole buffer again when the cursors lie in the future', async () => {
-  const { ring, keyValueStore } = await createSyncedFixture({ now: '2027-01-10T09:30:00+01:00' });
-  await ring.dispose();
-
-  const fixture = await createRingFixture({ now: '2027-01-08T09:30:00+01:00', keyValueStore });
-  await fixture.clock.advance(0);
-
-  expect(fixture.listWrites('15')).toHaveLength(7);
 });

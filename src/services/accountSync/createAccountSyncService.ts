@@ -19,7 +19,7 @@ import type { Unsubscribe } from '../../types/subscription';
 import { OfflineError, startRetryingTask, type RetryingTask } from '../../utils/retryingTask';
 import type { ConsentService } from '../consent/consentService';
 import type { UserContext } from '../UserContext';
-import type { AccountSyncService, AccountSyncState } from './AccountSync';
+import type { AccountSyncService, AccountSyncState } from './AccountSyncService';
 import { readAllRecords } from './readAllRecords';
 import { createSessionManager, type ActiveSession } from './sessionManager';
 

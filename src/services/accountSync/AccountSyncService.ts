@@ -1,4 +1,4 @@
-/** @file The interface of the service that keeps the phone and the account in step. */
+/** @file The interface of the service that synchronizes the local store with the account. */
 
 import type { Collection, StoredRecord } from '../../data/store/collection';
 import type { ObservableState } from '../../types/observableState';
