@@ -11,10 +11,13 @@ import {
   type CycleStatistics,
 } from '../../domain/cycle/cycleHistory';
 import { listPeriods } from '../../domain/cycle/periods';
-import type { LocalDate } from '../../domain/time/localDate';
+import { RECENT_CYCLE_COUNT } from '../../domain/cycle/prediction';
+import type { DateRange, LocalDate } from '../../domain/time/localDate';
 
+const CYCLES_PER_PAGE = RECENT_CYCLE_COUNT;
+const ESTIMATED_ENTRIES_PER_CYCLE = 6;
 /** Covers the cycles of a prediction even for a wearer who logs every day. */
-const ENTRIES_PER_PAGE = 500;
+const MAX_ENTRIES_PER_PAGE = 500;
 
 export const CYCLE_OVERVIEW_SOURCES = [cycleEntryCollection, removedImportsValue];
 
@@ -28,28 +31,54 @@ export type CycleOverview = {
   hasOlderEntries: boolean;
 };
 
+type RecentPeriods = { periods: DateRange[]; hasEntries: boolean; isTruncated: boolean };
+
+/** Doubles the number of entries read until they hold `periodCount` periods or reach `maxEntryCount`. */
+async function readRecentPeriods(
+  store: LocalStore,
+  today: LocalDate,
+  periodCount: number,
+  maxEntryCount: number,
+): Promise<RecentPeriods> {
+  const repository = store.getRepository(cycleEntryCollection);
+  let limit = periodCount * ESTIMATED_ENTRIES_PER_CYCLE;
+  while (true) {
+    const entries = await repository.list({ order: 'descending', limit });
+    const isTruncated = entries.length === limit;
+    // An entry can follow `today` after westward travel.
+    const pastEntries = entries.filter(({ id }) => id <= today);
+    // The limit can cut off the first days of the oldest period.
+    const periods = listPeriods(pastEntries)
+      .slice(isTruncated ? 1 : 0)
+      .slice(-periodCount);
+    if (!isTruncated || periods.length === periodCount || limit >= maxEntryCount)
+      return { periods, hasEntries: entries.length > 0, isTruncated };
+    limit = Math.min(2 * limit, maxEntryCount);
+  }
+}
+
 export async function loadCycleOverview(
   store: LocalStore,
   today: LocalDate,
   pageCount = 1,
 ): Promise<CycleOverview> {
-  const limit = pageCount * ENTRIES_PER_PAGE;
-  const entries = await store
-    .getRepository(cycleEntryCollection)
-    .list({ order: 'descending', limit });
-  const hasOlderEntries = entries.length === limit;
-  // An entry can follow `today` after westward travel.
-  const pastEntries = entries.filter(({ id }) => id <= today);
-  // The limit can cut off the first days of the oldest period.
-  const periods = listPeriods(pastEntries).slice(hasOlderEntries ? 1 : 0);
-  const completedCycles = listCompletedCycles(periods);
+  const cycleCount = pageCount * CYCLES_PER_PAGE;
+  // The oldest listed cycle is compared with a prediction from the cycles before it.
+  const periodCount = cycleCount + RECENT_CYCLE_COUNT + 1;
+  const { periods, hasEntries, isTruncated } = await readRecentPeriods(
+    store,
+    today,
+    periodCount,
+    pageCount * MAX_ENTRIES_PER_PAGE,
+  );
+  const cycles = listCompletedCycles(periods);
   const removedImports = await store.getValue(removedImportsValue).read();
   return {
-    hasStoredData: entries.length > 0 || removedImports !== null,
+    hasStoredData: hasEntries || removedImports !== null,
     current: getCurrentCycle(periods, today),
-    completedCycles,
-    statistics: getCycleStatistics(completedCycles),
-    hasOlderEntries,
+    completedCycles: cycles.slice(0, cycleCount),
+    statistics: getCycleStatistics(cycles),
+    hasOlderEntries: isTruncated || cycles.length > cycleCount,
   };
 }
 
