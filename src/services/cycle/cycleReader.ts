@@ -72,13 +72,14 @@ export async function loadCycleOverview(
     pageCount * MAX_ENTRIES_PER_PAGE,
   );
   const cycles = listCompletedCycles(periods);
+  const completedCycles = periods.length === periodCount ? cycles.slice(0, cycleCount) : cycles;
   const removedImports = await store.getValue(removedImportsValue).read();
   return {
     hasStoredData: hasEntries || removedImports !== null,
     current: getCurrentCycle(periods, today),
-    completedCycles: cycles.slice(0, cycleCount),
-    statistics: getCycleStatistics(cycles),
-    hasOlderEntries: isTruncated || cycles.length > cycleCount,
+    completedCycles,
+    statistics: getCycleStatistics(completedCycles),
+    hasOlderEntries: isTruncated || cycles.length > completedCycles.length,
   };
 }
 
