@@ -12,7 +12,7 @@ const cursorSchema = z.object({
   revision: z.int(),
   /** Every change up to this server time is applied or left to the backfill. */
   updatedAt: z.number(),
-  /** The backfill walks from the newest id to the oldest. Null until its first page. */
+  /** The backfill reads from the newest id to the oldest. Null until its first page. */
   oldestId: z.string().nullable(),
   backfilledCount: z.int(),
   isBackfilled: z.boolean(),

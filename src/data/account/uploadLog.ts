@@ -27,7 +27,7 @@ export const uploadLogValue: ValueDefinition<UploadLogEntry[]> = {
 };
 
 export type UploadLog = {
-  /** Call it before the request, so that a lost response hides nothing. It never rejects. */
+  /** Call it before the request, so that a request without a response is logged too. It never rejects. */
   record: (kind: string, count?: number) => Promise<void>;
   /** Newest first. */
   list: () => Promise<UploadLogEntry[]>;

@@ -9,11 +9,7 @@ import type { UnitSystem } from '../../domain/account/profile';
 import { countDaysBetween, getUtcMidnight, type LocalDate } from '../../domain/time/localDate';
 import { getMinuteOfDayAtOffset, getUtcOffsetMin } from '../../domain/time/timeZone';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../../domain/time/units';
-import {
-  convertTemperature,
-  convertTemperatureDelta,
-  METERS_PER_DISTANCE_UNIT,
-} from '../../domain/units/conversion';
+import { METERS_PER_DISTANCE_UNIT } from '../../domain/units/conversion';
 import type { Clock } from '../../platform/Clock';
 import { getToday } from '../../utils/today';
 
@@ -45,8 +41,6 @@ export type Formatter = {
     unitSystem: UnitSystem,
     fractionDigits?: number,
   ) => FormattedQuantity;
-  formatTemperature: (celsius: number | null, unitSystem: UnitSystem) => FormattedQuantity;
-  formatTemperatureDelta: (deltaC: number | null, unitSystem: UnitSystem) => FormattedQuantity;
   formatMinuteOfDay: (minuteOfDay: number) => string;
   /** A short label for a chart axis, such as "06:00" or "6 AM". */
   formatHour: (hourOfDay: number) => string;
@@ -143,19 +137,6 @@ export function createFormatter({
         fractionDigits,
       ),
       unit: t(`common.units.distance.${unitSystem}`),
-    }),
-
-    formatTemperature: (celsius, unitSystem) => ({
-      value: formatNumber(celsius === null ? null : convertTemperature(celsius, unitSystem), 1),
-      unit: t(`common.units.temperature.${unitSystem}`),
-    }),
-
-    formatTemperatureDelta: (deltaC, unitSystem) => ({
-      value: formatSignedNumber(
-        deltaC === null ? null : convertTemperatureDelta(deltaC, unitSystem),
-        1,
-      ),
-      unit: t(`common.units.temperature.${unitSystem}`),
     }),
 
     formatHour: (hourOfDay) =>

@@ -73,7 +73,7 @@ function getExpectedTexts({ night, sleeps, summaries }, formatter) {
     hrv: formatVital('hrvAvg', 'ms'),
     resp: formatVital('respAvg', 'br/min', { fractionDigits: 1 }),
     spo2: formatVital('avgSpo2', '%', { days: spo2Days }),
-    temp: [`${formatter.formatTemperatureDelta(summary.tempDevC, 'metric').value}°C`],
+    temp: [`${formatter.formatSignedNumber(summary.tempDevC, 1)}°C`],
   };
 }
 
