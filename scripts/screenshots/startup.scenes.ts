@@ -17,8 +17,13 @@ test('the recovery screen after a failed start', async ({ page }) => {
 
 test('an unreachable account on a phone without a stored consent', async ({ page }) => {
   await openApp(page);
-  await page.evaluate(() => dawnring.controls.setOnline(false));
   await signUp(page);
+  await page.getByRole('switch', { name: 'Store health data' }).waitFor();
+  await page.evaluate(async () => {
+    const services = await dawnring.services.resolveSession();
+    dawnring.controls.setOnline(false);
+    void services?.consent.refresh();
+  });
   await page.getByRole('button', { name: 'Try again' }).waitFor();
   await captureScreen(page, 'account-unreachable');
 });

@@ -71,6 +71,8 @@ export function DateStepper({
       flexShrink={1}
       borderRadius={radii.round}
       borderWidth={1}
+      // Offsets the border, so that every tab's header has the same height.
+      marginVertical={-1}
       borderColor={colors.border}
       backgroundColor={colors.inset}
     >

@@ -66,7 +66,7 @@ export function BatteryForecastCard(): ReactElement {
             title={t('battery.forecast.title')}
           />
           <ForecastDescription forecast={forecast} />
-          <BatteryChart readings={readings} />
+          {readings.length > 1 && <BatteryChart readings={readings} />}
         </Card>
       )}
     </QueryContent>

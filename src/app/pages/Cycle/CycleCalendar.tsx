@@ -4,8 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { colors, radii } from '../../../config/tokens';
+import { colors, radii, sizes } from '../../../config/tokens';
 import { cycleEntryCollection } from '../../../data/cycle/cycleRepository';
 import { isBleedingDay } from '../../../domain/cycle/periods';
 import type { DateRange, LocalDate } from '../../../domain/time/localDate';
@@ -20,10 +21,14 @@ import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 
+/** Seven touch targets and the border. On a small phone the card extends into the screen margin. */
+const MIN_CARD_WIDTH = 7 * sizes.touchTarget + 2;
+
 type Props = { predictedRange?: DateRange; onSelect: (date: LocalDate) => void };
 
 export function CycleCalendar({ predictedRange, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
+  const cardWidth = Math.max(useSafeAreaFrame().width - 2 * sizes.screenMargin, MIN_CARD_WIDTH);
   const today = useToday();
   const [month, setMonth] = useState(getMonthStart(today));
   const query = useStoreQuery({
@@ -48,7 +53,7 @@ export function CycleCalendar({ predictedRange, onSelect }: Props): ReactElement
   return (
     <QueryContent query={query} skeleton={<Skeleton contentHeight={250} />}>
       {() => (
-        <Card style={styles.card}>
+        <Card style={[styles.card, { width: cardWidth }]}>
           <MonthCalendar
             month={month}
             onMonthChange={setMonth}
@@ -71,7 +76,7 @@ export function CycleCalendar({ predictedRange, onSelect }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8, paddingTop: 6, paddingHorizontal: 6 },
+  card: { alignSelf: 'center', gap: 8, paddingTop: 6, paddingHorizontal: 0 },
   swatch: { width: 12, height: 12, borderRadius: radii.round },
   filled: { backgroundColor: colors.cycle },
   dashed: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.cycle },
