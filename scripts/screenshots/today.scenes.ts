@@ -1,4 +1,4 @@
-import { test, type Page } from '@playwright/test';
+import { test } from '@playwright/test';
 
 import { MS_PER_DAY } from '../../src/domain/time/units';
 import { pairRing, signInNewUser, signInWearer } from './accounts';

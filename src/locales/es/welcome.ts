@@ -2,7 +2,7 @@ import type { welcome as english } from '../en/welcome';
 
 export const welcome: typeof english = {
   tagline: 'Conoce tu noche. Haz tuyo el día.',
-  email: 'Correo electrónico',
+  email: 'Correo',
   password: 'Contraseña',
   forgotPassword: '¿Olvidaste tu contraseña?',
   newHere: '¿Primera vez?',

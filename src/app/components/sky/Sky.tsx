@@ -20,7 +20,7 @@ const HILL_HEIGHT = 104;
 const RING = { radius: 62, strokeWidth: 20, centerAboveBottom: 114 };
 const GLOW_RADIUS = 150;
 /** In a taller sky only the darkest band stretches, so that white text keeps its contrast. */
-const MAX_GRADIENT_HEIGHT = 360;
+const MAX_GRADIENT_HEIGHT = 300;
 
 // The stars stay below the title and above the hills.
 const TALL_STAR_FIELD = { topAboveBottom: 208, height: 92 };
