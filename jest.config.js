@@ -32,6 +32,7 @@ const nodeProject = {
   displayName: 'node',
   roots,
   testMatch: ['**/*.test.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/disableKeepAlive.ts'],
   transform: { '\\.m?[jt]sx?$': babelTransform },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES}))`],
 };
