@@ -8,7 +8,12 @@ import { createInterface } from 'node:readline';
 
 const EMULATORS_READY_MESSAGE = 'All emulators ready';
 
-const env = { ...process.env, METADATA_SERVER_DETECTION: 'none', EXPO_NO_TELEMETRY: '1' };
+const env = {
+  ...process.env,
+  METADATA_SERVER_DETECTION: 'none',
+  FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+  EXPO_NO_TELEMETRY: '1',
+};
 const emulators = spawn(
   'firebase',
   [
