@@ -12,11 +12,19 @@ import { createMemoryKeyValueStore } from '../../src/data/store/memoryKeyValueSt
 import { readBasemap } from './basemap';
 import { onboardUser, startPhone, stopPhone } from './phone';
 
-const TAB_TRANSITION_MS = 100;
+const TAB_TIMER_COUNT = 3;
+const TAB_TIMER_DELAY_MS = 40;
 
-/** The tab navigator updates its state in a timer after it mounts and after each switch. */
+/**
+ * The tab navigator updates its state through chained timers after it mounts and after each switch.
+ * One long delay would end before them when a render blocks the event loop.
+ */
 export function waitForTabTransition() {
-  return act(() => setTimeout(TAB_TRANSITION_MS));
+  return act(async () => {
+    for (let index = 0; index < TAB_TIMER_COUNT; index += 1) {
+      await setTimeout(TAB_TIMER_DELAY_MS);
+    }
+  });
 }
 
 /**
