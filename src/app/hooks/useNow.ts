@@ -3,15 +3,14 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import type { LocalDate } from '../../domain/time/localDate';
-import { getLocalDate } from '../../domain/time/timeZone';
 import { MS_PER_MINUTE } from '../../domain/time/units';
 import type { Clock } from '../../platform/Clock';
 import type { Unsubscribe } from '../../types/subscription';
+import { getToday } from '../../utils/today';
 import { useServices } from '../context/ServicesContext';
 import { useScreenVisibility } from './useScreenVisibility';
 
 const readTimeZone = (clock: Clock): string => clock.getTimeZone();
-const readToday = (clock: Clock): LocalDate => getLocalDate(clock.getNow(), clock.getTimeZone());
 
 /** Reads the value again at each multiple of `intervalMs`. */
 function useClockValue<Value>(
@@ -61,7 +60,7 @@ export function useIntervalIndex(intervalMs: number): number {
 }
 
 export function useToday(): LocalDate {
-  return useClockValue(readToday, MS_PER_MINUTE);
+  return useClockValue(getToday, MS_PER_MINUTE);
 }
 
 export function useTimeZone(): string {
