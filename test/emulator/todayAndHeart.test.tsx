@@ -157,11 +157,14 @@ describe('Heart', () => {
   });
 
   it('shows the new day when it reappears after midnight', async () => {
-    const { controls } = await renderWithNights([58]);
+    const { controls, userServices } = await renderWithNights([58]);
     await openTab('Heart');
     await screen.findByRole('img', { name: /^Heart rate chart. Lowest 58 bpm/ });
     await openTab('More');
-    await act(() => controls.clock.advance(MS_PER_DAY));
+    await act(async () => {
+      await controls.clock.advance(MS_PER_DAY);
+      await userServices.accountSync.syncNow();
+    });
 
     await openTab('Heart');
 
