@@ -2,17 +2,13 @@
 
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { profileCollection } from '../../data/collections/profile';
 import type { Profile, UnitSystem } from '../../domain/account/profile';
+import { getProfileQuery } from '../../services/queries/accountQueries';
 import { useServices } from '../context/ServicesContext';
 import { useStoreQuery } from './useStoreQuery';
 
 export function useProfile(): UseQueryResult<Profile> {
-  return useStoreQuery({
-    key: ['profile'],
-    sources: [profileCollection],
-    load: ({ profile }) => profile.read(),
-  });
+  return useStoreQuery(getProfileQuery());
 }
 
 export function useUnitSystem(): UnitSystem {

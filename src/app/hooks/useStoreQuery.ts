@@ -8,7 +8,11 @@ import { createQueryOptions, type StoreQuery } from '../../services/queries/stor
 import { useUserServices } from '../context/ServicesContext';
 import { useScreenVisibility } from './useScreenVisibility';
 
-export function useStoreQuery<Data>(query: StoreQuery<Data>): UseQueryResult<Data> {
+/** `dependencies` are the values that `query` reads outside the store, such as the time or the language. */
+export function useStoreQuery<Data>(
+  query: StoreQuery<Data>,
+  dependencies: unknown[] = [],
+): UseQueryResult<Data> {
   const services = useUserServices();
   const queryClient = useQueryClient();
   const { isVisible, onVisible } = useScreenVisibility();
@@ -18,5 +22,6 @@ export function useStoreQuery<Data>(query: StoreQuery<Data>): UseQueryResult<Dat
     [onVisible, queryClient],
   );
 
-  return useQuery(createQueryOptions(query, services, isVisible));
+  const key = [...query.key, ...dependencies];
+  return useQuery(createQueryOptions({ ...query, key }, services, isVisible));
 }

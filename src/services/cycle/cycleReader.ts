@@ -19,8 +19,6 @@ const ESTIMATED_ENTRIES_PER_CYCLE = 6;
 /** Covers the cycles of a prediction even for a wearer who logs every day. */
 const MAX_ENTRIES_PER_PAGE = 500;
 
-export const CYCLE_OVERVIEW_SOURCES = [cycleEntryCollection, removedImportsValue];
-
 export type CycleOverview = {
   /** Also true while only the dates of removed imports are stored. */
   hasStoredData: boolean;

@@ -17,6 +17,19 @@ export type StoreQuery<Data> = {
   load: (services: UserServices) => Promise<Data>;
 };
 
+/** Returns a function that builds the query for the arguments of `load`, which become part of its key. */
+export function defineQuery<Arguments extends unknown[], Data>(
+  name: string,
+  sources: StoreQuery<Data>['sources'],
+  load: (services: UserServices, ...args: Arguments) => Promise<Data>,
+): (...args: Arguments) => StoreQuery<Data> {
+  return (...args) => ({
+    key: [name, ...args],
+    sources,
+    load: (services) => load(services, ...args),
+  });
+}
+
 /** Queries read the phone, so they neither wait for a network nor expire. */
 export const DEFAULT_QUERY_OPTIONS = {
   networkMode: 'always',

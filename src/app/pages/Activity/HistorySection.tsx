@@ -4,10 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
-import { dailySummaryCollection } from '../../../data/collections/dailySummaries';
 import { summarizeActivity, type DayTotals } from '../../../domain/activity/activityTotals';
 import { addDays, getTrailingRange, type DateRange } from '../../../domain/time/localDate';
-import { loadDayTotals } from '../../../services/activity/activityReadings';
+import { getDayTotalsQuery } from '../../../services/queries/activityQueries';
 import { Card } from '../../components/Card';
 import { getDateTicks } from '../../components/charts/axisTicks';
 import { BarChart } from '../../components/charts/BarChart';
@@ -91,11 +90,7 @@ export function HistorySection(): ReactElement {
   const { t } = useTranslation();
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
   const range = getTrailingRange(useToday(), dayCount);
-  const query = useStoreQuery({
-    key: ['dayTotals', range],
-    sources: [dailySummaryCollection],
-    load: async (services) => ({ range, days: await loadDayTotals(services, range) }),
-  });
+  const query = useStoreQuery(getDayTotalsQuery(range));
   return (
     <>
       <SectionTitle title={t('activity.history.title')} />

@@ -5,10 +5,9 @@ import { maxIndex } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
-import { sampleCollection } from '../../../data/collections/samples';
 import { getDayRange } from '../../../domain/time/timeZone';
 import { MS_PER_HOUR } from '../../../domain/time/units';
-import { loadHourlySteps } from '../../../services/activity/activityReadings';
+import { getHourlyStepsQuery } from '../../../services/queries/activityQueries';
 import { Card, CardHeader } from '../../components/Card';
 import { getDayTicks } from '../../components/charts/axisTicks';
 import { BarChart } from '../../components/charts/BarChart';
@@ -25,11 +24,7 @@ export function HourlyStepsCard(): ReactElement {
   const today = useToday();
   const timeZone = useTimeZone();
   const day = getDayRange(today, timeZone);
-  const query = useStoreQuery({
-    key: ['hourlySteps', day],
-    sources: [sampleCollection],
-    load: (services) => loadHourlySteps(services, day),
-  });
+  const query = useStoreQuery(getHourlyStepsQuery(day));
   const formatHourStart = (index: number): string => formatTime(day.start + index * MS_PER_HOUR);
 
   return (

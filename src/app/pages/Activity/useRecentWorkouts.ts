@@ -3,9 +3,9 @@
 import { useState } from 'react';
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { workoutCollection } from '../../../data/collections/workouts';
 import type { Workout } from '../../../domain/workout/workout';
-import { loadRecentWorkouts, WORKOUT_PAGE_SIZE } from '../../../services/activity/activityReadings';
+import { WORKOUT_PAGE_SIZE } from '../../../services/activity/activityReadings';
+import { getRecentWorkoutsQuery } from '../../../services/queries/activityQueries';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 
 export function useRecentWorkouts(): {
@@ -13,11 +13,7 @@ export function useRecentWorkouts(): {
   loadNextPage: () => void;
 } {
   const [limit, setLimit] = useState(WORKOUT_PAGE_SIZE);
-  const query = useStoreQuery({
-    key: ['recentWorkouts', limit],
-    sources: [workoutCollection],
-    load: (services) => loadRecentWorkouts(services, limit),
-  });
+  const query = useStoreQuery(getRecentWorkoutsQuery(limit));
 
   function loadNextPage(): void {
     if (query.data?.length === limit) setLimit(limit + WORKOUT_PAGE_SIZE);

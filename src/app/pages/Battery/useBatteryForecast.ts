@@ -3,10 +3,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { batteryLogValue } from '../../../data/collections/ring';
 import { getTimeLeft } from '../../../domain/battery/batteryOutlook';
 import { MS_PER_MINUTE } from '../../../domain/time/units';
-import { loadBatteryOverview, type BatteryOverview } from '../../../services/battery/batteryReader';
+import type { BatteryOverview } from '../../../services/battery/batteryReader';
+import { getBatteryOverviewQuery } from '../../../services/queries/todayQueries';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIntervalIndex, useNow } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
@@ -16,11 +16,7 @@ import { useRingState } from '../Ring/useRing';
 const REFRESH_INTERVAL_MS = 15 * MS_PER_MINUTE;
 
 export function useBatteryOverview(): UseQueryResult<BatteryOverview> {
-  return useStoreQuery({
-    key: ['batteryOverview', useIntervalIndex(REFRESH_INTERVAL_MS)],
-    sources: [batteryLogValue],
-    load: ({ ring, platform }) => loadBatteryOverview(ring, platform.clock),
-  });
+  return useStoreQuery(getBatteryOverviewQuery(), [useIntervalIndex(REFRESH_INTERVAL_MS)]);
 }
 
 /** A phrase that follows a level or status, such as "about 3 days left". */

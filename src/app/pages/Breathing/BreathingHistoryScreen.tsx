@@ -5,9 +5,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
-import { breathingStudyCollection } from '../../../data/collections/breathingStudies';
 import { STUDY_NIGHT_COUNT, type BreathingStudy } from '../../../domain/breathing/breathingStudy';
-import { listStudies } from '../../../services/breathing/breathingReader';
+import { getBreathingStudiesQuery } from '../../../services/queries/breathingQueries';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { QueryContent } from '../../components/QueryContent';
@@ -45,11 +44,7 @@ function StudyRow({ study }: { study: BreathingStudy }): ReactElement {
 export function BreathingHistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const query = useStoreQuery({
-    key: ['breathingStudies', limit],
-    sources: [breathingStudyCollection],
-    load: ({ store }) => listStudies(store, limit),
-  });
+  const query = useStoreQuery(getBreathingStudiesQuery(limit));
   const studies = query.data?.filter(({ state }) => state !== 'active') ?? [];
   return (
     <ListScreen

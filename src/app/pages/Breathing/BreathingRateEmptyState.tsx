@@ -5,10 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { TimeRange } from '../../../domain/time/timeZone';
-import {
-  BREATHING_SOURCES,
-  loadMissingRateCause,
-} from '../../../services/breathing/breathingOverview';
+import { getMissingBreathingRateCauseQuery } from '../../../services/queries/breathingQueries';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
@@ -20,11 +17,7 @@ export function BreathingRateEmptyState({ sleep: { start, end } }: Props): React
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ring = useRingState((state) => state.ring);
-  const { data: cause } = useStoreQuery({
-    key: ['missingBreathingRateCause', ring, start, end],
-    sources: BREATHING_SOURCES,
-    load: ({ store }) => loadMissingRateCause(store, ring, { start, end }),
-  });
+  const { data: cause } = useStoreQuery(getMissingBreathingRateCauseQuery(ring, { start, end }));
   return (
     <>
       <Text variant="secondary">

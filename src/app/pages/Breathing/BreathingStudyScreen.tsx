@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { breathingStudyCollection } from '../../../data/collections/breathingStudies';
+import { getBreathingStudyQuery } from '../../../services/queries/breathingQueries';
 import { Headline } from '../../components/Headline';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/screen/Screen';
@@ -17,11 +17,7 @@ type Props = StaticScreenProps<{ studyId: string }>;
 export function BreathingStudyScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const { studyId } = route.params;
-  const query = useStoreQuery({
-    key: ['breathingStudy', studyId],
-    sources: [breathingStudyCollection],
-    load: ({ store }) => store.getRepository(breathingStudyCollection).get(studyId),
-  });
+  const query = useStoreQuery(getBreathingStudyQuery(studyId));
   return (
     <Screen
       title={t('breathing.title')}

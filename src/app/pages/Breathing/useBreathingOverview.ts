@@ -3,11 +3,8 @@
 import { useEffect, useRef } from 'react';
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import {
-  BREATHING_SOURCES,
-  loadBreathingOverview,
-  type BreathingOverview,
-} from '../../../services/breathing/breathingOverview';
+import type { BreathingOverview } from '../../../services/breathing/breathingOverview';
+import { getBreathingOverviewQuery } from '../../../services/queries/breathingQueries';
 import { useServices } from '../../context/ServicesContext';
 import { useNow } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
@@ -15,13 +12,9 @@ import { useRingState } from '../Ring/useRing';
 
 /** Also plays a haptic when the study completes while it is on screen. */
 export function useBreathingOverview(): UseQueryResult<BreathingOverview> {
-  const { clock, playHaptic } = useServices().platform;
+  const { playHaptic } = useServices().platform;
   const ring = useRingState((state) => state.ring);
-  const query = useStoreQuery({
-    key: ['breathingOverview', ring, useNow()],
-    sources: BREATHING_SOURCES,
-    load: ({ store }) => loadBreathingOverview(store, clock, ring),
-  });
+  const query = useStoreQuery(getBreathingOverviewQuery(ring), [useNow()]);
 
   const studyState = query.data?.study?.state;
   const previousStudyState = useRef(studyState);

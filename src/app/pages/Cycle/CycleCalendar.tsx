@@ -7,11 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { colors, radii, sizes } from '../../../config/tokens';
-import { cycleEntryCollection } from '../../../data/cycle/cycleRepository';
 import { isBleedingDay } from '../../../domain/cycle/periods';
 import type { DateRange, LocalDate } from '../../../domain/time/localDate';
 import { containsDate } from '../../../domain/time/ranges';
-import { loadMonthEntries } from '../../../services/cycle/cycleReader';
+import { getCycleMonthQuery } from '../../../services/cycle/cycleQueries';
 import type { DayMark } from '../../components/calendar/CalendarDay';
 import { getMonthStart, MonthCalendar } from '../../components/calendar/MonthCalendar';
 import { Card } from '../../components/Card';
@@ -31,11 +30,7 @@ export function CycleCalendar({ predictedRange, onSelect }: Props): ReactElement
   const cardWidth = Math.max(useSafeAreaFrame().width - 2 * sizes.screenMargin, MIN_CARD_WIDTH);
   const today = useToday();
   const [month, setMonth] = useState(getMonthStart(today));
-  const query = useStoreQuery({
-    key: ['cycleMonth', month],
-    sources: [cycleEntryCollection],
-    load: ({ store }) => loadMonthEntries(store, month),
-  });
+  const query = useStoreQuery(getCycleMonthQuery(month));
 
   const marks = {
     period: { shape: 'filled', color: colors.cycle, label: t('cycle.marks.period') },

@@ -2,19 +2,12 @@
 
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import {
-  CYCLE_OVERVIEW_SOURCES,
-  loadCycleOverview,
-  type CycleOverview,
-} from '../../../services/cycle/cycleReader';
+import { getCycleOverviewQuery } from '../../../services/cycle/cycleQueries';
+import type { CycleOverview } from '../../../services/cycle/cycleReader';
 import { useToday } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 
 export function useCycleOverview(pageCount = 1): UseQueryResult<CycleOverview> {
   const today = useToday();
-  return useStoreQuery({
-    key: ['cycleOverview', today, pageCount],
-    sources: CYCLE_OVERVIEW_SOURCES,
-    load: ({ store }) => loadCycleOverview(store, today, pageCount),
-  });
+  return useStoreQuery(getCycleOverviewQuery(today, pageCount));
 }

@@ -4,10 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import {
-  loadSyncOverview,
-  SYNC_OVERVIEW_SOURCES,
-} from '../../../services/healthStore/syncOverview';
+import { getHealthStoreSyncQuery } from '../../../services/queries/accountQueries';
 import { Button } from '../../components/Button';
 import { Headline } from '../../components/Headline';
 import { QueryContent } from '../../components/QueryContent';
@@ -23,11 +20,7 @@ export function HealthStoreScreen(): ReactElement {
   const { availability } = useStore(healthStore.state);
   const storeName = useHealthStoreName();
   const openHealthStore = useOpenHealthStore();
-  const query = useStoreQuery({
-    key: ['healthStoreSync'],
-    sources: SYNC_OVERVIEW_SOURCES,
-    load: ({ store }) => loadSyncOverview(store),
-  });
+  const query = useStoreQuery(getHealthStoreSyncQuery());
 
   useEffect(() => void healthStore.refresh(), [healthStore]);
 

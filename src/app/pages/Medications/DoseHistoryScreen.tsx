@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
 import { getTrailingRange } from '../../../domain/time/localDate';
-import { DOSE_SOURCES, loadAdherence } from '../../../services/medications/medicationReader';
+import { getAdherenceQuery } from '../../../services/queries/medicationQueries';
 import { TrendRangeControl } from '../../components/charts/TrendRangeControl';
 import { Dial } from '../../components/Dial';
 import { ListGroup } from '../../components/ListRow';
@@ -28,11 +28,7 @@ export function DoseHistoryScreen(): ReactElement {
   const formatRelativeDate = useRelativeDate();
   const [dayCount, setDayCount] = useState(INITIAL_DAY_COUNT);
   const dateRange = getTrailingRange(useToday(), dayCount);
-  const reportQuery = useStoreQuery({
-    key: ['adherence', dateRange, useNow()],
-    sources: DOSE_SOURCES,
-    load: ({ store, platform }) => loadAdherence(store, platform.clock, dateRange),
-  });
+  const reportQuery = useStoreQuery(getAdherenceQuery(dateRange), [useNow()]);
   const { total, doses = [], medications = [] } = reportQuery.data ?? {};
   const takenPercent = total?.takenPercent ?? null;
   const pastDoses = doses.filter(({ status }) => status !== 'upcoming');

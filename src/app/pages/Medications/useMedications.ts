@@ -2,32 +2,22 @@
 
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 
-import { medicationCollection } from '../../../data/collections/medications';
 import type { Dose, DoseChoice } from '../../../domain/medications/dose';
 import type { Medication } from '../../../domain/medications/medication';
 import {
-  DOSE_SOURCES,
-  loadMedications,
-  loadTodayDoses,
-} from '../../../services/medications/medicationReader';
+  getMedicationsQuery,
+  getTodayDosesQuery,
+} from '../../../services/queries/medicationQueries';
 import { useUserServices } from '../../context/ServicesContext';
 import { useNow } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 
 export function useMedications(): UseQueryResult<Medication[]> {
-  return useStoreQuery({
-    key: ['medications'],
-    sources: [medicationCollection],
-    load: ({ store }) => loadMedications(store),
-  });
+  return useStoreQuery(getMedicationsQuery());
 }
 
 export function useTodayDoses(): UseQueryResult<Dose[]> {
-  return useStoreQuery({
-    key: ['todayDoses', useNow()],
-    sources: DOSE_SOURCES,
-    load: ({ store, platform }) => loadTodayDoses(store, platform.clock),
-  });
+  return useStoreQuery(getTodayDosesQuery(), [useNow()]);
 }
 
 export function useMarkDose(doseId: string): (choice: DoseChoice) => void {

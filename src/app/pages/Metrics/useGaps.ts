@@ -3,7 +3,7 @@
 import { findGaps, type Gap } from '../../../domain/gaps/gaps';
 import type { Sample } from '../../../domain/samples/sample';
 import type { TimeRange } from '../../../domain/time/timeZone';
-import { GAP_EVIDENCE_SOURCES, loadGapEvidence } from '../../../services/heart/gapEvidence';
+import { getGapEvidenceQuery } from '../../../services/queries/chartQueries';
 import { useNow } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { useRingState } from '../Ring/useRing';
@@ -15,11 +15,7 @@ export function useGaps(
 ): Gap[] {
   const now = useNow();
   const lastSyncAt = useRingState((state) => state.lastSyncAt);
-  const { data: evidence, isPlaceholderData } = useStoreQuery({
-    key: ['gapEvidence', start, end],
-    sources: GAP_EVIDENCE_SOURCES,
-    load: (services) => loadGapEvidence(services, { start, end }),
-  });
+  const { data: evidence, isPlaceholderData } = useStoreQuery(getGapEvidenceQuery({ start, end }));
   if (!evidence || isPlaceholderData) return [];
 
   const timestamps = samples.map(({ ts }) => ts);

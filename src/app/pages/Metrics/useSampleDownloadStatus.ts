@@ -4,10 +4,9 @@ import { useStore } from 'zustand';
 
 import { getRetentionStartId } from '../../../data/account/retention';
 import { uploadedSamples } from '../../../data/account/uploadPolicies';
-import { sampleCollection } from '../../../data/collections/samples';
 import { getUtcDate } from '../../../domain/time/localDate';
 import type { TimeRange } from '../../../domain/time/timeZone';
-import { hasAllSampleDays } from '../../../services/history/sampleAvailability';
+import { getHasAllSampleDaysQuery } from '../../../services/queries/chartQueries';
 import { useUserServices } from '../../context/ServicesContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
@@ -27,11 +26,7 @@ export function useSampleDownloadStatus({
   const isDownloadPending = useStore(accountSync.state, (state) =>
     isRetained ? state.download !== null : state.isLoadingOlderSamples,
   );
-  const { data: hasSamples } = useStoreQuery({
-    key: ['hasAllSampleDays', start, end],
-    sources: [sampleCollection],
-    load: ({ store }) => hasAllSampleDays(store, { start, end: Math.min(end, now + 1) }),
-  });
+  const { data: hasSamples } = useStoreQuery(getHasAllSampleDaysQuery({ start, end }));
 
   if (!isDownloadPending || hasSamples !== false) return null;
   return isOnline && !isUnreachable ? 'downloading' : 'offline';

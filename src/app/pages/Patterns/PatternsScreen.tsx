@@ -7,7 +7,7 @@ import { colors } from '../../../config/tokens';
 import { MIN_TAGGED_NIGHT_COUNT, PATTERN_DAY_COUNT } from '../../../domain/patterns/patterns';
 import { getNextWakeDate } from '../../../domain/tags/evening';
 import { addDays } from '../../../domain/time/localDate';
-import { loadPatterns, PATTERN_SOURCES } from '../../../services/patterns/tagReader';
+import { getPatternsQuery } from '../../../services/queries/reportQueries';
 import { Dial } from '../../components/Dial';
 import { Headline } from '../../components/Headline';
 import { ListGroup, ListRow } from '../../components/ListRow';
@@ -60,11 +60,7 @@ export function PatternsScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const hasConsent = useHasStorageConsent();
-  const query = useStoreQuery({
-    key: ['patterns', today],
-    sources: PATTERN_SOURCES,
-    load: ({ store }) => loadPatterns(store, today),
-  });
+  const query = useStoreQuery(getPatternsQuery(today));
   const clearCount = query.data?.filter(({ status }) => status === 'clear').length ?? 0;
   const dial = clearCount > 0 && (
     <Dial

@@ -6,9 +6,10 @@ import { groups } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
-import { uploadLogValue, type UploadLogEntry } from '../../../data/account/uploadLog';
+import type { UploadLogEntry } from '../../../data/account/uploadLog';
 import { getLocalDate } from '../../../domain/time/timeZone';
 import { MS_PER_MINUTE } from '../../../domain/time/units';
+import { getUploadLogQuery } from '../../../services/queries/accountQueries';
 import { Card, CardHeader } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { QueryContent } from '../../components/QueryContent';
@@ -49,11 +50,7 @@ function UploadCard({ ts, entries, timeZone }: UploadCardProps): ReactElement {
 export function UploadLogScreen(): ReactElement {
   const { t } = useTranslation();
   const timeZone = useTimeZone();
-  const query = useStoreQuery({
-    key: ['uploadLog'],
-    sources: [uploadLogValue],
-    load: ({ uploadLog }) => uploadLog.list(),
-  });
+  const query = useStoreQuery(getUploadLogQuery());
 
   return (
     <ListScreen

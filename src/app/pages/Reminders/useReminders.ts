@@ -3,10 +3,9 @@
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import { reminderSettingsCollection } from '../../../data/collections/reminders';
 import type { ReminderSettings } from '../../../domain/reminders/reminderSettings';
+import { getReminderSettingsQuery } from '../../../services/queries/reminderQueries';
 import type { ReminderState } from '../../../services/reminders/ReminderService';
-import { loadReminderSettings } from '../../../services/reminders/reminderSettings';
 import { useUserServices } from '../../context/ServicesContext';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 
@@ -17,11 +16,7 @@ export function useReminderState<Selection>(
 }
 
 export function useReminderSettings(): UseQueryResult<ReminderSettings> {
-  return useStoreQuery({
-    key: ['reminderSettings'],
-    sources: [reminderSettingsCollection],
-    load: ({ store }) => loadReminderSettings(store),
-  });
+  return useStoreQuery(getReminderSettingsQuery());
 }
 
 /** The returned function prompts only once per phone. After that, a card links to the settings. */

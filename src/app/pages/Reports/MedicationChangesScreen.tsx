@@ -3,9 +3,8 @@
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import { medicationCollection } from '../../../data/collections/medications';
 import { COMPARED_DAY_COUNT, type MedicationEvent } from '../../../domain/reports/medicationEvents';
-import { loadMedicationEvents } from '../../../services/reports/medicationComparison';
+import { getMedicationEventsQuery } from '../../../services/queries/reportQueries';
 import { Button } from '../../components/Button';
 import { Headline } from '../../components/Headline';
 import { ListGroup, ListRow } from '../../components/ListRow';
@@ -24,11 +23,7 @@ export function MedicationChangesScreen(): ReactElement {
   const navigation = useNavigation();
   const hasConsent = useHasStorageConsent();
   const today = useToday();
-  const query = useStoreQuery({
-    key: ['medicationEvents', today],
-    sources: [medicationCollection],
-    load: ({ store }) => loadMedicationEvents(store, today),
-  });
+  const query = useStoreQuery(getMedicationEventsQuery(today));
   const isEmpty = query.data?.length === 0;
 
   function renderEvent(event: MedicationEvent): ReactElement {

@@ -9,11 +9,8 @@ import {
   COMPARED_DAY_COUNT,
   type MedicationEventKey,
 } from '../../../domain/reports/medicationEvents';
-import {
-  loadMedicationComparison,
-  MEDICATION_COMPARISON_SOURCES,
-  type MedicationComparison,
-} from '../../../services/reports/medicationComparison';
+import { getMedicationComparisonQuery } from '../../../services/queries/reportQueries';
+import type { MedicationComparison } from '../../../services/reports/medicationComparison';
 import { Card, CardHeader } from '../../components/Card';
 import { Headline } from '../../components/Headline';
 import { Notice } from '../../components/Notice';
@@ -88,11 +85,7 @@ function ComparisonContent({
 
 export function MedicationComparisonScreen({ route }: Props): ReactElement {
   const { t } = useFormatContext();
-  const query = useStoreQuery({
-    key: ['medicationComparison', route.params, useToday()],
-    sources: MEDICATION_COMPARISON_SOURCES,
-    load: (services) => loadMedicationComparison(services, route.params),
-  });
+  const query = useStoreQuery(getMedicationComparisonQuery(route.params), [useToday()]);
   return (
     <Screen title={t('reports.medication.title')} hasBrandRing={query.data === null}>
       <QueryContent query={query}>

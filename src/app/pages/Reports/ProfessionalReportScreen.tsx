@@ -3,9 +3,9 @@
 import { useState, type ReactElement } from 'react';
 import { useMutation } from '@tanstack/react-query';
 
+import { getProfessionalReportQuery } from '../../../services/queries/reportQueries';
 import {
   loadProfessionalReport,
-  PROFESSIONAL_REPORT_SOURCES,
   type ReportOptions,
 } from '../../../services/reports/professionalReport';
 import { Button } from '../../components/Button';
@@ -37,11 +37,7 @@ export function ProfessionalReportScreen(): ReactElement {
   const hasConsent = useHasStorageConsent();
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const { dayCount } = options;
-  const query = useStoreQuery({
-    key: ['professionalReport', useToday(), options],
-    sources: PROFESSIONAL_REPORT_SOURCES,
-    load: () => loadProfessionalReport(services, options),
-  });
+  const query = useStoreQuery(getProfessionalReportQuery(options), [useToday()]);
   const { mutate: sharePdf, isPending: isSharing } = useMutation({
     async mutationFn() {
       // `query.data` can still hold the report of the previous options.

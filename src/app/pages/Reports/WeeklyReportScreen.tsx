@@ -5,8 +5,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { MAX_RECOVERY_SCORE } from '../../../domain/recovery/recoveryScore';
 import { DAYS_PER_WEEK } from '../../../domain/reports/week';
 import { countDaysBetween, type DateRange, type LocalDate } from '../../../domain/time/localDate';
+import { getWeeklyReportQuery } from '../../../services/queries/reportQueries';
 import { markWeeklyReportSeen } from '../../../services/reports/todayCard';
-import { loadWeeklyReport, WEEKLY_REPORT_SOURCES } from '../../../services/reports/weeklyReport';
 import { DateStepper } from '../../components/calendar/DateStepper';
 import { Dial } from '../../components/Dial';
 import { Headline } from '../../components/Headline';
@@ -54,11 +54,7 @@ export function WeeklyReportScreen(): ReactElement {
   const services = useUserServices();
   const hasConsent = useHasStorageConsent();
   const [selectedDate, setSelectedDate] = useState<LocalDate>();
-  const query = useStoreQuery({
-    key: ['weeklyReport', useToday(), selectedDate],
-    sources: WEEKLY_REPORT_SOURCES,
-    load: () => loadWeeklyReport(services, selectedDate),
-  });
+  const query = useStoreQuery(getWeeklyReportQuery(selectedDate), [useToday()]);
 
   useEffect(() => {
     markWeeklyReportSeen(services).catch((error: unknown) =>

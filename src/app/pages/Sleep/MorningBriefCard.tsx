@@ -8,12 +8,8 @@ import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
 import { MS_PER_HOUR } from '../../../domain/time/units';
-import {
-  formatMorningBriefLine,
-  loadMorningBrief,
-  type MorningBrief,
-} from '../../../services/sleep/morningBrief';
-import { SLEEP_SOURCES } from '../../../services/sleep/sleepReader';
+import { getMorningBriefQuery } from '../../../services/queries/sleepQueries';
+import { formatMorningBriefLine, type MorningBrief } from '../../../services/sleep/morningBrief';
 import { Card, CardHeader } from '../../components/Card';
 import { HypnogramThumbnail } from '../../components/charts/Hypnogram';
 import { Icon } from '../../components/Icon';
@@ -75,11 +71,7 @@ function BriefContent({ brief }: { brief: MorningBrief }): ReactElement {
 /** Renders nothing when no main sleep ended within the last 24 hours. */
 export function MorningBriefCard(): ReactElement {
   const hourIndex = useIntervalIndex(MS_PER_HOUR);
-  const query = useStoreQuery({
-    key: ['morningBrief', hourIndex],
-    sources: SLEEP_SOURCES,
-    load: ({ store, platform }) => loadMorningBrief(store, platform.clock),
-  });
+  const query = useStoreQuery(getMorningBriefQuery(), [hourIndex]);
   return (
     <QueryContent query={query}>{(brief) => brief && <BriefContent brief={brief} />}</QueryContent>
   );

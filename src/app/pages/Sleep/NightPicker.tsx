@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { stageColors } from '../../../config/tokens';
 import type { SleepRecord } from '../../../domain/sleep/sleepSession';
 import { isDaytimeSleep } from '../../../domain/sleep/sleepTiming';
-import { addDays, type DateRange, type LocalDate } from '../../../domain/time/localDate';
-import { readSleeps, SLEEP_SOURCES } from '../../../services/sleep/sleepReader';
+import type { DateRange, LocalDate } from '../../../domain/time/localDate';
+import { getSleepMonthQuery } from '../../../services/queries/sleepQueries';
 import type { DayMark } from '../../components/calendar/CalendarDay';
 import { DateStepper } from '../../components/calendar/DateStepper';
 import { getMonthStart } from '../../components/calendar/MonthCalendar';
@@ -29,11 +29,7 @@ export function NightPicker({ date, shownSleep, recordedDates, onChange }: Props
   const { formatDate } = useFormatter();
   const today = useToday();
   const [monthStart, setMonthStart] = useState(getMonthStart(date));
-  const { data: sleeps } = useStoreQuery({
-    key: ['sleepMonth', monthStart],
-    sources: SLEEP_SOURCES,
-    load: ({ store }) => readSleeps(store, { from: monthStart, to: addDays(monthStart, 30) }),
-  });
+  const { data: sleeps } = useStoreQuery(getSleepMonthQuery(monthStart));
   const mark: DayMark = { shape: 'dot', color: stageColors.light, label: t('sleep.recorded') };
   const isCurrentYear = date.startsWith(today.slice(0, 'YYYY'.length));
   const todayLabel = t(

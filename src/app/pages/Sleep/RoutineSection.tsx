@@ -6,11 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { stageColors } from '../../../config/tokens';
 import { MIN_BASELINE_DAY_COUNT } from '../../../domain/baseline/baseline';
 import { getRegularityBand } from '../../../domain/sleep/sleepHabits';
-import {
-  loadSleepRoutine,
-  SLEEP_ROUTINE_SOURCES,
-  type SleepRoutine,
-} from '../../../services/sleep/sleepHistory';
+import { getSleepRoutineQuery } from '../../../services/queries/sleepQueries';
+import type { SleepRoutine } from '../../../services/sleep/sleepHistory';
 import { Card, CardHeader } from '../../components/Card';
 import { SectionTitle } from '../../components/Headline';
 import type { IconName } from '../../components/Icon';
@@ -99,11 +96,7 @@ function RoutineCards({ range, goalMin, nightCount, habits }: SleepRoutine): Rea
 export function RoutineSection(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const query = useStoreQuery({
-    key: ['sleepRoutine', today],
-    sources: SLEEP_ROUTINE_SOURCES,
-    load: (services) => loadSleepRoutine(services, today),
-  });
+  const query = useStoreQuery(getSleepRoutineQuery(today));
   return (
     <>
       <SectionTitle title={t('sleep.routine.title')} />

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LocalDate } from '../../../domain/time/localDate';
 import { MISSING_VALUE } from '../../../services/language/formatter';
-import { loadSleepDay, SLEEP_DAY_SOURCES } from '../../../services/sleep/sleepDay';
+import { getSleepDayQuery } from '../../../services/queries/sleepQueries';
 import { Dial } from '../../components/Dial';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/screen/Screen';
@@ -34,11 +34,7 @@ export function SleepScreen({ route }: Props): ReactElement {
   const refresh = useRingRefresh();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [selection, setSelection] = useSleepSelection(route.params);
-  const query = useStoreQuery({
-    key: ['sleepDay', today, selection.date],
-    sources: SLEEP_DAY_SOURCES,
-    load: (services) => loadSleepDay(services, selection.date),
-  });
+  const query = useStoreQuery(getSleepDayQuery(selection.date), [today]);
 
   const title = t('common.tabs.sleep');
   const day = query.data;

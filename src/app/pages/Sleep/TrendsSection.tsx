@@ -7,11 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { stageColors } from '../../../config/tokens';
 import { addDays } from '../../../domain/time/localDate';
 import { MINUTES_PER_HOUR } from '../../../domain/time/units';
-import {
-  loadSleepTrend,
-  SLEEP_TREND_SOURCES,
-  type SleepTrend,
-} from '../../../services/sleep/sleepHistory';
+import { getSleepTrendQuery } from '../../../services/queries/sleepQueries';
+import type { SleepTrend } from '../../../services/sleep/sleepHistory';
 import { Card, CardHeader } from '../../components/Card';
 import { getDateTicks } from '../../components/charts/axisTicks';
 import { BarChart } from '../../components/charts/BarChart';
@@ -65,11 +62,7 @@ export function TrendsSection(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
-  const query = useStoreQuery({
-    key: ['sleepTrend', today, dayCount],
-    sources: SLEEP_TREND_SOURCES,
-    load: (services) => loadSleepTrend(services, today, dayCount),
-  });
+  const query = useStoreQuery(getSleepTrendQuery(today, dayCount));
 
   return (
     <>

@@ -3,8 +3,8 @@
 import type { ReactElement } from 'react';
 
 import { MS_PER_MINUTE } from '../../../domain/time/units';
+import { getTodayCardQuery } from '../../../services/queries/todayQueries';
 import { selectFeaturedCard, type FeaturedCard } from '../../../services/reports/featuredCard';
-import { loadTodayCard, TODAY_CARD_SOURCES } from '../../../services/reports/todayCard';
 import { useIntervalIndex, useTimeZone } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { useUnreadAlert } from '../Reminders/alerts/useUnreadAlert';
@@ -19,11 +19,10 @@ const RELOAD_INTERVAL_MS = 15 * MS_PER_MINUTE;
 function useFeaturedCard(): FeaturedCard | null {
   const alert = useUnreadAlert();
   const isOfferDue = useIsNotificationOfferDue();
-  const { data: reportCard = null, isPending } = useStoreQuery({
-    key: ['todayCard', useIntervalIndex(RELOAD_INTERVAL_MS), useTimeZone()],
-    sources: TODAY_CARD_SOURCES,
-    load: loadTodayCard,
-  });
+  const { data: reportCard = null, isPending } = useStoreQuery(getTodayCardQuery(), [
+    useIntervalIndex(RELOAD_INTERVAL_MS),
+    useTimeZone(),
+  ]);
   if (isPending || alert === undefined) return null;
   return selectFeaturedCard({ hasUnreadAlert: alert !== null, isOfferDue, reportCard });
 }

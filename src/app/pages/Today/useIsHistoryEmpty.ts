@@ -1,16 +1,10 @@
 /** @file Whether the phone holds no daily summary and no sample. */
 
-import { dailySummaryCollection } from '../../../data/collections/dailySummaries';
-import { sampleCollection } from '../../../data/collections/samples';
-import { hasStoredHistory } from '../../../services/today/storedHistory';
+import { getHasStoredHistoryQuery } from '../../../services/queries/todayQueries';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 
 /** True while loading, so that a new wearer sees no empty cards before "Pair your ring". */
 export function useIsHistoryEmpty(): boolean {
-  const { data: hasHistory, isPending } = useStoreQuery({
-    key: ['hasStoredHistory'],
-    sources: [dailySummaryCollection, sampleCollection],
-    load: ({ store }) => hasStoredHistory(store),
-  });
+  const { data: hasHistory, isPending } = useStoreQuery(getHasStoredHistoryQuery());
   return isPending || hasHistory === false;
 }

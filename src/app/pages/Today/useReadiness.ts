@@ -3,11 +3,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { MS_PER_MINUTE } from '../../../domain/time/units';
-import {
-  loadReadiness,
-  READINESS_SOURCES,
-  type Readiness,
-} from '../../../services/today/readiness';
+import { getReadinessQuery } from '../../../services/queries/todayQueries';
+import type { Readiness } from '../../../services/today/readiness';
 import { useIntervalIndex, useTimeZone } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 
@@ -17,9 +14,5 @@ const RELOAD_INTERVAL_MS = 15 * MS_PER_MINUTE;
 export function useReadiness(): UseQueryResult<Readiness> {
   const intervalIndex = useIntervalIndex(RELOAD_INTERVAL_MS);
   const timeZone = useTimeZone();
-  return useStoreQuery({
-    key: ['readiness', intervalIndex, timeZone],
-    sources: READINESS_SOURCES,
-    load: ({ store, platform }) => loadReadiness(store, platform.clock.getNow(), timeZone),
-  });
+  return useStoreQuery(getReadinessQuery(timeZone), [intervalIndex]);
 }

@@ -1,12 +1,7 @@
 /** @file Today's activity totals, stored and live, and their goals. They roll over at midnight. */
 
-import { dailySummaryCollection } from '../../../data/collections/dailySummaries';
-import { profileCollection } from '../../../data/collections/profile';
-import {
-  loadTodayActivity,
-  mergeActivityTotals,
-  type TodayActivity,
-} from '../../../services/today/todayActivity';
+import { getTodayActivityQuery } from '../../../services/queries/todayQueries';
+import { mergeActivityTotals, type TodayActivity } from '../../../services/today/todayActivity';
 import { useToday } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { useLiveTotals } from '../Ring/useRing';
@@ -15,11 +10,7 @@ import { useLiveTotals } from '../Ring/useRing';
 export function useTodayActivity(): TodayActivity | null {
   const today = useToday();
   const liveTotals = useLiveTotals();
-  const { data: stored } = useStoreQuery({
-    key: ['todayActivity', today],
-    sources: [dailySummaryCollection, profileCollection],
-    load: (services) => loadTodayActivity(services, today),
-  });
+  const { data: stored } = useStoreQuery(getTodayActivityQuery(today));
   if (!stored) return null;
   return { goals: stored.goals, totals: mergeActivityTotals(today, [stored.totals, liveTotals]) };
 }

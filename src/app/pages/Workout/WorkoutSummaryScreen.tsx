@@ -5,10 +5,9 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
-import { workoutCollection, workoutTrackCollection } from '../../../data/collections/workouts';
-import { createWorkoutRepository } from '../../../data/repositories/workoutRepository';
 import type { WorkoutDetail } from '../../../domain/workout/trackCodec';
 import { getActiveSec } from '../../../domain/workout/workout';
+import { getWorkoutDetailQuery } from '../../../services/queries/activityQueries';
 import { Notice } from '../../components/Notice';
 import { StatRow } from '../../components/Quantity';
 import { QueryContent } from '../../components/QueryContent';
@@ -65,11 +64,7 @@ type Props = StaticScreenProps<{ workoutId: string }>;
 
 export function WorkoutSummaryScreen({ route: { params } }: Props): ReactElement {
   const { t } = useTranslation();
-  const query = useStoreQuery({
-    key: ['workoutDetail', params.workoutId],
-    sources: [workoutCollection, workoutTrackCollection],
-    load: ({ store }) => createWorkoutRepository(store).getDetail(params.workoutId),
-  });
+  const query = useStoreQuery(getWorkoutDetailQuery(params.workoutId));
   const workout = query.data?.workout;
 
   return (

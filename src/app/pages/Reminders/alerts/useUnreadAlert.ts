@@ -2,18 +2,14 @@
 
 import type { HeartRateAlert } from '../../../../domain/alerts/heartRateAlert';
 import { MS_PER_DAY } from '../../../../domain/time/units';
-import { ALERT_SOURCES, loadUnreadAlert } from '../../../../services/alerts/alertReader';
+import { getUnreadAlertQuery } from '../../../../services/queries/reminderQueries';
 import { useNow } from '../../../hooks/useNow';
 import { useStoreQuery } from '../../../hooks/useStoreQuery';
 
 /** Undefined while it loads. */
 export function useUnreadAlert(): HeartRateAlert | null | undefined {
   const now = useNow();
-  const { data: alert, isPending } = useStoreQuery({
-    key: ['unreadAlert'],
-    sources: ALERT_SOURCES,
-    load: ({ store }) => loadUnreadAlert(store),
-  });
+  const { data: alert, isPending } = useStoreQuery(getUnreadAlertQuery());
   if (isPending) return undefined;
   return alert && now - alert.end <= MS_PER_DAY ? alert : null;
 }
