@@ -11,6 +11,8 @@ declare global {
   var dawnringStartTs: number | undefined;
   /** Omits the panel and the phone frame, if it is set before the bundle loads. */
   var dawnringHidesPanel: boolean | undefined;
+  /** Sets the emulated system text size, where 2 is 200%. */
+  var setFontScale: (fontScale: number) => void;
   var dawnring: {
     services: Services;
     controls: DevControls;

@@ -11,6 +11,7 @@ import { App } from '../src/app';
 import { navigationRef } from '../src/app/navigation/navigationRef';
 import { createServices } from '../src/services/createServices';
 import { createFakeHealthStore } from '../test/fakes/fakeHealthStore';
+import { emulateFontScale } from './browser/emulateFontScale';
 import { mountPanel } from './browser/mountPanel';
 import { registerFontWeights } from './browser/registerFontWeights';
 import { rejectRequestsWhileOffline } from './browser/rejectRequestsWhileOffline';
@@ -54,6 +55,7 @@ globalThis.dawnring = { services, controls, navigation: navigationRef, seeder, s
 if (isBrowser) {
   registerFontWeights();
   resetButtonAlignment();
+  globalThis.setFontScale = emulateFontScale();
   rejectRequestsWhileOffline(platform.connectivity);
   saveSimulationOnPageHide(controls);
   if (!globalThis.dawnringHidesPanel) mountPanel({ controls, services });

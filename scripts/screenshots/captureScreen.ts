@@ -1,17 +1,24 @@
-/** @file Saves the visible screen, at its full height, in each language and width. */
+/** @file Checks the visible screen and saves it at its full height, in each language, width and text size. */
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { LOCALES, type Locale } from '../../src/domain/account/locale';
+import { findScreenDefects } from './findScreenDefects';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
-const MAX_HEIGHT = 4000;
+const MAX_HEIGHT = 6000;
 const LAYOUT_DELAY_MS = 200;
 
-/** Limits the output, as in `SCREENSHOT_VARIANTS=en-390,es-320`. */
-const selectedVariants = (process.env.SCREENSHOT_VARIANTS as string | undefined)?.split(',');
+const VARIANTS = LOCALES.flatMap((locale) => [
+  { id: `${locale}-390`, locale, viewport: LARGE_PHONE, fontScale: 1 },
+  { id: `${locale}-320`, locale, viewport: SMALL_PHONE, fontScale: 1 },
+  { id: `${locale}-390-large`, locale, viewport: LARGE_PHONE, fontScale: 2 },
+]);
+
+/** Limits the output, as in `SCREENSHOT_VARIANTS=en-390,es-390-large`. */
+const selectedIds = (process.env.SCREENSHOT_VARIANTS as string | undefined)?.split(',');
 
 function setLocale(page: Page, locale: Locale): Promise<void> {
   return page.evaluate((nextLocale) => dawnring.services.language.setLocale(nextLocale), locale);
@@ -38,21 +45,18 @@ export async function captureScreen(
   name: string,
   waitForContent?: (page: Page) => Promise<void>,
 ): Promise<void> {
-  for (const locale of LOCALES) {
-    for (const { width, height } of [LARGE_PHONE, SMALL_PHONE]) {
-      const variant = `${locale}-${width}`;
-      if (selectedVariants && !selectedVariants.includes(variant)) continue;
-      await setLocale(page, locale);
-      await waitForContent?.(page);
-      await resizeViewport(page, width, height);
-      await resizeViewport(
-        page,
-        width,
-        Math.min(height + (await measureOverflow(page)), MAX_HEIGHT),
-      );
-      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${variant}.png` });
-    }
+  for (const { id, locale, viewport, fontScale } of VARIANTS) {
+    if (selectedIds && !selectedIds.includes(id)) continue;
+    const { width, height } = viewport;
+    await setLocale(page, locale);
+    await page.evaluate((scale) => setFontScale(scale), fontScale);
+    await waitForContent?.(page);
+    await resizeViewport(page, width, height);
+    await resizeViewport(page, width, Math.min(height + (await measureOverflow(page)), MAX_HEIGHT));
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${id}.png` });
+    expect.soft(await findScreenDefects(page), `${name}.${id}`).toEqual([]);
   }
   await setLocale(page, 'en');
+  await page.evaluate(() => setFontScale(1));
   await page.setViewportSize(LARGE_PHONE);
 }
