@@ -15,7 +15,7 @@ export function Quantity({ value, unit, variant = 'section', isLive }: Props): R
   return (
     <Text variant={variant} hasTabularDigits={isLive}>
       {value}
-      {unit ? <Text variant="secondary" letterSpacing={0}>{` ${unit}`}</Text> : null}
+      {unit ? <Text variant="secondary" letterSpacing={0}>{`\u00a0${unit}`}</Text> : null}
     </Text>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Text as TamaguiText, type TextProps } from '@tamagui/core';
 
 import { colors, typography } from '../../config/tokens';
+import { restrictLineBreaks } from '../../services/language/lineBreaks';
 
 export type TextVariant = keyof typeof typography;
 
@@ -17,6 +18,7 @@ export function Text({
   variant = 'body',
   hasTabularDigits = false,
   color,
+  children,
   ...props
 }: Props): ReactElement {
   const style = { color: colors.text, ...typography[variant] };
@@ -31,6 +33,8 @@ export function Text({
       {...style}
       color={color ?? style.color}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? restrictLineBreaks(children) : children}
+    </TamaguiText>
   );
 }

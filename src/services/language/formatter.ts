@@ -47,6 +47,8 @@ export type Formatter = {
   /** Without `utcOffsetMin`, the phone's current time zone applies. */
   formatTime: (ts: number, utcOffsetMin?: number) => string;
   formatDate: (date: LocalDate, style: DateStyle) => string;
+  /** For a date outside a sentence: it starts with a capital letter in every language. */
+  formatDateTitle: (date: LocalDate, style: DateStyle) => string;
   /** "Today", "Yesterday" or the date. */
   formatRelativeDate: (date: LocalDate, today?: LocalDate) => string;
   formatTimeAgo: (ts: number) => string;
@@ -113,11 +115,17 @@ export function createFormatter({
     return formatWallClock(getUtcMidnight(date), style, DATE_STYLES[style]);
   }
 
+  function formatDateTitle(date: LocalDate, style: DateStyle): string {
+    const text = formatDate(date, style);
+    return text.charAt(0).toUpperCase() + text.slice(1);
+  }
+
   return {
     formatNumber,
     formatSignedNumber,
     formatMinuteOfDay,
     formatDate,
+    formatDateTitle,
 
     formatPercent: (percent) =>
       percent === null ? MISSING_VALUE : t('common.percent', { value: formatNumber(percent) }),
@@ -151,7 +159,7 @@ export function createFormatter({
       if (daysAgo === 0) return t('common.today');
       if (daysAgo === 1) return t('common.yesterday');
       const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-      return formatDate(date, isCurrentYear ? 'weekdayMonthDay' : 'full');
+      return formatDateTitle(date, isCurrentYear ? 'weekdayMonthDay' : 'full');
     },
 
     formatTimeAgo(ts) {

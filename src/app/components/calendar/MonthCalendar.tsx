@@ -34,7 +34,7 @@ function EmptyHeader(): null {
 
 export function MonthCalendar({ month, onMonthChange, ...dayOptions }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatDate, formatDateTitle } = useFormatter();
   const today = useToday();
   const { firstWeekday } = useServices().platform.getDeviceLocale();
   const { minDate, maxDate } = dayOptions;
@@ -52,7 +52,7 @@ export function MonthCalendar({ month, onMonthChange, ...dayOptions }: Props): R
           onPress={() => onMonthChange(getMonthStart(addDays(monthStart, -1)))}
         />
         <Text role="heading" variant="bodyStrong" flex={1} textAlign="center">
-          {formatDate(monthStart, 'monthYear')}
+          {formatDateTitle(monthStart, 'monthYear')}
         </Text>
         <IconButton
           label={t('common.calendar.nextMonth')}

@@ -50,3 +50,13 @@ it('follows the 12-hour setting', () => {
 it("names today by the clock's time zone", () => {
   expect(createTestFormatter('en').formatRelativeDate('2027-01-08')).toBe('Today');
 });
+
+it('capitalizes a Spanish date title', () => {
+  expect(createTestFormatter('es').formatDateTitle('2027-01-08', 'monthYear')).toBe(
+    'Enero de 2027',
+  );
+});
+
+it('capitalizes a Spanish relative date', () => {
+  expect(createTestFormatter('es').formatRelativeDate('2027-01-04')).toBe('Lun, 4 ene');
+});
