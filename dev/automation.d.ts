@@ -1,6 +1,7 @@
 /** @file The globals through which browser tests and screenshots drive the development entry. */
 
 import type { navigationRef } from '../src/app/navigation/navigationRef';
+import type { DeviceLocale } from '../src/platform/DeviceLocale';
 import type { Services } from '../src/services/createServices';
 import type { DevControls } from './createDevPlatform';
 import type { skipStudyNight } from './seed/skipStudyNight';
@@ -11,6 +12,8 @@ declare global {
   var dawnringStartTs: number | undefined;
   /** Omits the panel and the phone frame, if it is set before the bundle loads. */
   var dawnringHidesPanel: boolean | undefined;
+  /** The phone's region settings, if they are set before the bundle loads. */
+  var dawnringDeviceLocale: DeviceLocale | undefined;
   /** Sets the emulated system text size, where 2 is 200%. */
   var setFontScale: (fontScale: number) => void;
   var dawnring: {

@@ -11,11 +11,11 @@ import { App } from '../src/app';
 import { navigationRef } from '../src/app/navigation/navigationRef';
 import { createServices } from '../src/services/createServices';
 import { createFakeHealthStore } from '../test/fakes/fakeHealthStore';
+import { applyYogaDefaults } from './browser/applyYogaDefaults';
 import { emulateFontScale } from './browser/emulateFontScale';
 import { mountPanel } from './browser/mountPanel';
 import { registerFontWeights } from './browser/registerFontWeights';
 import { rejectRequestsWhileOffline } from './browser/rejectRequestsWhileOffline';
-import { resetButtonAlignment } from './browser/resetButtonAlignment';
 import { loadSimulation, saveSimulationOnPageHide } from './browser/savedSimulation';
 import { createRunningClock } from './clock/runningClock';
 import { createDevPlatform } from './createDevPlatform';
@@ -45,6 +45,7 @@ const { platform, controls } = createDevPlatform({
   keyValueStore: AsyncStorage,
   authPersistence: isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),
   appName: 'dev',
+  deviceLocale: globalThis.dawnringDeviceLocale,
   readBasemap: fetchBasemap,
 });
 const services = createServices({ ...platform, TimePicker: StepperTimePicker });
@@ -54,7 +55,7 @@ globalThis.dawnring = { services, controls, navigation: navigationRef, seeder, s
 
 if (isBrowser) {
   registerFontWeights();
-  resetButtonAlignment();
+  applyYogaDefaults();
   globalThis.setFontScale = emulateFontScale();
   rejectRequestsWhileOffline(platform.connectivity);
   saveSimulationOnPageHide(controls);

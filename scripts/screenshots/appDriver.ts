@@ -2,12 +2,14 @@
 
 import type { Page } from '@playwright/test';
 
+import type { DeviceLocale } from '../../src/platform/DeviceLocale';
+
 const START_TS = Date.parse('2027-01-08T16:40:00+01:00');
 
 export async function openApp(
   page: Page,
   startTs = START_TS,
-  { hidesPanel = true } = {},
+  { hidesPanel = true, deviceLocale }: { hidesPanel?: boolean; deviceLocale?: DeviceLocale } = {},
 ): Promise<void> {
   page.on('pageerror', (error) => console.error(error));
   page.on('console', (message) => {
@@ -19,6 +21,7 @@ export async function openApp(
   await page.routeWebSocket(/./, () => undefined);
   await page.addInitScript((ts) => (globalThis.dawnringStartTs = ts), startTs);
   await page.addInitScript((isHidden) => (globalThis.dawnringHidesPanel = isHidden), hidesPanel);
+  await page.addInitScript((locale) => (globalThis.dawnringDeviceLocale = locale), deviceLocale);
   await page.goto('/');
   await page.waitForFunction(() => 'dawnring' in globalThis);
 }

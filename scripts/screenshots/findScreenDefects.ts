@@ -31,8 +31,11 @@ function findTextDefects(root: Element, namespaces: string[]): string[] {
 
   function isClipped(node: Text): boolean {
     const text = selectText(node, 0, node.data.trimEnd().length).getBoundingClientRect();
+    const { fontSize, position } = getComputedStyle(node.parentElement ?? root);
     // A glyph's box exceeds a tight line height, and a space hangs at the end of a wrapped line.
-    const tolerance = parseFloat(getComputedStyle(node.parentElement ?? root).fontSize) * 0.3;
+    const tolerance = parseFloat(fontSize) * 0.3;
+    const container = node.parentElement?.closest('div, button');
+    const isInFlow = position !== 'absolute';
     for (let parent = node.parentElement; parent; parent = parent.parentElement) {
       // The labels of a map pan out of its frame.
       if (parent.role === 'img') return false;
@@ -40,7 +43,8 @@ function findTextDefects(root: Element, namespaces: string[]): string[] {
       const box = parent.getBoundingClientRect();
       const hiddenWidth = Math.max(box.left - text.left, text.right - box.right);
       const hiddenHeight = Math.max(box.top - text.top, text.bottom - box.bottom);
-      if (overflowX === 'hidden' && hiddenWidth > tolerance) return true;
+      const limitsWidth = overflowX === 'hidden' || (isInFlow && parent === container);
+      if (limitsWidth && hiddenWidth > tolerance) return true;
       if (overflowY === 'hidden' && hiddenHeight > tolerance) return true;
       if (overflowX === 'auto' || overflowY === 'auto') return false;
     }
@@ -48,6 +52,8 @@ function findTextDefects(root: Element, namespaces: string[]): string[] {
   }
 
   function hasSplitWord(node: Text): boolean {
+    // An email address or a package name has no break opportunity and no length limit.
+    if (node.data.includes('@')) return false;
     return [...node.data.matchAll(/\d[\d.,:]*\d|\p{Script=Latin}+/gu)].some(
       ({ 0: word, index }) =>
         selectText(node, index, index + word.length).getClientRects().length > 1,

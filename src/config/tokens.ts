@@ -88,6 +88,8 @@ export const sizes = {
   cardPadding: 16,
   control: 54,
   touchTarget: 44,
+  /** A screen below this width gets narrower layouts. */
+  regularScreenWidth: 360,
 } as const;
 
 export const radii = { card: 20, button: 16, field: 12, sheet: 28, round: 999 } as const;
@@ -103,6 +105,14 @@ export const typography = {
   secondary: { fontSize: 14, lineHeight: 20, fontWeight: '400', color: colors.textSecondary },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400', color: colors.textSecondary },
 } as const;
+
+const MAX_FONT_SCALE = 2;
+const MAX_SCALED_FONT_SIZE = 40;
+
+/** Body text follows the system setting up to 200%; text that is already large grows less. */
+export function getMaxFontScale(variant: keyof typeof typography): number {
+  return Math.max(1, Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / typography[variant].fontSize));
+}
 
 /** Limits the text of pills, segments and steppers, which cannot grow in width. */
 export const MAX_COMPACT_FONT_SCALE = 1.4;

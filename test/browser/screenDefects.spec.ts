@@ -11,6 +11,7 @@ for (const [defect, html] of Object.entries({
   'text "common.save" is untranslated': '<p>common.save</p>',
   'text "{{count}} days" is untranslated': '<p>{{count}} days</p>',
   'text "Narrow" is clipped': '<p style="width: 20px; overflow: hidden">Narrow</p>',
+  'text "Overflow" is clipped': '<div style="width: 20px"><span>Overflow</span></div>',
   'text "Outside" is clipped': '<p style="margin-left: 380px">Outside</p>',
   'text "3.00.17" wraps inside a word':
     '<p style="width: 20px; overflow-wrap: anywhere">3.00.17</p>',

@@ -58,7 +58,7 @@ describe('Pair ring', () => {
 
     await pressControl('R09_4F2A, Strong signal');
 
-    expect(await screen.findByText('RT09CR2_3.00.03_260929')).toBeOnTheScreen();
+    expect(await screen.findByText('RT09CR2 3.00.03 260929')).toBeOnTheScreen();
     expect(screen.getByText('62% battery')).toBeOnTheScreen();
   });
 

@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { LinearGradient } from 'expo-linear-gradient';
 
 import { applyOpacity, colors, radii, sizes } from '../../config/tokens';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -23,6 +24,8 @@ type Props = {
   icon?: IconName;
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** Tells equally labelled buttons apart for screen readers. */
+  accessibilityHint?: string;
 };
 
 export function Button({
@@ -32,15 +35,18 @@ export function Button({
   icon,
   isBusy = false,
   isDisabled,
+  accessibilityHint,
 }: Props): ReactElement {
   const color = LABEL_COLORS[variant];
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
+      accessibilityHint={accessibilityHint}
       disabled={isDisabled}
       onPress={isBusy ? undefined : () => onPress()}
-      style={[styles.button, styles[variant]]}
+      style={[styles.button, styles[variant], hasLargeText && styles.largeText]}
     >
       {variant === 'primary' && (
         <LinearGradient
@@ -53,7 +59,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
-        icon && <Icon name={icon} color={color} />
+        icon && !hasLargeText && <Icon name={icon} color={color} />
       )}
       <Text
         variant="bodyStrong"
@@ -103,6 +109,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: radii.button,
   },
+  largeText: { paddingVertical: 10 },
   gradient: { position: 'absolute', inset: 0, zIndex: -1, borderRadius: radii.button },
   primary: { backgroundColor: colors.accentDeep },
   secondary: { backgroundColor: colors.cardTop, borderWidth: 1, borderColor: colors.border },

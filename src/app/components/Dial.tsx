@@ -2,6 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { sum } from 'd3-array';
 
 import { colors, typography } from '../../config/tokens';
 import { Icon, type IconName } from './Icon';
@@ -10,8 +11,16 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const DEFAULT_SIZE = 172;
-/** At `DEFAULT_SIZE`, a value fits while its font size times its length is at most this. */
-const VALUE_FIT_LIMIT = 205;
+/** At `DEFAULT_SIZE`, a value fits while its font size times its width in digits is at most this. */
+const VALUE_FIT_LIMIT = 185;
+/** Widths relative to a digit. */
+const CHARACTER_WIDTHS: Record<string, number> = {
+  '%': 1.6,
+  ',': 0.4,
+  '.': 0.4,
+  ':': 0.4,
+  '\u00a0': 0.4,
+};
 
 type Props = {
   value: string;
@@ -38,8 +47,9 @@ export function Dial({
   onPress,
 }: Props): ReactElement {
   const scale = size / DEFAULT_SIZE;
+  const valueWidth = sum(value, (character) => CHARACTER_WIDTHS[character] ?? 1);
   const fontSize = Math.round(
-    Math.min(typography.dial.fontSize, VALUE_FIT_LIMIT / value.length) * scale,
+    Math.min(typography.dial.fontSize, VALUE_FIT_LIMIT / valueWidth) * scale,
   );
   const accessibilityLabel = `${value} ${label}`;
   const ring = (

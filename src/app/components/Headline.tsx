@@ -12,7 +12,14 @@ type Props = { title: string; message?: string };
 export function Headline({ title, message }: Props): ReactElement {
   return (
     <YStack gap={6} paddingHorizontal={8} paddingBottom={8}>
-      <Text role="heading" variant="section" fontSize={22} lineHeight={28} textAlign="center">
+      <Text
+        role="heading"
+        variant="section"
+        fontSize={22}
+        lineHeight={28}
+        maxFontSizeMultiplier={1.7}
+        textAlign="center"
+      >
         {title}
       </Text>
       {message ? (

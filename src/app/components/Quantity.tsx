@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { XStack } from '@tamagui/stacks';
 
+import { getMaxFontScale, typography } from '../../config/tokens';
 import { Text, type TextVariant } from './Text';
 
 /** The width that the labels of a `StatRow` share on the smallest phone. */
@@ -15,7 +16,17 @@ export function Quantity({ value, unit, variant = 'section', isLive }: Props): R
   return (
     <Text variant={variant} hasTabularDigits={isLive}>
       {value}
-      {unit ? <Text variant="secondary" letterSpacing={0}>{`\u00a0${unit}`}</Text> : null}
+      {unit ? (
+        // Android applies the line height of nested text to the whole line.
+        <Text
+          variant="secondary"
+          letterSpacing={0}
+          lineHeight={typography[variant].lineHeight}
+          maxFontSizeMultiplier={getMaxFontScale(variant)}
+        >
+          {`\u00a0${unit}`}
+        </Text>
+      ) : null}
     </Text>
   );
 }

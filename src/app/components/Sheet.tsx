@@ -49,7 +49,7 @@ export function Sheet({ title, isOpen, onClose, children }: Props): ReactElement
             paddingRight={10}
             paddingVertical={10}
           >
-            <Text role="heading" variant="section" flex={1}>
+            <Text role="heading" variant="section" flex={1} maxFontSizeMultiplier={1.7}>
               {title}
             </Text>
             <IconButton

@@ -3,16 +3,12 @@
 import type { ReactElement } from 'react';
 import { Text as TamaguiText, type TextProps } from '@tamagui/core';
 
-import { colors, typography } from '../../config/tokens';
+import { colors, getMaxFontScale, typography } from '../../config/tokens';
 import { restrictLineBreaks } from '../../services/language/lineBreaks';
 
 export type TextVariant = keyof typeof typography;
 
 type Props = TextProps & { variant?: TextVariant; hasTabularDigits?: boolean };
-
-/** Body text follows the system setting up to 200%; text that is already large grows less. */
-const MAX_SCALED_FONT_SIZE = 40;
-const MAX_FONT_SCALE = 2;
 
 export function Text({
   variant = 'body',
@@ -25,10 +21,7 @@ export function Text({
   return (
     <TamaguiText
       fontFamily="$body"
-      maxFontSizeMultiplier={Math.max(
-        1,
-        Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / style.fontSize),
-      )}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={hasTabularDigits ? { fontVariant: ['tabular-nums'] } : undefined}
       {...style}
       color={color ?? style.color}

@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 
 import { fontFaces } from '../../config/fonts';
 import { colors, radii, sizes, typography } from '../../config/tokens';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { IconButton } from './Button';
 import { ErrorText } from './ErrorText';
 import { Icon, type IconName } from './Icon';
@@ -46,8 +47,9 @@ export function TextField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  // The label is the placeholder of an empty field, and moves above the text otherwise.
-  const isLabelRaised = value !== '' || placeholder !== undefined;
+  const hasLargeText = useHasLargeText();
+  // The label is the placeholder of an empty field, unless it is enlarged: a placeholder cannot wrap.
+  const isLabelRaised = value !== '' || placeholder !== undefined || hasLargeText;
   const validBorderColor = isFocused ? colors.accent : colors.field;
 
   return (
@@ -78,6 +80,7 @@ export function TextField<Values extends FieldValues, Output>({
           <TextInput
             ref={ref}
             aria-label={label}
+            accessibilityHint={fieldState.invalid ? errorMessage : unit}
             value={value}
             onChangeText={onChange}
             onFocus={() => setIsFocused(true)}
@@ -85,7 +88,7 @@ export function TextField<Values extends FieldValues, Output>({
               setIsFocused(false);
               onBlur();
             }}
-            placeholder={placeholder ?? label}
+            placeholder={isLabelRaised ? placeholder : label}
             placeholderTextColor={colors.placeholder}
             secureTextEntry={secureTextEntry && !isRevealed}
             keyboardAppearance="dark"

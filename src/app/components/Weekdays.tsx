@@ -7,7 +7,7 @@ import { sort } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { colors, radii } from '../../config/tokens';
+import { colors, radii, sizes } from '../../config/tokens';
 import { ALL_WEEKDAYS } from '../../domain/reminders/clockTime';
 import { addDays, getWeekday } from '../../domain/time/localDate';
 import { useServices } from '../context/ServicesContext';
@@ -17,8 +17,6 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const REFERENCE_SUNDAY = '2023-01-01';
-/** On a narrower screen, seven touch targets need two rows. */
-const MIN_SINGLE_ROW_SCREEN_WIDTH = 360;
 
 function useWeekdays(): { day: number; initial: string; name: string }[] {
   const { formatDate } = useFormatter();
@@ -35,7 +33,7 @@ function useWeekdays(): { day: number; initial: string; name: string }[] {
 type CircleProps = { initial: string; isSelected: boolean; isLarge?: boolean };
 
 function WeekdayCircle({ initial, isSelected, isLarge }: CircleProps): ReactElement {
-  const size = isLarge ? 38 : 26;
+  const size = isLarge ? 38 : 24;
   return (
     <YStack
       width={size}
@@ -90,7 +88,8 @@ export function WeekdayPicker({ label, days, isInvalid, onChange }: PickerProps)
   const { t } = useTranslation();
   const { platform } = useServices();
   const weekdays = useWeekdays();
-  const columnCount = useSafeAreaFrame().width >= MIN_SINGLE_ROW_SCREEN_WIDTH ? 7 : 4;
+  // On a narrow screen, seven touch targets need two rows.
+  const columnCount = useSafeAreaFrame().width >= sizes.regularScreenWidth ? 7 : 4;
 
   function toggleDay(day: number): void {
     platform.playHaptic('selection');

@@ -30,7 +30,7 @@ import { ringScreens } from '../pages/Ring/screens';
 import { sleepScreens } from '../pages/Sleep/screens';
 import { todayScreens } from '../pages/Today/screens';
 import { welcomeScreens } from '../pages/Welcome/screens';
-import { ActiveWorkoutLayout } from '../pages/Workout/ActiveWorkoutBar';
+import { ActiveWorkoutLayout } from '../pages/Workout/ActiveWorkoutLayout';
 import { workoutScreens } from '../pages/Workout/screens';
 import { MainTabs } from './MainTabs';
 import { navigationRef } from './navigationRef';

@@ -5,18 +5,22 @@ import {
   KeyboardAvoidingView,
   RefreshControl,
   StyleSheet,
+  View,
   type ScrollViewProps,
 } from 'react-native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useScrollToTop } from '@react-navigation/native';
 import { YStack } from '@tamagui/stacks';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, sizes } from '../../../config/tokens';
+import { applyOpacity, colors, sizes, skies } from '../../../config/tokens';
 import { BottomBarContext } from './BottomBarContext';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { BackRow, TopBar } from './TopBar';
+
+const FOOTER_FADE_COLORS = [applyOpacity(colors.background, 0), colors.background] as const;
 
 export type ScreenFrameProps = ScreenHeaderProps & {
   /** Fixed above the home indicator and the keyboard. */
@@ -47,6 +51,7 @@ function TabPressScroller({ scrollRef }: { scrollRef: ScrollRef }): null {
 }
 
 export function ScreenFrame({
+  sky = 'dawn',
   footer,
   refresh,
   scrollRef,
@@ -65,6 +70,7 @@ export function ScreenFrame({
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: {
       flexGrow: 1,
+      backgroundColor: colors.background,
       paddingBottom: sizes.screenMargin + (footer ? 0 : bottomInset),
     },
     refreshControl: refresh && (
@@ -82,19 +88,23 @@ export function ScreenFrame({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {isAboveTabBar && <TabPressScroller scrollRef={scrollRef} />}
+      {/* It continues the sky while iOS overscrolls, as in a pull to refresh. */}
+      <View style={[styles.overscrollArea, { backgroundColor: skies[sky].stops[0] }]} />
       <TopBar scrollOffset={scrollOffset}>
         {!headerProps.isRoot && (
           <BackRow title={headerProps.title} action={headerProps.headerAction} />
         )}
       </TopBar>
-      {children(<ScreenHeader {...headerProps} />, scrollProps)}
+      {children(<ScreenHeader {...headerProps} sky={sky} />, scrollProps)}
       {footer ? (
         <YStack
           gap={10}
           paddingHorizontal={sizes.screenMargin}
           paddingTop={10}
           paddingBottom={Math.max(bottomInset, sizes.cardPadding)}
+          backgroundColor={colors.background}
         >
+          <LinearGradient colors={FOOTER_FADE_COLORS} style={styles.footerFade} />
           {footer}
         </YStack>
       ) : null}
@@ -102,4 +112,15 @@ export function ScreenFrame({
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: colors.background } });
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  overscrollArea: { position: 'absolute', top: 0, left: 0, right: 0, height: '40%' },
+  footerFade: {
+    position: 'absolute',
+    top: -sizes.screenMargin,
+    left: 0,
+    right: 0,
+    height: sizes.screenMargin,
+    pointerEvents: 'none',
+  },
+});

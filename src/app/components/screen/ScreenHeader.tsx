@@ -11,7 +11,9 @@ import { Text } from '../Text';
 import { TOP_BAR_HEIGHT } from './TopBar';
 
 /** The space under the title and hero in which the hills, and the brand ring if present, show. */
-const BOTTOM_SPACE = { plain: 112, hero: 46, brandRing: 240 };
+const BOTTOM_SPACE = { plain: 112, hero: 46, brandRing: 196 };
+/** On a wide screen, the brand ring's space grows to this fraction of the width. */
+const BRAND_RING_SPACE_RATIO = 0.55;
 
 export type ScreenHeaderProps = {
   title?: string;
@@ -29,25 +31,23 @@ export type ScreenHeaderProps = {
 
 export function ScreenHeader({
   title,
-  sky = 'dawn',
+  sky,
   isRoot,
   headerAction,
   hero,
   skyText,
   hasBrandRing = false,
-}: ScreenHeaderProps): ReactElement {
+}: ScreenHeaderProps & { sky: SkyName }): ReactElement {
   const insets = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
-  const bottomSpace = hasBrandRing ? BOTTOM_SPACE.brandRing : BOTTOM_SPACE[hero ? 'hero' : 'plain'];
+  const ringSpace = Math.max(BOTTOM_SPACE.brandRing, Math.round(width * BRAND_RING_SPACE_RATIO));
+  const bottomSpace = hasBrandRing ? ringSpace : BOTTOM_SPACE[hero ? 'hero' : 'plain'];
   const [height, setHeight] = useState(insets.top + TOP_BAR_HEIGHT + bottomSpace);
 
   return (
     <View
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
-      style={{
-        paddingTop: insets.top + (isRoot ? 12 : TOP_BAR_HEIGHT),
-        paddingBottom: bottomSpace,
-      }}
+      style={{ paddingTop: insets.top + (isRoot ? 12 : TOP_BAR_HEIGHT) }}
     >
       <Sky
         name={sky}
@@ -88,6 +88,7 @@ export function ScreenHeader({
           {hero}
         </YStack>
       ) : null}
+      <YStack height={bottomSpace} />
     </View>
   );
 }

@@ -1,7 +1,6 @@
 /** @file The sky, stars and hills behind the top of a screen, optionally with the rising brand ring. */
 
 import { memo, useId, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import Svg, {
   Circle,
   Defs,
@@ -56,7 +55,7 @@ export const Sky = memo(function Sky({
     height - starField.topAboveBottom + fraction * starField.height;
 
   return (
-    <Svg width={width} height={height} style={StyleSheet.absoluteFill} aria-hidden>
+    <Svg width={width} height={height} style={{ position: 'absolute', bottom: 0 }} aria-hidden>
       <Defs>
         <LinearGradient id={`${id}sky`} x1="0" y1="0" x2="0" y2="1">
           {stops.map((color, index) => (

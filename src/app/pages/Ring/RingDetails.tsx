@@ -19,7 +19,8 @@ export function FirmwareRow({ firmware }: Pick<Props, 'firmware'>): ReactElement
       icon="hardware-chip-outline"
       iconColor={colors.stress}
       title={t('ring.firmware')}
-      subtitle={firmware}
+      // Spaces let the version wrap between its parts.
+      subtitle={firmware.replaceAll('_', ' ')}
     />
   );
 }

@@ -17,6 +17,10 @@ export function useIsRingPaired(): boolean {
   return useRingState((state) => state.ring !== null);
 }
 
+export function useIsRingSyncing(): boolean {
+  return useRingState((state) => state.syncProgress !== null);
+}
+
 /** Null until the ring has reported today's totals. */
 export function useLiveTotals(): LiveTotals | null {
   const today = useToday();
