@@ -73,7 +73,7 @@ export function createFakePushService(clock: Clock, state = createInitialState()
     return Promise.resolve(getState()).then(operation);
   }
 
-  function schedule(notification: LocalNotification): void {
+  function scheduleNotification(notification: LocalNotification): void {
     const now = clock.getNow();
     if (notification.fireAt <= now) return deliverNotification({ ...notification, fireAt: now });
     const pending = [...omitId(state.pending, notification.id), notification];
@@ -84,7 +84,7 @@ export function createFakePushService(clock: Clock, state = createInitialState()
 
   return {
     getState,
-    schedule: (notification) => callSystem(() => schedule(notification)),
+    schedule: (notification) => callSystem(() => scheduleNotification(notification)),
     setLabels: () => Promise.resolve(),
     listPendingIds: () => callSystem(() => state.pending.map(({ id }) => id)),
     listDisplayedIds: () => callSystem(() => state.displayed.map(({ id }) => id)),

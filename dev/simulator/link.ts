@@ -43,7 +43,7 @@ export function createLink({ clock, model, packetLatencyMs, onWrite }: LinkOptio
     return () => closeListeners.delete(listener);
   }
 
-  function close(): void {
+  function closeLink(): void {
     if (!isOpen) return;
     isOpen = false;
     closeListeners.forEach((listener) => listener());
@@ -119,13 +119,13 @@ export function createLink({ clock, model, packetLatencyMs, onWrite }: LinkOptio
         subscribers.set(await runOperation(characteristic, NOTIFY_CHARACTERISTICS), listener);
       },
       onDisconnect: addCloseListener,
-      disconnect: () => Promise.resolve(close()),
+      disconnect: () => Promise.resolve(closeLink()),
     },
     sendPacket(packet) {
       outgoingPackets.push(packet);
       if (outgoingPackets.length === 1) void deliverPackets();
     },
     setTimer,
-    close,
+    close: closeLink,
   };
 }

@@ -89,7 +89,7 @@ export function createRadio(options: RadioOptions): {
     return link.connection;
   }
 
-  function connect(
+  function connectDevice(
     targetBleId: string,
     { timeoutMs, signal }: BleConnectOptions,
   ): Promise<BleConnection> {
@@ -155,7 +155,7 @@ export function createRadio(options: RadioOptions): {
         return Promise.resolve().then(reportScanResult);
       },
       stopScan: () => Promise.resolve(cancelScan?.()),
-      connect,
+      connect: connectDevice,
     },
     radio: {
       writes,

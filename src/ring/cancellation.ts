@@ -1,4 +1,4 @@
-/** @file Abort signal helpers. React Native's `AbortSignal` has no `throwIfAborted`. */
+/** @file Converts an aborted signal to a `RingError` with the code `cancelled`. */
 
 import type { Clock } from '../platform/Clock';
 import { RingError } from './RingError';

@@ -125,7 +125,7 @@ export function createRingConnection(
     );
   }
 
-  function connect(bleId: string, attemptCount: number): Promise<void> {
+  function connectRing(bleId: string, attemptCount: number): Promise<void> {
     if (current) return Promise.resolve();
     if (pendingConnect) return pendingConnect;
     const signal = cancelAttempts();
@@ -139,7 +139,7 @@ export function createRingConnection(
 
   return {
     state,
-    connect,
+    connect: connectRing,
 
     getLink() {
       if (current) return current.link;
@@ -150,7 +150,7 @@ export function createRingConnection(
     },
 
     async reconnectNow() {
-      if (reconnectTarget) await Promise.allSettled([connect(reconnectTarget.bleId, 1)]);
+      if (reconnectTarget) await Promise.allSettled([connectRing(reconnectTarget.bleId, 1)]);
     },
 
     enableReconnect(bleId) {

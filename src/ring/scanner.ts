@@ -44,7 +44,7 @@ export function createRingScanner({
     state.setState({ rings: [...ringsById.set(bleId, { bleId, name, rssi }).values()] });
   }
 
-  async function stop(): Promise<void> {
+  async function stopScan(): Promise<void> {
     controller.abort();
     subscriptions.forEach((unsubscribe) => unsubscribe());
     subscriptions = [];
@@ -55,7 +55,7 @@ export function createRingScanner({
   }
 
   function finishScan(status: ScanState['status']): void {
-    void stop();
+    void stopScan();
     state.setState({ status });
     if (status !== 'finished' && status !== 'scan-failed') restartWhenAvailable();
   }
@@ -66,7 +66,7 @@ export function createRingScanner({
     const { signal } = controller;
     const handleAvailability = (availability: BleAvailability): void => {
       if (signal.aborted) return;
-      if (availability === 'ready') void start();
+      if (availability === 'ready') void startScan();
       else state.setState({ status: availability });
     };
     subscriptions.push(
@@ -80,8 +80,8 @@ export function createRingScanner({
     );
   }
 
-  async function start(): Promise<void> {
-    const stopping = stop();
+  async function startScan(): Promise<void> {
+    const stopping = stopScan();
     controller = new AbortController();
     const { signal } = controller;
     const reportFailure = (error: unknown): void => {
@@ -101,5 +101,5 @@ export function createRingScanner({
     }
   }
 
-  return { state, start, stop };
+  return { state, start: startScan, stop: stopScan };
 }

@@ -38,7 +38,7 @@ export function createBulkAssembler(): BulkAssembler {
   let buffer = new Uint8Array();
   let hasDiscardedBytes = false;
 
-  function clear(): void {
+  function clearBuffer(): void {
     buffer = new Uint8Array();
     hasDiscardedBytes = false;
   }
@@ -61,7 +61,7 @@ export function createBulkAssembler(): BulkAssembler {
   }
 
   return {
-    clear,
+    clear: clearBuffer,
     hasUnusedBytes: () => hasDiscardedBytes || buffer.length > 0,
 
     addPacket(packet) {

@@ -88,12 +88,12 @@ export function createRingService(
     return scheduler.request(RING_LOG_TYPES);
   }
 
-  async function sync(): Promise<SyncResult> {
+  async function syncRing(): Promise<SyncResult> {
     await connection.reconnectNow();
     return requestFullSync();
   }
 
-  async function unpair(): Promise<void> {
+  async function unpairRing(): Promise<void> {
     // Disconnecting first ends the request that a running sync waits for.
     await connection.disconnect();
     await scheduler.runExclusive(() => removePairing(context, modules));
@@ -123,7 +123,7 @@ export function createRingService(
     if (isDisposed) return;
     const isOtherPairing = latest !== undefined && latest.pairedAt > (pairing?.pairedAt ?? 0);
     state.setState({ isPairedElsewhere: isOtherPairing && latest.state !== 'unpaired' });
-    if (isOtherPairing && pairing) await unpair();
+    if (isOtherPairing && pairing) await unpairRing();
   }
 
   function subscribeToEvents(): Unsubscribe[] {
@@ -133,7 +133,7 @@ export function createRingService(
       client.onDisconnect(scheduler.abortAll),
       client.onDisconnect(modules.maintenance.markClockDue),
       platform.appState.subscribe((next, previous) => {
-        if (next.isForeground && !previous.isForeground) void sync();
+        if (next.isForeground && !previous.isForeground) void syncRing();
       }),
       consent.state.subscribe(() => {
         if (getConsentVersion() !== appliedConsentVersion)
@@ -151,8 +151,8 @@ export function createRingService(
     state,
     client,
     scanner,
-    sync,
-    unpair,
+    sync: syncRing,
+    unpair: unpairRing,
     liveTotals: totals.state,
     onSyncCompleted: scheduler.onCompleted,
     listBatteryReadings: battery.list,
@@ -165,7 +165,7 @@ export function createRingService(
 
     async pair(ring) {
       await scanner.stop();
-      await unpair();
+      await unpairRing();
       if (isDisposed) throw new RingError('cancelled', 'pair requires isDisposed=false');
       await scheduler.runExclusive(() =>
         createPairing(context, modules, ring).catch(async (error) => {
@@ -173,7 +173,7 @@ export function createRingService(
           throw error;
         }),
       );
-      void sync();
+      void syncRing();
     },
 
     async answerImportChoice(shouldImport) {
@@ -189,7 +189,7 @@ export function createRingService(
       await applyConsent();
       if (!isPaired()) return;
       connection.enableReconnect(pairingStore.get().bleId);
-      void sync();
+      void syncRing();
     },
 
     async dispose() {

@@ -67,14 +67,14 @@ function wrapConnection(manager: BleManager, bleId: string, serviceUuids: string
     disconnectListeners.forEach((listener) => listener());
   }
 
-  async function disconnect(): Promise<void> {
+  async function closeConnection(): Promise<void> {
     if (isOpen) await closeLink(manager, bleId);
     handleClose();
   }
 
   return {
     serviceUuids,
-    disconnect,
+    disconnect: closeConnection,
 
     async read({ serviceUuid, uuid }) {
       const reading = manager.readCharacteristicForDevice(bleId, serviceUuid, uuid);
@@ -99,7 +99,7 @@ function wrapConnection(manager: BleManager, bleId: string, serviceUuids: string
           uuid,
           (error, characteristic) => {
             // An error ends the subscription, and only a new connection restores it.
-            if (error) void disconnect();
+            if (error) void closeConnection();
             else if (characteristic?.value) listener(toByteArray(characteristic.value));
           },
         ),

@@ -24,7 +24,7 @@ describe('import choice', () => {
     await fixture.pairAndSync(false);
     await fixture.clock.advance(MS_PER_HOUR);
 
-    await fixture.sync();
+    await fixture.syncRing();
 
     expect(await getFirstSampleTime(fixture)).toBe('2027-01-08T08:30:00.000Z');
     expect(await fixture.listSleeps()).toEqual([]);
@@ -35,7 +35,7 @@ describe('import choice', () => {
     await fixture.setStorageConsent(true);
 
     await fixture.ring.answerImportChoice(true);
-    await fixture.sync();
+    await fixture.syncRing();
 
     expect(await getFirstSampleTime(fixture)).toBe('2027-01-01T23:00:00.000Z');
   });
@@ -45,7 +45,7 @@ describe('import choice', () => {
 
     await fixture.setStorageConsent(false);
     await fixture.setStorageConsent(true);
-    await fixture.sync();
+    await fixture.syncRing();
 
     expect(fixture.getState().isImportChoicePending).toBe(true);
     expect(await fixture.listSleeps()).toEqual([]);
@@ -74,7 +74,7 @@ describe('without storage consent', () => {
     const fixture = await createSyncedFixture({ storeHealthData: false });
     await fixture.clock.advance(MS_PER_DAY);
 
-    await fixture.sync();
+    await fixture.syncRing();
 
     expect(fixture.listWrites('bc27')).toEqual([]);
     expect(fixture.listWrites('15')).toHaveLength(1);
@@ -95,7 +95,7 @@ describe('without storage consent', () => {
     await fixture.clock.advance(3000);
 
     await fixture.setStorageConsent(false);
-    await fixture.sync();
+    await fixture.syncRing();
 
     expect(await fixture.listSamples('hr')).toEqual([]);
   });
@@ -107,7 +107,7 @@ describe('import after a later consent grant', () => {
     await fixture.clock.advance(MS_PER_HOUR);
     await fixture.setStorageConsent(true);
     await fixture.ring.answerImportChoice(true);
-    await fixture.sync();
+    await fixture.syncRing();
   }
 
   it('omits the records of a clock that was wrong at pairing', async () => {
@@ -125,7 +125,7 @@ describe('import after a later consent grant', () => {
     const fixture = await createSyncedFixture();
     fixture.simulator.ring.setClockOffsetMs(-400 * MS_PER_DAY - 5 * MS_PER_HOUR);
     await fixture.clock.advance(6 * MS_PER_HOUR);
-    await fixture.sync();
+    await fixture.syncRing();
 
     await importAfterNewGrant(fixture);
 
@@ -149,7 +149,7 @@ describe('an unused ring', () => {
       });
       await fixture.clock.advance(MS_PER_HOUR);
 
-      await fixture.sync();
+      await fixture.syncRing();
 
       expect(await fixture.listSamples('steps')).toMatchObject([
         { ts: Date.parse('2027-01-08T09:00+01:00'), value: 500 },

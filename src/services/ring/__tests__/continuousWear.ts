@@ -29,9 +29,9 @@ export async function listWrongSamples({ simulator: { wearer }, listSamples }) {
   ];
 }
 
-export async function syncRepeatedly({ clock, sync }, intervalMs, syncCount) {
+export async function syncRepeatedly({ clock, syncRing }, intervalMs, syncCount) {
   for (let index = 0; index < syncCount; index += 1) {
     await clock.advance(intervalMs);
-    await sync();
+    await syncRing();
   }
 }

@@ -61,9 +61,9 @@ async function collectImportedRecords(faults) {
       return packets;
     }),
   );
-  await fixture.sync();
+  await fixture.syncRing();
   fixture.radio.setInterceptor(null);
-  await fixture.sync();
+  await fixture.syncRing();
   await fixture.ring.dispose();
   return { records: [...records].sort(), packetCount: earlierPackets.length };
 }

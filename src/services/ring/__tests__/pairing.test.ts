@@ -233,7 +233,7 @@ describe('a second phone', () => {
   it('never connects to a bleId from the account', async () => {
     const secondPhone = await restartFixture(await createSecondPhone(await createSyncedFixture()));
 
-    expect(await secondPhone.sync()).toMatchObject({ status: 'unreachable' });
+    expect(await secondPhone.syncRing()).toMatchObject({ status: 'unreachable' });
     expect(secondPhone.radio.getConnectionAttemptCount()).toBe(1);
   });
 

@@ -49,14 +49,14 @@ export async function createRingFixture({
     { consentState, history: history ?? createRawHistory(context) },
   );
   const { radio } = simulator;
-  const sync = () => clock.runUntilSettled(ring.sync());
+  const syncRing = () => clock.runUntilSettled(ring.sync());
 
   return {
     ...context,
     ...controls,
     ring,
     radio,
-    sync,
+    syncRing,
     keyValueStore: context.platform.keyValueStore,
     getState: ring.state.getState,
     advanceTo: (time) => clock.advance(Date.parse(time) - clock.getNow()),
@@ -84,7 +84,7 @@ export async function createRingFixture({
       await clock.runUntilSettled(
         ring.pair(simulator).then(() => ring.answerImportChoice(shouldImport)),
       );
-      return sync();
+      return syncRing();
     },
 
     async setStorageConsent(isGranted) {

@@ -57,7 +57,7 @@ describe('incremental sync', () => {
     await fixture.advanceTo('2027-01-09T05:00:00+01:00');
     fixture.interceptReplies('bc2501003f4206', getReplies);
 
-    await fixture.sync();
+    await fixture.syncRing();
 
     expect((await fixture.listSamples('temp')).at(-1).ts).toBe(
       Date.parse('2027-01-09T05:00:00+01:00'),
@@ -71,7 +71,7 @@ describe('incremental sync', () => {
     const fixture = await createSyncedFixture();
     await fixture.clock.advance(MS_PER_DAY);
 
-    await fixture.sync();
+    await fixture.syncRing();
 
     expect(fixture.listWrites(hexPrefix)).toEqual([expectedWrite]);
   });
@@ -80,7 +80,7 @@ describe('incremental sync', () => {
     const fixture = await createSyncedFixture();
     await fixture.clock.advance(MS_PER_HOUR);
 
-    await fixture.sync();
+    await fixture.syncRing();
 
     expect(fixture.listWrites()).toHaveLength(8);
   });
@@ -90,7 +90,7 @@ describe('incremental sync', () => {
     await fixture.clock.advance(MS_PER_HOUR);
 
     fixture.radio.dropLink();
-    await fixture.sync();
+    await fixture.syncRing();
 
     expect(
       fixture
@@ -104,7 +104,7 @@ describe('incremental sync', () => {
     const fixture = await createSyncedFixture();
     await fixture.advanceTo('2027-01-09T14:00:00+01:00');
 
-    await fixture.sync();
+    await fixture.syncRing();
 
     expect(
       fixture
@@ -149,7 +149,7 @@ describe('incremental sync', () => {
     fixture.simulator.ring.setSettings({ spo2: false });
     await fixture.clock.advance(MS_PER_DAY);
 
-    await fixture.sync();
+    await fixture.syncRing();
 
     expect(fixture.simulator.ring.getSettings().spo2).toBe(true);
   });
@@ -173,7 +173,7 @@ describe('incremental sync', () => {
     fixture.interceptReplies('4300', () => [createCommandPacket(0x43, 0xf0, 5, 1), ...rows]);
 
     await fixture.pairAndSync();
-    await fixture.sync();
+    await fixture.syncRing();
 
     expect(sum(await fixture.listSamples('steps'), ({ value }) => value)).toBe(1401);
   });
@@ -181,11 +181,11 @@ describe('incremental sync', () => {
   it('keeps ten stored nights when the ring reports fewer or none', async () => {
     const fixture = await createSyncedFixture();
     await fixture.clock.advance(3 * MS_PER_DAY);
-    await fixture.sync();
+    await fixture.syncRing();
 
-    await fixture.sync();
+    await fixture.syncRing();
     fixture.interceptReplies('bc27', () => [createBulkPacket(0x27, [0])]);
-    await fixture.sync();
+    await fixture.syncRing();
 
     expect((await fixture.listSleeps()).filter(({ score }) => score !== null)).toHaveLength(10);
   });
@@ -194,7 +194,7 @@ describe('incremental sync', () => {
     const fixture = await createSyncedFixture();
     await fixture.clock.advance(10 * MS_PER_DAY);
 
-    await fixture.sync();
+    await fixture.syncRing();
 
     expect(await fixture.listGaps()).toMatchObject([
       {

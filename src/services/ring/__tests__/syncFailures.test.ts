@@ -13,7 +13,7 @@ describe('failures', () => {
       fixture.interceptReplies(hexPrefix, () => [emptyReply]);
       await fixture.clock.advance(MS_PER_DAY + MS_PER_HOUR);
 
-      await fixture.sync();
+      await fixture.syncRing();
 
       expect([...fixture.listWrites('1602'), ...fixture.listWrites('3a0302')].join(' ')).toMatch(
         expectedWrites,
@@ -38,7 +38,7 @@ describe('failures', () => {
     await fixture.pairAndSync();
 
     fixture.radio.setInterceptor(null);
-    await fixture.sync();
+    await fixture.syncRing();
 
     expect((await fixture.listSamples('hr'))[0].ts).toBe(Date.parse('2027-01-02T00:00:00+01:00'));
     expect(fixture.getState().failedLogTypes).toEqual([]);
@@ -48,7 +48,7 @@ describe('failures', () => {
     const fixture = await createSyncedFixture();
     fixture.interceptReplies('bc270200', () => []);
 
-    expect(await fixture.sync()).toMatchObject({ status: 'completed' });
+    expect(await fixture.syncRing()).toMatchObject({ status: 'completed' });
     expect(fixture.listWrites('bc27').map((hex) => hex.slice(12))).toEqual([
       '0601',
       '0601',
@@ -68,7 +68,7 @@ describe('failures', () => {
     fixture.radio.writes.length = 0;
 
     fixture.radio.setInRange(true);
-    await fixture.sync();
+    await fixture.syncRing();
 
     expect(fixture.listWrites('37').map((hex) => hex.slice(2, 4))).toEqual([
       '00',
@@ -82,7 +82,7 @@ describe('failures', () => {
     const importRingHistory = jest.fn().mockRejectedValue(new Error('disk is full'));
     const fixture = await createSyncedFixture({ history: { importRingHistory } });
 
-    await fixture.sync();
+    await fixture.syncRing();
 
     expect(fixture.listWrites('15')).toHaveLength(7);
   });
@@ -92,7 +92,7 @@ describe('failures', () => {
 
     fixture.radio.setInRange(false);
 
-    expect(await fixture.sync()).toMatchObject({ status: 'unreachable' });
+    expect(await fixture.syncRing()).toMatchObject({ status: 'unreachable' });
   });
 
   it('completes although a sync listener throws', async () => {
@@ -101,6 +101,6 @@ describe('failures', () => {
       throw new Error('listener failed');
     });
 
-    expect(await fixture.sync()).toMatchObject({ status: 'completed' });
+    expect(await fixture.syncRing()).toMatchObject({ status: 'completed' });
   });
 });

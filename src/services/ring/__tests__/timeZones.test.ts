@@ -75,7 +75,7 @@ describe('midnight', () => {
     fixture.simulator.ring.setClockOffsetMs(MS_PER_HOUR + driftMs);
     await fixture.advanceTo(time);
 
-    await fixture.sync();
+    await fixture.syncRing();
 
     expect(
       await fixture.listSamples('hr', getDayRange('2027-01-08', 'Europe/Madrid')),
@@ -134,7 +134,7 @@ describe('travel', () => {
     await fixture.advanceTo('2027-01-09T01:22:00+01:00');
     fixture.clock.setTimeZone(timeZone);
     fixture.radio.setInRange(true);
-    await fixture.sync();
+    await fixture.syncRing();
     await syncRepeatedly(fixture, 4 * MS_PER_HOUR, 9);
     return fixture;
   }
@@ -221,7 +221,7 @@ describe('travel', () => {
     fixture.clock.setTimeZone('America/New_York');
     fixture.interceptReplies(hexPrefix, () => []);
 
-    await fixture.sync();
+    await fixture.syncRing();
 
     expect(fixture.simulator.ring.getClockOffsetMs()).toBe(3_600_000);
   });
@@ -242,7 +242,7 @@ describe('travel', () => {
     const fixture = await createContinuousWearFixture();
     fixture.clock.setTimeZone('America/New_York');
     fixture.interceptReplies('01', () => []);
-    await fixture.sync();
+    await fixture.syncRing();
 
     fixture.radio.setInterceptor(null);
     await syncRepeatedly(fixture, 4 * MS_PER_HOUR, 3);
