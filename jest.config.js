@@ -10,6 +10,10 @@ const ES_MODULE_PACKAGES = 'd3-|internmap|geojson-vt|fast-check|pure-rand|jose';
 const REACT_NATIVE_PACKAGES =
   '@?react-native|@?expo|@react-navigation|standard-navigation|@?tamagui|@notifee|@?firebase/';
 const roots = ['src', 'dev', 'functions/src', 'scripts', 'test'].map((root) => `<rootDir>/${root}`);
+const sharedSetupFiles = [
+  '<rootDir>/test/support/disableKeepAlive.ts',
+  '<rootDir>/test/support/failOnConsole.ts',
+];
 
 function createAppProject(platform) {
   return {
@@ -19,7 +23,7 @@ function createAppProject(platform) {
     testMatch: ['**/*.test.tsx'],
     resolver: '<rootDir>/test/support/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    setupFilesAfterEnv: [...sharedSetupFiles, '<rootDir>/test/support/setup.ts'],
     transform: { '\\.mjs$': babelTransform },
     transformIgnorePatterns: [
       `/node_modules/(?!(${REACT_NATIVE_PACKAGES}|${ES_MODULE_PACKAGES}))`,
@@ -32,7 +36,7 @@ const nodeProject = {
   displayName: 'node',
   roots,
   testMatch: ['**/*.test.ts'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/disableKeepAlive.ts'],
+  setupFilesAfterEnv: sharedSetupFiles,
   transform: { '\\.m?[jt]sx?$': babelTransform },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES}))`],
 };

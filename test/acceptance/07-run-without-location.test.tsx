@@ -33,7 +33,7 @@ it('saves the workout to the account', async () => {
 
   await act(() => userServices.accountSync.syncNow());
 
-  const documents = await listUserDocuments(userServices.user.id);
+  const documents = await act(() => listUserDocuments(userServices.user.id));
   expect(documents.filter(({ path }) => path.includes('/workouts/'))).toMatchObject([
     { data: { type: 'run', steps: 328, distanceM: 362, distanceSource: 'steps' } },
   ]);

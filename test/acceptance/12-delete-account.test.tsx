@@ -36,7 +36,7 @@ it('signs the user out and leaves no document or auth user on the server', async
   await deleteAccountAndWaitForSignOut();
 
   expect(await act(() => listUserDocuments(userId))).toEqual([]);
-  expect(await hasAuthUser(userId)).toBe(false);
+  expect(await act(() => hasAuthUser(userId))).toBe(false);
 });
 
 it('leaves no stored key of the user and no ring connection on the phone', async () => {

@@ -1,9 +1,9 @@
 /** @file Installs the test doubles that the UI libraries publish for Jest. */
 
-import './disableKeepAlive';
+import '@testing-library/react-native/dont-cleanup-after-each';
 
 import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -21,3 +21,5 @@ timeoutManager.setTimeoutProvider({
 });
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
+// The library's own hook yields to the event loop first, where a service can render outside act().
+afterEach(cleanup);
