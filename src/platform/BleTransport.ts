@@ -5,6 +5,9 @@ import type { Unsubscribe } from '../types/subscription';
 export type BleAvailability =
   'ready' | 'permission-denied' | 'powered-off' | 'location-off' | 'unsupported';
 
+/** On Android 11 and earlier, only a scan needs a permission. */
+export type BleActivity = 'scan' | 'connect';
+
 export type BleErrorCode =
   | Exclude<BleAvailability, 'ready'>
   | 'scan-failed'
@@ -55,7 +58,7 @@ export type BleTransport = {
   /** Shows the system permission prompt if it is needed. */
   requestAccess: () => Promise<BleAvailability>;
   /** Never prompts on Android. On iOS, call it only after `requestAccess` or with a paired ring. */
-  getAvailability: () => Promise<BleAvailability>;
+  getAvailability: (activity: BleActivity) => Promise<BleAvailability>;
   onAvailabilityChange: (listener: (availability: BleAvailability) => void) => Unsubscribe;
   startScan: (
     onAdvertisement: (advertisement: BleAdvertisement) => void,

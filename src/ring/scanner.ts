@@ -74,7 +74,7 @@ export function createRingScanner({
       appState.subscribe(({ isForeground }) => {
         if (!isForeground) return;
         bleTransport
-          .getAvailability()
+          .getAvailability('scan')
           .then(handleAvailability, (error) => logError('read Bluetooth availability', error));
       }),
     );

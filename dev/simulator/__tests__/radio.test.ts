@@ -31,7 +31,7 @@ it('fails a scan without permission', async () => {
 it('counts access requests but not availability reads', async () => {
   const { transport, radio } = createSimulation();
 
-  await transport.getAvailability();
+  await transport.getAvailability('scan');
   await transport.requestAccess();
 
   expect(radio.getAccessRequestCount()).toBe(1);

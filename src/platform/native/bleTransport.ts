@@ -4,6 +4,7 @@ import { BleManager, ScanMode, State, type Device } from 'react-native-ble-plx';
 
 import {
   BleTransportError,
+  type BleActivity,
   type BleAdvertisement,
   type BleAvailability,
   type BleTransport,
@@ -54,7 +55,7 @@ export function createNativeBleTransport(): BleTransport {
     });
   }
 
-  async function readAvailability(activity: 'scan' | 'connect'): Promise<BleAvailability> {
+  async function getAvailability(activity: BleActivity): Promise<BleAvailability> {
     return (await hasBlePermissions(activity)) ? readRadioAvailability() : 'permission-denied';
   }
 
@@ -72,11 +73,11 @@ export function createNativeBleTransport(): BleTransport {
   }
 
   return {
-    getAvailability: () => readAvailability('scan'),
+    getAvailability,
 
     async requestAccess() {
       await requestBlePermissions();
-      return readAvailability('scan');
+      return getAvailability('scan');
     },
 
     onAvailabilityChange(listener) {
@@ -108,7 +109,7 @@ export function createNativeBleTransport(): BleTransport {
     stopScan: () => convertRejection(getManager().stopDeviceScan(), 'operation-failed'),
 
     async connect(bleId, options) {
-      const availability = await readAvailability('connect');
+      const availability = await getAvailability('connect');
       if (availability !== 'ready') {
         throw new BleTransportError(
           availability,

@@ -36,7 +36,7 @@ export function createBackgroundService(
     const isRequested =
       state.getState().keepsRingConnected || isWorkoutActive(workout.state.getState());
     if (!isRequested || !ring.state.getState().ring) return false;
-    return (await platform.bleTransport.getAvailability()) !== 'permission-denied';
+    return (await platform.bleTransport.getAvailability('connect')) !== 'permission-denied';
   }
 
   async function updateForegroundService(): Promise<void> {

@@ -72,6 +72,18 @@ describe('access', () => {
     expect(PermissionsAndroid.requestMultiple).not.toHaveBeenCalled();
   });
 
+  it.each([
+    ['scan', 'permission-denied'],
+    ['connect', 'ready'],
+  ])(
+    'reports activity=%s as %s on Android 11 without the location permission',
+    async (activity, expectedAvailability) => {
+      simulateAndroid(30);
+
+      expect(await createNativeBleTransport().getAvailability(activity)).toBe(expectedAvailability);
+    },
+  );
+
   it('connects on Android 11 without the location permission', async () => {
     simulateAndroid(30);
 

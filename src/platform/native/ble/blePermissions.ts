@@ -2,9 +2,9 @@
 
 import { PermissionsAndroid, Platform, type Permission } from 'react-native';
 
-const ANDROID_12_API_LEVEL = 31;
+import type { BleActivity } from '../../BleTransport';
 
-type BleActivity = 'scan' | 'connect';
+const ANDROID_12_API_LEVEL = 31;
 
 function listPermissions(activity: BleActivity): Permission[] {
   if (Platform.OS !== 'android') return [];

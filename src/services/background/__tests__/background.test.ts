@@ -68,6 +68,19 @@ describe('the foreground service', () => {
     expect(app.foregroundService.getNotification()).toBeNull();
   });
 
+  it('starts without the permission that only a scan needs', async () => {
+    const app = await startWithRing({ storeHealthData: false });
+    jest
+      .spyOn(app.platform.bleTransport, 'getAvailability')
+      .mockImplementation(async (activity) =>
+        activity === 'connect' ? 'ready' : 'permission-denied',
+      );
+
+    await app.background.setKeepsRingConnected(true);
+
+    expect(app.foregroundService.getNotification()?.title).toBe('Keeping your ring connected');
+  });
+
   it('defers its start until the app is in the foreground', async () => {
     const app = await startWithRing({ storeHealthData: false });
     const start = jest.spyOn(app.foregroundService, 'start');
