@@ -6,13 +6,13 @@ import * as Haptics from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import { getReactNativePersistence } from 'firebase/auth';
 
+import { parseFirebaseEnvironment } from '../firebaseEnvironment';
 import type { HapticKind, Platform } from '../Platform';
 import { createNativeBackgroundTask } from './backgroundTask';
 import { createNativeBleTransport } from './bleTransport';
 import { getDeviceLocale } from './deviceLocale';
 import { observeAppState, observeConnectivity } from './deviceState';
 import { nativeFileSharing } from './fileSharing';
-import { parseFirebaseEnvironment } from './firebaseEnvironment';
 import { getNativeHealthStore } from './healthStore/nativeHealthStore';
 import { createLocationTracking } from './locationTracking';
 import { logError } from './logError';

@@ -1,6 +1,6 @@
 /** @file Validates the Firebase options that the build inlines from the environment. */
 
-import type { FirebaseSettings } from '../FirebaseSettings';
+import type { FirebaseSettings } from './FirebaseSettings';
 
 type Environment = {
   EXPO_PUBLIC_FIREBASE_API_KEY?: string;
