@@ -7,6 +7,7 @@ import { ios as usageDescriptions } from './src/locales/native/en.json';
 
 const APPLICATION_ID = 'app.dawnring';
 const BACKGROUND_COLOR = '#1C1A42';
+const NOTIFICATION_ICON_PATH = './assets/notification-icon.png';
 
 const HEALTH_CONNECT_PERMISSIONS = [
   'WRITE_STEPS',
@@ -22,6 +23,31 @@ const HEALTH_CONNECT_PERMISSIONS = [
   'READ_MENSTRUATION',
   'READ_HEALTH_DATA_HISTORY',
 ].map((name) => `android.permission.health.${name}`);
+
+/** What an account can hold. `OtherDataTypes` covers the profile, ring details and settings. */
+const COLLECTED_DATA_TYPES = [
+  'EmailAddress',
+  'UserID',
+  'Health',
+  'Fitness',
+  'PreciseLocation',
+  'OtherUserContent',
+  'OtherDataTypes',
+].map((name) => ({
+  NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${name}`,
+  NSPrivacyCollectedDataTypeLinked: true,
+  NSPrivacyCollectedDataTypeTracking: false,
+  NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+}));
+
+/**
+ * Notifee and WorkManager construct these classes by reflection. Since Android Gradle Plugin 9, R8
+ * removes a default constructor that no rule names, and the libraries' own rules do not name it.
+ */
+const PROGUARD_RULES = [
+  '-keep class * extends androidx.room.RoomDatabase { <init>(); }',
+  '-keep class org.greenrobot.eventbus.android.AndroidComponentsImpl { <init>(); }',
+].join('\n');
 
 const config: ExpoConfig = {
   name: 'Dawnring',
@@ -45,6 +71,10 @@ const config: ExpoConfig = {
       RCTAsyncStorageExcludeFromBackup: true,
       // Only a development build uses the local network, for Metro and the emulators.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES,
     },
   },
   android: {
@@ -76,7 +106,7 @@ const config: ExpoConfig = {
     './plugins/withoutBackgroundFetch',
     './plugins/withSingleLocationPermission',
     ['./plugins/withAsyncStorageSize', { sizeMb: 1024 }],
-    ['./plugins/withNotifications', { iconPath: './assets/notification-icon.png' }],
+    ['./plugins/withNotifications', { iconPath: NOTIFICATION_ICON_PATH }],
     [
       'expo-build-properties',
       {
@@ -84,6 +114,7 @@ const config: ExpoConfig = {
           minSdkVersion: 26,
           // Notifee ships its core library in a local Maven repository. The path is relative to android/app.
           extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'],
+          extraProguardRules: PROGUARD_RULES,
         },
       },
     ],
@@ -107,6 +138,7 @@ const config: ExpoConfig = {
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         isAndroidBackgroundLocationEnabled: false,
+        androidForegroundServiceIcon: NOTIFICATION_ICON_PATH,
       },
     ],
     [
