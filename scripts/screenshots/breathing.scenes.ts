@@ -51,6 +51,10 @@ test('a study from its introduction to its result', async ({ page }) => {
   await pressButton(page, 'I’m going to bed now');
   await captureState(page, 'monitoring', 'Stop for tonight');
 
+  await page.evaluate(() => dawnring.controls.simulator.radio.setInRange(false));
+  await captureState(page, 'paused', 'Paused until your ring reconnects');
+  await page.evaluate(() => dawnring.controls.simulator.radio.setInRange(true));
+
   await pressButton(page, 'Stop for tonight');
   await skipNight(page, 20);
   await skipNight(page, 25);

@@ -27,7 +27,10 @@ test('heart with the scrubber and a charging gap', async ({ page }) => {
   await openApp(page);
   await signInWearer(page);
   await openTab(page, 'Heart');
-  await page.getByText('The shaded band is your usual range.').first().waitFor();
+  await page
+    .getByText(/^Usual range/)
+    .first()
+    .waitFor();
   await captureScreen(page, 'heart');
 
   await page.evaluate(async () => {
@@ -43,12 +46,12 @@ test('heart with the scrubber and a charging gap', async ({ page }) => {
     }
   });
   await page
-    .getByText(/^Charging · /)
+    .getByText(/^Charging\s·/)
     .first()
     .waitFor();
   await page.getByRole('radio', { name: '90 days' }).click();
   await dragScrubber(page, 0.15);
-  await page.getByText(/^\d\d:\d\d · \d+ bpm$/).waitFor();
+  await page.getByText(/^\d\d:\d\d\s· \d+\sbpm$/).waitFor();
   await captureScreen(page, 'heart-scrubber');
 });
 
@@ -79,13 +82,13 @@ test('spot check', async ({ page }) => {
   await captureScreen(page, 'spot-check-warm-up');
   await advanceClock(page, 25_000);
   await page.getByText('Saved to your spot checks.').waitFor();
-  await captureScreen(page, 'spot-check-result');
 
   await startMeasurement(page, 'Measure again');
   await advanceClock(page, 20_000);
   await captureScreen(page, 'spot-check-measuring');
   await advanceClock(page, 10_000);
   await page.getByText('Saved to your spot checks.').waitFor();
+  await captureScreen(page, 'spot-check-result');
 
   await page.getByRole('radio', { name: 'Blood oxygen' }).click();
   for (const buttonName of ['Start', 'Measure again']) {
@@ -98,6 +101,16 @@ test('spot check', async ({ page }) => {
   await pressButton(page, 'Measure again');
   await page.getByText('Keep still and wear the ring snugly').waitFor();
   await captureScreen(page, 'spot-check-poor-contact');
+
+  await page.evaluate(async () => {
+    dawnring.controls.simulator.ring.setPoorContact(false);
+    const services = await dawnring.services.resolveSession();
+    if (services) services.samples.put = () => Promise.reject(new Error('simulated write error'));
+  });
+  await startMeasurement(page, 'Try again');
+  await advanceClock(page, 30_000);
+  await page.getByText('Save again').waitFor();
+  await captureScreen(page, 'spot-check-save-failed');
 
   await pressButton(page, 'Back');
   await pressButton(page, 'See all spot checks');

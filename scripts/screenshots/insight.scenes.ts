@@ -84,4 +84,11 @@ test('offline, loading, a timeout and an oversized question', async ({ page }) =
 
   await page.getByRole('textbox').fill('Why? '.repeat(120));
   await captureScreen(page, 'insight-too-long', waitForReply);
+
+  await page.getByRole('textbox').clear();
+  await page.evaluate(async () => {
+    const services = await dawnring.services.resolveSession();
+    await services?.consent.save({ storeHealthData: true, aiInsights: false });
+  });
+  await captureScreen(page, 'insight-consent-off');
 });

@@ -28,6 +28,10 @@ test('a night, the calendar, editing and deletion', async ({ page }) => {
   await page.getByRole('radio', { name: '90 days' }).click();
   await captureScreen(page, 'sleep-earlier-night');
 
+  await pressButton(page, /^\d+ Sleep score$/);
+  await captureScreen(page, 'metric-earlier-sleep-score');
+  await pressButton(page, 'Back');
+
   await pressButton(page, /^Edit sleep/);
   await pressButton(page, /^Fell asleep/);
   await pressButton(page, '−1h');
@@ -39,6 +43,23 @@ test('a night, the calendar, editing and deletion', async ({ page }) => {
   await pressButton(page, 'Delete sleep');
   await waitForText(page, 'Undo');
   await captureScreen(page, 'sleep-deleted');
+});
+
+test('a 12-hour clock and imperial units', async ({ page }) => {
+  await openApp(page, undefined, {
+    deviceLocale: {
+      languageTags: ['en-US'],
+      firstWeekday: 0,
+      uses24HourClock: false,
+      unitSystem: 'imperial',
+    },
+  });
+  await signInWearer(page, { dayCount: 16 });
+  await openSleepTab(page, 'Sleep debt');
+  await captureScreen(page, 'sleep-12-hour');
+
+  await openTab(page, 'Heart');
+  await captureScreen(page, 'heart-12-hour');
 });
 
 test('no ring, no night and a first nap', async ({ page }) => {
@@ -118,6 +139,17 @@ test('loading from a slow disk', async ({ page }) => {
   });
   await openSleepTab(page, '—');
   await captureScreen(page, 'sleep-loading');
+});
+
+test('a failed read', async ({ page }) => {
+  await openApp(page);
+  await signInWearer(page, { dayCount: 2 });
+  await page.evaluate(async () => {
+    const services = await dawnring.services.resolveSession();
+    if (services) services.samples.list = () => Promise.reject(new Error('simulated read error'));
+  });
+  await openSleepTab(page, 'This couldn’t be loaded');
+  await captureScreen(page, 'sleep-load-error');
 });
 
 test('a night whose samples are pruned, offline and online', async ({ page }) => {

@@ -42,6 +42,42 @@ test('today while learning and offline', async ({ page }) => {
   await page.evaluate(() => dawnring.controls.setOnline(false));
   await page.getByText('Getting to know you').waitFor();
   await captureScreen(page, 'today-learning-offline');
+
+  await pressButton(page, '2/4 Nights');
+  await captureScreen(page, 'recovery-learning');
+});
+
+test('the first day without data', async ({ page }) => {
+  await openApp(page, Date.parse('2027-01-08T16:42:00+01:00'));
+  await signInNewUser(page);
+  await page.evaluate(async () => {
+    const services = await dawnring.services.resolveSession();
+    await services?.ring.pair(dawnring.controls.simulator);
+    await services?.ring.answerImportChoice(false);
+  });
+  await page.getByText('Waiting for a night’s sleep').waitFor();
+  await captureScreen(page, 'today-first-day');
+
+  await pressButton(page, /^Resting HR/);
+  await captureScreen(page, 'metric-empty');
+  await pressButton(page, /^Back$/);
+
+  await openTab(page, 'Heart');
+  await captureScreen(page, 'heart-first-day');
+});
+
+test('today after a poor night, then without a ring', async ({ page }) => {
+  await openApp(page, Date.parse('2027-01-05T09:00:00+01:00'));
+  await signInWearer(page, { dayCount: 16 });
+  await page.getByText('Go easy today').waitFor();
+  await captureScreen(page, 'today-low-recovery');
+
+  await page.evaluate(async (durationMs) => {
+    await (await dawnring.services.resolveSession())?.ring.unpair();
+    await dawnring.controls.clock.advance(durationMs);
+  }, MS_PER_DAY);
+  await page.getByText('Pair your ring').waitFor();
+  await captureScreen(page, 'today-unpaired');
 });
 
 test('today during the first sync', async ({ page }) => {

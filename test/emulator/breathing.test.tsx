@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { breathingStudyCollection } from '../../src/data/collections/breathingStudies';
 import { applyNightResults, createStudy } from '../../src/domain/breathing/studyProgress';
@@ -88,7 +88,7 @@ it('keeps the overnight breathing rate off after a restart', async () => {
 it('uploads the study to the account of its owner', async () => {
   const { userServices } = await openActiveStudy();
 
-  const documents = await listUserDocuments(userServices.user.id);
+  const documents = await act(() => listUserDocuments(userServices.user.id));
 
   expect(documents.filter(({ path }) => path.includes('breathingStudies/'))).toMatchObject([
     { data: { state: 'active' } },

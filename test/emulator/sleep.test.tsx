@@ -56,6 +56,16 @@ it('opens the night of the date parameter', async () => {
   expect(await findHypnogram('22:10 to 02:10')).toBeOnTheScreen();
 });
 
+it('opens the trend of an earlier score at its own date', async () => {
+  await renderSleepTab({ prepareSimulator: setEarlierNight });
+  await pressControl('Previous day');
+  await findHypnogram('22:10 to 02:10');
+
+  await pressControl(/^\d+ Sleep score$/);
+
+  expect(await screen.findByRole('img', { name: '47 Yesterday' })).toBeOnTheScreen();
+});
+
 it('shows a nap without a score', async () => {
   await renderWithNap();
 

@@ -1,4 +1,6 @@
+import { AccessibilityInfo } from 'react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { requireNativeModule } from 'expo';
 
 import { createRunningClock } from '../../dev/clock/runningClock';
 import { createRingSimulator } from '../../dev/simulator/ringSimulator';
@@ -118,6 +120,15 @@ describe('Today', () => {
 });
 
 describe('Heart', () => {
+  it('compares the resting heart rate with the usual range', async () => {
+    await renderWithNights([55, 55, 55, 60]);
+
+    await openTab('Heart');
+
+    await screen.findByRole('heading', { name: '60 bpm at rest' });
+    expect(screen.getByText('Above your usual range while you slept.')).toBeOnTheScreen();
+  });
+
   it('names a gap in the day chart', async () => {
     await renderWithHistory({
       samples: [
@@ -182,6 +193,33 @@ describe('Heart', () => {
     await openScreen('SpotCheckHistory');
 
     expect(await screen.findByText('67 bpm')).toBeOnTheScreen();
+  });
+
+  it('keeps the screen on during a spot check', async () => {
+    const activate = jest.spyOn(requireNativeModule('ExpoKeepAwake'), 'activate').mockClear();
+    await renderWithRing();
+
+    await startSpotCheck();
+
+    expect(activate).toHaveBeenCalledTimes(1);
+  });
+
+  it('announces the result of a spot check to screen readers', async () => {
+    await completeSpotCheck(await renderWithRing(), 71);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Your heart rate is 71 bpm. Saved to your spot checks.',
+    );
+  });
+
+  it('shows the previous result before a new spot check', async () => {
+    await completeSpotCheck(await renderWithRing(), 67);
+    await pressControl('Done');
+
+    await pressControl('Spot check');
+
+    await screen.findByText('Last time');
+    expect(screen.getByText('67 bpm')).toBeOnTheScreen();
   });
 
   it('offers a retry after poor contact', async () => {

@@ -141,9 +141,9 @@ export function buildMetricTrend(
   return { metric, range, values, baseline: baseline && fitBaseline(metric, baseline) };
 }
 
-/** `totals` must be those of the trend's last date. The trend of a vital is returned unchanged. */
+/** Returns `trend` unchanged unless it is a daily total that ends on the date of `totals`. */
 export function includeLiveTotal(trend: MetricTrend, totals: DailyTotals | undefined): MetricTrend {
-  if (!totals || !isDailyTotal(trend.metric)) return trend;
+  if (totals?.date !== trend.range.to || !isDailyTotal(trend.metric)) return trend;
   const value = totals[TOTAL_FIELDS[trend.metric]];
   if (value === null) return trend;
   const earlierValues = trend.values.filter(({ date }) => date < totals.date);

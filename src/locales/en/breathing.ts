@@ -15,7 +15,7 @@ export const breathing = {
       title: 'Charge before bed',
       message: 'A night can use most of your ring’s battery. Keep your phone nearby.',
     },
-    needsStorage: 'Breathing monitoring needs storage to keep its nights.',
+    needsStorage: 'Breathing monitoring needs storage to save your three nights.',
   },
   start: 'Start 3-night session',
   startAgain: 'Start a new session',
@@ -35,7 +35,7 @@ export const breathing = {
     dialLabel: 'of {{total}} nights counted',
     title: 'Night {{night}}/{{total}}',
     status: {
-      scheduled: 'Recording starts by itself from {{time}}, once you’re resting.',
+      scheduled: 'Recording starts automatically after {{time}}, once you’re resting.',
       stopped: 'Recording is stopped for tonight.',
       monitoring: 'Monitoring until {{time}} while you rest. You can lock your phone.',
       disconnected: 'Paused until your ring reconnects.',
@@ -58,7 +58,7 @@ export const breathing = {
     },
     phone: {
       title: 'Keep your phone nearby',
-      connected: 'Your ring is in reach. Leave the phone by your bed.',
+      connected: 'Your ring is in range. Leave the phone by your bed.',
       disconnected: 'Your ring isn’t connected. Bring it closer and check Bluetooth.',
     },
     connection: {
@@ -90,18 +90,19 @@ export const breathing = {
   result: {
     unit: 'events per hour',
     perHour: '/h',
-    summary_one: '{{count}} disturbance in {{duration}} analyzed',
-    summary_other: '{{count}} disturbances in {{duration}} analyzed',
+    summary_one: '{{count}} disturbance in {{duration}} of analyzed sleep',
+    summary_other: '{{count}} disturbances in {{duration}} of analyzed sleep',
     scaleLabel: '{{band}}: {{range}} events per hour',
     lowCoverage: {
       normal: 'Normal in the part analyzed',
       title: 'Only {{percent}} of your sleep was analyzed',
       message: 'Disturbances in the rest were not measured, so your true rate could be higher.',
     },
+    adviceTitle: 'What this means',
     advice: {
       normal:
-        'Your pulse showed few signs of disturbed breathing, but it can miss them. If you snore loudly or wake up tired, talk to a health professional.',
-      mild: 'Your pulse showed some signs of disturbed breathing, and it can miss others. If you snore, wake up tired or get this result again, talk to a health professional.',
+        'Your pulse showed few signs of disturbed breathing, though this estimate can miss some. If you snore loudly or wake up tired, talk to a health professional.',
+      mild: 'Your pulse showed some signs of disturbed breathing, and this estimate can miss others. If you snore, wake up tired or get this result again, talk to a health professional.',
       elevated:
         'Your pulse showed frequent signs of disturbed breathing. Talk to a health professional, who can check it properly.',
     },
@@ -122,6 +123,7 @@ export const breathing = {
     noResultMessage: 'A result needs three counted nights.',
   },
   rate: {
+    sectionTitle: 'Every night',
     title: 'Overnight breathing rate',
     description:
       'Reads your pulse for 2 minutes an hour around your usual sleep times. Uses some ring battery.',

@@ -1,5 +1,12 @@
 export const heart = {
-  minutesAgo: '{{minutes}} min ago',
+  age: { now: 'just now', minutes: '{{minutes}} min\u00a0ago', hours: '{{hours}}h\u00a0ago' },
+  restingRate: {
+    title: '{{value}} at rest',
+    usual: 'In your usual range while you slept.',
+    above: 'Above your usual range while you slept.',
+    below: 'Below your usual range while you slept.',
+    unknown: 'Measured while you slept.',
+  },
   noRecentReading: 'No recent reading',
   chooseDay: 'Choose a day',
   trends: 'Trends',
@@ -31,6 +38,7 @@ export const heart = {
     saved: 'Saved to your spot checks.',
     notStored: 'Storage is off, so this is gone when you close the app.',
     saveFailed: 'This result couldn’t be saved.',
+    previous: 'Last time',
     saveAgain: 'Save again',
     failures: {
       poorContact: {

@@ -15,7 +15,7 @@ export const sleep = {
     low: 'Not your best sleep',
   },
   napTitle: 'A short rest',
-  napMessage: 'Sleep under 3 hours is a nap and has no score.',
+  napMessage: 'Naps under 3 hours have no score.',
   otherMessage: 'Your trends use the longest sleep of the day.',
   brief: { title: 'Morning brief', totalSleep: 'Total sleep' },
   highlight: {
@@ -49,7 +49,8 @@ export const sleep = {
   },
   components: {
     title: 'What made your score',
-    weight: '{{weight}} of score',
+    weights:
+      'Duration counts for {{duration}} of the score, the next three for {{efficiency}} each and the last two for {{latency}} each.',
     summary: '{{name}}: {{measurement}}, {{points}} out of 100, {{weight}} of score',
     longAwakenings_zero: 'No long wake-ups',
     longAwakenings_one: '{{count}} long wake-up',
@@ -60,7 +61,7 @@ export const sleep = {
     rem: 'REM sleep',
     latency: 'Time to fall asleep',
     restfulness: 'Restfulness',
-    latencyNote: 'A part that wasn’t measured takes the weighted average of the others.',
+    latencyNote: 'An unmeasured part takes the weighted average of the others.',
   },
   vitals: 'While you slept',
   breathing: { title: 'Breathing rate', note: 'Estimated from your pulse.' },
@@ -88,11 +89,11 @@ export const sleep = {
       'Sleep debt, regularity and a suggested bedtime appear after {{count}} more nights.',
     bedtime: 'Suggested bedtime',
     bedtimeMessage:
-      'For {{goal}} of sleep by {{wake}}, your usual wake time, with time to drift off and for short wake-ups.',
+      'Leaves time to drift off and get {{goal}} of sleep before you usually wake, at {{wake}}.',
     debt: 'Sleep debt',
     noDebt: 'None',
     debtMessage:
-      'The total you fell short of your {{goal}} goal over your last {{nightCount}} nights. Longer nights and naps pay it back.',
+      'Time short of your {{goal}} goal over {{nightCount}} nights. Longer nights and naps pay it back.',
     noDebtMessage: 'You’re caught up with your {{goal}} goal over your last {{nightCount}} nights.',
     regularity: 'Regularity',
     regularityBands: { regular: 'Steady', fair: 'Fairly steady', irregular: 'Varied' },
@@ -104,7 +105,8 @@ export const sleep = {
     duration: 'Time asleep',
     average: 'avg',
     durationSummary: 'Time asleep each night: average {{average}}, goal {{goal}}',
-    empty: 'No nights in this period',
+    emptyTitle: 'No nights in this period',
+    emptyMessage: 'Wear your ring to bed to see your trends.',
   },
   edit: {
     title: 'Edit sleep',
@@ -116,7 +118,7 @@ export const sleep = {
     delete: 'I wasn’t asleep',
     deleteTitle: 'Delete this sleep?',
     deleteMessage:
-      'It will no longer count toward your scores and trends, even after the next sync. You can bring it back from the same day.',
+      'It will no longer count toward your scores and trends. To undo this later, open the same day.',
     deleteConfirm: 'Delete sleep',
     deleted: 'Sleep deleted',
     undo: 'Undo',

@@ -50,7 +50,7 @@ export const today = {
     belowUsual: '{{difference}} below your usual',
     sameAsUsual: 'Same as your usual',
     versusBaseline: '{{percent}}% vs 14-day baseline',
-    usualRange: 'Usual {{low}} to {{high}}',
+    usualRange: 'Range {{low}} to {{high}}',
     noReading: 'No reading yet',
     stressLevels: { relaxed: 'Relaxed', moderate: 'Moderate', high: 'High' },
   },

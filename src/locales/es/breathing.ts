@@ -3,7 +3,7 @@ import type { breathing as english } from '../en/breathing';
 export const breathing: typeof english = {
   title: 'Seguimiento respiratorio',
   intro: {
-    title: '¿Es regular tu respiración por la noche?',
+    title: '¿Cómo respiras al dormir?',
     message: 'Tres noches con tu anillo muestran con qué frecuencia se altera tu respiración.',
     pulse: {
       title: 'A partir de tu pulso',
@@ -14,9 +14,8 @@ export const breathing: typeof english = {
       message: 'Cada una necesita 4 horas de sueño. No tienen que ser seguidas.',
     },
     battery: {
-      title: 'Carga antes de dormir',
-      message:
-        'Una noche puede gastar casi toda la batería del anillo, y el teléfono debe estar cerca.',
+      title: 'Carga el anillo antes',
+      message: 'Una noche puede gastar casi toda la batería del anillo. Ten el teléfono cerca.',
     },
     needsStorage: 'El seguimiento respiratorio necesita el almacenamiento para guardar tus noches.',
   },
@@ -39,7 +38,8 @@ export const breathing: typeof english = {
     dialLabel: 'de {{total}} noches válidas',
     title: 'Noche {{night}}/{{total}}',
     status: {
-      scheduled: 'El registro empieza solo a tu hora de dormir ({{time}}), cuando estés en reposo.',
+      scheduled:
+        'El registro empieza automáticamente a tu hora de dormir ({{time}}), cuando estés en reposo.',
       stopped: 'El registro está detenido por esta noche.',
       monitoring: 'Registrando mientras descansas (fin: {{time}}). Puedes bloquear el teléfono.',
       disconnected: 'En pausa hasta que el anillo vuelva a conectarse.',
@@ -102,10 +102,11 @@ export const breathing: typeof english = {
       title: 'Solo se analizó el {{percent}} de tu sueño',
       message: 'El resto no se midió, así que tu cifra real podría ser más alta.',
     },
+    adviceTitle: 'Qué significa',
     advice: {
       normal:
-        'Tu pulso mostró pocas señales de respiración alterada, aunque puede pasarlas por alto. Si roncas fuerte o despiertas con cansancio, consulta a un profesional de la salud.',
-      mild: 'Tu pulso mostró algunas señales de respiración alterada y puede pasar otras por alto. Si roncas, despiertas con cansancio o este resultado se repite, consulta a un profesional de la salud.',
+        'Tu pulso mostró pocas señales de respiración alterada, aunque esta estimación puede pasar algunas por alto. Si roncas fuerte o despiertas con cansancio, consulta a un profesional de la salud.',
+      mild: 'Tu pulso mostró algunas señales de respiración alterada, y esta estimación puede pasar otras por alto. Si roncas, despiertas con cansancio o este resultado se repite, consulta a un profesional de la salud.',
       elevated:
         'Tu pulso mostró señales frecuentes de respiración alterada. Consulta a un profesional de la salud para que lo valore.',
     },
@@ -123,9 +124,10 @@ export const breathing: typeof english = {
     result: '{{band}} · {{rate}} eventos por hora',
     unfinished: 'Terminó tras {{done}} de {{total}} noches',
     noResult: 'Sin resultado',
-    noResultMessage: 'Un resultado necesita tres noches válidas.',
+    noResultMessage: 'Hacen falta tres noches válidas para obtenerlo.',
   },
   rate: {
+    sectionTitle: 'Cada noche',
     title: 'Frecuencia respiratoria nocturna',
     description:
       'Lee tu pulso 2 minutos por hora en tu horario de sueño habitual. Gasta algo de batería del anillo.',

@@ -1,14 +1,21 @@
 import type { heart as english } from '../en/heart';
 
 export const heart: typeof english = {
-  minutesAgo: 'hace {{minutes}} min',
+  age: { now: 'ahora', minutes: 'hace\u00a0{{minutes}} min', hours: 'hace\u00a0{{hours}} h' },
+  restingRate: {
+    title: '{{value}} en reposo',
+    usual: 'En tu rango habitual al dormir.',
+    above: 'Por encima de tu rango habitual al dormir.',
+    below: 'Por debajo de tu rango habitual al dormir.',
+    unknown: 'Medido mientras dormías.',
+  },
   noRecentReading: 'Sin lectura reciente',
   chooseDay: 'Elige un día',
   trends: 'Tendencias',
   spotCheck: {
     title: 'Medición puntual',
     typeLabel: 'Qué medir',
-    types: { hr: 'Pulso', spo2: 'Oxígeno en sangre' },
+    types: { hr: 'Pulso', spo2: 'Oxígeno' },
     start: 'Empezar',
     measureAgain: 'Repetir',
     disclaimer: 'Solo para bienestar general. No es un dispositivo médico.',
@@ -33,6 +40,7 @@ export const heart: typeof english = {
     saved: 'Guardado en tus mediciones puntuales.',
     notStored: 'El almacenamiento está desactivado, así que se borrará al cerrar la app.',
     saveFailed: 'No se pudo guardar este resultado.',
+    previous: 'Última vez',
     saveAgain: 'Volver a guardar',
     failures: {
       poorContact: {

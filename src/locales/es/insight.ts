@@ -1,10 +1,10 @@
 import type { insight as english } from '../en/insight';
 
 export const insight: typeof english = {
-  explain: 'Explica mi noche',
+  explain: 'Explícame mi noche',
   title: 'Tu noche, explicada',
-  progress: { summary: 'Leyendo tu noche…', answer: 'Consultando tus datos…' },
-  sources: { explainer: 'Asistente integrado', model: 'Modelo de IA · puede fallar' },
+  progress: { summary: 'Analizando tu noche…', answer: 'Consultando tus datos…' },
+  sources: { explainer: 'Asistente integrado', model: 'Modelo de IA · puede equivocarse' },
   askedLabel: 'Preguntaste: {{question}}',
   composer: {
     label: 'Haz una pregunta',
@@ -20,10 +20,10 @@ export const insight: typeof english = {
     score: '¿Qué influyó en mi puntuación?',
     heartRate: '¿Cómo estuvo mi pulso?',
   },
-  questionsLeft: 'Preguntas restantes: {{remainingCount}} de {{maxCount}}',
-  disclaimer: 'Solo para tu bienestar, no es consejo médico',
+  questionsLeft: '{{remainingCount}} de {{maxCount}} preguntas disponibles',
+  disclaimer: 'Solo bienestar, no es consejo médico',
   emergency: {
-    footer: 'Si es urgente, llama al número de emergencias',
+    footer: 'Si es urgente, llama a emergencias',
     heading: 'Pide ayuda ahora',
     title: 'Podría ser una emergencia',
     message: 'Llama ahora al número de emergencias. No esperes una respuesta aquí.',
@@ -39,7 +39,7 @@ export const insight: typeof english = {
       message: 'Revisa tu conexión. Reintentarlo no gasta otra pregunta.',
     },
     limitReached: {
-      title: 'No quedan preguntas para esta noche',
+      title: 'No quedan preguntas sobre esta noche',
       message: 'Aún puedes preguntar por otras noches.',
     },
     consentOff: {

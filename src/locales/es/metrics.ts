@@ -10,19 +10,20 @@ export const metrics: typeof english = {
   highest: 'Máximo',
   averageUnit: '{{unit}} de media',
   trend: 'Tendencia',
-  usualRangeNote: 'La franja sombreada es tu rango habitual.',
+  usualRange: 'Rango habitual · {{low}} a {{high}}',
   usualRangeSentence: 'Tu rango habitual va de {{low}} a {{high}}, según los 14 días anteriores.',
   usualRangePending: 'Aparece tras tres días de lecturas.',
   dayInProgress: 'En lo que va de día',
+  usualTotal: 'Sueles llegar a {{usual}} al final del día.',
   unsupported: 'Tu anillo no mide este dato',
   emptyTitle: 'Aún no hay lecturas',
   emptyMessage: 'Lleva el anillo de día y de noche y verás tus datos al sincronizar.',
   rangePositions: {
     usual: 'En tu rango habitual',
-    above: 'Por encima de lo habitual',
-    below: 'Por debajo de lo habitual',
+    above: 'Por encima de tu rango',
+    below: 'Por debajo de tu rango',
   },
-  learningRange: 'Aprendiendo tu rango habitual',
+  learningRange: 'Calculando tu rango habitual',
   chartSummary: 'Gráfico: {{name}}. Mínimo {{lowest}}, máximo {{highest}}, último {{latest}}.',
   emptyChartSummary: 'Gráfico: {{name}}. Sin lecturas.',
   download: {
@@ -60,7 +61,7 @@ export const metrics: typeof english = {
     meaning: 'Cuándo estuviste en vigilia o en sueño ligero, profundo o REM.',
     source: 'El anillo asigna una fase a cada minuto con un método que su fabricante no publica.',
     limits:
-      'Un anillo no detecta la actividad cerebral, y no conocemos pruebas de este en un laboratorio del sueño. Fíate más de las horas de dormirte y despertarte que del reparto entre fases.',
+      'Un anillo no detecta la actividad cerebral, y no conocemos pruebas de este en un laboratorio del sueño. Las horas de dormirte y despertarte son más fiables que el reparto entre fases.',
   },
   overnightHr: {
     name: 'Pulso',
@@ -82,7 +83,7 @@ export const metrics: typeof english = {
       'Tu pulso en el momento de más calma. Si es más bajo de lo habitual, suele indicar un buen descanso.',
     source: 'Es la media de 30 minutos más baja de tu pulso durante el sueño principal.',
     limits:
-      'Cenar tarde, el alcohol, el ejercicio intenso o encontrarte mal pueden subirlo. Suele ser más bajo que el pulso en reposo medido de día.',
+      'Cenar tarde, el alcohol, el ejercicio intenso o sentirte mal pueden subirlo. Suele ser más bajo que el pulso en reposo medido de día.',
   },
   hrv: {
     name: 'Variabilidad cardíaca',

@@ -9,7 +9,7 @@ export const today: typeof english = {
     },
     positiveReasons: {
       sleepScore: 'dormiste bien',
-      restingHr: 'tu pulso en reposo es bajo',
+      restingHr: 'tu pulso en reposo está bajo',
       hrv: 'tu VFC está por encima de lo habitual',
     },
     negativeReasons: {
@@ -18,14 +18,14 @@ export const today: typeof english = {
       hrv: 'tu VFC está por debajo de lo habitual',
       temperatureDeviation: 'la temperatura de tu piel ha cambiado',
     },
-    noReason: 'Descansaste bastante bien y no hubo nada fuera de lo normal.',
+    noReason: 'Descansaste bastante bien y no hubo nada fuera de lo habitual.',
     oneReason: {
       positive: '{{first}} y no hubo nada fuera de lo habitual.',
       negative: '{{first}}. Por lo demás, nada destacable.',
     },
     similarReasons: '{{first}} y {{second}}.',
     opposingReasons: '{{positive}}, pero {{negative}}.',
-    contributionsTitle: 'De dónde sale tu puntuación',
+    contributionsTitle: 'Tu puntuación en detalle',
     valueOutOfMax: '{{value}} sobre 100',
     maxPoints: 'de {{maxPoints}}',
     valueAndUsual: '{{value}} · habitual: {{usual}}',
@@ -40,9 +40,9 @@ export const today: typeof english = {
     dialLabel: 'Noches',
   },
   noSleep: {
-    title: 'Falta una noche de sueño',
+    title: 'Aún no hay datos de sueño',
     message:
-      'Duerme con el anillo. Tu recuperación y tus constantes se calculan a partir del sueño.',
+      'Duerme con el anillo. Tu recuperación y tus valores nocturnos se calculan mientras duermes.',
   },
   syncing: { title: 'Leyendo tu anillo…', message: 'Primero llegan los datos de anoche y de hoy.' },
   vitals: {
@@ -56,7 +56,7 @@ export const today: typeof english = {
     belowUsual: '{{difference}} menos de lo habitual',
     sameAsUsual: 'Igual que de costumbre',
     versusBaseline: '{{percent}}\u00a0% frente a tu base de 14 días',
-    usualRange: 'Rango: {{low}}\u00a0a\u00a0{{high}}',
+    usualRange: 'Rango {{low}} a {{high}}',
     noReading: 'Aún sin lectura',
     stressLevels: { relaxed: 'En calma', moderate: 'Medio', high: 'Alto' },
   },

@@ -28,7 +28,7 @@ export const breathing: typeof english = {
     dialLabel: '晚有效，共 {{total}} 晚',
     title: '第 {{night}}/{{total}} 晚',
     status: {
-      scheduled: '{{time}} 起，休息后自动记录。',
+      scheduled: '{{time}} 之后，你一休息就会自动开始记录。',
       stopped: '今晚的记录已停止。',
       monitoring: '将在你休息时监测至 {{time}}。现在可以锁屏。',
       disconnected: '已暂停，戒指重新连接后继续。',
@@ -44,7 +44,7 @@ export const breathing: typeof english = {
     notReady: '需要处理',
     charge: {
       title: '给戒指充电',
-      enough: '电量 {{level}}，今晚可以使用。',
+      enough: '电量 {{level}}，今晚够用。',
       low: '电量 {{level}}，建议充到 {{target}} 以上。',
       unknown: '建议充到 {{target}} 以上。',
       recording: '电量 {{level}}，降至 {{reserve}} 时停止记录。',
@@ -63,11 +63,11 @@ export const breathing: typeof english = {
   nights: {
     title: '每晚记录',
     monitoring: '今晚',
-    analyzedSoFar: '已获得 {{duration}}清晰信号',
+    analyzedSoFar: '已获得{{duration}}的清晰信号',
     firstUpdate: '每记录 10 分钟更新一次',
     pending: '正在等待戒指的睡眠记录。请在醒来一小时后查看。',
     outcomes: {
-      counted: '已计入 · 分析了 {{duration}}',
+      counted: '已计入 · 分析了{{duration}}',
       shortSleep: '未计入：睡眠不足 4 小时。',
       lowBattery: '未计入：戒指电量不足。请在睡前充电。',
       poorSignal: '未计入：清晰信号不足一小时。请戴紧戒指。',
@@ -83,19 +83,20 @@ export const breathing: typeof english = {
   result: {
     unit: '次/小时',
     perHour: '/时',
-    summary_one: '已分析 {{duration}}，{{count}} 次紊乱',
-    summary_other: '已分析 {{duration}}，{{count}} 次紊乱',
+    summary_one: '分析了{{duration}}的睡眠，发现 {{count}} 次紊乱',
+    summary_other: '分析了{{duration}}的睡眠，发现 {{count}} 次紊乱',
     scaleLabel: '{{band}}：每小时次数{{range}}',
     lowCoverage: {
       normal: '已分析的部分正常',
       title: '仅分析了 {{percent}} 的睡眠',
       message: '其余时间没有测量，实际的呼吸紊乱可能更频繁。',
     },
+    adviceTitle: '结果说明',
     advice: {
       normal:
-        '你的脉搏很少显示呼吸紊乱的迹象，但也可能有遗漏。如果你鼾声很大或醒来仍感疲惫，请咨询专业医护人员。',
-      mild: '你的脉搏显示出一些呼吸紊乱的迹象，也可能还有遗漏。如果你打鼾、醒来仍感疲惫或再次得到这一结果，请咨询专业医护人员。',
-      elevated: '你的脉搏频繁显示呼吸紊乱的迹象。建议咨询专业医护人员，做进一步检查。',
+        '从脉搏来看，呼吸紊乱的迹象很少，但估算可能有遗漏。如果你鼾声很大或醒来仍感疲惫，请咨询专业医护人员。',
+      mild: '从脉搏来看，有一些呼吸紊乱的迹象，估算也可能有遗漏。如果你打鼾、醒来仍感疲惫或再次得到这一结果，请咨询专业医护人员。',
+      elevated: '从脉搏来看，呼吸紊乱的迹象较为频繁。建议咨询专业医护人员，做进一步检查。',
     },
   },
   bands: {
@@ -113,6 +114,7 @@ export const breathing: typeof english = {
     noResultMessage: '需要三个有效夜晚才能得出结果。',
   },
   rate: {
+    sectionTitle: '日常记录',
     title: '夜间呼吸频率',
     description: '在你通常的睡眠时段，每小时记录 2 分钟脉搏来估算，会消耗一些戒指电量。',
     openSettings: '打开呼吸监测',

@@ -1,7 +1,14 @@
 import type { heart as english } from '../en/heart';
 
 export const heart: typeof english = {
-  minutesAgo: '{{minutes}} 分钟前',
+  age: { now: '刚刚', minutes: '{{minutes}} 分钟前', hours: '{{hours}} 小时前' },
+  restingRate: {
+    title: '静息心率 {{value}}',
+    usual: '睡眠期间测得，在平时范围内。',
+    above: '睡眠期间测得，高于平时范围。',
+    below: '睡眠期间测得，低于平时范围。',
+    unknown: '睡眠期间测得。',
+  },
   noRecentReading: '近期没有读数',
   chooseDay: '选择日期',
   trends: '趋势',
@@ -14,12 +21,12 @@ export const heart: typeof english = {
     disclaimer: '仅用于日常健康管理，不是医疗器械。',
     idle: {
       title: '准备好就开始吧',
-      message: '请坐下，放松手部，用时 30 秒。',
+      message: '请坐好并放松手部，测量需要 30 秒。',
     },
     connecting: { title: '正在连接戒指', message: '请让戒指靠近手机。' },
-    warmingUp: '正在预热',
+    warmingUp: '准备中',
     warmUpMessages: {
-      hr: '正在寻找脉搏，第一个数值大约需要 20 秒。',
+      hr: '正在检测脉搏，第一个数值大约需要 20 秒。',
       spo2: '正在读取透过手指的光线，第一个数值大约需要 25 秒。',
     },
     secondsLeft_one: '还剩 {{count}} 秒',
@@ -33,6 +40,7 @@ export const heart: typeof english = {
     saved: '已保存到测量记录。',
     notStored: '存储未开启，关闭应用后这条结果将被清除。',
     saveFailed: '这条结果未能保存。',
+    previous: '上次测量',
     saveAgain: '重新保存',
     failures: {
       poorContact: {

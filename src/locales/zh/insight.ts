@@ -45,7 +45,7 @@ export const insight: typeof english = {
   facts: {
     title: '用到的数据',
     introduction: '解读只使用以下数据和这段对话，绝不使用你的姓名、位置、用药或经期数据。',
-    baseline: '用于比较的夜晚数',
+    baseline: '参与比较的晚数',
     usual: '平时 {{value}}',
     awakenings: '夜醒',
     light: '浅睡',

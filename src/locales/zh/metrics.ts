@@ -10,10 +10,11 @@ export const metrics: typeof english = {
   highest: '最高',
   averageUnit: '{{unit}}（平均）',
   trend: '趋势',
-  usualRangeNote: '阴影区域是你的平时范围。',
-  usualRangeSentence: '根据此前 14 天，你的平时范围是 {{low}} 至 {{high}}。',
+  usualRange: '平时范围 · {{low}} 至 {{high}}',
+  usualRangeSentence: '根据此前 14 天的数据，你平时的范围是 {{low}} 至 {{high}}。',
   usualRangePending: '积累三天的读数后即可显示。',
-  dayInProgress: '今天到目前为止',
+  dayInProgress: '今日累计',
+  usualTotal: '你平时全天能达到 {{usual}}。',
   unsupported: '你的戒指不支持此项测量',
   emptyTitle: '还没有读数',
   emptyMessage: '请日夜佩戴戒指，同步后这里就会显示数据。',
@@ -22,7 +23,7 @@ export const metrics: typeof english = {
     above: '高于平时范围',
     below: '低于平时范围',
   },
-  learningRange: '正在了解你的平时范围',
+  learningRange: '正在了解你平时的水平',
   chartSummary: '{{name}}图表。最低 {{lowest}}，最高 {{highest}}，最新 {{latest}}。',
   emptyChartSummary: '{{name}}图表。暂无读数。',
   download: { downloading: '正在从你的账户下载…', offline: '联网后即可下载这些数据' },
@@ -37,15 +38,15 @@ export const metrics: typeof english = {
     'clock-reset': '戒指时钟已重置',
   },
   recovery: {
-    name: '恢复',
-    meaning: '身体为新一天做好准备的程度，范围 0 到 100。',
+    name: '恢复得分',
+    meaning: '你的身体恢复得如何，满分 100。',
     source:
       '昨晚的睡眠得分最多占 40 分。与此前 14 天相比，静息心率最多占 30 分，心率变异性和皮肤温度各最多占 15 分。缺少某一项时，它的分值由其余各项分摊。',
     limits: '这是 Dawnring 自己的估算，未经临床验证。如果与你的感受不符，请以感受为准。',
   },
   sleepScore: {
     name: '睡眠得分',
-    meaning: '你睡了多久、睡得多好，范围 0 到 100。',
+    meaning: '你睡了多久、睡得多好，满分 100。',
     source:
       '得分是六个项目的加权平均值。各项的满分标准是：睡足 8 小时、没有清醒时间、深睡 90 分钟、快速眼动睡眠 2 小时、20 分钟内入睡，以及平均连续睡 4 小时（醒来满 5 分钟才算中断）。不足三小时算作小睡，不计分。',
     limits: '得分依赖戒指对睡眠阶段的估算。戒指很少报告入睡用时，此时该项取其余五项的加权平均值。',
@@ -66,7 +67,7 @@ export const metrics: typeof english = {
   heartRate: {
     name: '心率',
     meaning: '心脏每分钟跳动的次数。',
-    source: '戒指每五分钟用光照射手指并测量一次脉搏。即时测量持续 30 秒，并保存中间值。',
+    source: '戒指每五分钟用光照射手指并测量一次脉搏。即时测量持续 30 秒，并保存中位数。',
     limits:
       '两次读数之间的短暂峰值不会被记录。活动、戒指过松或手部发凉可能造成数据中断或个别异常读数。戒指无法检测心律不齐。',
   },
@@ -124,13 +125,13 @@ export const metrics: typeof english = {
   },
   distance: {
     name: '距离',
-    meaning: '对从零点起步行和跑步距离的估算。',
+    meaning: '从零点起步行和跑步的估算距离。',
     source: '戒指根据步数推算。',
     limits: '它不使用 GPS，不测量步幅，也不包含骑行。',
   },
   calories: {
     name: '活动热量',
-    meaning: '对从零点起活动所消耗能量的估算。',
+    meaning: '从零点起活动消耗的估算热量。',
     source: '戒指用厂商自己的公式根据你的活动推算。',
     limits: '它只适合粗略比较不同日期，步数较少的运动可能不被计入。',
   },

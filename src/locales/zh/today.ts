@@ -2,7 +2,7 @@ import type { today as english } from '../en/today';
 
 export const today: typeof english = {
   recovery: {
-    bands: { high: '状态很好，尽情投入', moderate: '今天保持平稳节奏', low: '今天放轻松些' },
+    bands: { high: '今天状态很好', moderate: '今天保持平稳节奏', low: '今天放轻松些' },
     positiveReasons: {
       sleepScore: '你睡得很好',
       restingHr: '静息心率较低',
@@ -14,9 +14,9 @@ export const today: typeof english = {
       hrv: '心率变异性低于平时',
       temperatureDeviation: '皮肤温度与平时不同',
     },
-    noReason: '睡得还不错，夜间没有明显变化。',
+    noReason: '睡得还不错，夜间各项指标平稳。',
     oneReason: {
-      positive: '{{first}}，夜间也没有明显变化。',
+      positive: '{{first}}，夜间各项指标平稳。',
       negative: '{{first}}，其他方面没有明显变化。',
     },
     similarReasons: '{{first}}，{{second}}。',
@@ -33,13 +33,13 @@ export const today: typeof english = {
     title: '正在了解你',
     message_one: '再记录 {{count}} 晚，就能看到恢复得分。',
     message_other: '再记录 {{count}} 晚，就能看到恢复得分。',
-    dialLabel: '已记录夜数',
+    dialLabel: '晚已记录',
   },
   noSleep: {
-    title: '等待一晚的睡眠记录',
+    title: '还没有新的睡眠记录',
     message: '请戴着戒指入睡。恢复得分和夜间体征都来自你的睡眠。',
   },
-  syncing: { title: '正在读取戒指…', message: '会先同步昨晚和今天的数据。' },
+  syncing: { title: '正在读取戒指数据…', message: '会先同步昨晚和今天的数据。' },
   vitals: {
     names: {
       restingHr: '静息心率',

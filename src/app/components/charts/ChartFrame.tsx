@@ -1,22 +1,25 @@
 /** @file What every chart shares: measured width, axis labels, scrubber and screen reader summary. */
 
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { type TextProps } from '@tamagui/core';
 import { YStack } from '@tamagui/stacks';
 import { max } from 'd3-array';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { sizes, typography } from '../../../config/tokens';
+import { MAX_COMPACT_FONT_SCALE, sizes, typography } from '../../../config/tokens';
 import { Text } from '../Text';
 import { estimateLabelWidth, positionAxisLabels, type AxisTick } from './chartGeometry';
 import { PlotSvg } from './PlotSvg';
 import { Scrubber, type ChartSelection } from './Scrubber';
+import { useLayoutWidth } from './useLayoutWidth';
 
 const LABEL_HEIGHT = typography.caption.lineHeight;
 const LABEL_MARGIN = 6;
 /** Extra width on each side of an x label, so that an underestimated label is not truncated. */
 const LABEL_SLACK = 12;
+/** Aligns the time axes of stacked charts whose values differ in length. */
+const MIN_Y_LABEL_WIDTH = estimateLabelWidth('00.0');
 const CARD_INSET = sizes.screenMargin + sizes.cardPadding + 1;
 
 type Props = {
@@ -55,8 +58,12 @@ export function ChartFrame({
   children,
 }: Props): ReactElement {
   // A chart usually fills a card, so the first render already has the final width.
-  const [width, setWidth] = useState(useSafeAreaFrame().width - 2 * CARD_INSET);
-  const yAxisWidth = max(yTicks, ({ label }) => estimateLabelWidth(label) + LABEL_MARGIN) ?? 0;
+  const [width, onLayout] = useLayoutWidth(useSafeAreaFrame().width - 2 * CARD_INSET);
+  const yAxisWidth =
+    max(
+      yTicks,
+      ({ label }) => Math.max(estimateLabelWidth(label), MIN_Y_LABEL_WIDTH) + LABEL_MARGIN,
+    ) ?? 0;
   const plotWidth = width - yAxisWidth;
 
   return (
@@ -64,7 +71,8 @@ export function ChartFrame({
       accessible
       role="img"
       aria-label={summary}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      accessibilityHint={emptyMessage ?? undefined}
+      onLayout={onLayout}
       style={{ height: height + LABEL_MARGIN + LABEL_HEIGHT }}
     >
       {yTicks.map(({ y, label }) => (
@@ -94,7 +102,11 @@ export function ChartFrame({
         ))}
         {emptyMessage ? (
           <YStack position="absolute" inset={0} justifyContent="center">
-            <Text variant="secondary" textAlign="center">
+            <Text
+              variant="secondary"
+              textAlign="center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {emptyMessage}
             </Text>
           </YStack>

@@ -1,6 +1,7 @@
 /** @file Sleep stages over time, as a full chart and as a thumbnail. */
 
 import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { scaleLinear } from 'd3-scale';
 import { useTranslation } from 'react-i18next';
 import Svg, { Line, Rect } from 'react-native-svg';
@@ -13,6 +14,7 @@ import {
 } from '../../../domain/sleep/sleepSession';
 import { ChartFrame } from './ChartFrame';
 import type { ChartSelection } from './Scrubber';
+import { useLayoutWidth } from './useLayoutWidth';
 import { useSleepClock } from './useSleepClock';
 
 const CHART_HEIGHT = 128;
@@ -57,11 +59,15 @@ function StageBars({ sleep, width, height }: StageBarsProps): ReactElement[] {
   });
 }
 
-export function HypnogramThumbnail(props: StageBarsProps): ReactElement {
+/** Fills the width of its parent. */
+export function HypnogramThumbnail({ sleep, height }: Omit<StageBarsProps, 'width'>): ReactElement {
+  const [width, onLayout] = useLayoutWidth();
   return (
-    <Svg width={props.width} height={props.height} aria-hidden>
-      <StageBars {...props} />
-    </Svg>
+    <View aria-hidden onLayout={onLayout} style={{ height }}>
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+        <StageBars sleep={sleep} width={width} height={height} />
+      </Svg>
+    </View>
   );
 }
 

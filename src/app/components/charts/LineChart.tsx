@@ -22,6 +22,8 @@ import { LineSeries, type SeriesProps } from './LineSeries';
 import type { ChartSelection } from './Scrubber';
 
 const VERTICAL_PADDING = 8;
+/** A sparse series marks its points, because the curve between them was not measured. */
+const MAX_MARKED_POINT_COUNT = 12;
 /** Within this fraction of the width, a point is selected in preference to the gap beside it. */
 const POINT_SNAP_FRACTION = 0.015;
 
@@ -33,6 +35,8 @@ export type LineChartProps = SeriesProps &
     xTicks: readonly AxisTick[];
     /** Shaded, and named by the scrubber. */
     gaps?: readonly ChartGap[];
+    /** Defaults to the number without a unit. */
+    formatAxisValue?: (value: number) => string;
     formatPoint: (point: ChartPoint) => string;
     emptyMessage?: string;
     height?: number;
@@ -45,6 +49,7 @@ export function LineChart({
   minYSpan,
   maxY,
   gaps = [],
+  formatAxisValue,
   formatPoint,
   emptyMessage,
   height = 116,
@@ -60,7 +65,7 @@ export function LineChart({
   const fractionDigits = tickValues.every(Number.isInteger) ? 0 : 1;
   const yTicks = tickValues.map((value) => ({
     y: scaleY(value),
-    label: formatNumber(value, fractionDigits),
+    label: formatAxisValue?.(value) ?? formatNumber(value, fractionDigits),
   }));
 
   function findSelection(fraction: number): ChartSelection | null {
@@ -102,6 +107,7 @@ export function LineChart({
           {points.length > 0 && (
             <LineSeries
               {...series}
+              hasPointMarkers={points.length <= MAX_MARKED_POINT_COUNT}
               width={width}
               height={height}
               scaleX={(x) => getFraction(x) * width}

@@ -19,6 +19,7 @@ export type SeriesProps = {
 };
 
 type Props = SeriesProps & {
+  hasPointMarkers?: boolean;
   width: number;
   height: number;
   scaleX: (x: number) => number;
@@ -32,6 +33,7 @@ export function LineSeries({
   band,
   isFilled,
   hasEndMarker,
+  hasPointMarkers,
   width,
   height,
   scaleX,
@@ -72,9 +74,7 @@ export function LineSeries({
       {splitAtGaps(points, maxGap).map((run, index) => (
         <Fragment key={index}>
           {isFilled && <Path d={createArea(run) ?? ''} fill={`url(#${gradientId})`} />}
-          {run.length === 1 && run[0] ? (
-            <Circle cx={getX(run[0])} cy={getY(run[0])} r={2.5} fill={color} />
-          ) : (
+          {run.length > 1 && (
             <Path
               d={createLine(run) ?? ''}
               fill="none"
@@ -84,6 +84,10 @@ export function LineSeries({
               strokeLinejoin="round"
             />
           )}
+          {(hasPointMarkers || run.length === 1) &&
+            run.map((point) => (
+              <Circle key={point.x} cx={getX(point)} cy={getY(point)} r={3} fill={color} />
+            ))}
         </Fragment>
       ))}
       {hasEndMarker && lastPoint && (

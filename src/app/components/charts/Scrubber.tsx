@@ -11,8 +11,9 @@ import {
 } from 'react-native-gesture-handler';
 import { Circle, Line } from 'react-native-svg';
 
-import { colors, radii } from '../../../config/tokens';
+import { colors, MAX_COMPACT_FONT_SCALE, radii } from '../../../config/tokens';
 import { clampNumber } from '../../../domain/math/arithmetic';
+import { useServices } from '../../context/ServicesContext';
 import { Text } from '../Text';
 import { estimateLabelWidth } from './chartGeometry';
 import { PlotSvg } from './PlotSvg';
@@ -33,6 +34,7 @@ type Props = {
 };
 
 export function Scrubber({ width, height, findSelection }: Props): ReactElement {
+  const { clock } = useServices().platform;
   const [touchX, setTouchX] = useState<number | null>(null);
   const [isDragging, setIsDragging] = useState(false);
 
@@ -50,9 +52,8 @@ export function Scrubber({ width, height, findSelection }: Props): ReactElement 
 
   useEffect(() => {
     if (touchX === null || isDragging) return;
-    const timeoutId = setTimeout(() => setTouchX(null), DISMISS_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [touchX, isDragging]);
+    return clock.setTimer(() => setTouchX(null), DISMISS_DELAY_MS);
+  }, [clock, touchX, isDragging]);
 
   const selection = touchX === null ? null : findSelection(clampNumber(touchX / width, 0, 1));
 
@@ -107,7 +108,13 @@ function SelectionOverlay({
           borderRadius={radii.field}
           backgroundColor={colors.field}
         >
-          <Text variant="caption" fontWeight="700" color={colors.textOnLight} hasTabularDigits>
+          <Text
+            variant="caption"
+            fontWeight="700"
+            color={colors.textOnLight}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            hasTabularDigits
+          >
             {label}
           </Text>
         </YStack>

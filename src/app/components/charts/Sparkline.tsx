@@ -1,6 +1,6 @@
 /** @file A small trend line without axes. The text beside it states the values. */
 
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { scaleLinear } from 'd3-scale';
 import { Line } from 'react-native-svg';
@@ -11,6 +11,7 @@ import { getValueDomain, type ValueBand, type ValueLimits } from './chartGeometr
 import { LineSeries } from './LineSeries';
 import { PlotSvg } from './PlotSvg';
 import { getDatePoints, type DatedValue } from './TrendChart';
+import { useLayoutWidth } from './useLayoutWidth';
 
 const HEIGHT = 40;
 const MARKER_PADDING = 5;
@@ -23,15 +24,11 @@ type Props = ValueLimits & {
 };
 
 export function Sparkline({ range, values, color, band, ...limits }: Props): ReactElement {
-  const [width, setWidth] = useState(0);
+  const [width, onLayout] = useLayoutWidth();
   const points = getDatePoints(values, range);
 
   return (
-    <View
-      aria-hidden
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-      style={{ height: HEIGHT }}
-    >
+    <View aria-hidden onLayout={onLayout} style={{ height: HEIGHT }}>
       <PlotSvg width={width} height={HEIGHT}>
         {!band && (
           <Line
@@ -53,7 +50,10 @@ export function Sparkline({ range, values, color, band, ...limits }: Props): Rea
             hasEndMarker
             width={width}
             height={HEIGHT}
-            scaleX={scaleLinear([0, countDaysBetween(range.from, range.to)], [0, width])}
+            scaleX={scaleLinear(
+              [0, countDaysBetween(range.from, range.to)],
+              [0, width - MARKER_PADDING],
+            )}
             scaleY={scaleLinear(getValueDomain(points, limits, band), [
               HEIGHT - MARKER_PADDING,
               MARKER_PADDING,

@@ -19,7 +19,7 @@ export function getDayTicks(
   { formatHour }: Formatter,
 ): AxisTick[] {
   const dayRange = getDayRange(date, timeZone);
-  return [0, 6, 12, 18].map((hour) => ({
+  return [6, 12, 18].map((hour) => ({
     fraction: getFraction(getInstant(date, hour * MINUTES_PER_HOUR, timeZone), dayRange),
     label: formatHour(hour),
   }));

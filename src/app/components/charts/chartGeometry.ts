@@ -1,6 +1,6 @@
 /** @file Scale domains, gaps and label positions of charts. */
 
-import { extent, ticks, tickStep } from 'd3-array';
+import { extent, sum, ticks, tickStep } from 'd3-array';
 
 export type ChartPoint = { x: number; y: number };
 export type ValueBand = { low: number; high: number };
@@ -21,6 +21,7 @@ export type AxisTick = { fraction: number; label: string };
 export type PositionedLabel = { label: string; left: number; width: number };
 
 const LABEL_SPACING = 4;
+const LABEL_WIDTH_MARGIN = 6;
 const MAX_Y_TICK_COUNT = 4;
 /** An axis is rounded outward to about an eighth of its span, so that the series fills most of it. */
 const ROUNDING_STEP_COUNT = 8;
@@ -71,9 +72,14 @@ export function getBoundingTicks([low, high]: [number, number]): [number, number
   return [lowIndex * step, ((lowIndex + highIndex) / 2) * step, highIndex * step];
 }
 
-/** At the caption size; a CJK character is about twice as wide as a Latin one. */
+function estimateCharacterWidth(character: string): number {
+  if (/[.,:]/.test(character)) return 4;
+  return /[\u4e00-\u9fff]/.test(character) ? 12 : 6.8;
+}
+
+/** At the caption size, with a margin for wide letters. */
 export function estimateLabelWidth(label: string): number {
-  return [...label].reduce((width, character) => width + (character > '\u2e7f' ? 12 : 6.8), 6);
+  return sum(label, estimateCharacterWidth) + LABEL_WIDTH_MARGIN;
 }
 
 /** Keeps labels inside `plotWidth` and drops those that would overlap. The first and last have priority. */

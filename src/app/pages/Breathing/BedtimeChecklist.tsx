@@ -46,18 +46,18 @@ function ChargeRow({ isNightOpen }: Props): ReactElement {
     return percent >= RECOMMENDED_BATTERY_PCT ? 'enough' : 'low';
   }
 
-  const level = getChargeStatus();
+  const status = getChargeStatus();
   return (
     <ListRow
       icon="battery-charging"
       iconColor={colors.positive}
       title={t('breathing.checklist.charge.title')}
-      subtitle={t(`breathing.checklist.charge.${level}`, {
+      subtitle={t(`breathing.checklist.charge.${status}`, {
         level: formatPercent(percent),
         target: formatPercent(RECOMMENDED_BATTERY_PCT),
         reserve: formatPercent(BATTERY_RESERVE_PCT),
       })}
-      trailing={level !== 'unknown' && <ReadinessMark isReady={level !== 'low'} />}
+      trailing={status !== 'unknown' && <ReadinessMark isReady={status !== 'low'} />}
     />
   );
 }

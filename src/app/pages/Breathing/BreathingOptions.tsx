@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
 import type { BreathingOverview } from '../../../services/breathing/breathingOverview';
+import { SectionTitle } from '../../components/Headline';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { ToggleCard } from '../../components/ToggleCard';
 import { useUserServices } from '../../context/ServicesContext';
@@ -32,14 +33,17 @@ export function BreathingOptions({ overview }: Props): ReactElement {
         </ListGroup>
       )}
       {hasRateSetting && (
-        <ToggleCard
-          icon="cloudy-night-outline"
-          iconColor={colors.breathing}
-          title={t('breathing.rate.title')}
-          subtitle={t('breathing.rate.description')}
-          value={overview.isRateEnabled}
-          onChange={rateSetting.mutate}
-        />
+        <>
+          <SectionTitle title={t('breathing.rate.sectionTitle')} />
+          <ToggleCard
+            icon="cloudy-night-outline"
+            iconColor={colors.breathing}
+            title={t('breathing.rate.title')}
+            subtitle={t('breathing.rate.description')}
+            value={overview.isRateEnabled}
+            onChange={rateSetting.mutate}
+          />
+        </>
       )}
     </>
   );

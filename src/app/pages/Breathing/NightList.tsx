@@ -13,14 +13,14 @@ import { useNow } from '../../hooks/useNow';
 
 function RecordingRow({ recording }: { recording: NightRecording }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatDuration } = useFormatter();
+  const { formatDateTitle, formatDuration } = useFormatter();
   const usableMin = getUsableMin(recording.segments);
   const hasEnded = useNow() >= recording.end || recording.stoppedAt !== null;
   return hasEnded ? (
     <ListRow
       icon="hourglass-outline"
       iconColor={colors.breathing}
-      title={formatDate(recording.date, 'weekdayMonthDay')}
+      title={formatDateTitle(recording.date, 'weekdayMonthDay')}
       subtitle={t('breathing.nights.pending')}
     />
   ) : (
@@ -41,7 +41,7 @@ type Props = { nights: readonly StudyNight[]; recordings: readonly NightRecordin
 
 export function NightList({ nights, recordings }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { formatDate, formatDuration } = useFormatter();
+  const { formatDateTitle, formatDuration } = useFormatter();
   const pendingRecordings = recordings.filter(({ date }) =>
     nights.every((night) => night.date !== date),
   );
@@ -59,7 +59,7 @@ export function NightList({ nights, recordings }: Props): ReactElement | null {
             key={date}
             icon={outcome === 'counted' ? 'checkmark' : 'close'}
             iconColor={outcome === 'counted' ? colors.positive : colors.warning}
-            title={formatDate(date, 'weekdayMonthDay')}
+            title={formatDateTitle(date, 'weekdayMonthDay')}
             subtitle={t(`breathing.nights.outcomes.${outcome}`, {
               duration: formatDuration(usableMin),
             })}

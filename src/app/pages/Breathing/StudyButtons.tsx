@@ -1,6 +1,6 @@
 /** @file The actions of a study. */
 
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 

@@ -39,7 +39,7 @@ export function StudyIntroduction({ support }: Props): ReactElement {
           />
         ))}
       </ListGroup>
-      <Text variant="secondary" paddingHorizontal={4}>
+      <Text variant="caption" paddingHorizontal={4}>
         {t('breathing.disclaimer')}
       </Text>
     </>

@@ -12,7 +12,7 @@ import {
   hasLowCoverage,
   listCountedNights,
 } from '../../../domain/breathing/studyProgress';
-import { Card } from '../../components/Card';
+import { Card, CardHeader } from '../../components/Card';
 import { Headline } from '../../components/Headline';
 import { Notice } from '../../components/Notice';
 import { StatRow } from '../../components/Quantity';
@@ -67,11 +67,13 @@ export function StudyResult({ study }: Props): ReactElement {
       )}
       <BandScaleCard eventsPerHour={eventsPerHour} />
       <Card style={{ paddingBottom: 12 }}>
+        <CardHeader title={t('breathing.nights.title')} />
         <StatRow stats={nightStats} />
       </Card>
       <Card>
+        <CardHeader title={t('breathing.result.adviceTitle')} />
         <Text>{t(`breathing.result.advice.${band}`)}</Text>
-        <Text variant="secondary">{t('breathing.disclaimer')}</Text>
+        <Text variant="caption">{t('breathing.disclaimer')}</Text>
       </Card>
     </>
   );

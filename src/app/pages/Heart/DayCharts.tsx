@@ -16,25 +16,32 @@ import { useHeartDay } from './useHeartReadings';
 
 const SECONDARY_CHART_HEIGHT = 84;
 
-function DayChartCards({ day }: { day: HeartDay }): ReactElement {
+/** Without history, there is no earlier day to select and no trend to open. */
+type Props = { hasHistory: boolean };
+
+function DayChartCards({ day, hasHistory }: Props & { day: HeartDay }): ReactElement {
   const formatter = useFormatter();
   const timeZone = useTimeZone();
-  const axis = { range: day.range, xTicks: getDayTicks(day.date, timeZone, formatter) };
+  const dayProps = {
+    range: day.range,
+    xTicks: getDayTicks(day.date, timeZone, formatter),
+    trendDate: day.date,
+  };
   return (
     <>
-      <SampleChartCard {...axis} metric="heartRate" samples={day.hr} />
+      <SampleChartCard {...dayProps} metric="heartRate" samples={day.hr} />
       <SampleChartCard
-        {...axis}
+        {...dayProps}
         metric="stress"
-        trendMetric="stress"
+        trendMetric={hasHistory ? 'stress' : undefined}
         samples={day.stress}
         average={getMeanValue(day.stress)}
         height={SECONDARY_CHART_HEIGHT}
       />
       <SampleChartCard
-        {...axis}
+        {...dayProps}
         metric="temperature"
-        trendMetric="temperatureDeviation"
+        trendMetric={hasHistory ? 'temperatureDeviation' : undefined}
         samples={day.temp}
         height={SECONDARY_CHART_HEIGHT}
       />
@@ -42,7 +49,7 @@ function DayChartCards({ day }: { day: HeartDay }): ReactElement {
   );
 }
 
-export function DayCharts({ hasDatePicker }: { hasDatePicker: boolean }): ReactElement {
+export function DayCharts({ hasHistory }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatter();
   const today = useToday();
@@ -52,7 +59,7 @@ export function DayCharts({ hasDatePicker }: { hasDatePicker: boolean }): ReactE
   const dayQuery = useHeartDay(date);
   return (
     <>
-      {hasDatePicker && (
+      {hasHistory && (
         <DateStepper
           date={date}
           label={formatRelativeDate(date)}
@@ -61,7 +68,9 @@ export function DayCharts({ hasDatePicker }: { hasDatePicker: boolean }): ReactE
           onChange={(nextDate) => setPastDate(nextDate === today ? null : nextDate)}
         />
       )}
-      <QueryContent query={dayQuery}>{(day) => <DayChartCards day={day} />}</QueryContent>
+      <QueryContent query={dayQuery}>
+        {(day) => <DayChartCards day={day} hasHistory={hasHistory} />}
+      </QueryContent>
     </>
   );
 }

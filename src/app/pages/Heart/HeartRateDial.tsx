@@ -1,7 +1,7 @@
 /** @file The dial that holds the latest heart rate and its age. */
 
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
@@ -12,39 +12,39 @@ import { useNow } from '../../hooks/useNow';
 import { MetricInfoSheet } from '../Metrics/MetricInfoSheet';
 import { useLatestReadings } from './useHeartReadings';
 
+/** The text of `formatTimeAgo` does not fit in the dial. */
+function formatAge(ageMs: number, t: TFunction): string {
+  const minutes = Math.floor(ageMs / MS_PER_MINUTE);
+  if (minutes < 1) return t('heart.age.now');
+  if (minutes < MINUTES_PER_HOUR) return t('heart.age.minutes', { minutes });
+  return t('heart.age.hours', { hours: Math.floor(minutes / MINUTES_PER_HOUR) });
+}
+
 export function HeartRateDial(): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber, formatTimeAgo } = useFormatter();
+  const { formatNumber } = useFormatter();
   const now = useNow();
-  const [isInfoOpen, setIsInfoOpen] = useState(false);
   const { data: readings } = useLatestReadings();
   const unit = t('common.units.bpm');
 
   function formatLabel(): string {
     if (!readings) return unit;
     if (!readings.hr) return t('heart.noRecentReading');
-    // The unabbreviated "minutes" does not fit in the dial.
-    const minutes = Math.floor((now - readings.hr.ts) / MS_PER_MINUTE);
-    if (minutes < 1) return `${unit} · ${t('common.justNow')}`;
-    if (minutes < MINUTES_PER_HOUR) return `${unit} · ${t('heart.minutesAgo', { minutes })}`;
-    return `${unit} · ${formatTimeAgo(readings.hr.ts)}`;
+    return `${unit} · ${formatAge(now - readings.hr.ts, t)}`;
   }
 
   return (
-    <View>
-      <Dial
-        icon="heart"
-        color={colors.heartRate}
-        value={formatNumber(readings?.hr?.value ?? null)}
-        label={formatLabel()}
-        isLive
-        onPress={() => setIsInfoOpen(true)}
-      />
-      <MetricInfoSheet
-        metric="heartRate"
-        isOpen={isInfoOpen}
-        onClose={() => setIsInfoOpen(false)}
-      />
-    </View>
+    <MetricInfoSheet metric="heartRate">
+      {(openSheet) => (
+        <Dial
+          icon="heart"
+          color={colors.heartRate}
+          value={formatNumber(readings?.hr?.value ?? null)}
+          label={formatLabel()}
+          isLive
+          onPress={openSheet}
+        />
+      )}
+    </MetricInfoSheet>
   );
 }

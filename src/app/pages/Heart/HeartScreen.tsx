@@ -17,6 +17,7 @@ import { DayCharts } from './DayCharts';
 import { HeartRateDial } from './HeartRateDial';
 import { HeartTrends } from './HeartTrends';
 import { RecentSpotChecks } from './RecentSpotChecks';
+import { RestingRateHeadline } from './RestingRateHeadline';
 
 export function HeartScreen(): ReactElement {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export function HeartScreen(): ReactElement {
       hero={<HeartRateDial />}
       refresh={refresh}
     >
+      {hasStorageConsent && <RestingRateHeadline />}
       {isRingPaired && (
         <Button
           icon="pulse"
@@ -46,7 +48,7 @@ export function HeartScreen(): ReactElement {
         />
       )}
       <RingNotices />
-      <DayCharts hasDatePicker={hasStorageConsent} />
+      <DayCharts hasHistory={hasStorageConsent} />
       {hasStorageConsent && <HeartTrends />}
       <RecentAlerts />
       <RecentSpotChecks />

@@ -10,7 +10,6 @@ import { SectionTitle } from '../../components/Headline';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { QueryContent } from '../../components/QueryContent';
-import { useToday } from '../../hooks/useNow';
 import { SpotCheckRow } from './SpotCheckRow';
 import { useSpotChecks } from './useHeartReadings';
 
@@ -49,15 +48,11 @@ function SpotCheckList({ spotChecks, hasMore }: SpotCheckPage): ReactElement {
 
 export function RecentSpotChecks(): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
   const spotChecksQuery = useSpotChecks(RECENT_SPOT_CHECK_COUNT);
   return (
     <>
       <SectionTitle title={t('heart.history.title')} />
-      {/* The key renders the relative dates again after midnight. */}
-      <QueryContent key={today} query={spotChecksQuery}>
-        {(page) => <SpotCheckList {...page} />}
-      </QueryContent>
+      <QueryContent query={spotChecksQuery}>{(page) => <SpotCheckList {...page} />}</QueryContent>
     </>
   );
 }

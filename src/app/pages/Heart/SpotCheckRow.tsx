@@ -14,7 +14,9 @@ import { METRIC_STYLES } from '../Metrics/metricStyles';
 import { useMetricFormat } from '../Metrics/useMetricFormat';
 import { SPOT_CHECK_METRICS } from './spotCheckMetrics';
 
-export function SpotCheckRow({ spotCheck }: { spotCheck: SpotCheck }): ReactElement {
+type Props = { spotCheck: SpotCheck; /** Defaults to the name of its type. */ title?: string };
+
+export function SpotCheckRow({ spotCheck, title }: Props): ReactElement {
   const { type, ts, utcOffsetMin, value } = spotCheck;
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
@@ -27,7 +29,7 @@ export function SpotCheckRow({ spotCheck }: { spotCheck: SpotCheck }): ReactElem
       <ListRow
         icon={icon}
         iconColor={color}
-        title={t(`heart.spotCheck.types.${type}`)}
+        title={title ?? t(`heart.spotCheck.types.${type}`)}
         subtitle={`${formatRelativeDate(date)} · ${formatTime(ts, utcOffsetMin)}`}
         trailing={<Quantity value={formatValue(value)} unit={unit} />}
       />

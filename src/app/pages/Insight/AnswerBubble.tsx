@@ -1,6 +1,6 @@
 /** @file An answer, with the night's hypnogram when it is about stages or awakenings. */
 
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -18,12 +18,10 @@ import { ReplyBubble } from './Bubbles';
 
 const HYPNOGRAM_TOPICS: readonly Topic[] = ['deep', 'rem', 'stages', 'awakenings'];
 const HYPNOGRAM_HEIGHT = 60;
-const INITIAL_HYPNOGRAM_WIDTH = 200;
 
 function NightHypnogram({ night }: Pick<InsightChat, 'night'>): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useSleepClock(night);
-  const [width, setWidth] = useState(INITIAL_HYPNOGRAM_WIDTH);
   return (
     <View
       accessible
@@ -32,9 +30,8 @@ function NightHypnogram({ night }: Pick<InsightChat, 'night'>): ReactElement {
         start: formatTime(night.start),
         end: formatTime(night.end),
       })}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
-      <HypnogramThumbnail sleep={night} width={width} height={HYPNOGRAM_HEIGHT} />
+      <HypnogramThumbnail sleep={night} height={HYPNOGRAM_HEIGHT} />
     </View>
   );
 }

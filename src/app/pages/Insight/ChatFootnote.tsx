@@ -13,11 +13,14 @@ const MAX_FONT_SCALE = 1.3;
 
 export function ChatFootnote({ remainingCount }: { remainingCount: number }): ReactElement {
   const { t } = useTranslation();
+  const questionsLeft = t('insight.questionsLeft', {
+    remainingCount,
+    maxCount: MAX_QUESTION_COUNT,
+  });
   return (
     <YStack gap={2}>
       <Text variant="caption" textAlign="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {t('insight.questionsLeft', { remainingCount, maxCount: MAX_QUESTION_COUNT })} ·{' '}
-        {t('insight.disclaimer')}
+        {`${questionsLeft} · ${t('insight.disclaimer')}`}
       </Text>
       <Text
         variant="caption"

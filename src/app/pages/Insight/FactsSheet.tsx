@@ -1,7 +1,8 @@
 /** @file Lists every fact from which the summary and the answers are written. */
 
 import type { ReactElement } from 'react';
-import { XStack, YStack } from '@tamagui/stacks';
+import { View } from 'react-native';
+import { YStack } from '@tamagui/stacks';
 import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
@@ -40,7 +41,10 @@ type FactRowProps = { label: string; value: string | number | null; usual?: stri
 function FactRow({ label, value, usual }: FactRowProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <XStack alignItems="center" gap={12} paddingVertical={10}>
+    <View
+      accessible
+      style={{ flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 }}
+    >
       <YStack flex={1}>
         <Text>{label}</Text>
         {usual ? <Text variant="caption">{t('insight.facts.usual', { value: usual })}</Text> : null}
@@ -49,7 +53,7 @@ function FactRow({ label, value, usual }: FactRowProps): ReactElement {
       <Text variant="bodyStrong" maxWidth="55%" textAlign="right">
         {value ?? MISSING_VALUE}
       </Text>
-    </XStack>
+    </View>
   );
 }
 

@@ -10,6 +10,7 @@ import type { InsightFailure } from '../../../data/firebase/insightFunction';
 import { classifyQuestion } from '../../../domain/insight/classifier/classifyQuestion';
 import type { IconName } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useServices } from '../../context/ServicesContext';
 
 const FAILURE_ICONS: Record<InsightFailure, IconName> = {
@@ -26,6 +27,9 @@ type FailureNoticeProps = { failure: InsightFailure; onRetry: () => void };
 export function FailureNotice({ failure, onRetry }: FailureNoticeProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const title = t(`insight.failures.${failure}.title`);
+  // The limit is reached together with the last answer, whose announcement must not be interrupted.
+  useAnnouncement(failure === 'limitReached' ? null : title);
   const retryAction = { label: t('common.tryAgain'), onPress: onRetry };
   const actions: Partial<Record<InsightFailure, typeof retryAction>> = {
     timeout: retryAction,
@@ -36,7 +40,7 @@ export function FailureNotice({ failure, onRetry }: FailureNoticeProps): ReactEl
     <Notice
       icon={FAILURE_ICONS[failure]}
       iconColor={colors.warning}
-      title={t(`insight.failures.${failure}.title`)}
+      title={title}
       message={t(`insight.failures.${failure}.message`)}
       action={actions[failure]}
     />
@@ -48,13 +52,15 @@ export function EmergencyNotice({ question }: { question: string }): ReactElemen
   const { t } = useTranslation();
   const { locale } = useStore(useServices().language.state);
   const { topic } = useMemo(() => classifyQuestion(question, locale), [question, locale]);
-  if (topic !== 'emergency') return null;
+  const message = topic === 'emergency' ? t('insight.emergency.message') : null;
+  useAnnouncement(message);
+  if (message === null) return null;
   return (
     <Notice
       icon="call"
       iconColor={colors.error}
       title={t('insight.emergency.title')}
-      message={t('insight.emergency.message')}
+      message={message}
     />
   );
 }

@@ -25,7 +25,7 @@ export function SummaryBubble({
   onOpenFacts,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatDateTitle } = useFormatter();
   const { formatTimeRange } = useSleepClock(night);
   const answer = {
     id: createReportId(night.id, insight.summaryId),
@@ -38,7 +38,7 @@ export function SummaryBubble({
       <XStack alignItems="center" gap={6}>
         <Icon name="sparkles" color={colors.accent} size={16} />
         <Text variant="secondary" flex={1}>
-          {formatDate(night.date, 'weekdayMonthDay')} · {formatTimeRange(night)}
+          {`${formatDateTitle(night.date, 'weekdayMonthDay')} · ${formatTimeRange(night)}`}
         </Text>
       </XStack>
       <AnswerText markdown={insight.summary} />

@@ -1,7 +1,5 @@
 /** @file Requests a missing summary, sends questions, and reports their progress and failures. */
 
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -10,6 +8,7 @@ import { getInsightFailure, type InsightFailure } from '../../../data/firebase/i
 import { countRemainingQuestions, findAnswer } from '../../../domain/insight/insight';
 import type { InsightChat } from '../../../services/insight/insightChat';
 import type { QuestionRequest } from '../../../services/insight/insightService';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useUserServices } from '../../context/ServicesContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 
@@ -61,9 +60,7 @@ export function useInsightRequests(
   const isAnswerPending = unansweredRequest !== null && !answer.isError;
   const answerError = unansweredRequest && answer.error;
 
-  useEffect(() => {
-    if (answerText) AccessibilityInfo.announceForAccessibility(answerText.replaceAll('*', ''));
-  }, [answerText]);
+  useAnnouncement(answerText?.replaceAll('*', '') ?? null);
 
   function getFailure(): InsightFailure | null {
     if (!hasConsent) return 'consentOff';

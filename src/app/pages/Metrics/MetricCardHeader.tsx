@@ -6,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
+import type { LocalDate } from '../../../domain/time/localDate';
 import type { TrendMetric } from '../../../domain/trends/metricTrend';
 import type { FormattedQuantity } from '../../../services/language/formatter';
 import { CardHeader } from '../../components/Card';
@@ -22,9 +23,17 @@ type Props = {
   figure: FormattedQuantity | null;
   /** The trend that a press opens. Without it, the header has a "How this is measured" button. */
   trendMetric?: TrendMetric;
+  /** The last date of that trend. Defaults to today. */
+  trendDate?: LocalDate;
 };
 
-export function MetricCardHeader({ metric, title, figure, trendMetric }: Props): ReactElement {
+export function MetricCardHeader({
+  metric,
+  title,
+  figure,
+  trendMetric,
+  trendDate,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { icon, color } = METRIC_STYLES[metric];
@@ -48,7 +57,7 @@ export function MetricCardHeader({ metric, title, figure, trendMetric }: Props):
 
   return (
     <Touchable
-      onPress={() => navigation.navigate('Metric', { metric: trendMetric })}
+      onPress={() => navigation.navigate('Metric', { metric: trendMetric, date: trendDate })}
       style={styles.link}
     >
       {header}

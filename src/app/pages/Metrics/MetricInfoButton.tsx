@@ -1,6 +1,6 @@
 /** @file The controls that open a metric's "How this is measured" sheet. */
 
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
@@ -17,34 +17,36 @@ type Props = { metric: Metric };
 
 export function MetricInfoButton({ metric }: Props): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   return (
     <YStack margin={-TOUCH_TARGET_OVERHANG}>
-      <IconButton
-        label={t('metrics.howMeasuredFor', { name: t(`metrics.${metric}.name`) })}
-        icon="information-circle-outline"
-        color={colors.textSecondary}
-        onPress={() => setIsOpen(true)}
-      />
-      <MetricInfoSheet metric={metric} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+      <MetricInfoSheet metric={metric}>
+        {(openSheet) => (
+          <IconButton
+            label={t('metrics.howMeasuredFor', { name: t(`metrics.${metric}.name`) })}
+            icon="information-circle-outline"
+            color={colors.textSecondary}
+            onPress={openSheet}
+          />
+        )}
+      </MetricInfoSheet>
     </YStack>
   );
 }
 
 export function MetricInfoRow({ metric }: Props): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <YStack>
-      <ListGroup>
-        <ListRow
-          icon="information-circle-outline"
-          title={t('metrics.howMeasured')}
-          subtitle={t(`metrics.${metric}.meaning`)}
-          onPress={() => setIsOpen(true)}
-        />
-      </ListGroup>
-      <MetricInfoSheet metric={metric} isOpen={isOpen} onClose={() => setIsOpen(false)} />
-    </YStack>
+    <MetricInfoSheet metric={metric}>
+      {(openSheet) => (
+        <ListGroup>
+          <ListRow
+            icon="information-circle-outline"
+            title={t('metrics.howMeasured')}
+            subtitle={t(`metrics.${metric}.meaning`)}
+            onPress={openSheet}
+          />
+        </ListGroup>
+      )}
+    </MetricInfoSheet>
   );
 }

@@ -1,6 +1,6 @@
 /** @file The "How this is measured" sheet of a metric. */
 
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
@@ -22,27 +22,35 @@ function Paragraph({ heading, body }: { heading: string; body: string }): ReactE
   );
 }
 
-type Props = { metric: Metric; isOpen: boolean; onClose: () => void };
+type Props = {
+  metric: Metric;
+  /** Returns the control that opens the sheet. */
+  children: (openSheet: () => void) => ReactElement;
+};
 
-export function MetricInfoSheet({ metric, isOpen, onClose }: Props): ReactElement {
+export function MetricInfoSheet({ metric, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
   const { icon, color } = METRIC_STYLES[metric];
   return (
-    <Sheet title={t('metrics.howMeasured')} isOpen={isOpen} onClose={onClose}>
-      <ListRow
-        icon={icon}
-        iconColor={color}
-        title={t(`metrics.${metric}.name`)}
-        subtitle={t(`metrics.${metric}.meaning`)}
-      />
-      <Card>
-        <Paragraph heading={t('metrics.sourceHeading')} body={t(`metrics.${metric}.source`)} />
-        <Divider />
-        <Paragraph heading={t('metrics.limitsHeading')} body={t(`metrics.${metric}.limits`)} />
-      </Card>
-      <Text variant="caption" textAlign="center">
-        {t('common.disclaimer')}
-      </Text>
-    </Sheet>
+    <>
+      {children(() => setIsOpen(true))}
+      <Sheet title={t('metrics.howMeasured')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <ListRow
+          icon={icon}
+          iconColor={color}
+          title={t(`metrics.${metric}.name`)}
+          subtitle={t(`metrics.${metric}.meaning`)}
+        />
+        <Card>
+          <Paragraph heading={t('metrics.sourceHeading')} body={t(`metrics.${metric}.source`)} />
+          <Divider />
+          <Paragraph heading={t('metrics.limitsHeading')} body={t(`metrics.${metric}.limits`)} />
+        </Card>
+        <Text variant="caption" textAlign="center">
+          {t('common.disclaimer')}
+        </Text>
+      </Sheet>
+    </>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MetricTrend } from '../../../domain/trends/metricTrend';
 import { TrendChart } from '../../components/charts/TrendChart';
-import { Text } from '../../components/Text';
+import { UsualRangeLegend } from './ChartLegends';
 import { getChartSummary } from './chartSummary';
 import { getTrendSeries } from './trendSeries';
 import { useMetricFormat } from './useMetricFormat';
@@ -22,7 +22,7 @@ export function MetricTrendChart({ trend }: { trend: MetricTrend }): ReactElemen
         formatValue={format.formatDisplayValue}
       />
       {trend.baseline && values.length > 0 && (
-        <Text variant="caption">{t('metrics.usualRangeNote')}</Text>
+        <UsualRangeLegend metric={trend.metric} baseline={trend.baseline} />
       )}
     </>
   );

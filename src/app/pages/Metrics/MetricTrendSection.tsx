@@ -3,6 +3,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { LocalDate } from '../../../domain/time/localDate';
 import {
   isDailyTotal,
   summarizeTrend,
@@ -35,10 +36,12 @@ function TrendStatistics({ trend }: { trend: MetricTrend }): ReactElement | null
   return <StatRow stats={stats} />;
 }
 
-export function MetricTrendSection({ metric }: { metric: TrendMetric }): ReactElement {
+type Props = { metric: TrendMetric; lastDate?: LocalDate };
+
+export function MetricTrendSection({ metric, lastDate }: Props): ReactElement {
   const { t } = useTranslation();
   const [dayCount, setDayCount] = useState(DEFAULT_TREND_DAY_COUNT);
-  const trendQuery = useMetricTrend(metric, dayCount);
+  const trendQuery = useMetricTrend(metric, dayCount, lastDate);
   return (
     <>
       <SectionTitle title={t('metrics.trend')} />

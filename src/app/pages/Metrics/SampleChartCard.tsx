@@ -1,12 +1,14 @@
 /** @file A card that charts one metric's samples over a day or a sleep and names its gaps. */
 
 import type { ReactElement, ReactNode } from 'react';
+import { YStack } from '@tamagui/stacks';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import type { Baseline } from '../../../domain/baseline/baseline';
 import type { Gap } from '../../../domain/gaps/gaps';
 import type { Sample } from '../../../domain/samples/sample';
+import type { LocalDate } from '../../../domain/time/localDate';
 import type { TimeRange } from '../../../domain/time/timeZone';
 import { MS_PER_MINUTE } from '../../../domain/time/units';
 import type { TrendMetric } from '../../../domain/trends/metricTrend';
@@ -15,8 +17,8 @@ import type { AxisTick } from '../../components/charts/chartGeometry';
 import { LineChart } from '../../components/charts/LineChart';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
+import { GapLegend, UsualRangeLegend } from './ChartLegends';
 import { getChartSummary } from './chartSummary';
-import { GapLegend } from './GapLegend';
 import { MetricCardHeader } from './MetricCardHeader';
 import { METRIC_STYLES } from './metricStyles';
 import { convertBand } from './trendSeries';
@@ -56,6 +58,7 @@ type Props = {
   /** Replaces the chart when there are no samples and none to download. */
   emptyContent?: ReactNode;
   trendMetric?: TrendMetric;
+  trendDate?: LocalDate;
   height?: number;
 };
 
@@ -91,9 +94,6 @@ function SampleChart(props: Props): ReactNode {
   const isEmpty = samples.length === 0;
   if (isEmpty && !downloadStatus && emptyContent) return emptyContent;
 
-  const caption = [note, baseline && !isEmpty && t('metrics.usualRangeNote')]
-    .filter(Boolean)
-    .join('\n');
   const chartGaps = (isEmpty ? [] : gaps).map(({ start, end, cause }) => ({
     start,
     end,
@@ -118,20 +118,31 @@ function SampleChart(props: Props): ReactNode {
         emptyMessage={downloadStatus ? t(`metrics.download.${downloadStatus}`) : emptyMessage}
         height={isEmpty ? EMPTY_CHART_HEIGHT : height}
       />
-      <GapLegend gaps={chartGaps} />
-      {caption !== '' && <Text variant="caption">{caption}</Text>}
+      {!isEmpty && (baseline || chartGaps.length > 0) && (
+        <YStack gap={4}>
+          {baseline && <UsualRangeLegend metric={metric} baseline={baseline} />}
+          <GapLegend gaps={chartGaps} />
+        </YStack>
+      )}
+      {note !== undefined && <Text variant="caption">{note}</Text>}
     </>
   );
 }
 
 export function SampleChartCard(props: Props): ReactElement {
-  const { metric, title, samples, average = null, trendMetric } = props;
+  const { metric, title, samples, average = null, trendMetric, trendDate } = props;
   const { formatExtent, formatAverage } = useMetricFormat(metric);
   const figure =
     average === null ? formatExtent(samples.map(({ value }) => value)) : formatAverage(average);
   return (
     <Card>
-      <MetricCardHeader metric={metric} title={title} trendMetric={trendMetric} figure={figure} />
+      <MetricCardHeader
+        metric={metric}
+        title={title}
+        trendMetric={trendMetric}
+        trendDate={trendDate}
+        figure={figure}
+      />
       <SampleChart {...props} />
     </Card>
   );

@@ -3,6 +3,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { FormattedQuantity } from '../../../services/language/formatter';
+import type { ValueBand } from '../../components/charts/chartGeometry';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useUnitSystem } from '../../hooks/useProfile';
 import { getDisplayUnit } from './displayUnit';
@@ -16,6 +17,8 @@ export type MetricFormat = {
   formatValue: (storedValue: number | null) => string;
   formatWithUnit: (storedValue: number) => string;
   formatDisplayValue: (displayValue: number) => string;
+  /** Only `high` has the unit. */
+  formatBand: (storedBand: ValueBand) => { low: string; high: string };
   formatAverage: (storedValue: number) => FormattedQuantity;
   /** The lowest and the highest value, or null without values. */
   formatExtent: (storedValues: readonly number[]) => FormattedQuantity | null;
@@ -35,13 +38,16 @@ export function useMetricFormat(metric: Metric): MetricFormat {
     `${formatDigits(displayValue, fractionDigits)} ${unit}`.trim();
   const formatValue = (storedValue: number | null): string =>
     formatDigits(storedValue === null ? null : convertValue(storedValue), fractionDigits);
+  const formatWithUnit = (storedValue: number): string =>
+    formatDisplayValue(convertValue(storedValue));
 
   return {
     unit,
     convertValue,
     formatValue,
     formatDisplayValue,
-    formatWithUnit: (storedValue) => formatDisplayValue(convertValue(storedValue)),
+    formatWithUnit,
+    formatBand: ({ low, high }) => ({ low: formatValue(low), high: formatWithUnit(high) }),
 
     formatAverage: (storedValue) => ({
       value: formatValue(storedValue),

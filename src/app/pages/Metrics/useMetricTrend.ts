@@ -1,8 +1,8 @@
-/** @file The trend of a metric over the days that end today. */
+/** @file The trend of a metric over the days that end on a date, by default today. */
 
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { getTrailingRange } from '../../../domain/time/localDate';
+import { getTrailingRange, type LocalDate } from '../../../domain/time/localDate';
 import type { MetricTrend, TrendMetric } from '../../../domain/trends/metricTrend';
 import { getMetricTrendQuery } from '../../../services/queries/chartQueries';
 import { useToday } from '../../hooks/useNow';
@@ -10,7 +10,12 @@ import { useStoreQuery } from '../../hooks/useStoreQuery';
 
 export const DEFAULT_TREND_DAY_COUNT = 30;
 
-export function useMetricTrend(metric: TrendMetric, dayCount: number): UseQueryResult<MetricTrend> {
-  const range = getTrailingRange(useToday(), dayCount);
+export function useMetricTrend(
+  metric: TrendMetric,
+  dayCount: number,
+  lastDate?: LocalDate,
+): UseQueryResult<MetricTrend> {
+  const today = useToday();
+  const range = getTrailingRange(lastDate ?? today, dayCount);
   return useStoreQuery(getMetricTrendQuery(metric, range));
 }

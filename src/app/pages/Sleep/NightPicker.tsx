@@ -26,7 +26,7 @@ type Props = {
 
 export function NightPicker({ date, shownSleep, recordedDates, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatDateTitle } = useFormatter();
   const today = useToday();
   const [monthStart, setMonthStart] = useState(getMonthStart(date));
   const { data: sleeps } = useStoreQuery(getSleepMonthQuery(monthStart));
@@ -35,7 +35,7 @@ export function NightPicker({ date, shownSleep, recordedDates, onChange }: Props
   const todayLabel = t(
     shownSleep && isDaytimeSleep(shownSleep) ? 'common.today' : 'sleep.lastNight',
   );
-  const dateLabel = formatDate(date, isCurrentYear ? 'weekdayMonthDay' : 'full');
+  const dateLabel = formatDateTitle(date, isCurrentYear ? 'weekdayMonthDay' : 'full');
 
   return (
     <DateStepper

@@ -12,7 +12,7 @@ import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
 import { useToday } from '../../hooks/useNow';
 import { NightChargeNotice } from '../Battery/NightChargeNotice';
 import { RingNotices } from '../Ring/RingNotices';
-import { useRingState } from '../Ring/useRing';
+import { useIsRingSyncing } from '../Ring/useRing';
 import { DeletedSleepNotice } from './DeletedSleepNotice';
 import { useIsSleepUnsynced } from './useIsSleepUnsynced';
 
@@ -20,7 +20,7 @@ function NoSleepReason({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const hasStorageConsent = useHasStorageConsent();
-  const isSyncing = useRingState(({ syncProgress }) => syncProgress !== null);
+  const isSyncing = useIsRingSyncing();
   const isUnsynced = useIsSleepUnsynced(date);
 
   if (!hasStorageConsent)

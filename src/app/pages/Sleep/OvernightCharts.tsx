@@ -15,9 +15,9 @@ export function OvernightCharts({ sleep, samples, baselines }: Props): ReactElem
   const { t } = useTranslation();
   const { formatTime, xTicks } = useSleepClock(sleep);
   const timeAxis = { range: { start: sleep.start, end: sleep.end }, formatTime, xTicks };
-  // A nap often falls between two hourly readings, which is not worth an empty chart.
+  // A nap often has fewer than the two hourly readings that a line needs.
   const isShown = (type: keyof typeof samples): boolean =>
-    sleep.score !== null || samples[type].length > 0;
+    sleep.score !== null || samples[type].length > 1;
 
   return (
     <>

@@ -1,4 +1,4 @@
-/** @file The six components of a sleep score, each with its measurement, points and weight. */
+/** @file The six components of a sleep score, with their measurements, points and weights. */
 
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -21,34 +21,38 @@ import { MetricInfoButton } from '../Metrics/MetricInfoButton';
 
 const WARNING_THRESHOLD_POINTS = 60;
 
-type RowProps = { component: ScoreComponent; points: number; measurement: string };
+/** `measurement` is null for a component that was not measured. */
+type RowProps = { component: ScoreComponent; points: number; measurement: string | null };
 
-function ComponentRow({ component, points, measurement }: RowProps): ReactElement {
+function getBarColor({ points, measurement }: RowProps): string {
+  if (measurement === null) return colors.track;
+  return points < WARNING_THRESHOLD_POINTS ? colors.warning : stageColors.light;
+}
+
+function ComponentRow(props: RowProps): ReactElement {
+  const { component, points } = props;
   const { t } = useTranslation();
   const { formatNumber, formatPercent } = useFormatter();
   const name = t(`sleep.components.${component}`);
+  const measurement = props.measurement ?? t('common.notMeasured');
   const weight = formatPercent(SCORE_WEIGHTS_PCT[component]);
 
   return (
     <View
       accessible
       aria-label={t('sleep.components.summary', { name, measurement, points, weight })}
-      style={{ gap: 5 }}
+      style={{ gap: 6 }}
     >
-      <XStack justifyContent="space-between" gap={8}>
-        <Text flexShrink={1}>{name}</Text>
-        <Text variant="bodyStrong">{formatNumber(points)}</Text>
-      </XStack>
-      <ProgressBar
-        progress={points / 100}
-        color={points < WARNING_THRESHOLD_POINTS ? colors.warning : stageColors.light}
-      />
-      <XStack justifyContent="space-between" flexWrap="wrap" columnGap={8}>
-        <Text variant="caption" color={colors.text}>
-          {measurement}
+      <XStack alignItems="center" justifyContent="space-between" flexWrap="wrap" columnGap={8}>
+        <Text>{name}</Text>
+        <Text variant="secondary">
+          {`${measurement} · `}
+          <Text variant="secondary" color={colors.text} fontWeight="700">
+            {formatNumber(points)}
+          </Text>
         </Text>
-        <Text variant="caption">{t('sleep.components.weight', { weight })}</Text>
       </XStack>
+      <ProgressBar progress={points / 100} color={getBarColor(props)} />
     </View>
   );
 }
@@ -61,14 +65,19 @@ export function ScoreComponentsCard({ sleep }: Props): ReactElement {
   const { asleepMin, efficiencyPct, stageMin, latencyMin, longAwakeningCount } = getSleepStatistics(
     sleep.stages,
   );
-  const measurements: Record<ScoreComponent, string> = {
+  const measurements: Record<ScoreComponent, string | null> = {
     duration: formatDuration(asleepMin),
     efficiency: formatPercent(efficiencyPct),
     deep: formatDuration(stageMin.deep),
     rem: formatDuration(stageMin.rem),
-    latency: latencyMin === null ? t('common.notMeasured') : formatDuration(latencyMin),
+    latency: latencyMin === null ? null : formatDuration(latencyMin),
     restfulness: t('sleep.components.longAwakenings', { count: longAwakeningCount }),
   };
+  const weightsNote = t('sleep.components.weights', {
+    duration: formatPercent(SCORE_WEIGHTS_PCT.duration),
+    efficiency: formatPercent(SCORE_WEIGHTS_PCT.efficiency),
+    latency: formatPercent(SCORE_WEIGHTS_PCT.latency),
+  });
 
   return (
     <Card style={{ gap: 14 }}>
@@ -84,7 +93,9 @@ export function ScoreComponentsCard({ sleep }: Props): ReactElement {
           measurement={measurements[component]}
         />
       ))}
-      {latencyMin === null && <Text variant="caption">{t('sleep.components.latencyNote')}</Text>}
+      <Text variant="caption">
+        {latencyMin === null ? `${weightsNote} ${t('sleep.components.latencyNote')}` : weightsNote}
+      </Text>
     </Card>
   );
 }

@@ -5,8 +5,10 @@ import type { ReactElement } from 'react';
 import { isScoredSleep } from '../../../domain/sleep/resolveSleeps';
 import type { SleepDay, SleepDetail } from '../../../services/sleep/sleepDay';
 import { ListGroup } from '../../components/ListRow';
+import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
 import { ExplainNightButton } from '../Insight/ExplainNightButton';
-import { SleepTagCard } from '../Patterns/SleepTagCard';
+import { TagRow } from '../Patterns/TagRow';
+import { RingNotices } from '../Ring/RingNotices';
 import { DeletedSleepNotice } from './DeletedSleepNotice';
 import { OvernightCharts } from './OvernightCharts';
 import { ScoreComponentsCard } from './ScoreComponentsCard';
@@ -18,14 +20,15 @@ type Props = { day: SleepDay; detail: SleepDetail; onSelectSleep: (sleepId: stri
 
 export function SleepDetailCards({ day, detail, onSelectSleep }: Props): ReactElement {
   const { sleep } = detail;
+  const hasStorageConsent = useHasStorageConsent();
   const otherSleeps = day.details.filter((other) => other !== detail).map((other) => other.sleep);
 
   return (
     <>
       <SleepOverview sleep={sleep} brief={day.brief} />
+      <RingNotices />
       <StagesCard sleep={sleep} />
       {isScoredSleep(sleep) && <ExplainNightButton sleepSessionId={sleep.id} />}
-      <SleepTagCard wakeDate={sleep.date} />
       {otherSleeps.length > 0 && (
         <ListGroup>
           {otherSleeps.map((other) => (
@@ -40,6 +43,7 @@ export function SleepDetailCards({ day, detail, onSelectSleep }: Props): ReactEl
       )}
       {isScoredSleep(sleep) && <ScoreComponentsCard sleep={sleep} />}
       <ListGroup>
+        {hasStorageConsent && isScoredSleep(sleep) && <TagRow wakeDate={sleep.date} />}
         <EditSleepRow sleep={sleep} />
       </ListGroup>
       {day.deletedSessions.map((session) => (

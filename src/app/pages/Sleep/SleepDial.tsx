@@ -10,10 +10,17 @@ import { getSleepStatistics } from '../../../domain/sleep/sleepStatistics';
 import { Dial } from '../../components/Dial';
 import { useFormatter } from '../../hooks/useFormatter';
 
-export function SleepDial({ sleep }: { sleep: Sleep }): ReactElement {
+type Props = {
+  sleep: Sleep;
+  /** Only the score of a main sleep is in the trend. */ isMainSleep: boolean;
+};
+
+export function SleepDial({ sleep, isMainSleep }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDuration, formatNumber } = useFormatter();
   const navigation = useNavigation();
+  const openTrend = (): void =>
+    navigation.navigate('Metric', { metric: 'sleepScore', date: sleep.date });
 
   return sleep.score === null ? (
     <Dial
@@ -27,7 +34,7 @@ export function SleepDial({ sleep }: { sleep: Sleep }): ReactElement {
       value={formatNumber(sleep.score)}
       label={t('sleep.score')}
       progress={sleep.score / 100}
-      onPress={() => navigation.navigate('Metric', { metric: 'sleepScore' })}
+      onPress={isMainSleep ? openTrend : undefined}
     />
   );
 }

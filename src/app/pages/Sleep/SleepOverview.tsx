@@ -10,7 +10,7 @@ import { getSleepOnset } from '../../../domain/sleep/sleepTiming';
 import { formatMorningBriefLine, type MorningBrief } from '../../../services/sleep/morningBrief';
 import { useSleepClock } from '../../components/charts/useSleepClock';
 import { Headline } from '../../components/Headline';
-import { StatRow } from '../../components/Quantity';
+import { StatRow, type Stat } from '../../components/Quantity';
 import { useFormatter } from '../../hooks/useFormatter';
 
 type Props = { sleep: Sleep; brief: MorningBrief | null };
@@ -21,6 +21,21 @@ export function SleepOverview({ sleep, brief }: Props): ReactElement {
   const { formatTime } = useSleepClock(sleep);
   const { asleepMin } = getSleepStatistics(sleep.stages);
   const isMainSleep = brief?.sleep.id === sleep.id;
+
+  function listStats(): Stat[] {
+    const asleep = { label: t('sleep.asleep'), value: formatter.formatDuration(asleepMin) };
+    const onset = { label: t('sleep.fellAsleep'), value: formatTime(getSleepOnset(sleep)) };
+    const wake = { label: t('sleep.wokeUp'), value: formatTime(sleep.end) };
+    if (sleep.lowestHr === null) return [asleep, onset, wake];
+
+    const lowestHr = {
+      label: t('sleep.lowestHr'),
+      value: formatter.formatNumber(sleep.lowestHr),
+      unit: t('common.units.bpm'),
+    };
+    // The dial of a nap already shows the time asleep.
+    return sleep.score === null ? [onset, wake, lowestHr] : [asleep, onset, lowestHr];
+  }
 
   return (
     <>
@@ -34,19 +49,7 @@ export function SleepOverview({ sleep, brief }: Props): ReactElement {
           }
         />
       )}
-      <StatRow
-        stats={[
-          { label: t('sleep.asleep'), value: formatter.formatDuration(asleepMin) },
-          { label: t('sleep.fellAsleep'), value: formatTime(getSleepOnset(sleep)) },
-          sleep.lowestHr === null
-            ? { label: t('sleep.wokeUp'), value: formatTime(sleep.end) }
-            : {
-                label: t('sleep.lowestHr'),
-                value: formatter.formatNumber(sleep.lowestHr),
-                unit: t('common.units.bpm'),
-              },
-        ]}
-      />
+      <StatRow stats={listStats()} />
     </>
   );
 }

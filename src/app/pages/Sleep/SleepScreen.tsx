@@ -14,7 +14,6 @@ import { Screen } from '../../components/screen/Screen';
 import { useToday } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { NoRingScreen } from '../Ring/NoRingScreen';
-import { RingNotices } from '../Ring/RingNotices';
 import { RingStatusPill } from '../Ring/RingStatusPill';
 import { useIsRingPaired, useRingRefresh } from '../Ring/useRing';
 import { NightPicker } from './NightPicker';
@@ -22,7 +21,7 @@ import { NoSleepContent } from './NoSleepContent';
 import { RoutineSection } from './RoutineSection';
 import { SleepDetailCards } from './SleepDetailCards';
 import { SleepDial } from './SleepDial';
-import { TrendsSection } from './TrendsSection';
+import { SleepTrends } from './SleepTrends';
 import { useSleepSelection, type SleepRouteParams } from './useSleepSelection';
 
 type Props = StaticScreenProps<SleepRouteParams>;
@@ -38,9 +37,10 @@ export function SleepScreen({ route }: Props): ReactElement {
 
   const title = t('common.tabs.sleep');
   const day = query.data;
+  const mainDetail = day?.details.find(({ sleep }) => sleep.id === day.brief?.sleep.id);
   const detail =
     day?.details.find(({ sleep }) => sleep.id === selection.sleepId) ??
-    day?.details.find(({ sleep }) => sleep.id === day.brief?.sleep.id) ??
+    mainDetail ??
     day?.details[0];
 
   function selectDate(date: LocalDate): void {
@@ -64,7 +64,7 @@ export function SleepScreen({ route }: Props): ReactElement {
       hasBrandRing={!detail && !query.isPending}
       hero={
         detail ? (
-          <SleepDial sleep={detail.sleep} />
+          <SleepDial sleep={detail.sleep} isMainSleep={detail === mainDetail} />
         ) : (
           query.isPending && <Dial value={MISSING_VALUE} label={t('sleep.score')} progress={0} />
         )
@@ -85,10 +85,7 @@ export function SleepScreen({ route }: Props): ReactElement {
       <QueryContent query={query}>
         {(loadedDay) =>
           detail ? (
-            <>
-              <RingNotices />
-              <SleepDetailCards day={loadedDay} detail={detail} onSelectSleep={selectSleep} />
-            </>
+            <SleepDetailCards day={loadedDay} detail={detail} onSelectSleep={selectSleep} />
           ) : (
             <NoSleepContent day={loadedDay} onSelectDate={selectDate} />
           )
@@ -97,7 +94,7 @@ export function SleepScreen({ route }: Props): ReactElement {
       {day?.recordedDates && (
         <>
           <RoutineSection />
-          <TrendsSection />
+          <SleepTrends />
         </>
       )}
     </Screen>

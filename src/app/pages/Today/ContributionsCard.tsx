@@ -21,6 +21,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Quantity } from '../../components/Quantity';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { METRIC_STYLES } from '../Metrics/metricStyles';
 import { useMetricFormat } from '../Metrics/useMetricFormat';
 
@@ -38,6 +39,7 @@ function ContributionRow({ input, contribution }: ContributionRowProps): ReactEl
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatValue, formatWithUnit } = useMetricFormat(input);
+  const hasLargeText = useHasLargeText();
   const { icon, color } = METRIC_STYLES[input];
 
   function formatDetail(): string {
@@ -54,10 +56,10 @@ function ContributionRow({ input, contribution }: ContributionRowProps): ReactEl
       style={{ gap: 10, paddingVertical: 4 }}
     >
       <XStack alignItems="center" gap={12}>
-        <IconBadge name={icon} color={color} />
+        {!hasLargeText && <IconBadge name={icon} color={color} />}
         <YStack flex={1}>
-          <XStack alignItems="center" gap={8}>
-            <Text variant="bodyStrong" flex={1}>
+          <XStack alignItems="center" columnGap={8} flexWrap="wrap">
+            <Text variant="bodyStrong" flexGrow={1} flexBasis={hasLargeText ? '100%' : 0}>
               {t(`metrics.${input}.name`)}
             </Text>
             {contribution ? <PointsLabel {...contribution} /> : <Quantity value={MISSING_VALUE} />}

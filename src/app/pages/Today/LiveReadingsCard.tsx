@@ -1,6 +1,6 @@
 /** @file The ring's latest readings, which replace the vitals while storage is off. */
 
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Sample } from '../../../domain/samples/sample';
@@ -20,26 +20,26 @@ function ReadingRow({ metric, sample }: { metric: Metric; sample: Sample | null 
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const { formatValue, unit } = useMetricFormat(metric);
-  const [isInfoOpen, setIsInfoOpen] = useState(false);
   const emptyMessage = t(
     useIsMetricSupported(metric) ? 'today.liveReadings.waiting' : 'metrics.unsupported',
   );
   const { icon, color } = METRIC_STYLES[metric];
   return (
-    <>
-      <Touchable onPress={() => setIsInfoOpen(true)}>
-        <ListRow
-          icon={icon}
-          iconColor={color}
-          title={t(`metrics.${metric}.name`)}
-          subtitle={sample ? formatTime(sample.ts) : emptyMessage}
-          trailing={
-            <Quantity value={formatValue(sample?.value ?? null)} unit={sample ? unit : ''} />
-          }
-        />
-      </Touchable>
-      <MetricInfoSheet metric={metric} isOpen={isInfoOpen} onClose={() => setIsInfoOpen(false)} />
-    </>
+    <MetricInfoSheet metric={metric}>
+      {(openSheet) => (
+        <Touchable onPress={openSheet}>
+          <ListRow
+            icon={icon}
+            iconColor={color}
+            title={t(`metrics.${metric}.name`)}
+            subtitle={sample ? formatTime(sample.ts) : emptyMessage}
+            trailing={
+              <Quantity value={formatValue(sample?.value ?? null)} unit={sample ? unit : ''} />
+            }
+          />
+        </Touchable>
+      )}
+    </MetricInfoSheet>
   );
 }
 

@@ -8,12 +8,12 @@ import type { RecoveryState } from '../../../domain/recovery/recoveryScore';
 import { formatRecoverySentence } from '../../../services/today/recoverySentence';
 import { Headline } from '../../components/Headline';
 import { useToday } from '../../hooks/useNow';
-import { useRingState } from '../Ring/useRing';
+import { useIsRingSyncing } from '../Ring/useRing';
 import { useIsSleepUnsynced } from '../Sleep/useIsSleepUnsynced';
 
 export function RecoveryHeadline({ state }: { state: RecoveryState }): ReactElement {
   const { t } = useTranslation();
-  const isSyncing = useRingState(({ syncProgress }) => syncProgress !== null);
+  const isSyncing = useIsRingSyncing();
   const isUnsynced = useIsSleepUnsynced(useToday());
 
   if (state.status === 'ready') {

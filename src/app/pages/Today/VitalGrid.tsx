@@ -8,7 +8,7 @@ import { XStack, YStack } from '@tamagui/stacks';
 import { sizes } from '../../../config/tokens';
 import { VITAL_METRICS, type Vital } from '../../../services/today/readiness';
 import { Skeleton } from '../../components/Skeleton';
-import { useRingState } from '../Ring/useRing';
+import { useIsRingSyncing } from '../Ring/useRing';
 import { VitalTile } from './VitalTile';
 
 const MIN_CELL_WIDTH = 128;
@@ -37,7 +37,7 @@ export function VitalGridSkeleton(): ReactElement {
 }
 
 export function VitalGrid({ vitals }: { vitals: readonly Vital[] }): ReactElement {
-  const isSyncing = useRingState(({ syncProgress }) => syncProgress !== null);
+  const isSyncing = useIsRingSyncing();
   if (isSyncing && vitals.every(({ trend }) => trend.values.length === 0))
     return <VitalGridSkeleton />;
   return (

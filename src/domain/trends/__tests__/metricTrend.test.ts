@@ -66,6 +66,14 @@ it("replaces today's stored total with the live one", () => {
   expect(values.map(({ value }) => value)).toEqual([6000, 450]);
 });
 
+it("leaves today's live total out of a trend that ends earlier", () => {
+  const trend = buildTrend('steps', [{ steps: 6000 }]);
+
+  const { values } = includeLiveTotal(trend, { date: '2027-01-09', steps: 450 });
+
+  expect(values).toEqual([{ date: '2027-01-08', value: 6000 }]);
+});
+
 it('has no statistics without values', () => {
   expect(summarizeTrend(buildTrend('hrv', []), TODAY)).toBeNull();
 });

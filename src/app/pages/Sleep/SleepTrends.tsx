@@ -14,6 +14,7 @@ import { getDateTicks } from '../../components/charts/axisTicks';
 import { BarChart } from '../../components/charts/BarChart';
 import { TrendRangeControl } from '../../components/charts/TrendRangeControl';
 import { SectionTitle } from '../../components/Headline';
+import { Notice } from '../../components/Notice';
 import { Quantity } from '../../components/Quantity';
 import { QueryContent } from '../../components/QueryContent';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -27,8 +28,7 @@ function DurationTrendCard({ range, goalMin, asleepMinutes }: SleepTrend): React
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { formatDate, formatDuration } = formatter;
-  const averageMin = mean(asleepMinutes) ?? null;
-  const average = formatDuration(averageMin);
+  const average = formatDuration(mean(asleepMinutes) ?? null);
 
   return (
     <Card>
@@ -36,9 +36,7 @@ function DurationTrendCard({ range, goalMin, asleepMinutes }: SleepTrend): React
         icon="time"
         iconColor={stageColors.light}
         title={t('sleep.trends.duration')}
-        trailing={
-          averageMin !== null && <Quantity value={average} unit={t('sleep.trends.average')} />
-        }
+        trailing={<Quantity value={average} unit={t('sleep.trends.average')} />}
       />
       <BarChart
         summary={t('sleep.trends.durationSummary', { average, goal: formatDuration(goalMin) })}
@@ -52,13 +50,12 @@ function DurationTrendCard({ range, goalMin, asleepMinutes }: SleepTrend): React
         formatBar={(_hours, index) =>
           `${formatDate(addDays(range.from, index), 'monthDay')} · ${formatDuration(asleepMinutes[index] ?? null)}`
         }
-        emptyMessage={t('sleep.trends.empty')}
       />
     </Card>
   );
 }
 
-export function TrendsSection(): ReactElement {
+export function SleepTrends(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
@@ -68,8 +65,23 @@ export function TrendsSection(): ReactElement {
     <>
       <SectionTitle title={t('sleep.trends.title')} />
       <TrendRangeControl dayCount={dayCount} onChange={setDayCount} />
-      <QueryContent query={query}>{(trend) => <DurationTrendCard {...trend} />}</QueryContent>
-      <MetricTrendCard metric="sleepScore" dayCount={dayCount} />
+      <QueryContent query={query}>
+        {(trend) =>
+          trend.asleepMinutes.every((asleepMin) => asleepMin === null) ? (
+            <Notice
+              icon="moon"
+              iconColor={stageColors.light}
+              title={t('sleep.trends.emptyTitle')}
+              message={t('sleep.trends.emptyMessage')}
+            />
+          ) : (
+            <>
+              <DurationTrendCard {...trend} />
+              <MetricTrendCard metric="sleepScore" dayCount={dayCount} />
+            </>
+          )
+        }
+      </QueryContent>
     </>
   );
 }

@@ -1,13 +1,11 @@
-/** @file The card on Today that sums up last night. */
+/** @file The card that sums up last night. */
 
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
-import { MS_PER_HOUR } from '../../../domain/time/units';
 import { getMorningBriefQuery } from '../../../services/queries/sleepQueries';
 import { formatMorningBriefLine, type MorningBrief } from '../../../services/sleep/morningBrief';
 import { Card, CardHeader } from '../../components/Card';
@@ -17,8 +15,9 @@ import { Quantity } from '../../components/Quantity';
 import { QueryContent } from '../../components/QueryContent';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useIntervalIndex, useToday } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { useReloadIndex } from './useReloadIndex';
 
 const THUMBNAIL_HEIGHT = 46;
 const MIN_THUMBNAIL_WIDTH = 72;
@@ -28,7 +27,6 @@ function BriefContent({ brief }: { brief: MorningBrief }): ReactElement {
   const formatter = useFormatter();
   const navigation = useNavigation();
   const today = useToday();
-  const [thumbnailWidth, setThumbnailWidth] = useState(MIN_THUMBNAIL_WIDTH);
   const { sleep, asleepMin } = brief;
 
   return (
@@ -54,14 +52,9 @@ function BriefContent({ brief }: { brief: MorningBrief }): ReactElement {
           <Quantity value={formatter.formatDuration(asleepMin)} />
           <Text variant="caption">{t('sleep.brief.totalSleep')}</Text>
         </YStack>
-        <View
-          onLayout={({ nativeEvent: { layout } }) =>
-            layout.width > 0 && setThumbnailWidth(layout.width)
-          }
-          style={{ flexGrow: 1, width: MIN_THUMBNAIL_WIDTH }}
-        >
-          <HypnogramThumbnail sleep={sleep} width={thumbnailWidth} height={THUMBNAIL_HEIGHT} />
-        </View>
+        <YStack flexGrow={1} width={MIN_THUMBNAIL_WIDTH}>
+          <HypnogramThumbnail sleep={sleep} height={THUMBNAIL_HEIGHT} />
+        </YStack>
       </XStack>
       <Text variant="secondary">{formatMorningBriefLine(brief, t, formatter)}</Text>
     </Card>
@@ -70,8 +63,7 @@ function BriefContent({ brief }: { brief: MorningBrief }): ReactElement {
 
 /** Renders nothing when no main sleep ended within the last 24 hours. */
 export function MorningBriefCard(): ReactElement {
-  const hourIndex = useIntervalIndex(MS_PER_HOUR);
-  const query = useStoreQuery(getMorningBriefQuery(), [hourIndex]);
+  const query = useStoreQuery(getMorningBriefQuery(), [useReloadIndex()]);
   return (
     <QueryContent query={query}>{(brief) => brief && <BriefContent brief={brief} />}</QueryContent>
   );
