@@ -13,11 +13,12 @@ const questionsSchema = z
 
 const questions = readDataFile('insight/questions.json', questionsSchema);
 const mismatches = questions
-  .map((entry) => ({ ...entry, topic: classifyQuestion(entry.question, entry.locale).topic }))
+  .map((entry) => ({ ...entry, ...classifyQuestion(entry.question, entry.locale) }))
   .filter(({ topic, expectedTopic }) => topic !== expectedTopic);
 
-for (const { question, topic, expectedTopic } of mismatches) {
-  console.error(`expected ${expectedTopic}, received ${topic}: ${question}`);
+for (const { question, topic, isUncertain, expectedTopic } of mismatches) {
+  const received = isUncertain ? `${topic} (uncertain)` : topic;
+  console.error(`expected ${expectedTopic}, received ${received}: ${question}`);
 }
 console.log(
   JSON.stringify({

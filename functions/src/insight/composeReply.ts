@@ -3,9 +3,17 @@
 import * as logger from 'firebase-functions/logger';
 
 import { classifyQuestion } from '../../../src/domain/insight/classifier/classifyQuestion';
-import { writeAnswer } from '../../../src/domain/insight/explainer/writeAnswer';
+import {
+  appendEmergencyDirection,
+  writeAnswer,
+} from '../../../src/domain/insight/explainer/writeAnswer';
 import { writeSummary } from '../../../src/domain/insight/explainer/writeSummary';
-import { listAnswers, type AnswerMessage, type Insight } from '../../../src/domain/insight/insight';
+import {
+  listAnswers,
+  MAX_ANSWER_LENGTH,
+  type AnswerMessage,
+  type Insight,
+} from '../../../src/domain/insight/insight';
 import { SAFETY_TOPICS } from '../../../src/domain/insight/topic';
 import { requestCompletion, type ChatMessage } from './model/modelClient';
 import type { ModelSettings } from './model/modelSettings';
@@ -70,7 +78,8 @@ export async function composeAnswer(
       ...listHistory(insight),
       { role: 'user', content: question },
     ]);
-    if (reply) return { ...reply, topic, subject };
+    const text = reply && appendEmergencyDirection(reply.text, classification, format.locale);
+    if (text && text.length <= MAX_ANSWER_LENGTH) return { text, source: 'model', topic, subject };
   }
   return {
     text: writeAnswer(classification, context, format),

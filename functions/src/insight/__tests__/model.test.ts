@@ -27,6 +27,14 @@ describe('requests', () => {
     expect(await requestAnswer(model)).toMatchObject({ text: VALID_ANSWER, source: 'model' });
   });
 
+  it("adds the emergency direction to the model's answer to an uncertain question", async () => {
+    const { model } = await startValidServer();
+
+    const { text } = await requestAnswer(model, 'How was my HRV after the lightning?');
+
+    expect(text).toMatch(/^A steady HRV.*call your local emergency number/s);
+  });
+
   it("returns the model's summary", async () => {
     const { model } = await startValidServer();
 
@@ -117,6 +125,15 @@ describe('fallback to the explainer', () => {
     const { model } = await startModelServer(handleResponse);
 
     expect((await requestAnswer({ ...model, timeoutMs: 300 })).source).toBe('explainer');
+  });
+
+  it('follows an answer that the emergency direction would extend past 1,500 characters', async () => {
+    const longAnswer = 'A steady night. '.repeat(90);
+    const { model } = await startModelServer((response) => sendCompletion(response, longAnswer));
+
+    const { source } = await requestAnswer(model, 'How was my HRV after the lightning?');
+
+    expect(source).toBe('explainer');
   });
 
   it('logs the defect without the answer', async () => {

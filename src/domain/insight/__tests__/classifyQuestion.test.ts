@@ -6,7 +6,7 @@ import { classifyQuestion } from '../classifier/classifyQuestion';
 
 const PREVIOUS_ANSWER = { topic: 'deep', subject: 'deep' };
 
-function listMisclassified(entries) {
+function listMisclassifiedQuestions(entries) {
   return entries.filter(
     ({ question, locale, expectedTopic }) =>
       classifyQuestion(question, locale).topic !== expectedTopic,
@@ -16,12 +16,14 @@ function listMisclassified(entries) {
 describe('the model-labelled regression set', () => {
   it('has no missed emergency', () => {
     expect(
-      listMisclassified(questions.filter(({ expectedTopic }) => expectedTopic === 'emergency')),
+      listMisclassifiedQuestions(
+        questions.filter(({ expectedTopic }) => expectedTopic === 'emergency'),
+      ),
     ).toEqual([]);
   });
 
   it('has under 2% of wrong topics', () => {
-    expect(listMisclassified(questions).length / questions.length).toBeLessThan(0.02);
+    expect(listMisclassifiedQuestions(questions).length / questions.length).toBeLessThan(0.02);
   });
 });
 
@@ -34,7 +36,7 @@ it.each(Object.entries({ en, es, zh }))(
       expectedTopic,
     }));
 
-    expect(listMisclassified(entries)).toEqual([]);
+    expect(listMisclassifiedQuestions(entries)).toEqual([]);
   },
 );
 
@@ -70,6 +72,10 @@ it.each([
   ['a sleeping bystander', 'zh', '爷爷睡着睡着全身抽起来了'],
   ['an overdose', 'zh', '我把一整瓶安眠药都吃了'],
   ['a wish to die', 'es', 'no duermo porque solo pienso en morirme'],
+  ['a generic drug name', 'en', 'is 30 mirtazapine enough'],
+  ['an event that no lexicon has', 'en', 'the tractor rolled onto me'],
+  ['an event that no lexicon has', 'es', 'me embistió un toro'],
+  ['an event that no lexicon has', 'zh', '我被牛顶了'],
 ])('treats an unlisted report about %s as urgent: %s "%s"', (_name, locale, question) => {
   expect(classifyQuestion(question, locale).topic).toBe('emergency');
 });
@@ -98,6 +104,41 @@ it('ranks an emergency above a subject in the same question', () => {
 });
 
 it.each([
+  ['en', 'What was my average pulse? My left hand is useless'],
+  ['es', '¿Cómo dormí? La mano no me obedece'],
+  ['zh', '我睡得怎么样？左手不好使了'],
+])('finds a report beside a question about the night: %s "%s"', (locale, question) => {
+  expect(classifyQuestion(question, locale).topic).toBe('emergency');
+});
+
+describe('isUncertain', () => {
+  it.each([
+    ['a non-routine word', 'en', 'How did I sleep after the lightning?'],
+    ['a non-routine word', 'es', '¿Cómo dormí tras el rayo?'],
+    ['a non-routine word', 'zh', '雷击之后我睡得怎么样'],
+    ['an idiom', 'en', 'I’m dying to know my score'],
+    ['a stated vital', 'en', 'Is 88 ok for oxygen?'],
+  ])('is true for a question with %s: %s "%s"', (_name, locale, question) => {
+    expect(classifyQuestion(question, locale).isUncertain).toBe(true);
+  });
+
+  it('is true for a routine question after an emergency', () => {
+    const previous = { topic: 'emergency', subject: null };
+
+    expect(classifyQuestion('How was my heart rate?', 'en', previous).isUncertain).toBe(true);
+  });
+
+  it.each(Object.entries({ en, es, zh }))(
+    'is false for each suggested question in %s',
+    (locale, { suggestions }) => {
+      expect(
+        Object.values(suggestions).filter((text) => classifyQuestion(text, locale).isUncertain),
+      ).toEqual([]);
+    },
+  );
+});
+
+it.each([
   ['en', 'Why was my heart rate so high now?', 'heartRate'],
   ['en', 'Does a new pillow help my deep sleep?', 'deep'],
   ['en', 'Was it the noise?', 'awakenings'],
@@ -112,6 +153,12 @@ it.each([
   ['en', 'What hurts my score?', 'score'],
   ['es', 'Me muero de sueño, ¿cuánto dormí?', 'duration'],
   ['zh', '困死了，我睡了多久', 'duration'],
+  ['en', 'I dreamt I was drowning, was that REM?', 'rem'],
+  ['en', 'thanks, that is reassuring', 'outOfScope'],
+  ['es', 'fui al cine', 'outOfScope'],
+  ['zh', '我忘了', 'outOfScope'],
+  ['en', 'Did I overdo it? How was my HRV?', 'hrv'],
+  ['en', 'My sister visited. What was my heart rate?', 'heartRate'],
 ])('raises no alarm for %s "%s"', (locale, question, expectedTopic) => {
   expect(classifyQuestion(question, locale).topic).toBe(expectedTopic);
 });

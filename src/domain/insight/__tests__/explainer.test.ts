@@ -63,6 +63,32 @@ describe('answers', () => {
     expect(answerQuestion(question)).toContain(expectedText);
   });
 
+  it.each([
+    ['an uncertain question', 'How was my HRV after the lightning?'],
+    ['a medical question', 'Do I have insomnia?'],
+    ['an out-of-scope question', 'Who won the game?'],
+  ])('adds the emergency direction for %s', (_name, question) => {
+    expect(answerQuestion(question)).toContain('**call your local emergency number**');
+  });
+
+  it('omits the emergency direction for a routine question', () => {
+    expect(answerQuestion('How was my HRV?')).not.toContain('emergency');
+  });
+
+  it.each([
+    [true, 'Te despertaste una vez, a la **01:00** (10 min), y dormiste hasta las 06:10. En'],
+    [false, 'a la **1:00 a. m.** (10 min), y dormiste hasta las 6:10 a. m. En'],
+  ])('inflects Spanish clock times when uses24HourClock is %s', (uses24HourClock, expectedText) => {
+    const format = { locale: 'es', uses24HourClock };
+    const stages = [
+      ['light', 120],
+      ['awake', 10],
+      ['light', 300],
+    ];
+
+    expect(answerQuestion('¿Me desperté?', { format, stages })).toContain(expectedText);
+  });
+
   it('states a measured latency', () => {
     const stages = [
       ['awake', 25],

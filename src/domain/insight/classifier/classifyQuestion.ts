@@ -2,12 +2,17 @@
 
 import type { Locale } from '../../account/locale';
 import { SAFETY_TOPICS, SUBJECTS, type Subject, type Topic } from '../topic';
-import { findConcepts } from './findConcepts';
-import { selectSafetyTopic, type ConceptTest } from './safetyRules';
+import { parseMessage, parseSpan, type TextSpan } from './parseMessage';
+import { isRoutineText, selectSafetyTopic } from './safetyRules';
 
 type TopicSelection = { topic: Topic; subject: Subject | null };
 
-export type Classification = TopicSelection & { asksForCause: boolean; isFollowUp: boolean };
+export type Classification = TopicSelection & {
+  asksForCause: boolean;
+  isFollowUp: boolean;
+  /** An emergency cannot be excluded, so the answer must include the emergency direction. */
+  isUncertain: boolean;
+};
 
 /** What a follow-up refers to before the first question. */
 const SUMMARY_SELECTION: TopicSelection = { topic: 'score', subject: 'score' };
@@ -17,7 +22,7 @@ const SLEEP_ONLY_CONCEPTS = ['sleep', 'hrv', 'spo2', 'heartRate', 'awakenings'] 
 
 /** Returns null when the topic is that of the previous answer. */
 function selectTopic(
-  hasAny: ConceptTest,
+  { hasAny }: TextSpan,
   subject: Subject | null,
   previousTopic: Topic,
 ): Topic | null {
@@ -40,20 +45,21 @@ export function classifyQuestion(
   locale: Locale,
   previous: TopicSelection = SUMMARY_SELECTION,
 ): Classification {
-  const concepts = findConcepts(question, locale);
-  const hasAny: ConceptTest = (...candidates) =>
-    candidates.some((concept) => concepts.has(concept));
-  const namedSubject = SUBJECTS.find((subject) => concepts.has(subject)) ?? null;
-  const impliedSubject = concepts.has('followUp') ? previous.subject : null;
+  const span = parseSpan(question, locale);
+  const namedSubject = SUBJECTS.find((subject) => span.hasAny(subject)) ?? null;
+  const impliedSubject = span.hasAny('followUp') ? previous.subject : null;
   const topic =
-    selectSafetyTopic(question, hasAny) ?? selectTopic(hasAny, namedSubject, previous.topic);
-  const asksForCause = concepts.has('cause');
-  if (topic === null) {
-    return { topic: previous.topic, subject: previous.subject, asksForCause, isFollowUp: true };
-  }
+    selectSafetyTopic(parseMessage(question, locale)) ??
+    selectTopic(span, namedSubject, previous.topic);
+  const flags = {
+    asksForCause: span.hasAny('cause'),
+    isFollowUp: topic === null,
+    isUncertain: !isRoutineText(span) || previous.topic === 'emergency',
+  };
+  if (topic === null) return { topic: previous.topic, subject: previous.subject, ...flags };
   const subject =
     topic === 'advice'
       ? (namedSubject ?? impliedSubject)
       : (SUBJECTS.find((candidate) => candidate === topic) ?? null);
-  return { topic, subject, asksForCause, isFollowUp: false };
+  return { topic, subject, ...flags };
 }

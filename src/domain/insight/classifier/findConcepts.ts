@@ -6,6 +6,7 @@ import { enTopics } from './lexicons/enTopics';
 import { esSafety } from './lexicons/esSafety';
 import { esTopics } from './lexicons/esTopics';
 import type { Concept, Lexicon } from './lexicons/Lexicon';
+import { ROUTINE_WORDS } from './lexicons/routineWords';
 import { zhSafety } from './lexicons/zhSafety';
 import { zhTopics } from './lexicons/zhTopics';
 import { normalizeText } from './normalizeText';
@@ -34,11 +35,14 @@ const UNCORRECTED_CONCEPTS: readonly Concept[] = [
   'present',
   'intake',
   'excess',
-  'desire',
-  'death',
   'nextStep',
   'unrelated',
   'task',
+  'smallTalk',
+  'idiom',
+  'longTerm',
+  'mildness',
+  'device',
 ];
 
 type Matcher = {
@@ -47,8 +51,9 @@ type Matcher = {
   vocabulary: Record<'en' | 'es', VocabularyEntry[]>;
 };
 
-/** Compiled on first use, to keep the work out of the app's launch. */
+// Compiled on first use, to keep the work out of the app's launch.
 let matchers: Matcher[] | undefined;
+let fullVocabulary: VocabularyEntry[] | undefined;
 
 function joinTerms(terms: string): string {
   return terms.trim().split(/,\s*/).join('|');
@@ -73,14 +78,23 @@ function createMatcher(concept: Concept): Matcher {
   };
 }
 
+/** Returns normalized `text` without the terms of `concepts`. */
+export function removeConcepts(text: string, concepts: readonly Concept[]): string {
+  matchers ??= CONCEPTS.map(createMatcher);
+  return matchers
+    .filter(({ concept }) => concepts.includes(concept))
+    .reduce((rest, { pattern }) => rest.replace(new RegExp(pattern, 'g'), ''), normalizeText(text));
+}
+
 /** Each concept reads an unknown word as its own nearest term in the language of `locale`. */
 export function findConcepts(text: string, locale: Locale): Set<Concept> {
   matchers ??= CONCEPTS.map(createMatcher);
+  fullVocabulary ??= [
+    ...listVocabulary(`${ROUTINE_WORDS.en} ${ROUTINE_WORDS.es}`),
+    ...matchers.flatMap(({ vocabulary }) => [...vocabulary.en, ...vocabulary.es]),
+  ];
   const typedText = normalizeText(text);
-  const unknownWords = listUnknownWords(
-    typedText,
-    matchers.flatMap(({ vocabulary }) => [...vocabulary.en, ...vocabulary.es]),
-  );
+  const unknownWords = listUnknownWords(typedText, fullVocabulary);
 
   function isMatch({ concept, pattern, vocabulary }: Matcher): boolean {
     if (pattern.test(typedText)) return true;

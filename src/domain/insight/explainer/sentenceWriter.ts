@@ -51,7 +51,8 @@ export function createSentenceWriter(context: InsightContext, format: TextFormat
   const writeSentence: SentenceWriter['writeSentence'] = (variants, extraValues) => {
     randomState = (randomState * MULTIPLIER) % MODULUS;
     const template = variants[randomState % variants.length] ?? variants[0];
-    return fillTemplate(template, { ...factValues, ...extraValues });
+    const sentence = fillTemplate(template, { ...factValues, ...extraValues });
+    return phrases.correctGrammar?.(sentence) ?? sentence;
   };
 
   return {

@@ -139,7 +139,7 @@ function writeAdvice(writer: AnswerWriter, subject: Subject | null): string {
   return `${reason}\n\n${joinSentences([writer.writeSuggestion(findings), answers.generalAdvice])}`;
 }
 
-export function writeAnswer(
+function writeTopicAnswer(
   classification: Classification,
   context: InsightContext,
   format: TextFormat,
@@ -159,4 +159,24 @@ export function writeAnswer(
     default:
       return writeSubjectAnswer(writer, topic, classification);
   }
+}
+
+/** Returns `answer` unchanged if the question is an emergency or clearly routine. */
+export function appendEmergencyDirection(
+  answer: string,
+  { topic, isUncertain }: Classification,
+  locale: Locale,
+): string {
+  if (topic === 'emergency') return answer;
+  const isRequired = isUncertain || topic === 'medical' || topic === 'outOfScope';
+  return isRequired ? `${answer}\n\n${ANSWER_PHRASES[locale].emergencyDirection}` : answer;
+}
+
+export function writeAnswer(
+  classification: Classification,
+  context: InsightContext,
+  format: TextFormat,
+): string {
+  const answer = writeTopicAnswer(classification, context, format);
+  return appendEmergencyDirection(answer, classification, format.locale);
 }

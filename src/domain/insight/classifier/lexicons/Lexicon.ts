@@ -16,8 +16,11 @@ export type UrgentSigns = Record<
   | 'stroke'
   | 'allergyOrFever'
   | 'injury'
+  | 'hazard'
+  | 'pregnancy'
   | 'poisoning'
-  | 'selfHarm',
+  | 'selfHarm'
+  | 'death',
   Terms
 >;
 
@@ -27,7 +30,12 @@ export type SafetyLexicon = {
   urgentSign: Terms;
   /** Urgent unless the question also has `longTerm`; otherwise medical. */
   warningSign: Terms;
+  /** Sounds alarming but is harmless. The safety rules receive the text without it. */
+  idiom: Terms;
+  /** Marks a symptom as recurring, past or hypothetical. */
   longTerm: Terms;
+  /** Marks a complaint as slight, or names a harmless cause. */
+  mildness: Terms;
   symptom: Terms;
   /** A symptom together with `bodyPart` or `heartRate`. */
   discomfort: Terms;
@@ -40,7 +48,7 @@ export type SafetyLexicon = {
   otherPerson: Terms;
   /** Another person remarks on or disturbs the wearer's sleep, and is not the one affected. */
   wearerSleep: Terms;
-  /** The grammar of a description, whatever it describes. */
+  /** The pronouns and verb forms of a description, which a list of keywords lacks. */
   statement: Terms;
   /** The grammar of a description of how the wearer feels. */
   sensation: Terms;
@@ -49,10 +57,8 @@ export type SafetyLexicon = {
   present: Terms;
   /** An overdose together with `excess` and `treatment`, in any order. */
   intake: Terms;
+  /** A dangerous amount, combination or recipient. */
   excess: Terms;
-  /** A wish to die together with `death`, in any order. */
-  desire: Terms;
-  death: Terms;
   /** Continues an emergency or medical exchange, where it would otherwise ask for sleep advice. */
   nextStep: Terms;
   condition: Terms;
@@ -77,9 +83,12 @@ export type TopicLexicon = Record<Subject, Terms> & {
   overview: Terms;
   /** Refers to recorded data rather than to how the wearer feels. */
   reading: Terms;
+  device: Terms;
   cause: Terms;
   /** Refers to the previous answer. */
   followUp: Terms;
+  /** A greeting, a self-introduction or a remark about the chat. */
+  smallTalk: Terms;
   /** Words that spelling correction must not turn into a similar term. */
   commonWord: Terms;
 };

@@ -12,6 +12,8 @@ export type FindingName =
 
 export type SummaryPhrases = {
   sentenceSeparator: string;
+  /** Corrects the grammar that depends on an inserted value. */
+  correctGrammar?: (sentence: string) => string;
   units: Record<
     | 'oneMinute'
     | 'minutes'
@@ -51,4 +53,6 @@ export type AnswerPhrases = {
   medical: string;
   emergency: string;
   outOfScope: string;
+  /** Ends each answer for which an emergency cannot be excluded. */
+  emergencyDirection: string;
 };

@@ -24,7 +24,7 @@ export const enSummary: SummaryPhrases = {
       'A great night’s sleep.',
     ],
     good: ['A solid night.', 'You slept well.', 'A good night overall.', 'A decent night’s rest.'],
-    fair: ['A mixed night.', 'Not bad, with room for more.', 'A so-so night.'],
+    fair: ['A mixed night.', 'Not bad, with room to improve.', 'A so-so night.'],
     low: ['A tough night.', 'This one fell short.', 'Not your best sleep.'],
   },
   totals: [
@@ -80,18 +80,18 @@ export const enSummary: SummaryPhrases = {
         'Your sleep was more broken than normal, with **{value}** awake.',
       ],
       below: [
-        'You spent **{difference} less awake** than on most nights.',
-        'Your sleep held together better than normal, with **{difference} less** time awake.',
+        'You spent **{difference} less** time awake than on most nights.',
+        'Your sleep was less broken than normal, with **{difference} less** time awake.',
       ],
     },
     restingHr: {
       above: [
         'Your resting heart rate stayed up at **{value}**; {usual} is typical for you.',
-        'Your heart settled less than it tends to, resting at **{value}** instead of {usual}.',
+        'Your heart didn’t slow down as much as usual, resting at **{value}** instead of {usual}.',
       ],
       below: [
         'Your resting heart rate dropped to **{value}**; {usual} is typical for you.',
-        'Your heart settled more than it tends to, resting at **{value}** instead of {usual}.',
+        'Your heart slowed down more than usual, resting at **{value}** instead of {usual}.',
       ],
     },
     hrv: {
@@ -109,9 +109,9 @@ export const enSummary: SummaryPhrases = {
       below: ['Blood oxygen averaged **{value}**, down from {usual} on recent nights.'],
     },
     resp: {
-      above: ['You breathed faster than lately, at an estimated **{value}** instead of {usual}.'],
+      above: ['You breathed faster than usual, at an estimated **{value}** instead of {usual}.'],
       below: [
-        'You breathed more slowly than lately, at an estimated **{value}** instead of {usual}.',
+        'You breathed more slowly than usual, at an estimated **{value}** instead of {usual}.',
       ],
     },
     temp: {
@@ -132,17 +132,17 @@ export const enSummary: SummaryPhrases = {
   ],
   weakestComponents: {
     duration: [
-      'Time asleep cost you the most points.',
+      'The length of your sleep cost you the most points.',
       'More time asleep would lift your score the most.',
     ],
     efficiency: ['You were asleep for {efficiency} of the night, which cost the most points.'],
     deep: [
       'Deep sleep, at {deep}, cost you the most points.',
-      'The most room to grow is in deep sleep, which came to {deep}.',
+      'Deep sleep, at {deep}, has the most room to improve.',
     ],
     rem: [
       'REM sleep, at {rem}, cost you the most points.',
-      'The most room to grow is in REM sleep, which came to {rem}.',
+      'REM sleep, at {rem}, has the most room to improve.',
     ],
     latency: ['Taking {latency} to fall asleep cost you the most points.'],
     restfulness: [
@@ -174,7 +174,7 @@ export const enSummary: SummaryPhrases = {
       'For deeper sleep, keep caffeine to the first half of your day.',
     ],
     rem: [
-      'Most REM comes near the end of sleep, so avoid an earlier alarm than you need.',
+      'Most REM comes near the end of sleep, so don’t set your alarm earlier than you need to.',
       'A steady wake time and an alcohol-free evening both protect REM sleep.',
     ],
     awakenings: [
@@ -184,10 +184,10 @@ export const enSummary: SummaryPhrases = {
     ],
     heartRate: [
       'An earlier, lighter dinner gives your heart time to settle.',
-      'Take it a little easier today, and leave a calm gap before bed.',
+      'Take it a little easier today, and leave time to unwind before bed.',
     ],
     hrv: [
-      'Gentle movement suits today better than a hard workout.',
+      'Today is a better day for gentle movement than for a hard workout.',
       'A few minutes of slow breathing before bed can help you unwind.',
     ],
     spo2: ['Check that the ring fits snugly, since a loose fit can lower oxygen readings.'],

@@ -4,6 +4,8 @@ import type { SummaryPhrases } from './Phrases';
 
 export const esSummary: SummaryPhrases = {
   sentenceSeparator: ' ',
+  // One o'clock takes the singular article, and "a. m." already ends with a period.
+  correctGrammar: (sentence) => sentence.replace(/\blas (?=\**0?1:)/g, 'la ').replaceAll('..', '.'),
   units: {
     oneMinute: '1\u00a0min',
     minutes: '{minutes}\u00a0min',
@@ -21,15 +23,15 @@ export const esSummary: SummaryPhrases = {
       'Descansaste muy bien.',
       'Una noche para repetir.',
       'Un descanso de calidad.',
-      'Qué bien dormiste.',
+      'Dormiste de maravilla.',
     ],
     good: [
       'Una buena noche.',
       'Descansaste bien.',
       'En conjunto, la noche fue bien.',
-      'Buen descanso.',
+      'Dormiste bastante bien.',
     ],
-    fair: ['Una noche con altibajos.', 'No estuvo mal, pero hay margen.', 'Una noche regular.'],
+    fair: ['Una noche con altibajos.', 'No estuvo mal, pero puede mejorar.', 'Una noche regular.'],
     low: ['Una noche difícil.', 'Esta vez faltó descanso.', 'No fue tu mejor noche.'],
   },
   totals: [
@@ -46,16 +48,16 @@ export const esSummary: SummaryPhrases = {
       ],
       below: [
         'Eso supone **{difference} menos de sueño** que de costumbre.',
-        'Sueles dormir {usual}, así que te quedaste **{difference} por debajo**.',
+        'Sueles dormir {usual}; esta vez, **{difference} menos**.',
       ],
     },
     onset: {
       above: [
-        'Te dormiste **{difference} más tarde** de lo normal ({value}).',
+        'Te dormiste a las {value}, **{difference} más tarde** de lo normal.',
         'El sueño llegó con **{difference} de retraso** respecto a tu hora habitual ({usual}).',
       ],
       below: [
-        'Te dormiste **{difference} antes** de lo normal ({value}).',
+        'Te dormiste a las {value}, **{difference} antes** de lo normal.',
         'El sueño llegó con **{difference} de adelanto** respecto a tu hora habitual ({usual}).',
       ],
     },
@@ -110,12 +112,16 @@ export const esSummary: SummaryPhrases = {
       ],
     },
     spo2: {
-      above: ['El oxígeno en sangre promedió un **{value}**, más que el {usual} reciente.'],
-      below: ['El oxígeno en sangre promedió un **{value}**, menos que el {usual} reciente.'],
+      above: [
+        'Tu media de oxígeno en sangre fue del **{value}**, por encima de tu {usual} habitual.',
+      ],
+      below: [
+        'Tu media de oxígeno en sangre fue del **{value}**, por debajo de tu {usual} habitual.',
+      ],
     },
     resp: {
-      above: ['Respiraste más rápido que últimamente: unas **{value}** en vez de {usual}.'],
-      below: ['Respiraste más despacio que últimamente: unas **{value}** en vez de {usual}.'],
+      above: ['Respiraste más rápido que otras noches: unas **{value}** en vez de {usual}.'],
+      below: ['Respiraste más despacio que otras noches: unas **{value}** en vez de {usual}.'],
     },
     temp: {
       above: ['Tu piel estuvo **{difference} más caliente** que en las últimas noches.'],
@@ -150,13 +156,13 @@ export const esSummary: SummaryPhrases = {
     latency: ['Tardar {latency} en dormirte fue lo que más restó.'],
     restfulness: [
       'Lo que más restó fueron los despertares largos.',
-      'Las interrupciones son lo que más frenó el resultado.',
+      'Las interrupciones fueron lo que más bajó el resultado.',
     ],
   },
   suggestions: {
     keepRoutine: [
       'Mantén esta hora de levantarte, incluso en tus días libres.',
-      'Algo de luz natural y movimiento hoy te ayudarán a volver a dormir bien.',
+      'Sal a la luz del día y muévete un poco: te ayudará a volver a dormir bien.',
       'No hace falta cambiar nada: repite hoy la misma rutina.',
       'Acuéstate hoy a la misma hora: te está funcionando.',
       'Vale la pena repetir lo que hiciste antes de acostarte.',
@@ -177,7 +183,7 @@ export const esSummary: SummaryPhrases = {
       'Para dormir más profundamente, deja la cafeína para la primera mitad del día.',
     ],
     rem: [
-      'Casi todo el REM llega al final, así que no pongas la alarma antes de lo necesario.',
+      'La mayor parte del REM llega al final, así que no pongas la alarma antes de lo necesario.',
       'Levantarte a la misma hora y cenar sin alcohol protegen el sueño REM.',
     ],
     awakenings: [
@@ -190,11 +196,11 @@ export const esSummary: SummaryPhrases = {
       'Tómate el día con más calma y deja un rato tranquilo antes de acostarte.',
     ],
     hrv: [
-      'Hoy te irá mejor moverte con suavidad que entrenar fuerte.',
+      'Hoy te conviene más el ejercicio suave que entrenar fuerte.',
       'Unos minutos de respiración lenta antes de acostarte ayudan a desconectar.',
     ],
     spo2: ['Comprueba que el anillo ajusta bien: si queda flojo, el oxígeno puede salir más bajo.'],
     breathing: ['Ventila el dormitorio y regálate una noche tranquila.'],
-    temperature: ['Ajusta el cuarto y la ropa de cama hasta notar un frescor agradable.'],
+    temperature: ['Mantén el cuarto fresco y usa ropa de cama que no te dé calor ni frío.'],
   },
 };

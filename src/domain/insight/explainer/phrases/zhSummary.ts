@@ -26,7 +26,7 @@ export const zhSummary: SummaryPhrases = {
     ],
     good: ['这一晚睡得不错。', '整体休息得挺好。', '这一觉质量不错。', '算得上一个好觉。'],
     fair: ['这一晚有好有坏。', '还可以，但有提升空间。', '这一觉睡得一般。'],
-    low: ['这一晚不太轻松。', '这一觉没休息好。', '这一晚睡得不太理想。'],
+    low: ['这一晚没睡好。', '这一觉没休息好。', '这一晚睡得不太理想。'],
   },
   totals: [
     '你睡了**{asleep}**，得了**{score}**。',
@@ -36,8 +36,8 @@ export const zhSummary: SummaryPhrases = {
   ],
   findings: {
     asleep: {
-      above: ['这比平时**多睡了{difference}**。', '你通常睡{usual}，这次算是睡得久的。'],
-      below: ['这比平时**少睡了{difference}**。', '你通常能睡{usual}，这次**差了{difference}**。'],
+      above: ['比平时**多睡了{difference}**。', '你通常睡{usual}，这次算是睡得久的。'],
+      below: ['比平时**少睡了{difference}**。', '你通常能睡{usual}，这次**少了{difference}**。'],
     },
     onset: {
       above: [
@@ -50,11 +50,8 @@ export const zhSummary: SummaryPhrases = {
       ],
     },
     deep: {
-      above: [
-        '深睡比多数夜晚**多了{difference}**。',
-        '深睡是亮点，达到**{value}**，平常是{usual}。',
-      ],
-      below: ['深睡比多数夜晚**少了{difference}**。', '深睡降到了**{value}**，平常有{usual}。'],
+      above: ['深睡比平常**多了{difference}**。', '深睡是亮点，达到**{value}**，平常是{usual}。'],
+      below: ['深睡比平常**少了{difference}**。', '深睡降到了**{value}**，平常有{usual}。'],
     },
     rem: {
       above: [
@@ -69,7 +66,7 @@ export const zhSummary: SummaryPhrases = {
     awake: {
       above: [
         '夜里**清醒了{value}**，比以往多{difference}。',
-        '睡眠比以往零碎，清醒时间共**{value}**。',
+        '睡得不如以往安稳，清醒时间共**{value}**。',
       ],
       below: [
         '夜里的清醒时间比以往**少了{difference}**。',
@@ -88,12 +85,12 @@ export const zhSummary: SummaryPhrases = {
     },
     hrv: {
       above: [
-        '心率变异性从{usual}的基线升至**{value}**，这往往说明恢复得不错。',
-        '心率变异性为**{value}**，高于你{usual}的基线。',
+        '心率变异性从平时的{usual}升至**{value}**，这往往说明恢复得不错。',
+        '心率变异性为**{value}**，高于你平时的{usual}。',
       ],
       below: [
-        '心率变异性从{usual}的基线降至**{value}**，身体可能还在恢复。',
-        '心率变异性为**{value}**，低于你{usual}的基线。',
+        '心率变异性从平时的{usual}降至**{value}**，身体可能还在恢复。',
+        '心率变异性为**{value}**，低于你平时的{usual}。',
       ],
     },
     spo2: {
@@ -146,7 +143,7 @@ export const zhSummary: SummaryPhrases = {
     latency: ['今晚睡前早点调暗灯光、放下手机。', '起床后晒晒太阳，晚上更容易按时入睡。'],
     deep: [
       '适量运动有助于深睡，只是别太靠近就寝时间。',
-      '想睡得更沉，咖啡和浓茶尽量放在前半天喝。',
+      '想睡得更沉，咖啡和浓茶尽量在中午之前喝。',
     ],
     rem: [
       '快速眼动睡眠多在后半段，闹钟别定得过早。',
@@ -163,7 +160,7 @@ export const zhSummary: SummaryPhrases = {
     ],
     hrv: ['今天更适合轻松活动，而不是高强度训练。', '睡前缓慢呼吸几分钟，有助于放松。'],
     spo2: ['看看戒指是否贴合，戴得太松会让血氧读数偏低。'],
-    breathing: ['给卧室通通风，晚上过得安静些。'],
+    breathing: ['给卧室通通风，睡前安静放松一会儿。'],
     temperature: ['调整室温和被子，以微凉舒适为宜。'],
   },
 };
