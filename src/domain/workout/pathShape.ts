@@ -1,27 +1,33 @@
-/** @file The shape of a path of fixes: how noisy it is, which fixes describe it, and its curves' length. */
+/** @file The shape of a path of fixes: whether it is noisy, its smoothed points, and its curves' length. */
 
-import { median } from 'd3-array';
+import { median, pairs } from 'd3-array';
 
 import { getDistanceM, interpolatePosition, type Position } from '../map/coordinates';
 import { MS_PER_SECOND } from '../time/units';
-import type { AccurateFix, LocationFix } from './route';
+import type { AccurateFix, TimedPosition } from './route';
 
 /** A person does not sustain this acceleration, so a path that implies it is jitter. */
 const MAX_MEDIAN_ACCELERATION_MPS2 = 1.5;
+/** The median absolute deviation of a steady pace, as a fraction of the median speed. */
+const MAX_SPEED_DEVIATION = 0.1;
+/** Up to this accuracy, a change of speed is taken to be the wearer's own. */
+const OPEN_SKY_ACCURACY_M = 5;
 /** A sharper turn is a corner between straight lines. */
 const MAX_CURVE_ANGLE_RAD = Math.PI / 2;
-const OPEN_SKY_ACCURACY_M = 5;
-const SPACING_ACCURACY_FACTOR = 2;
 
 /** The acceleration that explains the offset of `fix` from uniform motion between its neighbours. */
-function getAccelerationMps2(previous: LocationFix, fix: LocationFix, next: LocationFix): number {
+function getAccelerationMps2(
+  previous: TimedPosition,
+  fix: TimedPosition,
+  next: TimedPosition,
+): number {
   const beforeSec = (fix.ts - previous.ts) / MS_PER_SECOND;
   const afterSec = (next.ts - fix.ts) / MS_PER_SECOND;
   const expected = interpolatePosition(previous, next, beforeSec / (beforeSec + afterSec));
   return (2 * getDistanceM(expected, fix)) / (beforeSec * afterSec);
 }
 
-export function isNoisyPath(fixes: readonly LocationFix[]): boolean {
+function hasJitter(fixes: readonly TimedPosition[]): boolean {
   const medianMps2 = median(fixes, (fix, index) => {
     const previous = fixes[index - 1];
     const next = fixes[index + 1];
@@ -30,19 +36,35 @@ export function isNoisyPath(fixes: readonly LocationFix[]): boolean {
   return (medianMps2 ?? 0) > MAX_MEDIAN_ACCELERATION_MPS2;
 }
 
+/** A slowly varying position error changes the apparent speed. A corner changes only the direction. */
+function hasUnsteadySpeed(fixes: readonly TimedPosition[]): boolean {
+  const speedsMps = pairs(
+    fixes,
+    (from, to) => (getDistanceM(from, to) * MS_PER_SECOND) / (to.ts - from.ts),
+  );
+  const medianMps = median(speedsMps) ?? 0;
+  const deviationMps = median(speedsMps, (speedMps) => Math.abs(speedMps - medianMps)) ?? 0;
+  return deviationMps > MAX_SPEED_DEVIATION * medianMps;
+}
+
+function getCentroid(fixes: readonly TimedPosition[]): TimedPosition {
+  return fixes.reduce((centroid, fix, index) => ({
+    ts: centroid.ts + (fix.ts - centroid.ts) / (index + 1),
+    ...interpolatePosition(centroid, fix, 1 / (index + 1)),
+  }));
+}
+
 /**
- * Keeps both ends of `fixes`, and spaces the rest further apart the less accurate they are. The error
- * of closely spaced fixes would add to the path's length.
+ * Returns the points that follow `fixes[0]`. Noise lengthens a path, so a noisy one is reduced
+ * to its last fix under open sky, and otherwise to the centroids of its two halves.
  */
-export function thinByAccuracy(fixes: readonly AccurateFix[]): AccurateFix[] {
-  const keptFixes: AccurateFix[] = [];
-  for (const fix of fixes) {
-    const previous = keptFixes.at(-1);
-    const minSpacingM = SPACING_ACCURACY_FACTOR * (fix.accuracyM - OPEN_SKY_ACCURACY_M);
-    if (!previous || fix === fixes.at(-1) || getDistanceM(previous, fix) >= minSpacingM)
-      keptFixes.push(fix);
-  }
-  return keptFixes;
+export function smoothPath(fixes: readonly AccurateFix[]): TimedPosition[] {
+  const points = fixes.slice(1);
+  const isOpenSky = fixes.every(({ accuracyM }) => accuracyM <= OPEN_SKY_ACCURACY_M);
+  if (isOpenSky) return hasJitter(fixes) ? points.slice(-1) : points;
+  if (!hasJitter(fixes) && !hasUnsteadySpeed(fixes)) return points;
+  const middleIndex = Math.ceil(points.length / 2);
+  return [points.slice(0, middleIndex), points.slice(middleIndex)].map(getCentroid);
 }
 
 /**

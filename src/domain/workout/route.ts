@@ -17,8 +17,9 @@ export type LocationFix = z.infer<typeof locationFixSchema>;
 
 export type AccurateFix = LocationFix & { accuracyM: number };
 
-export type RoutePoint = Position & {
-  ts: number;
+export type TimedPosition = Position & { ts: number };
+
+export type RoutePoint = TimedPosition & {
   /** Cumulative from the start of the workout. */
   distanceM: number;
   /** A pause or a GPS jump starts a new segment. Segments are not connected. */

@@ -1,9 +1,15 @@
 /** @file Turns location fixes into a route. Jitter while standing and GPS jumps add no distance. */
 
-import { getDistanceM } from '../map/coordinates';
+import { getDistanceM, interpolatePosition, type Position } from '../map/coordinates';
 import { MS_PER_SECOND } from '../time/units';
-import { getArcLengthM, isNoisyPath, thinByAccuracy } from './pathShape';
-import { isAccurateFix, type AccurateFix, type LocationFix, type RoutePoint } from './route';
+import { getArcLengthM, smoothPath } from './pathShape';
+import {
+  isAccurateFix,
+  type AccurateFix,
+  type LocationFix,
+  type RoutePoint,
+  type TimedPosition,
+} from './route';
 import type { WorkoutType } from './workout';
 
 const MAX_FOOT_SPEED_MPS = 12.5;
@@ -42,6 +48,8 @@ export function createRouteFilter(type: WorkoutType): RouteFilter {
   let anchor: AccurateFix | null = null;
   /** Recent fixes inside the noise radius. While `hasStopped` is false, the first is `anchor`. */
   let pendingFixes: AccurateFix[] = [];
+  /** The running mean of the fixes since `anchor`, over the length of `pendingFixes`. */
+  let meanPosition: Position | null = null;
   let hasStopped = false;
   let lastStationaryTs = -Infinity;
   /** Consecutive fixes that are too far from `pendingFixes` for `maxSpeedMps`. */
@@ -56,30 +64,30 @@ export function createRouteFilter(type: WorkoutType): RouteFilter {
     return route.at(-1)?.segmentIndex === segmentIndex;
   }
 
-  function appendPoint({ ts, lat, lon }: AccurateFix): void {
+  function appendPoint({ ts, lat, lon }: TimedPosition): void {
     const segmentTail = route.slice(-2).filter((point) => point.segmentIndex === segmentIndex);
     const last = segmentTail.at(-1);
     const stepM = last ? getArcLengthM(segmentTail[0] ?? last, last, { lat, lon }) : 0;
     route.push({ ts, lat, lon, distanceM: (route.at(-1)?.distanceM ?? 0) + stepM, segmentIndex });
   }
 
-  /** After a stop or in a noisy signal, the route goes straight from `from` to `to`. */
+  /** After a stop, the route goes straight from `from` to `to`. */
   function commitMovement(from: AccurateFix, to: AccurateFix): void {
     if (!hasSegmentPoints()) appendPoint(from);
-    const isPathUsable = !hasStopped && !isNoisyPath(pendingFixes);
-    (isPathUsable ? thinByAccuracy(pendingFixes).slice(1) : [to]).forEach(appendPoint);
+    (hasStopped ? [to] : smoothPath(pendingFixes)).forEach(appendPoint);
     setAnchor(to);
   }
 
   function setAnchor(fix: AccurateFix | null): void {
     anchor = fix;
+    meanPosition = fix;
     pendingFixes = fix ? [fix] : [];
     hasStopped = false;
     lastStationaryTs = fix?.ts ?? -Infinity;
   }
 
   function addReachableFix(fix: AccurateFix): void {
-    if (!anchor) return setAnchor(fix);
+    if (!anchor || !meanPosition) return setAnchor(fix);
     const noiseRadiusM = getNoiseRadiusM(anchor, fix);
     const windowStart = fix.ts - (noiseRadiusM / MIN_MOVING_SPEED_MPS) * MS_PER_SECOND;
     pendingFixes.push(fix);
@@ -87,9 +95,11 @@ export function createRouteFilter(type: WorkoutType): RouteFilter {
       pendingFixes.shift();
       hasStopped = true;
     }
+    // During a stop, two single fixes are occasionally a noise radius apart. A fix and the mean are not.
     const hasMoved =
-      getDistanceM(pendingFixes[0] ?? anchor, fix) >= noiseRadiusM ||
-      (hasStopped && getDistanceM(anchor, fix) >= noiseRadiusM + MAX_DRIFT_M);
+      getDistanceM(hasStopped ? meanPosition : anchor, fix) >= noiseRadiusM ||
+      getDistanceM(anchor, fix) >= noiseRadiusM + MAX_DRIFT_M;
+    meanPosition = interpolatePosition(meanPosition, fix, 1 / pendingFixes.length);
     if (!hasMoved) lastStationaryTs = fix.ts;
     else if (fix.ts - lastStationaryTs >= MIN_MOVEMENT_MS) commitMovement(anchor, fix);
   }
@@ -98,6 +108,8 @@ export function createRouteFilter(type: WorkoutType): RouteFilter {
     const lastFix = pendingFixes.at(-1);
     if (hasSegmentPoints()) {
       if (anchor && lastFix && lastFix !== anchor && !hasStopped) commitMovement(anchor, lastFix);
+      // A smoothed path ends before its last fix.
+      if (anchor && route.at(-1)?.ts !== anchor.ts) appendPoint(anchor);
       segmentIndex += 1;
     }
     setAnchor(null);
@@ -112,11 +124,20 @@ export function createRouteFilter(type: WorkoutType): RouteFilter {
     relocatedFixes.forEach(addReachableFix);
   }
 
+  /** A fix that is back inside the noise radius shows that the outliers were noise. */
+  function continuesJump(fix: AccurateFix): boolean {
+    const lastOutlier = outliers.at(-1);
+    const lastFix = pendingFixes.at(-1);
+    if (!lastOutlier || !lastFix) return false;
+    return (
+      isReachable(lastOutlier, fix) && getDistanceM(lastFix, fix) >= getNoiseRadiusM(lastFix, fix)
+    );
+  }
+
   function addFix(fix: LocationFix): void {
     if (!isAccurateFix(fix) || fix.ts <= latestTs) return;
     latestTs = fix.ts;
-    const lastOutlier = outliers.at(-1);
-    if (lastOutlier && isReachable(lastOutlier, fix)) return addOutlier(fix);
+    if (continuesJump(fix)) return addOutlier(fix);
     outliers = [];
     const lastFix = pendingFixes.at(-1);
     if (lastFix && !isReachable(lastFix, fix)) addOutlier(fix);

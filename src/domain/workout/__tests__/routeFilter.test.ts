@@ -70,6 +70,23 @@ it('does not count a jump that persists', () => {
   expect(measureDistanceM([...createRunFixes(0, 50), ...createRunFixes(51, 101, 80)])).toBe(300);
 });
 
+it('keeps one segment when the fix after an outlier is back inside the noise radius', () => {
+  const fixes = [...createRunFixes(0, 49), createFix(50, 150, 70), ...createRunFixes(51, 100, 35)];
+
+  const route = filterRoute(fixes.map((fix) => ({ ...fix, accuracyM: 25 })));
+
+  expect(route.at(-1).segmentIndex).toBe(0);
+});
+
+it('keeps the turning point of a steady out-and-back run at accuracyM=25', () => {
+  const fixes = range(201).map((second) => ({
+    ...createFix(second, 300 - 3 * Math.abs(second - 100)),
+    accuracyM: 25,
+  }));
+
+  expect(measureDistanceM(fixes)).toBe(600);
+});
+
 it('discards a wrong first fix', () => {
   expect(measureDistanceM([createFix(0, 0, 900), ...createRunFixes(1, 101)])).toBe(300);
 });
@@ -116,5 +133,29 @@ describe('with a position error as large as the accuracy', () => {
     const fixes = createNoisyFixes({ ...path, accuracyM, speedMps: 3, correlationSec: 20 });
 
     expect(measureDistanceM(fixes) / 1800).toBeCloseTo(1, 1);
+  });
+
+  it('records no route for half an hour of standing with a slowly varying error', () => {
+    const standing = { ...path, durationSec: 1800, accuracyM: 25, speedMps: 0, correlationSec: 20 };
+
+    expect(filterRoute(createNoisyFixes(standing))).toEqual([]);
+  });
+
+  it('measures a walk within 5% when each fix has an independent error', () => {
+    const fixes = createNoisyFixes({ ...path, accuracyM: 25, speedMps: 1.4, correlationSec: 1 });
+
+    expect(measureDistanceM(fixes) / 840).toBeCloseTo(1, 1);
+  });
+
+  it('measures a walk within 10% when the error varies over several seconds', () => {
+    const fixes = createNoisyFixes({ ...path, accuracyM: 6, speedMps: 1.4, correlationSec: 5 });
+
+    expect(Math.abs(measureDistanceM(fixes) / 840 - 1)).toBeLessThan(0.1);
+  });
+
+  it('ends a smoothed route at the last fix', () => {
+    const fixes = createNoisyFixes({ ...path, accuracyM: 10, speedMps: 1.4, correlationSec: 1 });
+
+    expect(filterRoute(fixes).at(-1).ts).toBe(600_000);
   });
 });
