@@ -38,9 +38,9 @@ export type Checkpoint = Manifest & {
 export type CheckpointWriter = {
   appendEvent: (event: RecordingEvent) => void;
   /** A failed flush is repeated by the next one. */
-  flush: (now: number) => Promise<void>;
+  flushEvents: (now: number) => Promise<void>;
   /** Makes the next flush write everything, after the store has switched between memory and disk. */
-  invalidate: () => void;
+  invalidateChunks: () => void;
   waitForFlush: () => Promise<void>;
 };
 
@@ -129,8 +129,9 @@ export function createCheckpointWriter(
 
   return {
     appendEvent: (event) => void events.push(event),
-    flush: (now) => mutex.runExclusive(() => writeChunks(now)),
-    invalidate: () => void mutex.runExclusive(() => (written = { eventCount: 0, chunkCount: 0 })),
+    flushEvents: (now) => mutex.runExclusive(() => writeChunks(now)),
+    invalidateChunks: () =>
+      void mutex.runExclusive(() => (written = { eventCount: 0, chunkCount: 0 })),
     waitForFlush: () => mutex.runExclusive(() => undefined),
   };
 }

@@ -49,10 +49,10 @@ export function createWorkoutRecorder(
   }
 
   async function closeSession(closingSession: RecordingSession): Promise<void> {
-    await closingSession.close();
+    await closingSession.stopRecording();
     try {
       await removeCheckpoint(store);
-      await completion.enqueue(closingSession.recording.header);
+      await completion.enqueueWorkout(closingSession.recording.header);
     } catch (error) {
       logError('close workout', error);
     }
@@ -96,7 +96,7 @@ export function createWorkoutRecorder(
 
   /** Stops the sensors. The checkpoint stays, so that the next sign-in can resume or save the workout. */
   async function releaseSession(): Promise<void> {
-    await session?.close();
+    await session?.stopRecording();
     session = null;
     state.setState(IDLE_STATE);
   }
@@ -118,7 +118,7 @@ export function createWorkoutRecorder(
     if (await workouts.get(checkpoint.header.id)) {
       // The process ended after the save.
       await removeCheckpoint(store);
-      await completion.enqueue(checkpoint.header);
+      await completion.enqueueWorkout(checkpoint.header);
       return;
     }
     openSession(checkpoint);

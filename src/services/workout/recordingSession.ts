@@ -21,7 +21,7 @@ export type RecordingSession = {
   /** Resolves once the ring's step total at this boundary has been read, or has failed. */
   setPaused: (isPaused: boolean) => Promise<void>;
   /** Stops the sensors and the checkpoints. */
-  close: () => Promise<void>;
+  stopRecording: () => Promise<void>;
 };
 
 type Dependencies = { ring: WorkoutRing; onChange: (changes: Partial<WorkoutState>) => void };
@@ -38,7 +38,7 @@ export function createRecordingSession(
   const recording = createRecording(header, body);
   const writer = createCheckpointWriter(context.store, checkpoint);
   const cleanups: (() => Promise<void> | void)[] = [
-    context.store.onChange((name) => name === null && writer.invalidate()),
+    context.store.onChange((name) => name === null && writer.invalidateChunks()),
   ];
   let cancelCheckpointTimer: Unsubscribe | null = null;
   let lastCheckpointTs = clock.getNow();
@@ -57,7 +57,7 @@ export function createRecordingSession(
       ? null
       : clock.setTimer(writeCheckpoint, CHECKPOINT_INTERVAL_MS);
     writer
-      .flush(lastCheckpointTs)
+      .flushEvents(lastCheckpointTs)
       .catch((error: unknown) => logError('write workout checkpoint', error));
   }
 
@@ -133,7 +133,7 @@ export function createRecordingSession(
       return pollSteps();
     },
 
-    async close() {
+    async stopRecording() {
       isClosed = true;
       cancelCheckpointTimer?.();
       for (const cleanup of cleanups) await cleanup();

@@ -30,7 +30,7 @@ export type RingCompletion = {
   /** Records that the ring's sensor must be switched off later. */
   markWorkoutOpen: () => void;
   /** Stores `header` durably, so that the work survives process termination. */
-  enqueue: (header: WorkoutHeader) => Promise<void>;
+  enqueueWorkout: (header: WorkoutHeader) => Promise<void>;
   /** Processes the queue in the background if the ring is connected. */
   processQueue: () => void;
   /** Ends an open workout on a connected ring, whose sensor would otherwise stay on for hours. */
@@ -94,12 +94,12 @@ export function createRingCompletion(
   }
 
   async function endRingWorkout(): Promise<void> {
-    const latest = (await queue.read())?.at(-1);
-    if ((latest || (await openMarker.read())) && isRecorderIdle()) {
-      await sendEndRequest(latest?.type ?? 'other');
+    const lastQueuedHeader = (await queue.read())?.at(-1);
+    if ((lastQueuedHeader || (await openMarker.read())) && isRecorderIdle()) {
+      await sendEndRequest(lastQueuedHeader?.type ?? 'other');
       if (!isDisposed && isRecorderIdle()) await openMarker.remove();
     }
-    if (!latest || isDisposed) return;
+    if (!lastQueuedHeader || isDisposed) return;
     cancelTimer?.();
     cancelTimer = platform.clock.setTimer(() => {
       backfillMutex.runExclusive(backfillQueuedWorkouts).catch(handleError);
@@ -111,7 +111,7 @@ export function createRingCompletion(
       openMarker.write(true).catch(handleError);
     },
 
-    enqueue: (header) =>
+    enqueueWorkout: (header) =>
       queue.update((headers) => [...(headers ?? []), header].slice(-MAX_PENDING_COUNT)),
 
     processQueue() {
