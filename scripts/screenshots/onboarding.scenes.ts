@@ -21,7 +21,6 @@ test('sign-in, password reset, sign-up and consent', async ({ page }) => {
 
   await pressButton(page, 'Forgot your password?');
   await captureScreen(page, 'password-reset');
-  await emailField.fill(email);
   await pressButton(page, 'Send reset link');
   await page.getByText('Check your inbox').waitFor();
   await captureScreen(page, 'password-reset-sent');
@@ -36,4 +35,10 @@ test('sign-in, password reset, sign-up and consent', async ({ page }) => {
 
   await page.getByRole('switch', { name: 'Store health data' }).waitFor();
   await captureScreen(page, 'consent');
+
+  await page.getByRole('switch', { name: 'Store health data' }).click();
+  await page.evaluate(() => dawnring.controls.setOnline(false));
+  await pressButton(page, 'Continue');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'consent-offline');
 });

@@ -57,6 +57,32 @@ test('privacy, export, withdrawal and deletion', async ({ page }) => {
   await captureScreen(page, 'sign-out-warning');
 });
 
+test('a failed export, sign-out and a running deletion', async ({ page }) => {
+  await signInNewUser(page, { storeHealthData: false, aiInsights: false });
+  await openMoreRow(page, 'Sign out');
+  await captureScreen(page, 'sign-out');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, 'Privacy & data');
+  await page.evaluate(async () => {
+    const services = await dawnring.services.resolveSession();
+    if (services) services.dataExport.exportData = () => Promise.reject(new Error('ENOSPC'));
+  });
+  await pressButton(page, 'Export my data');
+  await pressButton(page, 'Create export');
+  await captureScreen(page, 'export-failed');
+  await pressButton(page, 'Back');
+
+  await page.route(/deleteAccount/, () => undefined);
+  await pressButton(page, 'Delete account and all data');
+  await pressButton(page, 'Delete everything');
+  await captureScreen(page, 'delete-account-invalid');
+  await page.getByRole('textbox').fill('delete');
+  await pressButton(page, 'Delete everything');
+  await page.getByText('Deleting your account').waitFor();
+  await captureScreen(page, 'delete-account-running');
+});
+
 test('account notices on Today', async ({ page }) => {
   await signInWearer(page, { dayCount: 7 });
   await page.evaluate(async () => {
@@ -86,6 +112,8 @@ test('profile', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Height (feet)' }).fill('50');
   await pressButton(page, 'Save');
   await captureScreen(page, 'profile-invalid');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'profile-discard');
 });
 
 test('about, licenses and privacy policy', async ({ page }) => {

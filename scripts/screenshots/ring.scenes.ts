@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { test, type Page } from '@playwright/test';
 
 import type { BleAvailability } from '../../src/platform/BleTransport';
-import { pairRing, signInNewUser } from './accounts';
+import { pairRing, signInNewUser, signUp } from './accounts';
 import { openApp, openTab, pressButton } from './appDriver';
 import { captureScreen } from './captureScreen';
 
@@ -26,20 +25,22 @@ test('pairing during onboarding', async ({ page }) => {
   await openApp(page);
   await setAvailability(page, 'permission-denied');
   await setInRange(page, false);
-  await page.evaluate(async (id) => {
-    await dawnring.services.auth.signUp({ email: `${id}@example.com`, password: id });
+  await signUp(page);
+  await page.evaluate(async () => {
     const services = await dawnring.services.resolveSession();
     await services?.consent.save({ storeHealthData: true, aiInsights: false });
-  }, randomUUID());
+  });
   await captureAfterText(page, 'Allow Bluetooth access', 'pair-denied');
   await setAvailability(page, 'powered-off');
   await pressButton(page, 'Can’t find your ring?');
   await captureAfterText(page, 'Wake it up', 'pair-help');
   await pressButton(page, 'Close');
   await captureAfterText(page, 'Turn on Bluetooth', 'pair-bluetooth-off');
+  await setAvailability(page, 'unsupported');
+  await captureAfterText(page, 'Bluetooth isn’t available', 'pair-bluetooth-unsupported');
 
   await setAvailability(page, 'ready');
-  await page.getByText('Looking for rings…').waitFor();
+  await captureAfterText(page, 'Looking for rings…', 'pair-scanning-empty');
   await page.evaluate(() => dawnring.controls.clock.advance(20_000));
   await captureAfterText(page, 'No ring found', 'pair-not-found');
 
@@ -94,7 +95,9 @@ test('ring screen', async ({ page }) => {
   await pressButton(page, 'Try again');
 
   await setInRange(page, false);
-  await captureAfterText(page, 'Your ring isn’t in reach', 'ring-disconnected');
+  await captureAfterText(page, 'Your ring is out of range', 'ring-disconnected');
   await pressButton(page, 'Unpair ring');
   await captureAfterText(page, 'Unpair this ring?', 'ring-unpair');
+  await pressButton(page, 'Unpair');
+  await captureAfterText(page, 'Pair your ring', 'ring-unpaired');
 });

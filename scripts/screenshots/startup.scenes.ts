@@ -4,6 +4,15 @@ import { signUp } from './accounts';
 import { openApp } from './appDriver';
 import { captureScreen } from './captureScreen';
 
+test('the launch screen during a slow start', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('button', { name: 'Sign in' }).waitFor();
+  await page.route(/:8080\//, () => undefined);
+  await signUp(page);
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'launch');
+});
+
 test('the recovery screen after a failed start', async ({ page }) => {
   await openApp(page);
   await page.evaluate(() => {

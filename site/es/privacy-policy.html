@@ -25,7 +25,7 @@
 <h2>Lo que nunca sale de tu teléfono</h2>
 <p>Los registros del ciclo nunca se suben, se incluyen en copias de seguridad, se exportan ni se usan en el análisis con IA. La señal de pulso con la que se estima la respiración se analiza en tu teléfono y luego se descarta.</p>
 <h2>Análisis del sueño con IA</h2>
-<p>Con un consentimiento aparte, nuestro servidor lee tus preguntas, y el sueño y las constantes de una noche y de los 14 días previos. La conversación queda en tu cuenta hasta que dejes de guardar tus datos o elimines la cuenta. No se usa ningún servicio de IA de terceros.</p>
+<p>Con un consentimiento aparte, nuestro servidor lee tus preguntas, así como el sueño y las constantes vitales de una noche y de los 14 días previos. La conversación queda en tu cuenta hasta que dejes de guardar tus datos o elimines la cuenta. No se usa ningún servicio de IA de terceros.</p>
 <p>Cada solicitud incluye además tu idioma, región, zona horaria, formato de hora y unidades, para mostrar bien las horas y los números. Si reportas una respuesta, se guarda una copia en tu cuenta para que la revisemos.</p>
 <h2>Permisos</h2>
 <p>Cada uno se pide cuando lo necesitas por primera vez: Bluetooth para el anillo, ubicación para registrar un entrenamiento al aire libre y notificaciones para los recordatorios. Las versiones antiguas de Android también piden la ubicación para encontrar el anillo.</p>

@@ -1,6 +1,11 @@
-/** @file Metro resolves an asset import to a module id. */
+/** @file Metro resolves the import of an asset to a module id. */
 
-declare module '*.otf' {
+declare module '*.png' {
+  const moduleId: number;
+  export default moduleId;
+}
+
+declare module '*.zip' {
   const moduleId: number;
   export default moduleId;
 }

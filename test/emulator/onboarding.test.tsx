@@ -38,6 +38,16 @@ it('stores the selected consent and continues to pairing', async () => {
   });
 });
 
+it('closes the privacy policy when the consent is saved beneath it', async () => {
+  const { services } = await signUp();
+  const { consent } = services.session.getState().userServices;
+  await pressControl('Privacy policy', 'link');
+
+  await act(() => consent.save({ storeHealthData: false, aiInsights: false }));
+
+  expect(await screen.findByRole('button', { name: 'Not now' })).toBeOnTheScreen();
+});
+
 it('skips the consent screen for an account that has answered it', async () => {
   const { credentials } = await onboardUser((await startPhone()).services);
   await renderApp({ isSignedOut: true });
@@ -71,6 +81,16 @@ it('offers a retry when sign-in takes 15 seconds', async () => {
 
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   response.reject(new TypeError('fetch failed'));
+});
+
+it('copies the typed email to the password reset form', async () => {
+  await renderApp({ isSignedOut: true });
+  await fillField('Email', 'ana@example.com');
+
+  await pressControl('Forgot your password?');
+
+  await screen.findByRole('button', { name: 'Send reset link' });
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('ana@example.com');
 });
 
 it('confirms a password reset for an unknown address', async () => {

@@ -7,7 +7,11 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { colors, radii } from '../../config/tokens';
 import { useAnimatedProgress } from './useAnimatedProgress';
 
-type Props = { /** From 0 to 1. */ progress: number; color?: string };
+type Props = {
+  /** From 0 to 1. */
+  progress: number;
+  color?: string;
+};
 
 export function ProgressBar({ progress, color = colors.accent }: Props): ReactElement {
   const animatedProgress = useAnimatedProgress(progress);

@@ -43,13 +43,22 @@ import {
   useIsSignedOut,
 } from './useAppStage';
 
+/** A screen in every group closes on a change of stage. In a group of its own, it would remain as the only route. */
+const sharedScreens = { PrivacyPolicy: { screen: PrivacyPolicyScreen, linking: 'privacy-policy' } };
+
 const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   groups: {
-    SignedOut: { if: useIsSignedOut, screens: welcomeScreens },
-    Deletion: { if: useIsDeletionStage, screens: { DeletionStatus: DeletionStatusScreen } },
-    Consent: { if: useIsConsentStage, screens: { Consent: ConsentScreen } },
-    Pairing: { if: useIsPairingStage, screens: { FirstPairing: FirstPairingScreen } },
+    SignedOut: { if: useIsSignedOut, screens: { ...welcomeScreens, ...sharedScreens } },
+    Deletion: {
+      if: useIsDeletionStage,
+      screens: { DeletionStatus: DeletionStatusScreen, ...sharedScreens },
+    },
+    Consent: { if: useIsConsentStage, screens: { Consent: ConsentScreen, ...sharedScreens } },
+    Pairing: {
+      if: useIsPairingStage,
+      screens: { FirstPairing: FirstPairingScreen, ...sharedScreens },
+    },
     Main: {
       if: useIsMainStage,
       screenLayout: ({ route, children }) => (
@@ -73,10 +82,8 @@ const RootStack = createNativeStackNavigator({
         ...privacyScreens,
         ...profileScreens,
         ...aboutScreens,
+        ...sharedScreens,
       },
-    },
-    AnyStage: {
-      screens: { PrivacyPolicy: { screen: PrivacyPolicyScreen, linking: 'privacy-policy' } },
     },
   },
 });

@@ -7,7 +7,8 @@ export const consent = {
   ai: {
     title: 'AI sleep insights',
     description:
-      'Explains a night in plain language. Our server reads your questions, sleep and overnight vitals for that night and the 14 days before. Needs storage on.',
+      'Explains a night in plain language. Our server reads your questions, sleep and overnight vitals for that night and the 14 days before.',
+    needsStorage: 'Turn on storage first.',
   },
   assurances: {
     neverSold: 'Never sold, shared or used for ads',

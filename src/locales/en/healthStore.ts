@@ -41,7 +41,7 @@ export const healthStore = {
   },
   unavailable: {
     title: '{{store}} isn’t available',
-    message: 'This phone doesn’t support it. Everything else in Dawnring works without it.',
+    message: 'This phone doesn’t support it. You can still export your data as a file.',
   },
   updateRequired: {
     title: '{{store}} needs an update',

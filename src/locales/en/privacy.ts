@@ -56,7 +56,7 @@ export const privacy = {
   uploadLog: {
     title: 'What left this phone',
     description:
-      'The latest uploads to your account, by kind, count and time. Sign-in requests and downloads aren’t listed.',
+      'The latest uploads to your account. Sign-in requests and downloads aren’t listed.',
     empty: {
       title: 'No uploads yet',
       message: 'When this phone sends something to your account, it appears here.',

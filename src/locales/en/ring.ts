@@ -8,12 +8,12 @@ export const ring = {
   },
   statusLabel: 'Ring: {{status}}',
   batteryLevel: '{{percent}} battery',
-  battery: '% battery',
-  lastBattery: '% when last seen',
-  charging: '% · charging',
+  battery: 'Battery',
+  lastBattery: 'Last reading',
+  charging: 'Charging',
   firmware: 'Firmware',
   outOfRange: {
-    title: 'Your ring isn’t in reach',
+    title: 'Your ring is out of range',
     message: 'It reconnects by itself when it’s charged and close. It keeps 7 days of readings.',
   },
   pair: {
@@ -33,9 +33,9 @@ export const ring = {
     connecting: { title: 'Pairing with {{name}}…', message: 'This takes a few seconds.' },
     success: {
       title: 'Your ring is ready',
-      message: 'Wear it day and night. It syncs when you open Dawnring.',
+      message: 'Wear it day and night. It syncs whenever you open the app.',
     },
-    failed: 'Couldn’t connect to this ring. Move it closer and try again.',
+    failed: { title: 'Couldn’t connect', message: 'Move the ring closer and choose it again.' },
     searchAgain: 'Search again',
     signal: {
       strong: 'Strong signal',
@@ -106,8 +106,6 @@ export const ring = {
     progress: 'Syncing {{day}} of {{total}} days',
     shortProgress: 'Day {{day}}/{{total}}',
     syncedAgo: 'synced {{time}}',
-    last: 'Last sync',
-    never: 'Not yet',
     unreachable: 'Couldn’t reach your ring. Keep it close and try again.',
     interrupted: 'The sync didn’t finish. The next one continues where it stopped.',
     failedTitle: 'Some data didn’t sync',

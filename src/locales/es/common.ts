@@ -32,7 +32,7 @@ export const common: typeof english = {
     confirm: 'Descartar cambios',
   },
   disclaimer:
-    'Dawnring es para el bienestar general. No es un dispositivo médico ni sirve para diagnosticar o tratar.',
+    'Dawnring es una app de bienestar general. No es un dispositivo médico ni sirve para diagnósticos o tratamientos.',
   today: 'Hoy',
   yesterday: 'Ayer',
   tomorrow: 'Mañana',

@@ -10,7 +10,8 @@ export const consent: typeof english = {
   ai: {
     title: 'Análisis del sueño con IA',
     description:
-      'Explica una noche con palabras sencillas. Nuestro servidor lee tus preguntas, y el sueño y las constantes de esa noche y de los 14 días previos. Requiere el almacenamiento.',
+      'Explica una noche con palabras sencillas. Nuestro servidor lee tus preguntas, así como el sueño y las constantes vitales de esa noche y de los 14 días previos.',
+    needsStorage: 'Activa antes el almacenamiento.',
   },
   assurances: {
     neverSold: 'Nunca se venden, comparten ni usan para publicidad',

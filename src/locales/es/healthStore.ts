@@ -17,13 +17,13 @@ export const healthStore: typeof english = {
     workouts: 'Entrenamientos',
     height: 'Estatura',
     weight: 'Peso',
-    period: 'Periodos',
+    period: 'Menstruación',
   },
   hints: {
-    body: 'Completa tu perfil',
+    body: 'Se añade a tu perfil',
     bodyImported: 'Último registro: {{date}}',
     bodyMissing: 'No se encontró ningún registro. Puedes añadirlo en tu perfil.',
-    period: 'Completa fechas vacías, solo en este teléfono',
+    period: 'Se añade a los días sin registro, solo en este teléfono',
   },
   permission: {
     denied: 'No se permitió el acceso. Puedes permitirlo en {{store}}.',
@@ -40,11 +40,11 @@ export const healthStore: typeof english = {
     failedMessage: 'No se pierde nada. Continuará tras la próxima sincronización del anillo.',
     needsStorage: 'Activa el almacenamiento para exportar',
     needsStorageMessage:
-      'Sin él, Dawnring no tiene historial que guardar. La lectura sigue funcionando.',
+      'Sin él, Dawnring no tiene historial que guardar. Sí puedes importar datos.',
   },
   unavailable: {
     title: '{{store}} no está disponible',
-    message: 'Este teléfono no es compatible. El resto de Dawnring funciona igual.',
+    message: 'Este teléfono no es compatible. Aun así, puedes exportar tus datos a un archivo.',
   },
   updateRequired: {
     title: '{{store}} necesita una actualización',

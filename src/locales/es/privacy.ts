@@ -7,7 +7,7 @@ export const privacy: typeof english = {
   withdrawal: {
     title: '¿Dejar de guardar datos?',
     message:
-      'Se borrarán tus lecturas, sueño, entrenamientos y análisis de tu cuenta y de tus teléfonos. No se puede deshacer. Los medicamentos, los ajustes y el ciclo se quedan en este teléfono.',
+      'Las lecturas, el sueño, los entrenamientos y los análisis se borrarán de tu cuenta y de tus teléfonos. No se puede deshacer. Los medicamentos, los ajustes y el ciclo se quedan en este teléfono.',
     confirm: 'Desactivar y borrar',
   },
   ringLink: {
@@ -17,7 +17,7 @@ export const privacy: typeof english = {
   },
   export: {
     title: 'Exportar mis datos',
-    exportFirst: 'Exportar mis datos antes',
+    exportFirst: 'Exportar antes mis datos',
     headline: 'Llévate tu historial',
     message: 'Un archivo ZIP con todo lo que hay en tu cuenta. Tú eliges adónde va.',
     csv: {
@@ -60,7 +60,7 @@ export const privacy: typeof english = {
   uploadLog: {
     title: 'Qué salió del teléfono',
     description:
-      'Las últimas subidas a tu cuenta, por tipo, cantidad y hora. No se incluyen inicios de sesión ni descargas.',
+      'Lo último que se subió a tu cuenta. No se incluyen inicios de sesión ni descargas.',
     empty: {
       title: 'Aún no se ha subido nada',
       message: 'Cuando este teléfono envíe algo a tu cuenta, aparecerá aquí.',

@@ -34,7 +34,7 @@ export const privacyPolicy: typeof english.privacyPolicy = {
     {
       title: 'Análisis del sueño con IA',
       paragraphs: [
-        'Con un consentimiento aparte, nuestro servidor lee tus preguntas, y el sueño y las constantes de una noche y de los 14 días previos. La conversación queda en tu cuenta hasta que dejes de guardar tus datos o elimines la cuenta. No se usa ningún servicio de IA de terceros.',
+        'Con un consentimiento aparte, nuestro servidor lee tus preguntas, así como el sueño y las constantes vitales de una noche y de los 14 días previos. La conversación queda en tu cuenta hasta que dejes de guardar tus datos o elimines la cuenta. No se usa ningún servicio de IA de terceros.',
         'Cada solicitud incluye además tu idioma, región, zona horaria, formato de hora y unidades, para mostrar bien las horas y los números. Si reportas una respuesta, se guarda una copia en tu cuenta para que la revisemos.',
       ],
     },

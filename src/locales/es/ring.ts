@@ -10,12 +10,12 @@ export const ring: typeof english = {
   },
   statusLabel: 'Anillo: {{status}}',
   batteryLevel: '{{percent}} de batería',
-  battery: '% de batería',
-  lastBattery: '% la última vez',
-  charging: '% · cargando',
+  battery: 'Batería',
+  lastBattery: 'Última lectura',
+  charging: 'Cargando',
   firmware: 'Firmware',
   outOfRange: {
-    title: 'Tu anillo no está al alcance',
+    title: 'Anillo fuera de alcance',
     message: 'Se reconecta automáticamente cuando está cargado y cerca. Guarda 7 días de lecturas.',
   },
   pair: {
@@ -37,7 +37,7 @@ export const ring: typeof english = {
       title: 'Tu anillo está listo',
       message: 'Llévalo de día y de noche. Se sincroniza al abrir Dawnring.',
     },
-    failed: 'No se pudo conectar con este anillo. Acércalo e inténtalo de nuevo.',
+    failed: { title: 'No se pudo conectar', message: 'Acerca el anillo y vuelve a elegirlo.' },
     searchAgain: 'Volver a buscar',
     signal: { strong: 'Señal fuerte', fair: 'Señal media', weak: 'Señal débil', unknown: 'Cerca' },
   },
@@ -75,7 +75,7 @@ export const ring: typeof english = {
       message: 'El anillo necesita un teléfono con Bluetooth de baja energía.',
     },
     'bond-lost': {
-      title: 'Hay que restablecer el enlace',
+      title: 'Hay que restablecer la conexión',
       message: 'Olvida el anillo en los ajustes de Bluetooth del teléfono e inténtalo de nuevo.',
     },
     'unsupported-ring': {
@@ -96,8 +96,8 @@ export const ring: typeof english = {
     decline: 'Empezar de cero',
   },
   storageOff: {
-    title: 'Activa el almacenamiento para guardar tu historial',
-    message: 'Solo ves lecturas en directo. Se borran al cerrar la app.',
+    title: 'Guarda tu historial',
+    message: 'Activa el almacenamiento. Sin él, las lecturas se borran al cerrar la app.',
   },
   sync: {
     now: 'Sincronizar ahora',
@@ -105,8 +105,6 @@ export const ring: typeof english = {
     progress: 'Sincronizando día {{day}} de {{total}}',
     shortProgress: 'Día {{day}}/{{total}}',
     syncedAgo: 'sincronizado {{time}}',
-    last: 'Última sincronización',
-    never: 'Todavía no',
     unreachable: 'No se pudo conectar con tu anillo. Acércalo e inténtalo de nuevo.',
     interrupted: 'La sincronización no terminó. La próxima seguirá donde se quedó.',
     failedTitle: 'Faltan datos por sincronizar',
@@ -126,8 +124,8 @@ export const ring: typeof english = {
     stress: 'estrés',
   },
   find: {
-    title: 'Encontrar anillo',
-    message: 'Enciende su luz verde',
+    title: 'Buscar el anillo',
+    message: 'Hace parpadear su luz verde',
     started: 'Busca la luz verde',
   },
   unpair: {

@@ -9,7 +9,8 @@ export const consent: typeof english = {
   ai: {
     title: 'AI 睡眠解读',
     description:
-      '用通俗的语言解读一晚的睡眠。我们的服务器会读取你的提问，以及当晚和此前 14 天的睡眠与夜间体征。需先开启存储。',
+      '用通俗的语言解读一晚的睡眠。我们的服务器会读取你的提问，以及当晚和此前 14 天的睡眠与夜间体征。',
+    needsStorage: '需先开启存储。',
   },
   assurances: {
     neverSold: '绝不出售、共享或用于广告',
@@ -17,5 +18,5 @@ export const consent: typeof english = {
     withdrawAnyTime: '可随时撤回同意或删除数据',
   },
   saveFailed: '你的选择未能保存，请检查网络后重试。',
-  accountUnreachable: 'Dawnring 需要连接一次你的账户，以读取你的隐私选择。',
+  accountUnreachable: 'Dawnring 需要连接一次你的账户，以读取你的隐私设置。',
 };

@@ -4,7 +4,7 @@ export const healthStore: typeof english = {
   names: { appleHealth: 'Apple 健康', healthConnect: 'Health Connect' },
   master: { title: '与 {{store}} 同步', subtitle: '仅同步你开启的类型' },
   exportSection: '保存到 {{store}}',
-  importSection: '读取自 {{store}}',
+  importSection: '从 {{store}} 读取',
   open: '打开 {{store}}',
   types: {
     steps: '步数',
@@ -23,7 +23,7 @@ export const healthStore: typeof english = {
     body: '填入你的个人资料',
     bodyImported: '最近记录：{{date}}',
     bodyMissing: '未找到记录。你可以在个人资料中填写。',
-    period: '只填入空白日期，仅保存在本机',
+    period: '只填入空白日期，仅保存在这部手机上',
   },
   permission: {
     denied: '未获得访问权限。你可以在 {{store}} 中允许访问。',
@@ -43,7 +43,7 @@ export const healthStore: typeof english = {
   },
   unavailable: {
     title: '{{store}} 不可用',
-    message: '这部手机不支持该功能。Dawnring 的其他功能不受影响。',
+    message: '这部手机不支持该功能，但你仍可将数据导出为文件。',
   },
   updateRequired: {
     title: '{{store}} 需要更新',

@@ -17,7 +17,7 @@ export const privacy: typeof english = {
   export: {
     title: '导出我的数据',
     exportFirst: '先导出我的数据',
-    headline: '带走你的历史记录',
+    headline: '保存一份历史记录',
     message: '账户中的所有数据打包为一个 ZIP 文件，存到哪里由你决定。',
     csv: { title: 'CSV，用于电子表格', subtitle: '读数、睡眠、运动记录等' },
     json: { title: 'JSON，用于其他应用', subtitle: '包含每条记录的全部字段' },
@@ -46,7 +46,7 @@ export const privacy: typeof english = {
   },
   uploadLog: {
     title: '这部手机上传了什么',
-    description: '最近上传到账户的内容，按类型、数量和时间列出。不含登录请求和下载。',
+    description: '最近上传到账户的内容，不含登录请求和下载。',
     empty: { title: '还没有上传记录', message: '这部手机向账户发送内容后，会显示在这里。' },
     itemCount_one: '{{count}} 项',
     itemCount_other: '{{count}} 项',

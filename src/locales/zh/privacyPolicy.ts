@@ -8,7 +8,7 @@ export const privacyPolicy: typeof english.privacyPolicy = {
     {
       title: '你的账户',
       paragraphs: [
-        '登录需要你的邮箱和密码。账户还会保存创建时间、语言和你的两项同意选择。',
+        '登录需要你的邮箱和密码。账户还会保存创建时间、语言和你的两项隐私授权选项。',
         '账户运行在 Google 的 Firebase 服务上，该服务受我们委托处理这些数据，并能看到你的 IP 地址。应用内没有广告、统计分析或跟踪功能。',
       ],
     },
@@ -80,7 +80,7 @@ export const accountDeletionPage: typeof english.accountDeletionPage = {
     {
       title: '不使用应用删除',
       paragraphs: [
-        '请用账户邮箱写信给 App Store 或 Google Play 中 Dawnring 页面上的开发者，要求删除账户。切勿发送密码。',
+        '请用账户邮箱发邮件给 App Store 或 Google Play 中 Dawnring 页面上的开发者，要求删除账户。切勿发送密码。',
       ],
     },
     {

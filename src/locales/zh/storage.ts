@@ -15,7 +15,7 @@ export const storage: typeof english = {
   refused: {
     title_one: '{{count}} 项更改未上传',
     title_other: '{{count}} 项更改未上传',
-    message: '账户拒绝了这次上传，其他数据不受影响。',
+    message: '服务器拒绝了这次上传，其他数据不受影响。',
     dismiss: '知道了',
   },
   full: {
@@ -36,7 +36,7 @@ export const storage: typeof english = {
   },
   uploadKinds: {
     account: '语言设置',
-    consent: '同意选择',
+    consent: '隐私授权',
     withdrawal: '删除健康数据的请求',
     aiSummary: 'AI 摘要请求',
     insightReports: '对 AI 回答的举报',

@@ -12,7 +12,7 @@ export const welcome: typeof english = {
     headline: '欢迎使用 Dawnring',
     message: '只需一个邮箱和至少 {{min}} 个字符的密码。',
     submit: '创建账户',
-    invalidPassword: '请使用 {{min}} 到 {{max}} 个字符。',
+    invalidPassword: '密码长度须为 {{min}} 到 {{max}} 个字符。',
   },
   reset: {
     title: '重置密码',

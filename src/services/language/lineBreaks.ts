@@ -3,9 +3,10 @@
 const NO_BREAK_SPACE = '\u00a0';
 const WORD_JOINER = '\u2060';
 
-const LATIN_UNIT = '(?:bpm|lpm|br|resp|ms|kcal|km|mi|mph|min|[hms]|ft|[km]g|lb|cm|%|°[CF]|[AP]M)';
+const LATIN_UNIT = '(?:bpm|lpm|br|resp|ms|kcal|km|mi|mph|min|[hms]|ft|[km]g|lb|cm|%|°[CF])';
+const DAY_PERIOD = '(?:[AP]M|[ap]\\.\\s?m\\.)';
 const CHINESE_UNIT = '(?:小时|分钟?|毫?秒|次/分|千卡|公里|英里|[天晚步])';
-const QUANTITY = `\\d+ ?(?:${LATIN_UNIT}(?![a-zà-ü])|${CHINESE_UNIT})`;
+const QUANTITY = `\\d+\\s?(?:${LATIN_UNIT}(?![a-zà-ü])|${DAY_PERIOD}|${CHINESE_UNIT})`;
 const UNBREAKABLE_PATTERN = new RegExp(`(?:\\d+ ?(?:h |小时))?${QUANTITY}| ·`, 'g');
 
 export function restrictLineBreaks(text: string): string {

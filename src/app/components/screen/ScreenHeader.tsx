@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { XStack, YStack } from '@tamagui/stacks';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radii, sizes, type SkyName } from '../../../config/tokens';
+import { colors, radii, sizes, typography, type SkyName } from '../../../config/tokens';
 import { Sky } from '../sky/Sky';
 import { Text } from '../Text';
 import { TOP_BAR_HEIGHT } from './TopBar';
@@ -14,6 +14,9 @@ import { TOP_BAR_HEIGHT } from './TopBar';
 const BOTTOM_SPACE = { plain: 112, hero: 46, brandRing: 196 };
 /** On a wide screen, the brand ring's space grows to this fraction of the width. */
 const BRAND_RING_SPACE_RATIO = 0.55;
+
+/** Makes a title as tall as an action, so that it keeps its position without one. */
+const TITLE_PADDING = (sizes.touchTarget - typography.title.lineHeight) / 2;
 
 export type ScreenHeaderProps = {
   title?: string;
@@ -58,16 +61,16 @@ export function ScreenHeader({
       />
       {isRoot && title !== undefined && (
         <YStack gap={4} paddingHorizontal={sizes.screenMargin}>
-          <XStack
-            alignItems="center"
-            justifyContent="space-between"
-            gap={8}
-            minHeight={sizes.touchTarget}
-          >
-            <Text role="heading" variant="title" flexShrink={1}>
+          {/* An action that does not fit beside the title moves above it. */}
+          <XStack alignItems="center" flexWrap="wrap-reverse" columnGap={8}>
+            <Text role="heading" variant="title" flexShrink={1} paddingVertical={TITLE_PADDING}>
               {title}
             </Text>
-            <XStack maxWidth="62%">{headerAction}</XStack>
+            {headerAction ? (
+              <XStack maxWidth="62%" marginLeft="auto">
+                {headerAction}
+              </XStack>
+            ) : null}
           </XStack>
           <YStack
             width={44}

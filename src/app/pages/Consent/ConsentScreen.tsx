@@ -1,15 +1,15 @@
 /** @file Asks for consent after sign-in, unless the account already holds an answer. */
 
 import { useState, type ReactElement } from 'react';
-import { XStack, YStack } from '@tamagui/stacks';
+import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { colors, sizes } from '../../../config/tokens';
+import { colors, MAX_COMPACT_FONT_SCALE, sizes } from '../../../config/tokens';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
-import { Icon } from '../../components/Icon';
+import { IconText } from '../../components/IconText';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
 import { useUserServices } from '../../context/ServicesContext';
@@ -40,7 +40,7 @@ export function ConsentScreen(): ReactElement {
       title={t('consent.title')}
       footer={
         <>
-          <Text variant="caption" textAlign="center">
+          <Text variant="caption" textAlign="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {t('common.disclaimer')}
           </Text>
           {request.isError && <ErrorText message={t('consent.saveFailed')} />}
@@ -53,14 +53,11 @@ export function ConsentScreen(): ReactElement {
       }
     >
       <ConsentToggles choice={choice} isDisabled={request.isPending} onChange={setChoice} />
-      <YStack gap={10} paddingHorizontal={sizes.cardPadding} paddingVertical={8}>
+      <YStack gap={10} paddingHorizontal={sizes.cardPadding} paddingTop={4}>
         {ASSURANCES.map(({ key, icon }) => (
-          <XStack key={key} gap={12}>
-            <Icon name={icon} color={colors.positive} />
-            <Text variant="secondary" color={colors.text} flex={1}>
-              {t(`consent.assurances.${key}`)}
-            </Text>
-          </XStack>
+          <IconText key={key} icon={icon} iconColor={colors.positive} color={colors.text}>
+            {t(`consent.assurances.${key}`)}
+          </IconText>
         ))}
       </YStack>
       <PrivacyPolicyLink />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
 import type { ConsentChoice } from '../../../domain/account/consent';
+import { IconText } from '../../components/IconText';
 import { ToggleCard } from '../../components/ToggleCard';
 
 type Props = {
@@ -33,7 +34,13 @@ export function ConsentToggles({ choice, isDisabled, onChange }: Props): ReactEl
         value={choice.aiInsights}
         isDisabled={isDisabled || !choice.storeHealthData}
         onChange={(aiInsights) => onChange({ ...choice, aiInsights })}
-      />
+      >
+        {!choice.storeHealthData && (
+          <IconText icon="information-circle-outline" iconColor={colors.spo2} color={colors.text}>
+            {t('consent.ai.needsStorage')}
+          </IconText>
+        )}
+      </ToggleCard>
     </>
   );
 }

@@ -51,26 +51,27 @@ export function ExportStatusCard({ lastExportTs }: Props): ReactElement {
     );
   }
 
+  if (status === 'failed') {
+    return (
+      <Notice
+        icon="alert-circle-outline"
+        iconColor={colors.warning}
+        title={t('healthStore.status.failed')}
+        message={t('healthStore.status.failedMessage')}
+        action={{ label: t('common.tryAgain'), onPress: () => void healthExport.exportNow() }}
+      />
+    );
+  }
+
   return (
-    <>
-      <ListGroup>
-        <ListRow
-          icon={lastExportTs === null ? 'time-outline' : 'checkmark-done-outline'}
-          iconColor={lastExportTs === null ? colors.textSecondary : colors.positive}
-          title={t('healthStore.status.exported')}
-          subtitle={describeLastExport()}
-          trailing={status === 'running' && <ActivityIndicator aria-hidden color={colors.accent} />}
-        />
-      </ListGroup>
-      {status === 'failed' && (
-        <Notice
-          icon="alert-circle-outline"
-          iconColor={colors.warning}
-          title={t('healthStore.status.failed')}
-          message={t('healthStore.status.failedMessage')}
-          action={{ label: t('common.tryAgain'), onPress: () => void healthExport.exportNow() }}
-        />
-      )}
-    </>
+    <ListGroup>
+      <ListRow
+        icon={lastExportTs === null ? 'time-outline' : 'checkmark-done-outline'}
+        iconColor={lastExportTs === null ? colors.textSecondary : colors.positive}
+        title={t('healthStore.status.exported')}
+        subtitle={describeLastExport()}
+        trailing={status === 'running' && <ActivityIndicator aria-hidden color={colors.accent} />}
+      />
+    </ListGroup>
   );
 }

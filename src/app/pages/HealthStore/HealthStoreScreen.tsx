@@ -1,6 +1,7 @@
 /** @file Settings → Health store sync. Opening it requests no permission. */
 
 import { useEffect, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -16,6 +17,7 @@ import { useHealthStoreName, useOpenHealthStore } from './useHealthStore';
 
 export function HealthStoreScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { healthStore } = useUserServices();
   const { availability } = useStore(healthStore.state);
   const storeName = useHealthStoreName();
@@ -26,20 +28,22 @@ export function HealthStoreScreen(): ReactElement {
 
   const title = t('more.rows.HealthStoreSync');
   if (availability === 'unavailable' || availability === 'updateRequired') {
-    const updateButton = (
-      <Button label={t('healthStore.updateRequired.action')} onPress={openHealthStore} />
-    );
     return (
-      <Screen
-        key={availability}
-        title={title}
-        hasBrandRing
-        footer={availability === 'updateRequired' && updateButton}
-      >
+      <Screen key={availability} title={title} hasBrandRing>
         <Headline
           title={t(`healthStore.${availability}.title`, { store: storeName })}
           message={t(`healthStore.${availability}.message`)}
         />
+        {availability === 'updateRequired' ? (
+          <Button label={t('healthStore.updateRequired.action')} onPress={openHealthStore} />
+        ) : (
+          <Button
+            variant="secondary"
+            icon="download-outline"
+            label={t('privacy.export.title')}
+            onPress={() => navigation.navigate('DataExport')}
+          />
+        )}
       </Screen>
     );
   }

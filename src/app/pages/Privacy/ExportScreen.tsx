@@ -12,6 +12,7 @@ import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -32,9 +33,9 @@ const NOTICE_ICONS = {
 
 function ExportNotice({ kind }: { kind: keyof typeof NOTICE_ICONS }): ReactElement {
   const { t } = useTranslation();
-  return (
-    <Notice {...NOTICE_ICONS[kind]} {...t(`privacy.export.${kind}`, { returnObjects: true })} />
-  );
+  const text = t(`privacy.export.${kind}`, { returnObjects: true });
+  useAnnouncement(text.title);
+  return <Notice {...NOTICE_ICONS[kind]} {...text} />;
 }
 
 function ExportProgress({ percent }: { percent: number }): ReactElement {

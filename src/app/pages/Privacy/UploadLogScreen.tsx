@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { XStack } from '@tamagui/stacks';
-import { groups } from 'd3-array';
+import { groups, sum } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
@@ -11,6 +11,7 @@ import { getLocalDate } from '../../../domain/time/timeZone';
 import { MS_PER_MINUTE } from '../../../domain/time/units';
 import { getUploadLogQuery } from '../../../services/queries/accountQueries';
 import { Card, CardHeader } from '../../components/Card';
+import { Divider } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { QueryContent } from '../../components/QueryContent';
 import { ListScreen } from '../../components/screen/ListScreen';
@@ -24,7 +25,7 @@ type UploadCardProps = { ts: number; entries: UploadLogEntry[]; timeZone: string
 
 function UploadCard({ ts, entries, timeZone }: UploadCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTime } = useFormatter();
+  const { formatNumber, formatTime } = useFormatter();
   const formatRelativeDate = useRelativeDate();
   const labelsByKind: Record<string, string> = t('storage.uploadKinds', { returnObjects: true });
 
@@ -34,13 +35,21 @@ function UploadCard({ ts, entries, timeZone }: UploadCardProps): ReactElement {
         icon="cloud-upload"
         iconColor={colors.breathing}
         title={`${formatRelativeDate(getLocalDate(ts, timeZone))} · ${formatTime(ts)}`}
+        trailing={
+          <Text variant="secondary">
+            {t('privacy.uploadLog.itemCount', { count: sum(entries, ({ count }) => count) })}
+          </Text>
+        }
       />
+      <Divider />
       {entries.map(({ kind, count }) => (
         <XStack key={kind} gap={12}>
           <Text variant="secondary" color={colors.text} flex={1}>
             {labelsByKind[kind] ?? labelsByKind.other}
           </Text>
-          <Text variant="secondary">{t('privacy.uploadLog.itemCount', { count })}</Text>
+          <Text variant="secondary" hasTabularDigits>
+            {formatNumber(count)}
+          </Text>
         </XStack>
       ))}
     </Card>

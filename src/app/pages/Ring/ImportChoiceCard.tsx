@@ -11,7 +11,8 @@ import { useUserServices } from '../../context/ServicesContext';
 import { useRingState } from './useRing';
 
 type Props = {
-  /** Whether the answer is the screen's main action. */ isPrimary?: boolean;
+  /** Whether the answer is the screen's main action. */
+  isPrimary?: boolean;
   onAnswered?: () => void;
 };
 

@@ -12,20 +12,28 @@ import { formatPairingInvitation } from './ringStatus';
 import { StorageOffNotice } from './StorageOffNotice';
 import { useRingState } from './useRing';
 
-type Props = { title: string; sky?: SkyName; children?: ReactNode };
-
-export function NoRingScreen({ title, sky, children }: Props): ReactElement {
+export function PairingInvitation(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const message = useRingState((state) => formatPairingInvitation(state, t));
   return (
-    <Screen isRoot hasBrandRing title={title} sky={sky}>
+    <>
       <Headline title={t('ring.pair.title')} message={message} />
       <Button
         label={t('ring.pair.action')}
         icon="bluetooth"
         onPress={() => navigation.navigate('PairRing')}
       />
+    </>
+  );
+}
+
+type Props = { title: string; sky?: SkyName; children?: ReactNode };
+
+export function NoRingScreen({ title, sky, children }: Props): ReactElement {
+  return (
+    <Screen isRoot hasBrandRing title={title} sky={sky}>
+      <PairingInvitation />
       <StorageOffNotice />
       {children}
     </Screen>

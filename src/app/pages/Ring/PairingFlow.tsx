@@ -31,9 +31,9 @@ export function PairingFlow({ isOnboarding, onDone }: Props): ReactElement {
       sky="night"
       title={t('ring.pair.title')}
       headerAction={isOnboarding && <Pill label={t('common.notNow')} onPress={onDone} />}
-      footer={<PairingHelp />}
     >
       <ScanResults {...pairing} />
+      <PairingHelp />
     </Screen>
   );
 }

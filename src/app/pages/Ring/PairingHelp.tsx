@@ -1,6 +1,7 @@
 /** @file The link and sheet with the usual reasons why a ring is not found. */
 
 import { useState, type ReactElement } from 'react';
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
@@ -18,7 +19,7 @@ export function PairingHelp(): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
+    <YStack marginTop="auto">
       <Button label={t('ring.help.title')} variant="link" onPress={() => setIsOpen(true)} />
       <Sheet title={t('ring.help.title')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <ListGroup>
@@ -33,6 +34,6 @@ export function PairingHelp(): ReactElement {
           ))}
         </ListGroup>
       </Sheet>
-    </>
+    </YStack>
   );
 }

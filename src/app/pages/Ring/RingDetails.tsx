@@ -1,14 +1,14 @@
-/** @file The rows of the ring screen: find ring, last sync and firmware. */
+/** @file The rows of the ring screen: find ring and firmware. */
 
 import type { ReactElement } from 'react';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
+import { Icon } from '../../components/Icon';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { showToast } from '../../components/Toast';
 import { useUserServices } from '../../context/ServicesContext';
-import { useLastSyncText } from './useLastSyncText';
 
 type Props = { firmware: string; isConnected: boolean };
 
@@ -28,7 +28,6 @@ export function FirmwareRow({ firmware }: Pick<Props, 'firmware'>): ReactElement
 export function RingDetails({ firmware, isConnected }: Props): ReactElement {
   const { t } = useTranslation();
   const { ring } = useUserServices();
-  const lastSyncText = useLastSyncText();
   const findRequest = useMutation({
     mutationFn: ring.findRing,
     onSuccess: () => showToast('success', t('ring.find.started')),
@@ -40,15 +39,9 @@ export function RingDetails({ firmware, isConnected }: Props): ReactElement {
         iconColor={colors.positive}
         title={t('ring.find.title')}
         subtitle={t('ring.find.message')}
-        trailing={null}
+        trailing={<Icon name="play-circle" color={colors.text} size={28} />}
         isDisabled={!isConnected || findRequest.isPending}
         onPress={() => findRequest.mutate()}
-      />
-      <ListRow
-        icon="time-outline"
-        iconColor={colors.spo2}
-        title={t('ring.sync.last')}
-        subtitle={lastSyncText ?? t('ring.sync.never')}
       />
       <FirmwareRow firmware={firmware} />
     </ListGroup>

@@ -12,16 +12,18 @@ import { Screen } from '../../components/screen/Screen';
 import { useFormatter } from '../../hooks/useFormatter';
 import { BatteryForecastCard } from '../Battery/BatteryForecastCard';
 import { ImportChoiceCard } from './ImportChoiceCard';
-import { PairRingCard } from './PairRingCard';
+import { PairingInvitation } from './NoRingScreen';
 import { RingDetails } from './RingDetails';
-import { formatLogTypes, formatRingStatus, getRingColor } from './ringStatus';
+import { formatLogTypes, getRingColor } from './ringStatus';
 import { SyncProblemNotice } from './SyncProblemNotice';
 import { UnpairButton } from './UnpairButton';
+import { useSyncStatusText } from './useLastSyncText';
 import { useRingRefresh, useRingState } from './useRing';
 
 export function RingScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const { formatPercent } = useFormatter();
+  const statusText = useSyncStatusText();
   const { isRefreshing, onRefresh } = useRingRefresh();
   const state = useRingState((ringState) => ringState);
   const { ring, connection, connectionProblem, battery, syncProgress, disabledLogTypes } = state;
@@ -29,7 +31,7 @@ export function RingScreen(): ReactElement {
   if (!ring) {
     return (
       <Screen hasBrandRing title={t('ring.title')}>
-        <PairRingCard />
+        <PairingInvitation />
       </Screen>
     );
   }
@@ -40,14 +42,14 @@ export function RingScreen(): ReactElement {
       title={t('ring.title')}
       hero={
         <Dial
-          value={formatNumber(battery?.percent ?? null)}
+          value={formatPercent(battery?.percent ?? null)}
           label={connection === 'connected' ? connectedLabel : t('ring.lastBattery')}
           progress={(battery?.percent ?? 0) / 100}
           color={getRingColor(state)}
         />
       }
     >
-      <Headline title={ring.name} message={formatRingStatus(state, t)} />
+      <Headline title={ring.name} message={statusText} />
       <Button
         label={t('ring.sync.now')}
         icon="sync"

@@ -27,6 +27,7 @@ export function RingStatusPill(): ReactElement | null {
   return (
     <Pill
       label={label}
+      isSmall={label === status}
       accessibilityLabel={t('ring.statusLabel', {
         status: percent && !syncProgress ? t('ring.batteryLevel', { percent }) : status,
       })}

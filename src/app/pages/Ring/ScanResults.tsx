@@ -7,9 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { colors } from '../../../config/tokens';
 import { getConnectionProblem } from '../../../ring/connectionProblem';
 import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/ErrorText';
 import { Headline } from '../../components/Headline';
 import { ListGroup } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { BluetoothNotice } from './BluetoothNotice';
 import { DiscoveredRingRow } from './DiscoveredRingRow';
 import type { PairingControls } from './usePairing';
@@ -26,10 +27,15 @@ function getPhase({
 function PairingError({ error }: { error: Error }): ReactElement {
   const { t } = useTranslation();
   const problem = getConnectionProblem(error);
+  useAnnouncement(t(problem ? `ring.problems.${problem}.title` : 'ring.pair.failed.title'));
   return problem ? (
     <BluetoothNotice problem={problem} />
   ) : (
-    <ErrorText message={t('ring.pair.failed')} />
+    <Notice
+      icon="alert-circle-outline"
+      iconColor={colors.warning}
+      {...t('ring.pair.failed', { returnObjects: true })}
+    />
   );
 }
 
@@ -37,7 +43,7 @@ export function ScanResults(props: PairingControls): ReactElement {
   const { t } = useTranslation();
   const { scan, pendingRing, error, pairRing, restartScan } = props;
   if (scan.status !== 'scanning' && scan.status !== 'finished') {
-    return <BluetoothNotice problem={scan.status} onRetry={restartScan} />;
+    return <BluetoothNotice isPrimary problem={scan.status} onRetry={restartScan} />;
   }
 
   const phase = getPhase(props);

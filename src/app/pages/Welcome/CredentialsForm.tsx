@@ -2,12 +2,15 @@
 
 import type { ReactElement } from 'react';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PASSWORD_LENGTH, signInSchema, signUpSchema } from '../../../domain/account/credentials';
+import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../context/ServicesContext';
 import { AuthSubmitButton } from './AuthSubmitButton';
 import { EMAIL_INPUT_PROPS } from './emailInputProps';
@@ -16,8 +19,9 @@ type Props = { action: 'signIn' | 'signUp' };
 
 export function CredentialsForm({ action }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { auth } = useServices();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(action === 'signIn' ? signInSchema : signUpSchema),
     defaultValues: { email: '', password: '' },
   });
@@ -57,6 +61,16 @@ export function CredentialsForm({ action }: Props): ReactElement {
         error={request.error}
         onPress={submitForm}
       />
+      {action === 'signIn' && (
+        <Touchable
+          onPress={() => navigation.navigate('PasswordReset', { email: getValues('email') })}
+          style={{ marginTop: -8 }}
+        >
+          <Text variant="secondary" textAlign="center">
+            {t('welcome.forgotPassword')}
+          </Text>
+        </Touchable>
+      )}
     </>
   );
 }

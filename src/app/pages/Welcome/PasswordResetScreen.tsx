@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,13 +17,15 @@ import { useServices } from '../../context/ServicesContext';
 import { AuthSubmitButton } from './AuthSubmitButton';
 import { EMAIL_INPUT_PROPS } from './emailInputProps';
 
-export function PasswordResetScreen(): ReactElement {
+type Props = StaticScreenProps<{ email: string } | undefined>;
+
+export function PasswordResetScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { auth } = useServices();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(passwordResetSchema),
-    defaultValues: { email: '' },
+    defaultValues: { email: route.params?.email ?? '' },
   });
   const request = useMutation({
     mutationFn: auth.sendPasswordReset,

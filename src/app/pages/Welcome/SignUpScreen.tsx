@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { Headline } from '../../components/Headline';
 import { Screen } from '../../components/screen/Screen';
 import { CredentialsForm } from './CredentialsForm';
+import { PrivacyPolicyLink } from './PrivacyPolicyLink';
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export function SignUpScreen(): ReactElement {
       <Card>
         <CredentialsForm action="signUp" />
       </Card>
+      <PrivacyPolicyLink />
     </Screen>
   );
 }

@@ -40,7 +40,7 @@ function WelcomeHero(): ReactElement {
           onChange={setLocale}
         />
       </YStack>
-      <YStack alignItems="center" gap={2} marginTop={20}>
+      <YStack alignItems="center" gap={2} marginTop={12}>
         <Text role="heading" variant="title" fontSize={44} lineHeight={54} letterSpacing={-1.2}>
           {t('common.appName')}
         </Text>
@@ -58,11 +58,6 @@ export function WelcomeScreen(): ReactElement {
     <Screen isRoot hasBrandRing hero={<WelcomeHero />}>
       <Card style={{ marginTop: 'auto', paddingBottom: 6 }}>
         <CredentialsForm action="signIn" />
-        <Touchable onPress={() => navigation.navigate('PasswordReset')} style={{ marginTop: -8 }}>
-          <Text variant="secondary" textAlign="center">
-            {t('welcome.forgotPassword')}
-          </Text>
-        </Touchable>
       </Card>
       <Touchable
         aria-label={t('welcome.signUp.title')}

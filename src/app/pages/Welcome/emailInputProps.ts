@@ -5,6 +5,8 @@ export const EMAIL_INPUT_PROPS = {
   icon: 'mail-outline',
   inputMode: 'email',
   autoComplete: 'email',
+  // iOS saves and fills a password only together with a username field.
+  textContentType: 'username',
   autoCapitalize: 'none',
   autoCorrect: false,
 } as const;
