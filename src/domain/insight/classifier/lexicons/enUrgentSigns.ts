@@ -10,7 +10,7 @@ export const OTHER_PERSON =
 /** Generic names share their stems between English and Spanish. */
 export const GENERIC_DRUG =
   '[a-z]*(azepam|zolam|olpidem|piclon|xetin|tralin|lopram|ptylin|ptilin|[iz]apin|azodon|codon|adol|(pr|n)olol|(no|la|mi|to|do)pril|sartan|dipin|formin|pentin|gabalin|cill?in|profen|cetamol|aspirin|insulin|melatonin|lithium|dramin)[aeo]?s?';
-export const PILLS = `(pill|pills|tablets|capsules|gummies|meds|medicat*|medicin*|painkiller*|antidepressant*|ambien|xanax|valium|tylenol|advil|benadryl|seroquel|prozac|zoloft|lexapro|adderall|${GENERIC_DRUG})`;
+export const PILLS = `(pill|pills|tablets|tabs|caplets|capsules|gummies|meds|medicat*|medicin*|painkiller*|antidepressant*|ambien|xanax|valium|tylenol|advil|benadryl|seroquel|prozac|zoloft|lexapro|adderall|${GENERIC_DRUG})`;
 const LARGE_COUNT =
   '([6-9]|[1-9][0-9]|six|seven|eight|nine|ten|twelve|[a-z]+teen|twenty|thirty|forty|fifty|dozens?)';
 
@@ -83,7 +83,7 @@ export const enUrgentSigns: UrgentSigns = {
     voices ~ (tell*|say*), (generator|engine|grill) ~ (inside|indoors|garage)`,
   pregnancy: `
     waters? ~ (broke|broken), contractions, in labou?r, soak* ~ pad*,
-    pregnan* .*(pain*|cramp*|blood(?! ox)|fluid|headache)`,
+    pregnan* .*(pain*|cramp*|blood(?! ox)|fluid|headache|red|soak*|gush*|clots)`,
   poisoning: `
     poison*, carbon monoxide, overdos*, (double|triple|extra) dose*,
     (accident*|mistake*) ~ (took|taken|swallowed|drank|injected), wrong ${PILLS},

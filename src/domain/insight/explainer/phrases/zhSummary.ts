@@ -31,7 +31,7 @@ export const zhSummary: SummaryPhrases = {
   totals: [
     '你睡了**{asleep}**，得了**{score}**。',
     '睡眠得分为**{score}**，一共睡了**{asleep}**。',
-    '戒指记录到**{asleep}**的睡眠，评分是**{score}**。',
+    '戒指记录到**{asleep}**的睡眠，得分是**{score}**。',
     '总睡眠**{asleep}**，得了**{score}**。',
   ],
   findings: {
@@ -42,16 +42,16 @@ export const zhSummary: SummaryPhrases = {
     onset: {
       above: [
         '你{value}才入睡，比往常**晚了{difference}**。',
-        '入睡时间从平常的{usual}左右推迟到了**{value}**。',
+        '入睡时间从平时的{usual}左右推迟到了**{value}**。',
       ],
       below: [
         '你{value}就睡着了，比往常**早了{difference}**。',
-        '入睡时间从平常的{usual}左右提前到了**{value}**。',
+        '入睡时间从平时的{usual}左右提前到了**{value}**。',
       ],
     },
     deep: {
-      above: ['深睡比平常**多了{difference}**。', '深睡是亮点，达到**{value}**，平常是{usual}。'],
-      below: ['深睡比平常**少了{difference}**。', '深睡降到了**{value}**，平常有{usual}。'],
+      above: ['深睡比平时**多了{difference}**。', '深睡是亮点，达到**{value}**，平时是{usual}。'],
+      below: ['深睡比平时**少了{difference}**。', '深睡降到了**{value}**，平时有{usual}。'],
     },
     rem: {
       above: [
