@@ -5,6 +5,7 @@ import { MS_PER_HOUR, MS_PER_MINUTE } from '../../src/domain/time/units';
 import { pairRing, signInNewUser, signInWearer } from './accounts';
 import { openApp, openTab, pressButton } from './appDriver';
 import { captureScreen } from './captureScreen';
+import { US_DEVICE_LOCALE } from './deviceLocales';
 
 function changeSystemSettings(page: Page, changes: Partial<FakePushState>): Promise<void> {
   return page.evaluate((state) => {
@@ -20,8 +21,8 @@ function advanceAndSync(page: Page, durationMs: number): Promise<void> {
   }, durationMs);
 }
 
-test('first medication', async ({ page }) => {
-  await openApp(page);
+test('first medication, with a 12-hour clock', async ({ page }) => {
+  await openApp(page, undefined, { deviceLocale: US_DEVICE_LOCALE });
   await signInNewUser(page, { storeHealthData: false, aiInsights: false });
   await page.evaluate(() => dawnring.navigation.navigate('Medications'));
   await page.getByText('Keep track of every dose').waitFor();
@@ -38,6 +39,21 @@ test('first medication', async ({ page }) => {
   await pressButton(page, /^Save$/);
   await page.getByText('Notifications are blocked').waitFor();
   await captureScreen(page, 'medications-denied');
+
+  await pressButton(page, /^Dose history/);
+  await captureScreen(page, 'dose-history-empty');
+  await pressButton(page, /^Back$/);
+  await pressButton(page, /8:00\sAM, 8:00\sPM/);
+  await page.getByRole('switch', { name: 'Pause' }).click();
+  await pressButton(page, /^Delete medication$/);
+  await captureScreen(page, 'medication-delete');
+  await pressButton(page, /^Cancel$/);
+  await pressButton(page, /^Back$/);
+  await page.getByText('Nothing due today').waitFor();
+  await captureScreen(page, 'medications-paused');
+
+  await page.evaluate(() => dawnring.navigation.navigate('EditMedication', { id: 'deleted' }));
+  await captureScreen(page, 'medication-missing');
 });
 
 test('medications and their history', async ({ page }) => {
@@ -80,12 +96,17 @@ test('doses after eastward travel', async ({ page }) => {
   await captureScreen(page, 'dose-superseded');
 });
 
-test('reminder settings', async ({ page }) => {
-  await openApp(page);
+test('reminder settings, with a 12-hour clock', async ({ page }) => {
+  await openApp(page, undefined, { deviceLocale: US_DEVICE_LOCALE });
   await signInNewUser(page);
   await pairRing(page);
   await page.evaluate(() => dawnring.navigation.navigate('Ring'));
   await captureScreen(page, 'battery-learning');
+  await page.evaluate(() => dawnring.controls.simulator.ring.setBattery({ isCharging: true }));
+  await advanceAndSync(page, 20 * MS_PER_MINUTE);
+  await captureScreen(page, 'battery-charging');
+  await page.evaluate(() => dawnring.navigation.navigate('AlertHistory'));
+  await captureScreen(page, 'alert-history-empty');
 
   await page.evaluate(() => dawnring.navigation.navigate('Reminders'));
   await captureScreen(page, 'reminders');

@@ -45,6 +45,10 @@ test('reports with 90 days of history', async ({ page }) => {
   await openRoute(page, 'MedicationChanges');
   await pressButton(page, /14 mg → 25 mg/);
   await captureScreen(page, 'reports-MedicationComparison');
+
+  await openRoute(page, 'WeeklyReport');
+  await pressButton(page, /^Next week$/);
+  await captureScreen(page, 'reports-week-in-progress');
 });
 
 test('cards on Today and the tag sheet', async ({ page }) => {
@@ -66,12 +70,18 @@ test('cards on Today and the tag sheet', async ({ page }) => {
   await pressButton(page, /^Cancel$/);
   await pressButton(page, /^Edit tags$/);
   await captureScreen(page, 'reports-tag-edit');
+  await pressButton(page, /^Remove Reading$/);
+  await captureScreen(page, 'reports-tag-remove');
   await pressButton(page, /^Close$/);
   await captureScreen(page, 'reports-card-tags');
 
   await captureRoutes(page, 'reports-partial');
   await openTab(page, 'Sleep');
   await captureScreen(page, 'reports-sleep-tags');
+
+  await openRoute(page, 'MedicationChanges');
+  await pressButton(page, /^Magnesium/);
+  await captureScreen(page, 'reports-partial-MedicationComparison');
 });
 
 test('Today with every card due', async ({ page }) => {
@@ -98,6 +108,17 @@ test('reports without history', async ({ page }) => {
   await openApp(page);
   await signInNewUser(page);
   await captureRoutes(page, 'reports-empty');
+
+  await page.evaluate(() =>
+    dawnring.navigation.navigate('MedicationComparison', {
+      medicationId: 'deleted',
+      date: '2027-01-01',
+    }),
+  );
+  await captureScreen(page, 'reports-empty-MedicationComparison');
+  await openRoute(page, 'Patterns');
+  await pressButton(page, /^How patterns are found$/);
+  await captureScreen(page, 'reports-patterns-method');
 });
 
 test('reports without storage consent', async ({ page }) => {

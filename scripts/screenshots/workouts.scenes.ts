@@ -1,8 +1,10 @@
 import { test, type Page } from '@playwright/test';
 
+import { MS_PER_MINUTE } from '../../src/domain/time/units';
 import { pairRing, signInNewUser, signInWearer } from './accounts';
 import { openApp, openTab, pressButton } from './appDriver';
 import { captureScreen } from './captureScreen';
+import { US_DEVICE_LOCALE } from './deviceLocales';
 import { advanceWorkout, startWorkout } from './workoutDriver';
 
 /** Moves two fingers together over the map's centre. Playwright's own touchscreen has one finger. */
@@ -34,7 +36,7 @@ test('activity, history and saved workouts', async ({ page }) => {
 
   for (const typeName of ['Run', 'Strength', 'Cycle']) {
     await page
-      .getByRole('button', { name: new RegExp(`^${typeName},`) })
+      .getByRole('button', { name: new RegExp(`^${typeName} \\d`) })
       .first()
       .click();
     await page.getByText('Heart rate zones').waitFor();
@@ -42,11 +44,11 @@ test('activity, history and saved workouts', async ({ page }) => {
     await captureScreen(page, `workout-summary-${typeName.toLowerCase()}`);
     if (typeName !== 'Cycle') await pressButton(page, 'Back');
   }
+  await pressButton(page, 'Zoom in');
   await page.getByRole('img', { name: /^Map of your route/ }).hover();
   await page.mouse.down();
   await page.mouse.move(80, 380, { steps: 8 });
   await page.mouse.up();
-  await page.getByRole('button', { name: 'Show the whole route' }).waitFor();
   await captureScreen(page, 'workout-map-panned');
   await pressButton(page, 'Show the whole route');
   await pinchMap(page);
@@ -80,6 +82,8 @@ test('a live run, its interruptions and its end', async ({ page }) => {
   await captureScreen(page, 'workout-paused-disconnected');
   await pressButton(page, 'Stop');
   await captureScreen(page, 'workout-stop');
+  await pressButton(page, 'Discard workout');
+  await captureScreen(page, 'workout-discard');
 
   await page.reload();
   await page.getByText('Your workout was interrupted').waitFor();
@@ -115,12 +119,12 @@ test('workouts without storage: inland, without location, and indoors', async ({
   }
 });
 
-test('a run that loses GPS', async ({ page }) => {
-  await openApp(page);
+test('a run that loses GPS, in miles', async ({ page }) => {
+  await openApp(page, undefined, { deviceLocale: US_DEVICE_LOCALE });
   await signInNewUser(page);
   await pairRing(page);
   await startWorkout(page, 'Run');
-  await advanceWorkout(page, 400);
+  await advanceWorkout(page, 800);
   await page.evaluate(() => dawnring.controls.location.settings.setState({ routeName: null }));
   await advanceWorkout(page, 200);
   await captureScreen(page, 'workout-live-gps-lost');
@@ -128,4 +132,35 @@ test('a run that loses GPS', async ({ page }) => {
   await pressButton(page, 'Save workout');
   await page.getByText('without GPS').waitFor();
   await captureScreen(page, 'workout-summary-gps-lost');
+});
+
+test('no steps, no readings and no workout', async ({ page }) => {
+  await openApp(page, Date.parse('2027-01-08T23:50:00+01:00'));
+  await signInNewUser(page);
+  await pairRing(page);
+  await page.evaluate(async (durationMs) => {
+    const { clock, location, simulator } = dawnring.controls;
+    simulator.radio.setInRange(false);
+    location.settings.setState({ routeName: null });
+    await clock.advance(durationMs);
+  }, 15 * MS_PER_MINUTE);
+  await openTab(page, 'Activity');
+  await page.getByText('No steps synced yet today').waitFor();
+  await captureScreen(page, 'activity-no-steps');
+
+  await startWorkout(page, 'Cycle');
+  await advanceWorkout(page, 40);
+  await captureScreen(page, 'workout-live-searching');
+  await pressButton(page, 'Stop');
+  await pressButton(page, 'Save workout');
+  await page.getByText('No route or distance').waitFor();
+  await captureScreen(page, 'workout-summary-no-readings');
+  await pressButton(page, 'Back');
+
+  await page.evaluate(() =>
+    dawnring.navigation.navigate('WorkoutSummary', { workoutId: '2027-01-01_0' }),
+  );
+  await captureScreen(page, 'workout-summary-missing');
+  await page.evaluate(() => dawnring.navigation.navigate('LiveWorkout'));
+  await captureScreen(page, 'workout-ended');
 });

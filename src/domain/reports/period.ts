@@ -61,8 +61,14 @@ export function comparePeriods(
 ): PeriodComparison {
   const before = summarizePeriod(summaries, metric, ranges.before);
   const after = summarizePeriod(summaries, metric, ranges.after);
-  const valueCount = Math.min(before.values.length, after.values.length);
-  if (before.average === null || after.average === null || valueCount < MIN_COMPARED_VALUE_COUNT)
+  // The average of a few days would be read as that of the whole earlier period.
+  if (before.values.length < MIN_COMPARED_VALUE_COUNT)
+    return { metric, before: { ...before, average: null }, after, change: null };
+  if (
+    before.average === null ||
+    after.average === null ||
+    after.values.length < MIN_COMPARED_VALUE_COUNT
+  )
     return { metric, before, after, change: null };
   return { metric, before, after, change: after.average - before.average };
 }

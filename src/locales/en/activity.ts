@@ -1,18 +1,25 @@
 export const activity = {
   stepGoal: 'of {{goal}} steps',
   goal: 'of {{goal}}',
+  headline: {
+    remaining_one: '{{steps}} step to go',
+    remaining_other: '{{steps}} steps to go',
+    reached: 'You reached your step goal',
+    empty: 'No steps synced yet today',
+  },
   startWorkout: 'Start workout',
   returnToWorkout: 'Return to workout',
   hourly: {
     title: 'Steps by hour',
     peak: 'Most at {{time}}',
     summary: 'Steps by hour today. The most active hour began at {{time}}, with {{steps}} steps.',
-    empty: 'No steps synced yet today',
+    empty: 'Steps appear here after a sync',
   },
   history: {
     title: 'History',
     perDay: 'a day',
     goalDays: 'Goal reached on {{reached}} of {{measured}} days',
+    averageNote: 'The daily average leaves out today',
     totalSteps: 'Total steps',
     totalDistance: 'Distance',
     totalCalories: 'Active kcal',
@@ -22,6 +29,10 @@ export const activity = {
     empty: {
       title: 'Start your first workout',
       message: 'See your heart rate and zones live, and your route when you’re outdoors.',
+    },
+    unsaved: {
+      title: 'Your first workout is under way',
+      message: 'It appears here once you save it.',
     },
   },
 };

@@ -16,7 +16,7 @@ export const battery = {
     days_one: 'About {{count}} day',
     days_other: 'About {{count}} days',
     empty: 'Charge it now',
-    detail: 'Estimated to run out on {{date}}, using about {{rate}} a day.',
+    detail: 'Estimated to last until {{weekday}}, {{date}}. Your ring uses about {{rate}} a day.',
     emptyDetail: 'At its recent rate, the battery is nearly or already empty.',
     learning: 'Forecast after a day of wear',
     learningDetail: 'Dawnring is learning how quickly your ring uses its charge.',
@@ -25,9 +25,6 @@ export const battery = {
     unknown: 'No recent battery reading',
     unknownDetail: 'Sync your ring to update the forecast.',
   },
-  chart: {
-    summary: 'Ring battery over the last 7 days, between {{min}} and {{max}}.',
-    empty: 'No readings in the last 7 days',
-  },
+  chartSummary: 'Ring battery over the last 7 days, between {{min}} and {{max}}.',
   night: { enough: 'Enough charge for tonight', low: 'Charge your ring before bed' },
 };

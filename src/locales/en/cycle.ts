@@ -19,7 +19,12 @@ export const cycle = {
       'If it has started, tap that day to log it. If you’re concerned, talk to a health professional.',
     outdatedMessage: 'The last one started on {{date}}. Log a newer one to get a prediction.',
   },
-  stats: { cycleDay: 'Cycle day', predictedDate: 'Predicted start', usualCycle: 'Usual cycle' },
+  stats: {
+    currentCycle: 'This cycle',
+    day: 'Day {{day}}',
+    predictedDate: 'Predicted start',
+    usualCycle: 'Usual cycle',
+  },
   marks: { period: 'Period', predicted: 'Likely start', noFlow: 'Logged, no period' },
   entry: {
     flow: 'Flow',
@@ -43,7 +48,7 @@ export const cycle = {
   },
   accuracy: {
     title: 'How close predictions were',
-    meanError: 'Average miss',
+    meanError: 'Off on average',
     days: 'days',
     inRange: 'In the likely range',
     fraction: '{{inRangeCount}} of {{cycleCount}}',
@@ -54,6 +59,7 @@ export const cycle = {
   },
   history: {
     title: 'Past cycles',
+    usualLength: 'Your usual cycle is {{dayCount}} days',
     showAll: 'Show all cycles',
     period_one: 'Period: {{count}} day',
     period_other: 'Period: {{count}} days',

@@ -36,6 +36,7 @@ export const medications = {
   form: {
     editTitle: 'Edit medication',
     name: 'Name',
+    namePlaceholder: 'For example, iron',
     dose: 'Dose (optional)',
     dosePlaceholder: 'For example, 25 mg',
     times: 'Times',
@@ -61,10 +62,13 @@ export const medications = {
   history: {
     title: 'Dose history',
     hint: 'Adherence and past doses',
-    dial: '% taken',
+    dial: 'Doses taken',
     headline_one: '{{takenCount}} of {{count}} dose taken',
     headline_other: '{{takenCount}} of {{count}} doses taken',
-    skips: 'Skipped by you: {{skippedCount}} · Not marked: {{autoSkippedCount}}',
+    skippedCount_one: '{{count}} skipped by you',
+    skippedCount_other: '{{count}} skipped by you',
+    autoSkippedCount_one: '{{count}} skipped automatically',
+    autoSkippedCount_other: '{{count}} skipped automatically',
     ratio: '{{takenCount}} of {{settledCount}}',
     emptyTitle: 'No doses yet',
     emptyMessage: 'Doses that you take or skip in this period appear here.',

@@ -29,7 +29,7 @@ export const patterns = {
     confirmRemove: 'Remove tag',
   },
   empty: {
-    title: 'See what goes with your nights',
+    title: 'Link your habits to your sleep',
     message:
       'Tag your evenings. After {{nightCount}} nights with the same tag, Dawnring compares them with your other nights.',
   },
@@ -38,8 +38,13 @@ export const patterns = {
   foundTitle: 'Your nights show a pattern',
   noPattern: 'No clear pattern yet',
   intro: 'Tagged nights against your other nights, over the last {{dayCount}} days.',
+  sections: {
+    clear: 'Clear patterns',
+    unclear: 'Could be chance',
+    collecting: 'More nights needed',
+  },
   clearPattern: 'Clear pattern',
-  clearMessage: 'These nights go with {{differences}}.',
+  clearMessage: 'On these nights you tend to have {{differences}}.',
   differences: {
     sleepScore: { higher: 'a higher sleep score', lower: 'a lower sleep score' },
     restingHr: { higher: 'a higher resting heart rate', lower: 'a lower resting heart rate' },
@@ -47,15 +52,13 @@ export const patterns = {
   },
   listEnd: '{{items}} and {{lastItem}}',
   advice: {
-    fewTaggedNights_one:
-      'It takes {{count}} more night with this tag. Keep tagging, and wear your ring to bed.',
-    fewTaggedNights_other:
-      'It takes {{count}} more nights with this tag. Keep tagging, and wear your ring to bed.',
+    fewTaggedNights_one: 'It takes {{count}} more night with this tag, wearing your ring.',
+    fewTaggedNights_other: 'It takes {{count}} more nights with this tag, wearing your ring.',
     fewUntaggedNights_one: 'It takes {{count}} more night without this tag to compare with.',
     fewUntaggedNights_other: 'It takes {{count}} more nights without this tag to compare with.',
     confounded:
       'This tag covers only weekends or one long stretch. A mix of nights with and without it would help.',
-    unclear: 'These differences could be chance. More nights with and without this tag would help.',
+    unclear: 'More nights with and without it would help.',
   },
   metrics: { sleepScore: 'Sleep score', restingHr: 'Resting HR', hrv: 'HRV' },
   interval: '{{low}} to {{high}}',

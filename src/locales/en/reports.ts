@@ -8,6 +8,7 @@ export const reports = {
   },
   comparison: {
     noChange: 'No change',
+    noAverage: 'too few readings',
     tooFewValues: 'A comparison needs {{minCount}} days of readings in each period.',
     chartSummary: '{{name}} chart. {{beforeLabel}}: {{before}}. {{afterLabel}}: {{after}}.',
   },
@@ -25,7 +26,7 @@ export const reports = {
     pickWeek: 'Pick a week',
     previousWeek: 'Previous week',
     nextWeek: 'Next week',
-    dial: 'Avg. recovery',
+    dial: 'Avg recovery',
     inProgress: 'Your week so far',
     trends: {
       higher: 'You recovered better than usual',
@@ -61,7 +62,8 @@ export const reports = {
   medication: {
     listTitle: 'Medication changes',
     listHeadline: 'Your nights before and after',
-    listIntro: 'Compare the {{dayCount}} days before and after a start or a new dose.',
+    listIntro:
+      'Compare the {{dayCount}} days before and after you start a medication or change its dose.',
     listEmpty: {
       action: 'Open medications',
       title: 'No medication changes yet',

@@ -18,7 +18,7 @@ export const battery: typeof english = {
     days_one: 'Cerca de {{count}} día',
     days_other: 'Unos {{count}} días',
     empty: 'Cárgalo ahora',
-    detail: 'Hasta el {{date}}, si gasta un {{rate}} al día.',
+    detail: 'Debería durar hasta el {{weekday}} {{date}}. Gasta cerca de un {{rate}} al día.',
     emptyDetail: 'Al ritmo reciente, la batería está agotada o a punto de agotarse.',
     learning: 'Previsión tras un día de uso',
     learningDetail: 'Dawnring está aprendiendo a qué ritmo se descarga tu anillo.',
@@ -27,9 +27,6 @@ export const battery: typeof english = {
     unknown: 'Sin lecturas recientes de batería',
     unknownDetail: 'Sincroniza el anillo para actualizar la previsión.',
   },
-  chart: {
-    summary: 'Batería del anillo en los últimos 7 días, entre {{min}} y {{max}}.',
-    empty: 'Sin lecturas en los últimos 7 días',
-  },
+  chartSummary: 'Batería del anillo en los últimos 7 días, entre {{min}} y {{max}}.',
   night: { enough: 'Hay carga para esta noche', low: 'Carga el anillo antes de dormir' },
 };

@@ -9,7 +9,7 @@ export const cycle: typeof english = {
   },
   headline: {
     period: 'Día {{day}} del periodo',
-    upcoming_one: 'Próximo periodo en {{count}} día aprox.',
+    upcoming_one: 'Próximo periodo en cerca de {{count}} día',
     upcoming_other: 'Próximo periodo en unos {{count}} días',
     due: 'Tu periodo puede llegar en estos días',
     late_one: '{{count}} día de retraso',
@@ -23,11 +23,12 @@ export const cycle: typeof english = {
       'El último que registraste empezó el {{date}}. Añade uno más reciente para ver una previsión.',
   },
   stats: {
-    cycleDay: 'Día del ciclo',
+    currentCycle: 'Ciclo actual',
+    day: 'Día {{day}}',
     predictedDate: 'Inicio previsto',
     usualCycle: 'Ciclo habitual',
   },
-  marks: { period: 'Periodo', predicted: 'Inicio probable', noFlow: 'Registro sin periodo' },
+  marks: { period: 'Periodo', predicted: 'Inicio probable', noFlow: 'Sin flujo' },
   entry: {
     flow: 'Flujo',
     symptoms: 'Síntomas',
@@ -50,7 +51,7 @@ export const cycle: typeof english = {
   },
   accuracy: {
     title: 'Acierto de las previsiones',
-    meanError: 'Desvío medio',
+    meanError: 'Desviación media',
     days: 'días',
     inRange: 'Dentro del rango',
     fraction: '{{inRangeCount}} de {{cycleCount}}',
@@ -61,6 +62,7 @@ export const cycle: typeof english = {
   },
   history: {
     title: 'Ciclos anteriores',
+    usualLength: 'Ciclo habitual: {{dayCount}} días',
     showAll: 'Ver todos los ciclos',
     period_one: 'Periodo: {{count}} día',
     period_other: 'Periodo: {{count}} días',

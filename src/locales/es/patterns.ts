@@ -13,11 +13,11 @@ export const patterns: typeof english = {
   nightCount_one: '{{count}} noche',
   nightCount_other: '{{count}} noches',
   tagThisEvening: 'Etiquetar esta noche',
-  tagLastEvening: 'Etiquetar anoche',
+  tagLastEvening: 'Etiquetar la de ayer',
   tagEveningBefore: 'Etiquetar la noche',
   noTags: 'Sin etiquetas',
   sheet: {
-    title: 'Noche del {{date}}',
+    title: 'Noche · {{date}}',
     message: 'Toca todo lo que corresponda. Se guarda al instante.',
     newTag: 'Nueva etiqueta',
     editTags: 'Editar etiquetas',
@@ -31,7 +31,7 @@ export const patterns: typeof english = {
     confirmRemove: 'Eliminar etiqueta',
   },
   empty: {
-    title: 'Descubre qué acompaña a tus noches',
+    title: 'Relaciona tus hábitos con tu sueño',
     message:
       'Etiqueta tus noches. Cuando haya {{nightCount}} con la misma etiqueta, Dawnring las comparará con las demás.',
   },
@@ -40,8 +40,13 @@ export const patterns: typeof english = {
   foundTitle: 'Tus noches muestran un patrón',
   noPattern: 'Aún no hay un patrón claro',
   intro: 'Las noches etiquetadas frente a las demás, en los últimos {{dayCount}} días.',
+  sections: {
+    clear: 'Patrones claros',
+    unclear: 'Podría ser casualidad',
+    collecting: 'Faltan noches',
+  },
   clearPattern: 'Patrón claro',
-  clearMessage: 'Estas noches coinciden con {{differences}}.',
+  clearMessage: 'En estas noches sueles tener {{differences}}.',
   differences: {
     sleepScore: { higher: 'mejor puntuación de sueño', lower: 'peor puntuación de sueño' },
     restingHr: { higher: 'un pulso en reposo más alto', lower: 'un pulso en reposo más bajo' },
@@ -49,21 +54,18 @@ export const patterns: typeof english = {
   },
   listEnd: '{{items}} y {{lastItem}}',
   advice: {
-    fewTaggedNights_one:
-      'Falta {{count}} noche con esta etiqueta. Sigue etiquetando y duerme con el anillo.',
-    fewTaggedNights_other:
-      'Faltan {{count}} noches con esta etiqueta. Sigue etiquetando y duerme con el anillo.',
+    fewTaggedNights_one: 'Falta {{count}} noche con esta etiqueta y el anillo puesto.',
+    fewTaggedNights_other: 'Faltan {{count}} noches con esta etiqueta y el anillo puesto.',
     fewUntaggedNights_one: 'Falta {{count}} noche sin esta etiqueta para poder comparar.',
     fewUntaggedNights_other: 'Faltan {{count}} noches sin esta etiqueta para poder comparar.',
     confounded:
       'Esta etiqueta solo abarca fines de semana o un periodo seguido. Ayudaría alternar noches con y sin ella.',
-    unclear:
-      'Estas diferencias podrían ser casualidad. Ayudaría tener más noches con y sin esta etiqueta.',
+    unclear: 'Ayudaría tener más noches con y sin esta etiqueta.',
   },
   metrics: { sleepScore: 'Puntuación de sueño', restingHr: 'Pulso en reposo', hrv: 'VFC' },
   interval: '{{low}} a {{high}}',
-  effectSummary: '{{name}}: {{difference}}, rango plausible de {{interval}}. {{verdict}}',
-  legend: { difference: 'Diferencia', interval: 'Rango plausible', zero: 'Sin diferencia' },
+  effectSummary: '{{name}}: {{difference}}, rango probable de {{interval}}. {{verdict}}',
+  legend: { difference: 'Diferencia', interval: 'Rango probable', zero: 'Sin diferencia' },
   method: {
     title: 'Cómo se buscan los patrones',
     comparison:

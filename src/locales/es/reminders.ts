@@ -63,7 +63,7 @@ export const reminders: typeof english = {
     denied: {
       title: 'Notificaciones bloqueadas',
       message:
-        'Los avisos no pueden llegarte. Permite las notificaciones de Dawnring en los ajustes del teléfono.',
+        'No recibirás avisos. Permite las notificaciones de Dawnring en los ajustes del teléfono.',
     },
     blocked: {
       title: 'Hay notificaciones bloqueadas',
@@ -78,7 +78,7 @@ export const reminders: typeof english = {
     morningBrief: 'Cómo dormiste, una vez sincronizada la noche.',
     needsStorage: 'Requiere el almacenamiento. Actívalo en Privacidad y datos.',
     briefTime: 'Hora de envío',
-    hrAlerts: 'Si se mantiene fuera de estos límites 10 minutos en reposo.',
+    hrAlerts: 'Si tu pulso se mantiene fuera de estos límites 10 minutos en reposo.',
     hrHigh: 'Por encima de',
     hrLow: 'Por debajo de',
     moveReminder: 'Si das menos de {{stepCount}} pasos durante un rato en el trabajo.',
@@ -98,10 +98,11 @@ export const reminders: typeof english = {
   weekdays: { everyDay: 'Todos los días', error: 'Elige al menos un día.' },
   connection: {
     section: 'En segundo plano',
-    title: 'Mantener el anillo conectado',
-    message: 'Para las alertas y la respiración nocturna. Gasta más batería.',
-    batteryTitle: 'Optimización de batería',
-    batteryMessage: 'Si el anillo se desconecta a menudo, desactívala para Dawnring.',
+    title: 'Mantener la conexión',
+    message: 'Para recibir antes las alertas y medir tu respiración nocturna. Gasta más batería.',
+    batterySettings: 'Ajustes de batería',
+    batteryMessage:
+      'Si el anillo se desconecta a menudo, desactiva la optimización de batería para Dawnring.',
     automaticTitle: 'No cierres Dawnring',
     automaticMessage:
       'El anillo puede sincronizarse en segundo plano mientras no fuerces el cierre de la app.',
@@ -120,6 +121,7 @@ export const reminders: typeof english = {
     },
     advice: 'No es un diagnóstico. Si te encuentras mal, busca atención médica.',
     dismiss: 'Entendido',
+    past: 'Alertas anteriores',
     seeAll: 'Ver todas las alertas',
     none: 'Sin alertas',
     limitsTitle: 'Límites de alerta',

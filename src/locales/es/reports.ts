@@ -5,11 +5,12 @@ export const reports: typeof english = {
   dateRange: '{{from}} – {{to}}',
   dismiss: 'Descartar',
   storageOff: {
-    title: 'Los informes salen de tu historial',
+    title: 'Los informes se basan en tu historial',
     message: 'Con el almacenamiento activado, se completan mientras llevas el anillo.',
   },
   comparison: {
     noChange: 'Sin cambios',
+    noAverage: 'faltan lecturas',
     tooFewValues: 'Para comparar hacen falta {{minCount}} días con lecturas en cada periodo.',
     chartSummary: 'Gráfico de {{name}}. {{beforeLabel}}: {{before}}. {{afterLabel}}: {{after}}.',
   },
@@ -53,7 +54,7 @@ export const reports: typeof english = {
         'Duerme con el anillo. Con cuatro noches en una semana, el informe puede compararlas.',
       rest: 'Tu pulso en reposo estuvo {{amount}} lpm por encima de las semanas previas. Planea un par de días más tranquilos.',
       sleepLonger:
-        'Cada noche dormiste {{amount}} menos que tu meta. Prueba a acostarte entre 15 y 30 minutos antes.',
+        'Te faltaron {{amount}} de sueño por noche para tu meta. Prueba a acostarte entre 15 y 30 minutos antes.',
       sleepRegularly:
         'Tus horarios de sueño variaron cerca de {{amount}}. Prueba a levantarte cada día a la misma hora.',
       walkMore:
@@ -64,8 +65,9 @@ export const reports: typeof english = {
   },
   medication: {
     listTitle: 'Cambios de medicación',
-    listHeadline: 'Tus noches antes y después',
-    listIntro: 'Compara los {{dayCount}} días antes y después de un inicio o de una nueva dosis.',
+    listHeadline: 'Compara tus noches',
+    listIntro:
+      'Compara los {{dayCount}} días antes y después de empezar un medicamento o cambiar su dosis.',
     listEmpty: {
       action: 'Abrir medicamentos',
       title: 'Aún no hay cambios de medicación',
@@ -73,7 +75,7 @@ export const reports: typeof english = {
     },
     title: 'Antes y después',
     started: 'Añadido el {{date}}',
-    doseChanged: 'Dosis cambiada el {{date}}',
+    doseChanged: 'Cambio del {{date}}',
     before: '{{dayCount}} días antes',
     after: '{{dayCount}} días después',
     missing: {

@@ -10,14 +10,17 @@ export const workout: typeof english = {
     locationNote: 'Tu ubicación solo se usa durante un entrenamiento al aire libre.',
   },
   status: { recording: 'En curso', paused: 'En pausa', interrupted: 'Interrumpido' },
-  ended: 'Este entrenamiento ha terminado',
+  ended: {
+    title: 'Este entrenamiento ha terminado',
+    message: 'Los que guardas aparecen en Actividad.',
+  },
   pause: 'Pausar',
   resume: 'Reanudar',
   stop: 'Parar',
   save: 'Guardar entrenamiento',
   discard: 'Descartar entrenamiento',
   stopSheet: { title: '¿Terminar el entrenamiento?', message: 'A continuación verás tu resumen.' },
-  discardSheet: { title: '¿Descartar el entrenamiento?', message: 'No se guardará nada de él.' },
+  discardSheet: { title: '¿Descartar el entrenamiento?', message: 'No se guardará ningún dato.' },
   interrupted: {
     title: 'Tu entrenamiento se interrumpió',
     message: 'Dawnring se cerró mientras grababa ({{time}}). Todo lo anterior está a salvo.',
@@ -48,14 +51,16 @@ export const workout: typeof english = {
     title: 'Pulso',
     measuring: 'Buscando tu pulso…',
     interrupted: 'Reanuda para volver a medir tu pulso.',
-    disconnected:
-      'Anillo desconectado. El entrenamiento sigue y el pulso se completará al reconectar.',
+    disconnected: 'Anillo desconectado. El pulso se completará al reconectar.',
     unpaired: 'Vincula tu anillo para ver tu pulso.',
     summary:
       'Pulso durante el entrenamiento: media de {{average}} y máximo de {{highest}} latidos por minuto.',
-    empty: 'El anillo no envió tu pulso durante este entrenamiento.',
+    empty: {
+      title: 'Sin datos de pulso',
+      message: 'El anillo no envió lecturas, así que no hay zonas ni calorías.',
+    },
     partial:
-      'Hay pulso en el {{percent}} del entrenamiento. Las zonas y las calorías solo cuentan ese tiempo.',
+      'Tu pulso se midió en el {{percent}} del entrenamiento. Las zonas y las calorías solo cuentan ese tiempo.',
     fromLog: 'Para el tiempo sin conexión con el anillo se usan sus lecturas de cada 5 minutos.',
   },
   zones: {
@@ -69,18 +74,19 @@ export const workout: typeof english = {
       threshold: 'Umbral',
       maximum: 'Máxima',
     },
-    note: 'Las zonas usan un máximo estimado de {{maxHr}} lpm (220 menos tu edad, o menos 35 si tu perfil no tiene año de nacimiento). Las calorías se estiman con tu pulso y tu perfil.',
+    note: 'Según un máximo estimado de {{maxHr}} lpm: 220 menos tu edad (35 si no la indicas).',
   },
   gps: { good: 'GPS listo', searching: 'Buscando GPS', off: 'Sin GPS' },
   location: {
     searching: 'Tu ruta aparecerá cuando el GPS te encuentre. A cielo abierto es más rápido.',
     title: 'Grabando sin ruta',
+    message: '{{cause}} {{effect}}',
     denied: 'Dawnring no tiene permiso para usar tu ubicación.',
     approximate: 'La ruta necesita la ubicación exacta y solo se permite la aproximada.',
     disabled: 'La ubicación está desactivada en este teléfono.',
     failed: 'No se pudo iniciar el GPS.',
     stepDistance: 'La distancia se estima con tus pasos.',
-    noDistance: 'Sin GPS no hay distancia en bici.',
+    noDistance: 'Sin GPS no se mide la distancia en bici.',
   },
   map: {
     summary: 'Mapa de tu ruta, {{distance}}',
@@ -90,10 +96,20 @@ export const workout: typeof english = {
     north: 'N',
     attribution: '© OpenStreetMap · GeoNames',
   },
-  splits: { title: 'Parciales', fastest: 'El más rápido' },
+  splits: {
+    title: 'Parciales',
+    fastest: 'El más rápido',
+    pace: { metric: 'min/km', imperial: 'min/mi' },
+  },
   summary: {
-    stepCount: 'Pasos: {{steps}}',
+    stepCount_one: '{{steps}} paso',
+    stepCount_other: '{{steps}} pasos',
     noRoute: 'No se grabó la ruta, así que la distancia se estima con tus pasos y tu estatura.',
+    noDistance: {
+      title: 'Sin ruta ni distancia',
+      cycle: 'No hubo GPS durante esta salida.',
+      foot: 'No hubo GPS y el anillo no envió pasos.',
+    },
     signalGap: {
       title: '{{distance}} sin GPS',
       message:

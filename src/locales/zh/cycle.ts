@@ -17,7 +17,12 @@ export const cycle: typeof english = {
     lateMessage: '如果已经开始，请点按那一天记录。如有担心，请咨询专业医护人员。',
     outdatedMessage: '上一次始于 {{date}}。记录新的经期后即可获得预测。',
   },
-  stats: { cycleDay: '周期第几天', predictedDate: '预计开始', usualCycle: '通常周期' },
+  stats: {
+    currentCycle: '当前周期',
+    day: '第 {{day}} 天',
+    predictedDate: '预计开始',
+    usualCycle: '平时周期',
+  },
   marks: { period: '经期', predicted: '可能开始', noFlow: '非经期记录' },
   entry: {
     flow: '经量',
@@ -36,7 +41,7 @@ export const cycle: typeof english = {
     fatigue: '疲劳',
     moodChanges: '情绪波动',
     nausea: '恶心',
-    acne: '痘痘',
+    acne: '长痘',
     spotting: '点滴出血',
   },
   accuracy: {
@@ -45,12 +50,13 @@ export const cycle: typeof english = {
     days: '天',
     inRange: '在预测范围内开始',
     fraction: '{{inRangeCount}}/{{cycleCount}} 次',
-    method: '每次经期都会与根据更早记录得出的预测进行比较。',
+    method: '将每次经期的实际开始日期与当时的预测相比较。',
     firstTitle: '初步估算',
     firstMessage: '目前按 {{dayCount}} 天的周期估算。记录或导入更早的经期，预测会更贴合你。',
   },
   history: {
     title: '以往周期',
+    usualLength: '你的周期通常为 {{dayCount}} 天',
     showAll: '查看全部周期',
     period_one: '经期 {{count}} 天',
     period_other: '经期 {{count}} 天',

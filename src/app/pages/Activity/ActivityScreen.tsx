@@ -1,6 +1,7 @@
 /** @file The Activity tab: today's totals, their history and the list of workouts. */
 
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { SectionTitle } from '../../components/Headline';
@@ -13,16 +14,31 @@ import { RingNotices } from '../Ring/RingNotices';
 import { RingStatusPill } from '../Ring/RingStatusPill';
 import { useIsRingPaired, useRingRefresh } from '../Ring/useRing';
 import { useIsHistoryEmpty } from '../Today/useIsHistoryEmpty';
+import { useWorkoutState } from '../Workout/useWorkoutState';
+import { WorkoutOverview } from '../Workout/WorkoutOverview';
 import { GoalBars } from './GoalBars';
 import { HistorySection } from './HistorySection';
 import { HourlyStepsCard } from './HourlyStepsCard';
 import { StartWorkoutButton } from './StartWorkoutButton';
 import { StepsDial } from './StepsDial';
+import { StepsHeadline } from './StepsHeadline';
 import { useRecentWorkouts } from './useRecentWorkouts';
-import { WorkoutRow } from './WorkoutRow';
+
+function NoWorkoutsNotice(): ReactElement {
+  const { t } = useTranslation();
+  const textKey = useWorkoutState(({ status }) => (status === 'idle' ? 'empty' : 'unsaved'));
+  return (
+    <Notice
+      icon="stopwatch"
+      title={t(`activity.workouts.${textKey}.title`)}
+      message={t(`activity.workouts.${textKey}.message`)}
+    />
+  );
+}
 
 export function ActivityScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isPaired = useIsRingPaired();
   const isHistoryEmpty = useIsHistoryEmpty();
   const hasStorageConsent = useHasStorageConsent();
@@ -44,12 +60,18 @@ export function ActivityScreen(): ReactElement {
       refresh={refresh}
       items={workouts}
       getItemKey={({ id }) => id}
-      renderItem={(workout) => <WorkoutRow workout={workout} />}
+      renderItem={(workout) => (
+        <WorkoutOverview
+          workout={workout}
+          onPress={() => navigation.navigate('WorkoutSummary', { workoutId: workout.id })}
+        />
+      )}
       onEndReached={loadNextPage}
     >
-      <RingNotices />
+      <StepsHeadline />
       <GoalBars />
       <StartWorkoutButton />
+      <RingNotices />
       {hasStorageConsent && (
         <>
           <HourlyStepsCard />
@@ -58,15 +80,7 @@ export function ActivityScreen(): ReactElement {
       )}
       <SectionTitle title={t('activity.workouts.title')} />
       <QueryContent query={query}>
-        {({ length }) =>
-          length === 0 && (
-            <Notice
-              icon="stopwatch"
-              title={t('activity.workouts.empty.title')}
-              message={t('activity.workouts.empty.message')}
-            />
-          )
-        }
+        {({ length }) => length === 0 && <NoWorkoutsNotice />}
       </QueryContent>
     </ListScreen>
   );

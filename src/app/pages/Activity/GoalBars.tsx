@@ -11,6 +11,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Quantity } from '../../components/Quantity';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { METRIC_STYLES } from '../Metrics/metricStyles';
 import { useMetricFormat } from '../Metrics/useMetricFormat';
 import { useTodayActivity } from '../Today/useTodayActivity';
@@ -21,11 +22,17 @@ function GoalBar({ metric, value, goal }: GoalBarProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatValue, formatWithUnit } = useMetricFormat(metric);
+  const hasLargeText = useHasLargeText();
   const { icon, color } = METRIC_STYLES[metric];
   return (
     <Touchable
       onPress={() => navigation.navigate('Metric', { metric })}
-      style={{ flex: 1, gap: 4, justifyContent: 'space-between' }}
+      style={{
+        flexGrow: 1,
+        flexBasis: hasLargeText ? '100%' : 0,
+        gap: 4,
+        justifyContent: 'space-between',
+      }}
     >
       <XStack alignItems="center" gap={6}>
         <Icon name={icon} color={color} size={14} />
@@ -47,7 +54,7 @@ export function GoalBars(): ReactElement | null {
   if (!activity) return null;
   const { totals, goals } = activity;
   return (
-    <XStack gap={sizes.screenMargin} paddingBottom={10}>
+    <XStack flexWrap="wrap" gap={sizes.screenMargin} paddingBottom={10}>
       <GoalBar metric="distance" value={totals.distanceM} goal={goals.distanceM} />
       <GoalBar metric="calories" value={totals.activeKcal} goal={goals.activeKcal} />
     </XStack>

@@ -1,6 +1,7 @@
 /** @file Daily steps against the goal over 7, 30 or 90 days, with the period's totals. */
 
 import { useState, type ReactElement } from 'react';
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
@@ -72,12 +73,15 @@ function HistoryCard({ days, range }: HistoryCardProps): ReactElement {
       />
       {goal !== undefined && measuredSteps.length > 1 && (
         <>
-          <Text variant="caption">
-            {t('activity.history.goalDays', {
-              reached: measuredSteps.filter((steps) => steps >= goal).length,
-              measured: measuredSteps.length,
-            })}
-          </Text>
+          <YStack gap={2}>
+            <Text variant="label">
+              {t('activity.history.goalDays', {
+                reached: measuredSteps.filter((steps) => steps >= goal).length,
+                measured: measuredSteps.length,
+              })}
+            </Text>
+            <Text variant="caption">{t('activity.history.averageNote')}</Text>
+          </YStack>
           <Divider />
           <StatRow stats={stats} />
         </>

@@ -18,8 +18,12 @@ import { useTimeZone, useToday } from '../../hooks/useNow';
 const DAY_COUNT = 7;
 /** One sync a day, at a varying time, still draws a line. */
 const MAX_GAP_MS = 30 * MS_PER_HOUR;
+/** A shorter history would be a sliver at the edge of the plot. */
+const MIN_SPAN_MS = 12 * MS_PER_HOUR;
 
-export function BatteryChart({ readings }: { readings: readonly BatteryReading[] }): ReactElement {
+type Props = { readings: readonly BatteryReading[] };
+
+export function BatteryChart({ readings }: Props): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { formatDate, formatPercent, formatTime } = formatter;
@@ -30,7 +34,9 @@ export function BatteryChart({ readings }: { readings: readonly BatteryReading[]
   const points = readings
     .filter(({ ts }) => containsInstant({ start, end }, ts))
     .map(({ ts, percent }) => ({ x: ts, y: percent }));
-  const [min, max] = extent(points, ({ y }) => y);
+  const [firstTs = 0, lastTs = 0] = extent(points, ({ x }) => x);
+  if (lastTs - firstTs < MIN_SPAN_MS) return null;
+  const [min = null, max = null] = extent(points, ({ y }) => y);
 
   return (
     <LineChart
@@ -43,12 +49,8 @@ export function BatteryChart({ readings }: { readings: readonly BatteryReading[]
       maxY={100}
       xRange={{ start, end }}
       xTicks={getDateTicks(dateRange, formatter)}
-      emptyMessage={t('battery.chart.empty')}
-      summary={
-        min === undefined
-          ? t('battery.chart.empty')
-          : t('battery.chart.summary', { min: formatPercent(min), max: formatPercent(max) })
-      }
+      summary={t('battery.chartSummary', { min: formatPercent(min), max: formatPercent(max) })}
+      formatAxisValue={formatPercent}
       formatPoint={({ x, y }) =>
         `${formatPercent(y)} · ${formatDate(getLocalDate(x, timeZone), 'weekdayShort')} ${formatTime(x)}`
       }

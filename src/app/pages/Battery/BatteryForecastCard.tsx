@@ -34,10 +34,12 @@ function useForecastDescription(forecast: BatteryForecast): { title: string; det
   const { unit, count } = getTimeLeft(forecast.emptyAt, now);
   if (count === 0)
     return { title: t('battery.forecast.empty'), detail: t('battery.forecast.emptyDetail') };
+  const emptyDate = getLocalDate(forecast.emptyAt, timeZone);
   return {
     title: t(`battery.forecast.${unit}`, { count }),
     detail: t('battery.forecast.detail', {
-      date: formatDate(getLocalDate(forecast.emptyAt, timeZone), 'weekdayMonthDay'),
+      weekday: formatDate(emptyDate, 'weekday'),
+      date: formatDate(emptyDate, 'monthDay'),
       rate: formatPercent(forecast.drainPercentPerHour * HOURS_PER_DAY),
     }),
   };
@@ -66,7 +68,7 @@ export function BatteryForecastCard(): ReactElement {
             title={t('battery.forecast.title')}
           />
           <ForecastDescription forecast={forecast} />
-          {readings.length > 1 && <BatteryChart readings={readings} />}
+          <BatteryChart readings={readings} />
         </Card>
       )}
     </QueryContent>

@@ -20,14 +20,15 @@ import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 
-/** Seven touch targets and the border. On a small phone the card extends into the screen margin. */
-const MIN_CARD_WIDTH = 7 * sizes.touchTarget + 2;
+const CARD_PADDING = 5;
+/** Seven touch targets, the padding and the border. Where the margins leave less, the card spans the screen. */
+const MIN_CARD_WIDTH = 7 * sizes.touchTarget + 2 * (CARD_PADDING + 1);
 
 type Props = { predictedRange?: DateRange; onSelect: (date: LocalDate) => void };
 
 export function CycleCalendar({ predictedRange, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
-  const cardWidth = Math.max(useSafeAreaFrame().width - 2 * sizes.screenMargin, MIN_CARD_WIDTH);
+  const isFullWidth = useSafeAreaFrame().width - 2 * sizes.screenMargin < MIN_CARD_WIDTH;
   const today = useToday();
   const [month, setMonth] = useState(getMonthStart(today));
   const query = useStoreQuery(getCycleMonthQuery(month));
@@ -48,7 +49,7 @@ export function CycleCalendar({ predictedRange, onSelect }: Props): ReactElement
   return (
     <QueryContent query={query} skeleton={<Skeleton contentHeight={250} />}>
       {() => (
-        <Card style={[styles.card, { width: cardWidth }]}>
+        <Card style={[styles.card, isFullWidth && styles.fullWidthCard]}>
           <MonthCalendar
             month={month}
             onMonthChange={setMonth}
@@ -71,7 +72,13 @@ export function CycleCalendar({ predictedRange, onSelect }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  card: { alignSelf: 'center', gap: 8, paddingTop: 6, paddingHorizontal: 0 },
+  card: { gap: 8, paddingTop: 6, paddingHorizontal: CARD_PADDING },
+  fullWidthCard: {
+    marginHorizontal: -sizes.screenMargin,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
   swatch: { width: 12, height: 12, borderRadius: radii.round },
   filled: { backgroundColor: colors.cycle },
   dashed: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.cycle },

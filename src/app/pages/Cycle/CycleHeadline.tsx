@@ -13,7 +13,7 @@ type Props = { overview: CycleOverview };
 
 export function CycleHeadline({ overview: { current, statistics } }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormatter();
+  const { formatDate } = useFormatter();
   if (!current)
     return <Headline title={t('cycle.empty.title')} message={t('cycle.empty.message')} />;
 
@@ -55,7 +55,7 @@ export function CycleHeadline({ overview: { current, statistics } }: Props): Rea
       <Headline {...headlines[status]} />
       <StatRow
         stats={[
-          { label: t('cycle.stats.cycleDay'), value: formatNumber(cycleDay) },
+          { label: t('cycle.stats.currentCycle'), value: t('cycle.stats.day', { day: cycleDay }) },
           { label: t('cycle.stats.predictedDate'), value: formatDate(prediction.date, 'monthDay') },
           { label: t('cycle.stats.usualCycle'), value: usualLength },
         ]}

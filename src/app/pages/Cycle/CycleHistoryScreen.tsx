@@ -3,6 +3,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Headline } from '../../components/Headline';
 import { ListGroup } from '../../components/ListRow';
 import { QueryContent } from '../../components/QueryContent';
 import { ListScreen } from '../../components/screen/ListScreen';
@@ -13,6 +14,8 @@ export function CycleHistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const [pageCount, setPageCount] = useState(1);
   const query = useCycleOverview(pageCount);
+  // From the first page, so that the length agrees with the Cycle screen.
+  const statistics = useCycleOverview().data?.statistics;
 
   function loadNextPage(): void {
     if (query.data?.hasOlderEntries && !query.isFetching) setPageCount(pageCount + 1);
@@ -31,7 +34,15 @@ export function CycleHistoryScreen(): ReactElement {
       )}
       onEndReached={loadNextPage}
     >
-      {!query.isSuccess && <QueryContent query={query}>{() => null}</QueryContent>}
+      <QueryContent query={query}>
+        {() =>
+          statistics && (
+            <Headline
+              title={t('cycle.history.usualLength', { dayCount: statistics.medianLengthDays })}
+            />
+          )
+        }
+      </QueryContent>
     </ListScreen>
   );
 }

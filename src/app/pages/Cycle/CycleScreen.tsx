@@ -38,13 +38,13 @@ export function CycleScreen(): ReactElement {
           <>
             <CycleHeadline overview={overview} />
             <CycleCalendar predictedRange={prediction?.range} onSelect={openSheet} />
-            <ImportButton />
             {prediction && <AccuracyCard statistics={overview.statistics} />}
             <RecentCycles cycles={overview.completedCycles} />
-            <Text variant="secondary" textAlign="center" padding={8}>
+            <ImportButton />
+            {overview.hasStoredData && <DeleteCycleDataButton />}
+            <Text variant="caption" textAlign="center" paddingHorizontal={8}>
               {t('cycle.note')}
             </Text>
-            {overview.hasStoredData && <DeleteCycleDataButton />}
           </>
         )}
       </QueryContent>

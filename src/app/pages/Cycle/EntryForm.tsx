@@ -32,12 +32,15 @@ export function EntryForm({ date, entry, onDone }: Props): ReactElement {
       onDone();
     },
   });
-  const removal = useMutation({ mutationFn: () => cycle.removeEntry(date), onSuccess: onDone });
+  const removeRequest = useMutation({
+    mutationFn: () => cycle.removeEntry(date),
+    onSuccess: onDone,
+  });
 
   function toggleSymptom(symptom: string): void {
     setSymptoms((selected) =>
       selected.includes(symptom)
-        ? selected.filter((each) => each !== symptom)
+        ? selected.filter((other) => other !== symptom)
         : [...selected, symptom],
     );
   }
@@ -81,8 +84,8 @@ export function EntryForm({ date, entry, onDone }: Props): ReactElement {
         <Button
           label={t('cycle.entry.remove')}
           variant="destructive"
-          isBusy={removal.isPending}
-          onPress={removal.mutate}
+          isBusy={removeRequest.isPending}
+          onPress={removeRequest.mutate}
         />
       )}
     </>

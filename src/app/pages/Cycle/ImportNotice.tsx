@@ -1,11 +1,11 @@
 /** @file Why nothing was imported. It is not a sheet, because iOS may still be dismissing its permission modal. */
 
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
 import { Notice } from '../../components/Notice';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useHealthStoreName, useOpenHealthStore } from '../HealthStore/useHealthStore';
 
 const NOTICES = {
@@ -26,10 +26,7 @@ export function ImportNotice({ status }: Props): ReactElement {
   const openHealthStore = useOpenHealthStore();
   const { textKey, actionKey } = NOTICES[status];
   const title = t(`${textKey}.title`, { store });
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Notice

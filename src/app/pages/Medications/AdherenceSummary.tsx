@@ -22,12 +22,13 @@ export function AdherenceHeadline({ total }: Pick<AdherenceReport, 'total'>): Re
       />
     );
 
+  const skipTexts = (['skippedCount', 'autoSkippedCount'] as const)
+    .filter((field) => total[field] > 0)
+    .map((field) => t(`medications.history.${field}`, { count: total[field] }));
   return (
     <Headline
       title={t('medications.history.headline', { ...total, count: total.settledCount })}
-      message={
-        total.takenCount < total.settledCount ? t('medications.history.skips', total) : undefined
-      }
+      message={skipTexts.join(' · ')}
     />
   );
 }

@@ -6,16 +6,42 @@ import { useTranslation } from 'react-i18next';
 
 import { applyOpacity, colors } from '../../../config/tokens';
 import type { Dose } from '../../../domain/medications/dose';
+import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useToday } from '../../hooks/useNow';
 import { DoseButtons } from './DoseButtons';
 import { DoseNote } from './DoseNote';
 import { DoseRow } from './DoseRow';
 import { useDoseContent } from './useDoseContent';
 import { useMarkDose } from './useMedications';
+
+function UndoButton({ name, onPress }: { name: string; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const text = t('medications.actions.undo');
+  const label = `${text}, ${name}`;
+  if (hasLargeText)
+    return (
+      <IconButton
+        label={label}
+        icon="arrow-undo-outline"
+        color={colors.textSecondary}
+        onPress={onPress}
+      />
+    );
+
+  return (
+    <Touchable aria-label={label} onPress={onPress}>
+      <Text variant="secondary" textAlign="right">
+        {text}
+      </Text>
+    </Touchable>
+  );
+}
 
 type Props = {
   dose: Dose;
@@ -24,7 +50,6 @@ type Props = {
 };
 
 export function DoseCard({ dose, isPrimary }: Props): ReactElement {
-  const { t } = useTranslation();
   const content = useDoseContent(dose, useToday());
   const markDose = useMarkDose(dose.id);
 
@@ -33,25 +58,24 @@ export function DoseCard({ dose, isPrimary }: Props): ReactElement {
       <Card style={styles.pendingCard}>
         <ListRow {...content} />
         <DoseNote dose={dose} />
-        <DoseButtons isPrimary={isPrimary && !dose.hasDoubleDoseRisk} onChoose={markDose} />
+        <DoseButtons
+          hint={`${content.title}, ${content.subtitle}`}
+          isPrimary={isPrimary && !dose.hasDoubleDoseRisk}
+          onChoose={markDose}
+        />
       </Card>
     );
   }
 
-  const undoLabel = t('medications.actions.undo');
-  const undoButton = (
-    <Touchable aria-label={`${undoLabel}, ${dose.name}`} onPress={() => markDose('pending')}>
-      <Text variant="secondary" textAlign="right">
-        {undoLabel}
-      </Text>
-    </Touchable>
-  );
   return (
     <ListGroup>
       {dose.loggedAt === null ? (
         <DoseRow dose={dose} />
       ) : (
-        <ListRow {...content} trailing={undoButton} />
+        <ListRow
+          {...content}
+          trailing={<UndoButton name={dose.name} onPress={() => markDose('pending')} />}
+        />
       )}
     </ListGroup>
   );

@@ -24,7 +24,7 @@ const INITIAL_DAY_COUNT = 7;
 
 export function DoseHistoryScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const { formatPercent } = useFormatter();
   const formatRelativeDate = useRelativeDate();
   const [dayCount, setDayCount] = useState(INITIAL_DAY_COUNT);
   const dateRange = getTrailingRange(useToday(), dayCount);
@@ -38,7 +38,7 @@ export function DoseHistoryScreen(): ReactElement {
       title={t('medications.history.title')}
       hero={
         <Dial
-          value={formatNumber(takenPercent)}
+          value={formatPercent(takenPercent)}
           label={t('medications.history.dial')}
           progress={(takenPercent ?? 0) / 100}
         />

@@ -7,7 +7,7 @@ import type { Dose, DoseChoice } from '../../../domain/medications/dose';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useRelativeDate } from '../../hooks/useRelativeDate';
 import { DoseButtons } from './DoseButtons';
 import { DoseNote } from './DoseNote';
 import { useDoseContent } from './useDoseContent';
@@ -15,7 +15,7 @@ import { useMarkDose } from './useMedications';
 
 export function DoseRow({ dose }: { dose: Dose }): ReactElement {
   const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatter();
+  const formatRelativeDate = useRelativeDate();
   const content = useDoseContent(dose);
   const markDose = useMarkDose(dose.id);
   const [isOpen, setIsOpen] = useState(false);

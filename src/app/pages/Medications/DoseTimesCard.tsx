@@ -28,7 +28,8 @@ export function DoseTimesCard({ control }: { control: Control<MedicationFields> 
     <Card>
       <CardHeader icon="alarm" title={t('medications.form.times')} />
       {times.map((time, index) => (
-        <XStack key={index}>
+        // The count in the key closes an open picker, which would otherwise move to another time.
+        <XStack key={`${index}/${times.length}`}>
           <YStack flex={1}>
             <TimeField
               label={t('medications.form.time', { number: index + 1 })}

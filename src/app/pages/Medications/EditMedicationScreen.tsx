@@ -13,6 +13,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/screen/Screen';
 import { ToggleCard } from '../../components/ToggleCard';
 import { useUserServices } from '../../context/ServicesContext';
+import { useLastDefined } from '../../hooks/useLastDefined';
 import { MedicationForm } from './MedicationForm';
 import { useMedications } from './useMedications';
 
@@ -20,7 +21,7 @@ function MedicationEditor({ id, name, dose, times, days, active }: Medication): 
   const { t } = useTranslation();
   const { medications } = useUserServices();
   const [isDeleted, setIsDeleted] = useState(false);
-  const pause = useMutation({
+  const pauseRequest = useMutation({
     mutationFn: (isPaused: boolean) => medications.edit(id, { active: !isPaused }),
   });
 
@@ -38,7 +39,7 @@ function MedicationEditor({ id, name, dose, times, days, active }: Medication): 
         title={t('medications.form.pause')}
         subtitle={t('medications.form.pauseHint')}
         value={!active}
-        onChange={pause.mutate}
+        onChange={pauseRequest.mutate}
       />
       <DestructiveButton
         label={t('medications.deletion.action')}
@@ -57,14 +58,13 @@ function MedicationEditor({ id, name, dose, times, days, active }: Medication): 
 export function EditMedicationScreen({ route }: StaticScreenProps<{ id: string }>): ReactElement {
   const { t } = useTranslation();
   const medicationsQuery = useMedications();
-  const storedMedication = medicationsQuery.data?.find(({ id }) => id === route.params.id);
-  // The editor keeps the last stored version, so that it can close itself after a deletion.
-  const [medication, setMedication] = useState(storedMedication);
-  if (storedMedication && storedMedication !== medication) setMedication(storedMedication);
+  const medication = useLastDefined(
+    medicationsQuery.data?.find(({ id }) => id === route.params.id),
+  );
   if (medication) return <MedicationEditor {...medication} />;
 
   return (
-    <Screen title={t('medications.form.editTitle')}>
+    <Screen title={t('medications.form.editTitle')} hasBrandRing={medicationsQuery.isSuccess}>
       <QueryContent query={medicationsQuery}>
         {() => (
           <Headline

@@ -13,12 +13,17 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { WeekdaySummary } from '../../components/Weekdays';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+
+/** The badge and gap of a `ListRow`, which hides both when the text is large. */
+const ICON_COLUMN_WIDTH = 50;
 
 export function MedicationCard({ medication }: { medication: Medication }): ReactElement {
   const { id, name, dose, times, days, active } = medication;
   const { t } = useTranslation();
   const { formatMinuteOfDay } = useFormatter();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const scheduleText = active
     ? times.map((time) => formatMinuteOfDay(parseClockTime(time))).join(t('common.listSeparator'))
     : t('medications.paused');
@@ -36,7 +41,7 @@ export function MedicationCard({ medication }: { medication: Medication }): Reac
         trailing={<Icon name="chevron-forward" color={colors.textSecondary} />}
       />
       {active && (
-        <YStack paddingLeft={50} paddingBottom={12}>
+        <YStack paddingLeft={hasLargeText ? 0 : ICON_COLUMN_WIDTH} paddingBottom={12}>
           <WeekdaySummary days={days} />
         </YStack>
       )}

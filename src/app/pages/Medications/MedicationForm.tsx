@@ -53,11 +53,11 @@ export function MedicationForm({
     resolver: zodResolver(medicationFormSchema),
     defaultValues: initialFields,
   });
-  const save = useMutation({
+  const saveRequest = useMutation({
     mutationFn: saveFields,
     onSuccess: () => platform.playHaptic('success'),
   });
-  const isFinished = save.isSuccess || isDiscarded;
+  const isFinished = saveRequest.isSuccess || isDiscarded;
 
   // Runs after the render that disables `UnsavedChangesGuard`.
   useEffect(() => {
@@ -67,8 +67,8 @@ export function MedicationForm({
   const saveButton = (
     <Button
       label={t('common.save')}
-      isBusy={save.isPending || save.isSuccess}
-      onPress={() => void handleSubmit((fields) => save.mutate(fields))()}
+      isBusy={saveRequest.isPending || saveRequest.isSuccess}
+      onPress={() => void handleSubmit((fields) => saveRequest.mutate(fields))()}
     />
   );
   return (
@@ -79,6 +79,7 @@ export function MedicationForm({
           name="name"
           icon="medical-outline"
           label={t('medications.form.name')}
+          placeholder={t('medications.form.namePlaceholder')}
           errorMessage={t('medications.form.nameError', { max: MEDICATION_LIMITS.nameLength })}
           autoCorrect={false}
           returnKeyType="next"

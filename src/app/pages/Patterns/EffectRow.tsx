@@ -10,6 +10,7 @@ import type { MetricEffect } from '../../../domain/patterns/patterns';
 import { Quantity } from '../../components/Quantity';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { METRIC_STYLES } from '../Metrics/metricStyles';
 import { useMetricFormat } from '../Metrics/useMetricFormat';
 import { IntervalPlot } from './IntervalPlot';
@@ -26,6 +27,7 @@ export function EffectRow({ effect, axisLimit }: Props): ReactElement {
   const { formatSignedNumber } = useFormatter();
   const { metric, isClear } = effect;
   const { unit } = useMetricFormat(metric);
+  const hasLargeText = useHasLargeText();
   const name = t(`patterns.metrics.${metric}`);
   const difference = formatSignedNumber(effect.difference, 1);
   const interval = t('patterns.interval', {
@@ -41,12 +43,12 @@ export function EffectRow({ effect, axisLimit }: Props): ReactElement {
 
   return (
     <View accessible role="img" aria-label={summary}>
-      <XStack alignItems="center" gap={12}>
-        <YStack width="38%">
+      <XStack alignItems="center" flexWrap="wrap" columnGap={12}>
+        <YStack width={hasLargeText ? '100%' : '38%'}>
           <Text variant="caption">{name}</Text>
           <Quantity value={difference} unit={unit} variant={isClear ? 'section' : 'secondary'} />
         </YStack>
-        <YStack flex={1} gap={2}>
+        <YStack flexGrow={1} flexBasis="50%" gap={2}>
           <IntervalPlot
             effect={effect}
             axisLimit={axisLimit}

@@ -1,6 +1,6 @@
 /** @file Tags the latest evenings, and shows what goes with each tag. */
 
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
@@ -10,16 +10,15 @@ import { addDays } from '../../../domain/time/localDate';
 import { getPatternsQuery } from '../../../services/queries/reportQueries';
 import { Dial } from '../../components/Dial';
 import { Headline } from '../../components/Headline';
-import { ListGroup, ListRow } from '../../components/ListRow';
+import { ListGroup } from '../../components/ListRow';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/screen/Screen';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
 import { useNow, useTimeZone, useToday } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { StorageOffNotice } from '../Ring/StorageOffNotice';
-import { PatternCards } from './PatternCards';
+import { MethodRow } from './MethodRow';
+import { PatternSections } from './PatternSections';
 import { TagRow } from './TagRow';
 
 function LatestEveningRows(): ReactElement {
@@ -30,29 +29,6 @@ function LatestEveningRows(): ReactElement {
       <TagRow wakeDate={nextWakeDate} title={t('patterns.tagThisEvening')} />
       <TagRow wakeDate={addDays(nextWakeDate, -1)} title={t('patterns.tagLastEvening')} />
     </ListGroup>
-  );
-}
-
-function MethodRow(): ReactElement {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const title = t('patterns.method.title');
-  return (
-    <>
-      <ListGroup>
-        <ListRow
-          icon="information-circle-outline"
-          iconColor={colors.textSecondary}
-          title={title}
-          onPress={() => setIsOpen(true)}
-        />
-      </ListGroup>
-      <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <Text>{t('patterns.method.comparison')}</Text>
-        <Text>{t('patterns.method.evidence')}</Text>
-        <Text color={colors.textSecondary}>{t('patterns.method.limits')}</Text>
-      </Sheet>
-    </>
   );
 }
 
@@ -93,7 +69,7 @@ export function PatternsScreen(): ReactElement {
               />
             )}
             {hasConsent ? <LatestEveningRows /> : <StorageOffNotice />}
-            <PatternCards patterns={patterns} />
+            <PatternSections patterns={patterns} />
             <MethodRow />
           </>
         )}

@@ -17,13 +17,19 @@ import { NewTagForm } from './NewTagForm';
 import { TagPicker } from './TagPicker';
 import { useTagChoices } from './useTagChoices';
 
+const TITLE_KEYS = {
+  pick: 'patterns.sheet.title',
+  add: 'patterns.sheet.newTag',
+  edit: 'patterns.sheet.ownTags',
+} as const;
+
 type Props = { wakeDate: LocalDate; isOpen: boolean; onClose: () => void };
 
 export function TagSheet({ wakeDate, isOpen, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const query = useTagChoices(wakeDate);
-  const [mode, setMode] = useState<'pick' | 'add' | 'edit'>('pick');
+  const [mode, setMode] = useState<keyof typeof TITLE_KEYS>('pick');
   // The sheet's content unmounts when it closes, so the typed name is kept here.
   const form = useForm({ resolver: zodResolver(tagFormSchema), defaultValues: { name: '' } });
   const date = formatDate(addDays(wakeDate, -1), 'weekdayMonthDay');
@@ -52,11 +58,7 @@ export function TagSheet({ wakeDate, isOpen, onClose }: Props): ReactElement {
   }
 
   return (
-    <Sheet
-      title={mode === 'edit' ? t('patterns.sheet.ownTags') : t('patterns.sheet.title', { date })}
-      isOpen={isOpen}
-      onClose={closeSheet}
-    >
+    <Sheet title={t(TITLE_KEYS[mode], { date })} isOpen={isOpen} onClose={closeSheet}>
       <QueryContent query={query}>{renderContent}</QueryContent>
     </Sheet>
   );

@@ -4,14 +4,14 @@ import { isCustomTag, type BuiltInTagId, type Tag } from '../../../domain/tags/t
 import type { IconName } from '../../components/Icon';
 
 const BUILT_IN_ICONS: Record<BuiltInTagId, IconName> = {
-  alcohol: 'wine-outline',
-  lateCaffeine: 'cafe-outline',
-  lateMeal: 'restaurant-outline',
-  lateWorkout: 'barbell-outline',
-  travel: 'airplane-outline',
-  illness: 'thermometer-outline',
+  alcohol: 'wine',
+  lateCaffeine: 'cafe',
+  lateMeal: 'restaurant',
+  lateWorkout: 'barbell',
+  travel: 'airplane',
+  illness: 'thermometer',
 };
 
 export function getTagIcon(tag: Tag): IconName {
-  return isCustomTag(tag) ? 'pricetag-outline' : BUILT_IN_ICONS[tag.id];
+  return isCustomTag(tag) ? 'pricetag' : BUILT_IN_ICONS[tag.id];
 }

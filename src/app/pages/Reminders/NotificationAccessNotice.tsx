@@ -19,7 +19,7 @@ export function NotificationAccessNotice({ channels }: Props): ReactElement | nu
   const { t } = useTranslation();
   const { choice, access } = useReminderState((state) => state);
   const requestNotifications = useRequestNotifications();
-  const openSettings = useMutation({ mutationFn: useServices().platform.push.openSettings });
+  const settingsRequest = useMutation({ mutationFn: useServices().platform.push.openSettings });
   const blockedChannels = channels.filter((channel) => access?.blockedChannels.includes(channel));
 
   function getAccessProblem(): 'denied' | 'blocked' | 'inexact' | null {
@@ -53,7 +53,8 @@ export function NotificationAccessNotice({ channels }: Props): ReactElement | nu
       })}
       action={{
         label: t('common.openSettings'),
-        onPress: () => openSettings.mutate(problem === 'inexact' ? 'exactAlarms' : 'notifications'),
+        onPress: () =>
+          settingsRequest.mutate(problem === 'inexact' ? 'exactAlarms' : 'notifications'),
       }}
     />
   );

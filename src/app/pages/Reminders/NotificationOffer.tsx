@@ -13,7 +13,7 @@ import { useRequestNotifications } from './useReminders';
 export function NotificationOffer(): ReactElement {
   const { t } = useTranslation();
   const requestNotifications = useRequestNotifications();
-  const decline = useMutation({ mutationFn: useUserServices().reminders.declineOffer });
+  const declineRequest = useMutation({ mutationFn: useUserServices().reminders.declineOffer });
 
   return (
     <Notice
@@ -22,7 +22,7 @@ export function NotificationOffer(): ReactElement {
       message={t('reminders.offer.message')}
     >
       <ButtonRow>
-        <Button variant="secondary" label={t('common.notNow')} onPress={decline.mutate} />
+        <Button variant="secondary" label={t('common.notNow')} onPress={declineRequest.mutate} />
         <Button
           variant="secondary"
           label={t('reminders.offer.accept')}

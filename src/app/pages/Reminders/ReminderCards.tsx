@@ -25,14 +25,14 @@ function ReminderCard({ name, ...content }: ReminderCardProps): ReactElement {
   const { store } = useUserServices();
   const isOn = useReminderSettings().data?.[name] ?? false;
   const requestNotifications = useRequestNotifications();
-  const toggle = useMutation({
+  const toggleRequest = useMutation({
     mutationFn: (value: boolean) => updateReminderSettings(store, { [name]: value }),
     onSuccess(_result, value) {
       if (value) requestNotifications();
     },
   });
 
-  return <ToggleCard {...content} value={isOn} onChange={toggle.mutate} />;
+  return <ToggleCard {...content} value={isOn} onChange={toggleRequest.mutate} />;
 }
 
 export function MorningBriefSettings({ control }: Props): ReactElement {
@@ -93,6 +93,9 @@ export function MoveReminderSettings({ control }: Props): ReactElement {
       {workEnd < workStart && (
         <Text variant="secondary">{t('reminders.settings.overnightShift')}</Text>
       )}
+      <Text variant="label" marginTop={4} marginBottom={-6}>
+        {t('reminders.settings.workDays')}
+      </Text>
       <WeekdayPicker
         label={t('reminders.settings.workDays')}
         days={workDays}

@@ -47,7 +47,7 @@ function ReminderForm({ initialFields }: { initialFields: ReminderFields }): Rea
     resolver: zodResolver(reminderFormSchema),
     defaultValues: formatReminderForm(initialFields),
   });
-  const save = useMutation({
+  const saveRequest = useMutation({
     mutationFn: (fields: ReminderFields) => updateReminderSettings(store, fields),
     onSuccess(_result, fields) {
       reset(formatReminderForm(fields));
@@ -58,7 +58,7 @@ function ReminderForm({ initialFields }: { initialFields: ReminderFields }): Rea
   });
   // The invalid field can be outside the visible part of the screen.
   const submitForm = handleSubmit(
-    (fields) => save.mutate(fields),
+    (fields) => saveRequest.mutate(fields),
     () => showToast('error', t('reminders.settings.invalid')),
   );
 
@@ -69,7 +69,7 @@ function ReminderForm({ initialFields }: { initialFields: ReminderFields }): Rea
         isDirty && (
           <Button
             label={t('common.save')}
-            isBusy={save.isPending}
+            isBusy={saveRequest.isPending}
             onPress={() => void submitForm()}
           />
         )

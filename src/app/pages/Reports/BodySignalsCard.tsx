@@ -2,7 +2,6 @@
 
 import type { ReactElement, ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import { XStack, YStack } from '@tamagui/stacks';
 
 import { colors } from '../../../config/tokens';
 import { isFavorableSignal, type BodySignal } from '../../../domain/bodySignals/bodySignals';
@@ -38,16 +37,12 @@ export function BodySignalsCard({ signals, dismissButton }: Props): ReactElement
   const isFavorable = signals.every(isFavorableSignal);
   return (
     <Card style={{ gap: 0, paddingTop: 6 }}>
-      <XStack alignItems="center">
-        <YStack flex={1}>
-          <CardHeader
-            title={t('reports.bodySignals.title')}
-            icon="body"
-            iconColor={colors.warning}
-          />
-        </YStack>
-        {dismissButton}
-      </XStack>
+      <CardHeader
+        title={t('reports.bodySignals.title')}
+        icon="body"
+        iconColor={colors.warning}
+        accessory={dismissButton}
+      />
       <Text variant="secondary" marginBottom={4}>
         {t('reports.bodySignals.intro')}
       </Text>

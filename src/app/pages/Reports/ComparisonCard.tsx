@@ -1,12 +1,15 @@
 /** @file One metric in two periods: the averages, their change and a chart. */
 
 import type { ReactElement } from 'react';
+import { YStack } from '@tamagui/stacks';
 
+import { colors, radii } from '../../../config/tokens';
 import type { Period, PeriodComparison } from '../../../domain/reports/period';
 import { MISSING_VALUE } from '../../../services/language/formatter';
 import { Card, CardHeader } from '../../components/Card';
 import type { Stat } from '../../components/Quantity';
 import { Text } from '../../components/Text';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { ComparisonChart } from './ComparisonChart';
 import { GoalBarChart } from './GoalBarChart';
 import { PeriodFigures } from './PeriodFigures';
@@ -20,14 +23,29 @@ type Props = {
   goal?: number;
 };
 
+/** It has no colour, because a metric's red or green would read as a verdict. */
+function ChangeBadge({ text }: { text: string }): ReactElement {
+  return (
+    <YStack
+      paddingHorizontal={8}
+      paddingVertical={2}
+      borderRadius={radii.round}
+      backgroundColor={colors.inset}
+    >
+      <Text variant="label">{text}</Text>
+    </YStack>
+  );
+}
+
 export function ComparisonCard({ comparison, labels, goal }: Props): ReactElement {
   const { metric, before, after, change } = comparison;
   const context = useFormatContext();
   const { t } = context;
+  const hasLargeText = useHasLargeText();
   const format = createReportFormat(metric, context);
   const header = { title: format.name, icon: format.icon, iconColor: format.color };
 
-  if (before.average === null && after.average === null) {
+  if (before.values.length + after.values.length === 0) {
     return (
       <Card>
         <CardHeader
@@ -44,7 +62,7 @@ export function ComparisonCard({ comparison, labels, goal }: Props): ReactElemen
   }
 
   function describeAverage({ average }: Period): string {
-    return average === null ? t('common.noReadings') : formatWithUnit(average, format);
+    return average === null ? t('reports.comparison.noAverage') : formatWithUnit(average, format);
   }
 
   function formatChange(value: number): string {
@@ -52,11 +70,7 @@ export function ComparisonCard({ comparison, labels, goal }: Props): ReactElemen
     return `${value > 0 ? '+' : '−'}${formatWithUnit(Math.abs(value), format)}`;
   }
 
-  const changeText = change !== null && (
-    <Text variant="label" color={format.color}>
-      {formatChange(change)}
-    </Text>
-  );
+  const badge = change !== null && <ChangeBadge text={formatChange(change)} />;
   const summary = t('reports.comparison.chartSummary', {
     name: format.name,
     beforeLabel: labels.before,
@@ -67,7 +81,11 @@ export function ComparisonCard({ comparison, labels, goal }: Props): ReactElemen
 
   return (
     <Card>
-      <CardHeader {...header} trailing={changeText} />
+      <CardHeader
+        {...header}
+        trailing={hasLargeText ? badge : null}
+        accessory={hasLargeText ? null : badge}
+      />
       <PeriodFigures
         before={getAverageStat(before, labels.before)}
         after={getAverageStat(after, labels.after)}

@@ -10,8 +10,8 @@ import type { Period, PeriodComparison } from '../../../domain/reports/period';
 import { countDaysBetween, type LocalDate } from '../../../domain/time/localDate';
 import { ChartFrame } from '../../components/charts/ChartFrame';
 import {
+  getBoundingTicks,
   getValueDomain,
-  getValueTicks,
   type ChartPoint,
 } from '../../components/charts/chartGeometry';
 import { GridLines } from '../../components/charts/GridLines';
@@ -20,8 +20,8 @@ import type { ChartSelection } from '../../components/charts/Scrubber';
 import { createReportFormat, formatWithUnit } from './reportFormat';
 import { useFormatContext } from './useFormatContext';
 
-const HEIGHT = 104;
-const VERTICAL_PADDING = 12;
+const HEIGHT = 116;
+const VERTICAL_PADDING = 8;
 
 type Props = { comparison: PeriodComparison; summary: string };
 
@@ -36,10 +36,12 @@ export function ComparisonChart({ comparison, summary }: Props): ReactElement {
   const listPoints = (values: Period['values']): ChartPoint[] =>
     values.map(({ date, value }) => ({ x: getDayIndex(date), y: format.convertValue(value) }));
   const allValues = [...before.values, ...after.values];
-  const domain = getValueDomain(listPoints(allValues), format.limits);
-  const scaleY = scaleLinear(domain, [HEIGHT - VERTICAL_PADDING, VERTICAL_PADDING]);
+  const [low, middle, high] = getBoundingTicks(
+    getValueDomain(listPoints(allValues), format.limits),
+  );
+  const scaleY = scaleLinear([low, high], [HEIGHT - VERTICAL_PADDING, VERTICAL_PADDING]);
   const getFraction = scaleLinear([-0.5, getDayIndex(after.range.to) + 0.5], [0, 1]);
-  const yTicks = getValueTicks(domain).map((value) => ({
+  const yTicks = [low, middle, high].map((value) => ({
     y: scaleY(value),
     label: format.formatTick(value),
   }));
@@ -68,7 +70,7 @@ export function ComparisonChart({ comparison, summary }: Props): ReactElement {
     return (
       <Fragment key={period.range.from}>
         {period === after && (
-          <Rect x={left} width={right - left} height={HEIGHT} rx={8} fill={color} opacity={0.12} />
+          <Rect x={left} width={right - left} height={HEIGHT} rx={8} fill={colors.cardBottom} />
         )}
         <LineSeries
           points={listPoints(period.values)}

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 type Props = { comparisons: readonly PeriodComparison[] };
 
 function hasTooFewValues({ before, after, change }: PeriodComparison): boolean {
-  return change === null && (before.average !== null || after.average !== null);
+  return change === null && before.values.length + after.values.length > 0;
 }
 
 export function ComparisonNote({ comparisons }: Props): ReactElement | null {

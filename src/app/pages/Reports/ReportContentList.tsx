@@ -7,7 +7,7 @@ import type { BreathingStudy } from '../../../domain/breathing/breathingStudy';
 import type { ReportOptions } from '../../../services/reports/professionalReport';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { ToggleRow } from '../../components/ToggleRow';
+import { ToggleCard } from '../../components/ToggleCard';
 import { getStudyVerdict } from '../Breathing/studyVerdict';
 import { useFormatContext } from './useFormatContext';
 
@@ -42,22 +42,22 @@ export function ReportContentList({ study, options, onChange }: Props): ReactEle
           title={t('reports.pdf.breathing')}
           subtitle={breathingResult}
         />
-        <ToggleRow
-          icon="medical-outline"
-          title={t('reports.pdf.medications')}
-          subtitle={t('reports.professional.medicationsHint')}
-          value={options.includesMedications}
-          onChange={(includesMedications) => onChange({ ...options, includesMedications })}
-        />
-        <ToggleRow
-          icon="pricetags-outline"
-          iconColor={colors.hrv}
-          title={t('reports.pdf.tags')}
-          subtitle={t('reports.professional.tagsHint')}
-          value={options.includesTags}
-          onChange={(includesTags) => onChange({ ...options, includesTags })}
-        />
       </ListGroup>
+      <ToggleCard
+        icon="medical-outline"
+        title={t('reports.pdf.medications')}
+        subtitle={t('reports.professional.medicationsHint')}
+        value={options.includesMedications}
+        onChange={(includesMedications) => onChange({ ...options, includesMedications })}
+      />
+      <ToggleCard
+        icon="pricetags-outline"
+        iconColor={colors.hrv}
+        title={t('reports.pdf.tags')}
+        subtitle={t('reports.professional.tagsHint')}
+        value={options.includesTags}
+        onChange={(includesTags) => onChange({ ...options, includesTags })}
+      />
       <Text variant="caption" textAlign="center">
         {t('reports.professional.privacy')}
       </Text>

@@ -29,7 +29,7 @@ function NightRow({ kind, sleep: { date, score } }: NightRowProps): ReactElement
       {...NIGHT_ICONS[kind]}
       title={t(`reports.weekly.${kind}`)}
       subtitle={t('reports.weekly.nightSummary', {
-        weekday: formatter.formatDate(date, 'weekday'),
+        weekday: formatter.formatDateTitle(date, 'weekday'),
         score,
       })}
       onPress={() =>

@@ -3,11 +3,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { MAX_RECOVERY_SCORE } from '../../../domain/recovery/recoveryScore';
-import { DAYS_PER_WEEK } from '../../../domain/reports/week';
-import { countDaysBetween, type DateRange, type LocalDate } from '../../../domain/time/localDate';
+import type { LocalDate } from '../../../domain/time/localDate';
 import { getWeeklyReportQuery } from '../../../services/queries/reportQueries';
 import { markWeeklyReportSeen } from '../../../services/reports/todayCard';
-import { DateStepper } from '../../components/calendar/DateStepper';
 import { Dial } from '../../components/Dial';
 import { Headline } from '../../components/Headline';
 import { QueryContent } from '../../components/QueryContent';
@@ -17,37 +15,10 @@ import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
 import { useToday } from '../../hooks/useNow';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { RingNotices } from '../Ring/RingNotices';
-import { formatDateRange } from './reportFormat';
 import { ReportStorageOffScreen } from './ReportStorageOffScreen';
 import { useFormatContext } from './useFormatContext';
 import { WeeklyContent } from './WeeklyContent';
-
-/** The label of an older week includes the year. */
-const MAX_YEARLESS_AGE_DAYS = 180;
-
-type WeekPickerProps = { week: DateRange; minDate: LocalDate; onChange: (date: LocalDate) => void };
-
-function WeekPicker({ week, minDate, onChange }: WeekPickerProps): ReactElement {
-  const context = useFormatContext();
-  const { t } = context;
-  const today = useToday();
-  const isRecent = countDaysBetween(week.from, today) <= MAX_YEARLESS_AGE_DAYS;
-  return (
-    <DateStepper
-      date={week.from}
-      label={formatDateRange(week, isRecent ? 'monthDay' : 'full', context)}
-      sheetTitle={t('reports.weekly.pickWeek')}
-      step={{
-        dayCount: DAYS_PER_WEEK,
-        previousLabel: t('reports.weekly.previousWeek'),
-        nextLabel: t('reports.weekly.nextWeek'),
-      }}
-      minDate={minDate}
-      maxDate={today}
-      onChange={onChange}
-    />
-  );
-}
+import { WeekPicker } from './WeekPicker';
 
 export function WeeklyReportScreen(): ReactElement {
   const { t, formatter } = useFormatContext();

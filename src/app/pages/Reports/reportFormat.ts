@@ -29,6 +29,10 @@ export type ReportFormat = {
   formatTick: (axisValue: number) => string;
 };
 
+function countTickDecimals(axisValue: number): number {
+  return Number.isInteger(axisValue) ? 0 : 1;
+}
+
 export function createReportFormat(
   metric: ReportMetric,
   { t, formatter, unitSystem }: FormatContext,
@@ -42,7 +46,10 @@ export function createReportFormat(
       limits: { minYSpan: 3 },
       convertValue: (minutes) => minutes / MINUTES_PER_HOUR,
       formatValue: formatter.formatDuration,
-      formatTick: (hours) => t('common.duration.hours', { hours }),
+      formatTick: (hours) =>
+        t('common.duration.hours', {
+          hours: formatter.formatNumber(hours, countTickDecimals(hours)),
+        }),
     };
   }
 
@@ -55,7 +62,7 @@ export function createReportFormat(
     unit,
     convertValue,
     formatValue: (storedValue) => formatDigits(convertValue(storedValue), fractionDigits),
-    formatTick: (axisValue) => formatDigits(axisValue, Number.isInteger(axisValue) ? 0 : 1),
+    formatTick: (axisValue) => formatDigits(axisValue, countTickDecimals(axisValue)),
   };
 }
 

@@ -14,13 +14,15 @@ import { LineChart } from '../../components/charts/LineChart';
 import { StatRow } from '../../components/Quantity';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
+import { getTimeTicks } from './timeTicks';
 import { useWorkoutFormat } from './useWorkoutFormat';
 
 const POINT_COUNT = 180;
 
 export function HeartRateChartCard({ workout, track }: WorkoutDetail): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber, formatPercent, formatTime } = useFormatter();
+  const formatter = useFormatter();
+  const { formatNumber, formatPercent, formatTime } = formatter;
   const { getHeartRateStats } = useWorkoutFormat();
   const { start, end, utcOffsetMin } = workout;
   const stepMs = (end - start) / POINT_COUNT;
@@ -32,11 +34,6 @@ export function HeartRateChartCard({ workout, track }: WorkoutDetail): ReactElem
     [track, start, end, stepMs],
   );
   const coveragePct = Math.floor((100 * workout.heartRateSec) / getActiveSec(workout));
-  const timeTicks = [0, 0.5, 1].map((fraction) => ({
-    fraction,
-    label: formatTime(start + fraction * (end - start), utcOffsetMin),
-  }));
-  const xTicks = timeTicks.filter(({ label }, index) => label !== timeTicks[index - 1]?.label);
 
   return (
     <Card>
@@ -49,7 +46,7 @@ export function HeartRateChartCard({ workout, track }: WorkoutDetail): ReactElem
         color={colors.heartRate}
         isFilled
         xRange={{ start, end }}
-        xTicks={xTicks}
+        xTicks={getTimeTicks(workout, formatter)}
         minYSpan={30}
         formatPoint={({ x, y }) =>
           `${formatTime(x, utcOffsetMin)} · ${formatNumber(y)} ${t('common.units.bpm')}`

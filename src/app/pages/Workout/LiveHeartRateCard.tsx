@@ -1,10 +1,11 @@
 /** @file The current heart rate with its zone, or the reason why there is none. */
 
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 
-import { colors, radii, zoneColors } from '../../../config/tokens';
+import { colors, MAX_COMPACT_FONT_SCALE, radii, zoneColors } from '../../../config/tokens';
 import { getZoneIndex, ZONE_INDEXES, type ZoneIndex } from '../../../domain/workout/body';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -28,10 +29,16 @@ function ZoneName({ zoneIndex }: ZoneProps): ReactElement {
   if (zoneIndex === null) return <Text variant="secondary">{t('workout.zones.below')}</Text>;
   return (
     <YStack alignItems="flex-end">
-      <Text variant="section" color={zoneColors[zoneIndex]}>
+      <Text
+        variant="section"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        color={zoneColors[zoneIndex]}
+      >
         {t('workout.zones.number', { number: zoneIndex + 1 })}
       </Text>
-      <Text variant="secondary">{t(ZONE_NAME_KEYS[zoneIndex])}</Text>
+      <Text variant="secondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {t(ZONE_NAME_KEYS[zoneIndex])}
+      </Text>
     </YStack>
   );
 }
@@ -72,22 +79,30 @@ export function LiveHeartRateCard(): ReactElement {
             size={26}
             color={zoneIndex === null ? colors.muted : zoneColors[zoneIndex]}
           />
-          <Text
-            variant="dial"
-            fontSize={44}
-            lineHeight={50}
-            color={bpm === null ? colors.muted : colors.text}
-            hasTabularDigits
+          <View
+            accessible
             aria-label={`${t('workout.heartRate.title')}: ${spokenValue}`}
+            style={{ flexDirection: 'row', alignItems: 'baseline' }}
           >
-            {formatNumber(bpm)}
-            <Text variant="secondary" letterSpacing={0}>{` ${t('common.units.bpm')}`}</Text>
-          </Text>
+            <Text
+              variant="dial"
+              fontSize={44}
+              lineHeight={50}
+              color={bpm === null ? colors.muted : colors.text}
+              hasTabularDigits
+            >
+              {formatNumber(bpm)}
+            </Text>
+            <Text
+              variant="secondary"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >{` ${t('common.units.bpm')}`}</Text>
+          </View>
         </XStack>
         {bpm !== null && <ZoneName zoneIndex={zoneIndex} />}
       </XStack>
       {bpm === null ? (
-        <Text variant="caption" marginTop={-2}>
+        <Text variant="secondary" marginTop={-6}>
           {t(`workout.heartRate.${isInterrupted ? 'interrupted' : MISSING_REASONS[connection]}`)}
         </Text>
       ) : (

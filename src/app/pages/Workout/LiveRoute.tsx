@@ -25,7 +25,7 @@ function NoLocationNotice({ type, status }: NoticeProps): ReactElement {
       icon="location-outline"
       iconColor={colors.warning}
       title={t('workout.location.title')}
-      message={`${cause} ${effect}`}
+      message={t('workout.location.message', { cause, effect })}
       action={{ label: t('common.openSettings'), onPress: platform.openSystemSettings }}
     />
   );

@@ -52,7 +52,11 @@ export function LiveWorkoutScreen(): ReactElement {
   if (!type) {
     return (
       <Screen sky="deepDay" title={t('workout.title')}>
-        <Notice icon="stopwatch" title={t('workout.ended')} />
+        <Notice
+          icon="stopwatch"
+          title={t('workout.ended.title')}
+          message={t('workout.ended.message')}
+        />
       </Screen>
     );
   }

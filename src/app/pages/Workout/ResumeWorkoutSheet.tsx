@@ -7,14 +7,12 @@ import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
 import { Button } from '../../components/Button';
-import { ListGroup, ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useUserServices } from '../../context/ServicesContext';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useWorkoutFormat } from './useWorkoutFormat';
 import { useWorkoutState } from './useWorkoutState';
-import { WORKOUT_ICONS } from './workoutIcons';
+import { WorkoutOverview } from './WorkoutOverview';
 
 /** After a dismissal, the workout bar still leads to the workout. */
 export function ResumeWorkoutSheet(): ReactElement | null {
@@ -22,7 +20,6 @@ export function ResumeWorkoutSheet(): ReactElement | null {
   const navigation = useNavigation();
   const { workout: recorder } = useUserServices();
   const { formatTime } = useFormatter();
-  const { formatOverview } = useWorkoutFormat();
   const workout = useWorkoutState(({ status, snapshot }) =>
     status === 'interrupted' ? snapshot?.workout : null,
   );
@@ -47,13 +44,7 @@ export function ResumeWorkoutSheet(): ReactElement | null {
       <Text color={colors.textSecondary}>
         {t('workout.interrupted.message', { time: formatTime(workout.end, workout.utcOffsetMin) })}
       </Text>
-      <ListGroup>
-        <ListRow
-          {...WORKOUT_ICONS[workout.type]}
-          title={t(`workout.types.${workout.type}`)}
-          subtitle={formatOverview(workout)}
-        />
-      </ListGroup>
+      <WorkoutOverview workout={workout} />
       <Button
         label={t('workout.interrupted.resume')}
         icon="play"

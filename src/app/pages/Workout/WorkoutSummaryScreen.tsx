@@ -8,20 +8,22 @@ import { colors } from '../../../config/tokens';
 import type { WorkoutDetail } from '../../../domain/workout/trackCodec';
 import { getActiveSec } from '../../../domain/workout/workout';
 import { getWorkoutDetailQuery } from '../../../services/queries/activityQueries';
+import { Headline } from '../../components/Headline';
 import { Notice } from '../../components/Notice';
 import { StatRow } from '../../components/Quantity';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLastDefined } from '../../hooks/useLastDefined';
 import { useRelativeDate } from '../../hooks/useRelativeDate';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { StorageOffNotice } from '../Ring/StorageOffNotice';
+import { DistanceNotice } from './DistanceNotice';
 import { DurationText } from './DurationText';
 import { HeartRateChartCard } from './HeartRateChartCard';
 import { RouteMap } from './map/RouteMap';
 import { SplitsCard } from './SplitsCard';
-import { StepDistanceNotice } from './StepDistanceNotice';
 import { SummaryActions } from './SummaryActions';
 import { useWorkoutFormat } from './useWorkoutFormat';
 import { ZonesCard } from './ZonesCard';
@@ -32,21 +34,22 @@ function SummaryCards(detail: WorkoutDetail): ReactElement {
   const formatRelativeDate = useRelativeDate();
   const { getMainStats } = useWorkoutFormat();
   const { workout, track } = detail;
+  const times = [workout.start, workout.end].map((ts) => formatTime(ts, workout.utcOffsetMin));
   return (
     <>
       <Text variant="secondary" textAlign="center">
-        {`${formatRelativeDate(workout.date)} · ${formatTime(workout.start, workout.utcOffsetMin)}`}
+        {`${formatRelativeDate(workout.date)} · ${[...new Set(times)].join(' – ')}`}
       </Text>
       <StatRow stats={getMainStats(workout)} />
       <StorageOffNotice />
       {track.route.length > 0 && <RouteMap route={track.route} />}
-      <StepDistanceNotice {...detail} />
+      <DistanceNotice {...detail} />
       {workout.avgHr === null ? (
         <Notice
           icon="heart-outline"
           iconColor={colors.heartRate}
-          title={t('workout.heartRate.title')}
-          message={t('workout.heartRate.empty')}
+          title={t('workout.heartRate.empty.title')}
+          message={t('workout.heartRate.empty.message')}
         />
       ) : (
         <>
@@ -65,21 +68,22 @@ type Props = StaticScreenProps<{ workoutId: string }>;
 export function WorkoutSummaryScreen({ route: { params } }: Props): ReactElement {
   const { t } = useTranslation();
   const query = useStoreQuery(getWorkoutDetailQuery(params.workoutId));
-  const workout = query.data?.workout;
+  const detail = useLastDefined(query.data);
+  const workout = detail?.workout;
 
   return (
     <Screen
       sky="deepDay"
       title={workout ? t(`workout.types.${workout.type}`) : t('workout.title')}
+      hasBrandRing={query.isSuccess && !detail}
       skyText={workout && <DurationText durationSec={getActiveSec(workout)} />}
     >
       <QueryContent query={query}>
-        {(detail) =>
+        {() =>
           detail ? (
             <SummaryCards {...detail} />
           ) : (
-            <Notice
-              icon="trash-outline"
+            <Headline
               title={t('workout.summary.missing.title')}
               message={t('workout.summary.missing.message')}
             />

@@ -15,14 +15,13 @@ import { MISSING_VALUE, type FormattedQuantity } from '../../../services/languag
 import type { Stat } from '../../components/Quantity';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useUnitSystem } from '../../hooks/useProfile';
-import { useRelativeDate } from '../../hooks/useRelativeDate';
 import { formatStopwatch } from './stopwatch';
 
 type WorkoutFormat = {
   /** The speed of a ride, or the pace of any other type. */
   formatRate: (type: WorkoutType, distanceM: number | null, activeSec: number) => FormattedQuantity;
-  /** One line with the date, the distance or calories, and the duration. */
-  formatOverview: (workout: Workout) => string;
+  /** The distance or, without one, the calories. */
+  formatAmount: (workout: Workout) => FormattedQuantity | null;
   getMainStats: (workout: Workout) => Stat[];
   getHeartRateStats: (workout: Workout) => Stat[];
 };
@@ -30,7 +29,6 @@ type WorkoutFormat = {
 export function useWorkoutFormat(): WorkoutFormat {
   const { t } = useTranslation();
   const { formatDistance, formatNumber } = useFormatter();
-  const formatRelativeDate = useRelativeDate();
   const unitSystem = useUnitSystem();
 
   const formatCalories = (calories: number | null): FormattedQuantity => ({
@@ -62,14 +60,9 @@ export function useWorkoutFormat(): WorkoutFormat {
     formatRate,
     getHeartRateStats,
 
-    formatOverview(workout) {
-      const { date, distanceM, calories } = workout;
-      const { value, unit } =
-        distanceM === null ? formatCalories(calories) : formatDistance(distanceM, unitSystem);
-      const amounts = value === MISSING_VALUE ? [] : [`${value} ${unit}`];
-      return [formatRelativeDate(date), ...amounts, formatStopwatch(getActiveSec(workout))].join(
-        ' · ',
-      );
+    formatAmount({ distanceM, calories }) {
+      if (distanceM !== null) return formatDistance(distanceM, unitSystem, 2);
+      return calories === null ? null : formatCalories(calories);
     },
 
     getMainStats(workout) {

@@ -59,6 +59,15 @@ describe('comparisons', () => {
     expect((await loadReport(repeatDay(10))).comparisons.restingHr.change).toBeNull();
   });
 
+  it.each([
+    [3, null],
+    [4, 55],
+  ])('averages %s earlier days to %s', async (earlierDayCount, expectedAverage) => {
+    const { comparisons } = await loadReport(repeatDay(earlierDayCount + 7));
+
+    expect(comparisons.restingHr.before.average).toBe(expectedAverage);
+  });
+
   it('leaves a missing night out of the average', async () => {
     const { comparisons } = await loadReport([
       { asleepMin: 400 },

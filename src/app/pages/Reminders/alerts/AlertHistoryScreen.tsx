@@ -3,11 +3,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Headline } from '../../../components/Headline';
+import { SectionTitle } from '../../../components/Headline';
 import { ListGroup } from '../../../components/ListRow';
 import { QueryContent } from '../../../components/QueryContent';
 import { ListScreen } from '../../../components/screen/ListScreen';
 import { Text } from '../../../components/Text';
+import { AlertLimitsRow } from './AlertLimitsRow';
 import { AlertRow } from './AlertRow';
 import { useAlerts } from './useAlerts';
 
@@ -33,15 +34,21 @@ export function AlertHistoryScreen(): ReactElement {
       onEndReached={hasMore ? () => setLimit(alerts.length + PAGE_SIZE) : undefined}
     >
       <QueryContent query={alertsQuery}>
-        {() =>
-          alerts.length === 0 ? (
-            <Headline title={t('reminders.alerts.none')} />
-          ) : (
-            <Text variant="secondary" textAlign="center">
-              {t('reminders.alerts.advice')}
-            </Text>
-          )
-        }
+        {() => (
+          <>
+            <ListGroup>
+              <AlertLimitsRow hasAlerts={alerts.length > 0} />
+            </ListGroup>
+            {alerts.length > 0 && (
+              <>
+                <SectionTitle title={t('reminders.alerts.past')} />
+                <Text variant="secondary" marginTop={-8}>
+                  {t('reminders.alerts.advice')}
+                </Text>
+              </>
+            )}
+          </>
+        )}
       </QueryContent>
     </ListScreen>
   );

@@ -14,7 +14,7 @@ import { useUnreadAlert } from './useUnreadAlert';
 
 export function UnreadAlertCard(): ReactElement | null {
   const { t } = useTranslation();
-  const dismissal = useMutation({ mutationFn: useUserServices().alerts.dismissAlert });
+  const dismissRequest = useMutation({ mutationFn: useUserServices().alerts.dismissAlert });
   const alert = useUnreadAlert();
   if (!alert) return null;
 
@@ -33,7 +33,7 @@ export function UnreadAlertCard(): ReactElement | null {
       <Button
         variant="secondary"
         label={t('reminders.alerts.dismiss')}
-        onPress={() => dismissal.mutate(alert.id)}
+        onPress={() => dismissRequest.mutate(alert.id)}
       />
     </Card>
   );

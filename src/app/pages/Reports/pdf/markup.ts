@@ -12,7 +12,10 @@ function serializeContent(content: Content): string {
   return 'source' in content ? content.source : content.map(serializeContent).join('');
 }
 
-/** An interpolated attribute value must be in quotes. */
+/**
+ * Prettier formats a template as HTML only if its tag is named `html`.
+ * An interpolated attribute value must be in quotes.
+ */
 export function html(strings: TemplateStringsArray, ...contents: Content[]): Markup {
   return {
     source: strings.map((text, index) => text + serializeContent(contents[index] ?? null)).join(''),

@@ -8,8 +8,8 @@ import { roundToDecimals } from '../../../../domain/math/arithmetic';
 import { addDays, countDaysBetween } from '../../../../domain/time/localDate';
 import type { ReportTrend } from '../../../../services/reports/professionalReport';
 import {
+  getBoundingTicks,
   getValueDomain,
-  getValueTicks,
   splitAtGaps,
   type ChartPoint,
 } from '../../../components/charts/chartGeometry';
@@ -46,14 +46,14 @@ function renderChart(trend: ReportTrend, context: FormatContext): Markup {
     x: countDaysBetween(range.from, date),
     y: convertValue(value),
   }));
-  const domain = getValueDomain(points, limits);
+  const [low, middle, high] = getBoundingTicks(getValueDomain(points, limits));
   const scaleX = scaleLinear([0, lastDayIndex], [PLOT.left, PLOT.right]);
-  const scaleY = scaleLinear(domain, [PLOT.bottom, PLOT.top]);
+  const scaleY = scaleLinear([low, high], [PLOT.bottom, PLOT.top]);
   const getX = ({ x }: ChartPoint): number => roundToDecimals(scaleX(x), 1);
   const getY = ({ y }: ChartPoint): number => roundToDecimals(scaleY(y), 1);
   const createRulePath = (value: number): string => `M${PLOT.left},${scaleY(value)}H${PLOT.right}`;
 
-  const valueTicks = getValueTicks(domain).map(
+  const valueTicks = [low, middle, high].map(
     (value) =>
       html`<path d="${createRulePath(value)}" stroke="var(--rule)" stroke-width="0.7" />
         <text x="${PLOT.right + 6}" y="${scaleY(value) + 3}">${formatTick(value)}</text>`,

@@ -18,8 +18,9 @@ import { MapCanvas } from './MapCanvas';
 import { MapControls, MapFooter } from './MapOverlays';
 import { RouteMarkers } from './RouteMarkers';
 import { TownLabels } from './TownLabels';
-import { useBasemap, useRenderFrame } from './useBasemap';
+import { useBasemap } from './useBasemap';
 import { useMapCamera } from './useMapCamera';
+import { useRenderFrame } from './useRenderFrame';
 
 const MAP_HEIGHT = 300;
 /** Keeps the fitted route clear of the controls and the footer. */

@@ -4,10 +4,8 @@ import { useMemo } from 'react';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import type { MapTown } from '../../../../domain/map/basemapTile';
-import type { Camera, Size } from '../../../../domain/map/camera';
 import {
   buildPathData,
-  getRenderFrame,
   listFrameTiles,
   type RenderFrame,
 } from '../../../../domain/map/renderFrame';
@@ -15,12 +13,6 @@ import { useUserServices } from '../../../context/ServicesContext';
 
 /** Each tile has its own path, because overlapping tiles would cancel under the even-odd rule. */
 export type BasemapLayers = { waterPaths: string[]; riverPaths: string[]; towns: MapTown[] };
-
-/** The result keeps its identity until the frame changes. */
-export function useRenderFrame(camera: Camera, size: Size): RenderFrame {
-  const { x, y, scale, radiusPx } = getRenderFrame(camera, size);
-  return useMemo(() => ({ x, y, scale, radiusPx }), [x, y, scale, radiusPx]);
-}
 
 /** The layers are empty while the tiles load or after a failure; the grid and route still show. */
 export function useBasemap(frame: RenderFrame): BasemapLayers {

@@ -9,7 +9,7 @@ import {
 
 import { panCamera, zoomCamera, type Camera, type Size } from '../../../../domain/map/camera';
 
-/** Smaller than a scroll view's touch slop, so that a drag on the map does not scroll the screen. */
+/** Smaller than a scroll view's touch slop, so that a pan does not scroll the screen. */
 const PAN_ACTIVATION_DISTANCE = 4;
 
 export type MapCamera = {
@@ -22,11 +22,14 @@ export type MapCamera = {
 
 export function useMapCamera(fittedCamera: Camera, { width, height }: Size): MapCamera {
   const [userCamera, setUserCamera] = useState<Camera | null>(null);
+  const isFitted = userCamera === null;
   const updateCamera = (getNext: (camera: Camera) => Camera): void =>
     setUserCamera((camera) => getNext(camera ?? fittedCamera));
 
   const pan = usePanGesture({
     runOnJS: true,
+    // A fitted map has nothing to reveal, so one finger scrolls the screen instead.
+    minPointers: isFitted ? 2 : 1,
     minDistance: PAN_ACTIVATION_DISTANCE,
     averageTouches: true,
     onUpdate: ({ changeX, changeY }) =>
@@ -42,7 +45,7 @@ export function useMapCamera(fittedCamera: Camera, { width, height }: Size): Map
 
   return {
     camera: userCamera ?? fittedCamera,
-    isFitted: userCamera === null,
+    isFitted,
     gesture: useSimultaneousGestures(pan, pinch),
     zoomBy: (factor) => updateCamera((camera) => zoomCamera(camera, factor)),
     resetCamera: () => setUserCamera(null),
