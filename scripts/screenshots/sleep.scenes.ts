@@ -4,6 +4,7 @@ import { MS_PER_DAY } from '../../src/domain/time/units';
 import { pairRing, signInNewUser, signInWearer } from './accounts';
 import { openApp, openTab, pressButton } from './appDriver';
 import { captureScreen } from './captureScreen';
+import { US_DEVICE_LOCALE } from './deviceLocales';
 import { startStalledSync } from './stalledSync';
 
 async function openSleepTab(page: Page, expectedText: string): Promise<void> {
@@ -46,14 +47,7 @@ test('a night, the calendar, editing and deletion', async ({ page }) => {
 });
 
 test('a 12-hour clock and imperial units', async ({ page }) => {
-  await openApp(page, undefined, {
-    deviceLocale: {
-      languageTags: ['en-US'],
-      firstWeekday: 0,
-      uses24HourClock: false,
-      unitSystem: 'imperial',
-    },
-  });
+  await openApp(page, undefined, { deviceLocale: US_DEVICE_LOCALE });
   await signInWearer(page, { dayCount: 16 });
   await openSleepTab(page, 'Sleep debt');
   await captureScreen(page, 'sleep-12-hour');

@@ -34,5 +34,5 @@ it('shows 2.7 events per hour and the normal band for 48 events in 3 nights of 6
 
   expect(await screen.findByRole('img', { name: '2.7 events per hour' })).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Normal' })).toBeOnTheScreen();
-  expect(screen.getByText('48 disturbances in 18h of analyzed sleep')).toBeOnTheScreen();
+  expect(screen.getByText('48 disturbances · 18h analyzed')).toBeOnTheScreen();
 });

@@ -33,7 +33,7 @@ it('says that a study needs storage when consent is off', async () => {
 
   await openScreen('Breathing');
 
-  expect(await screen.findByText(/needs storage to keep its nights/)).toBeOnTheScreen();
+  expect(await screen.findByText(/needs storage to save your three nights/)).toBeOnTheScreen();
 });
 
 it('shows until when it monitors after the wearer goes to bed', async () => {

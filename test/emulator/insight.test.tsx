@@ -1,6 +1,8 @@
+import { TamaguiProvider } from '@tamagui/core';
 import { act, render, screen } from '@testing-library/react-native';
 
 import { AnswerText } from '../../src/app/pages/Insight/AnswerText';
+import { designSystem } from '../../src/config/tamagui';
 import { interceptRequests } from '../support/accountPhones';
 import { listUserDocuments } from '../support/firestore';
 import { fillField, openScreen, pressControl, renderApp } from '../support/renderApp';
@@ -152,7 +154,11 @@ it('uploads a report of an answer', async () => {
 it('renders Markdown images, links and HTML as plain text', async () => {
   const markdown = '![chart](chart.png) [details](details.html) <b>bold</b>';
 
-  await render(<AnswerText markdown={markdown} />);
+  await render(
+    <TamaguiProvider config={designSystem} defaultTheme="dark">
+      <AnswerText markdown={markdown} />
+    </TamaguiProvider>,
+  );
 
   expect(screen.getByText(markdown)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
+import { useKeepAwake } from 'expo-keep-awake';
 
 import { createRunningClock } from '../../dev/clock/runningClock';
 import { createRingSimulator } from '../../dev/simulator/ringSimulator';
@@ -10,6 +10,8 @@ import { pairRing } from '../support/ring';
 import { createSampleSeries, createSleepRecord } from '../support/sleep';
 import { completeSpotCheck, startSpotCheck } from '../support/spotCheck';
 import { DEFAULT_NOW, DEFAULT_TIME_ZONE } from '../support/time';
+
+jest.mock('expo-keep-awake');
 
 const STOP_OPCODE = 0x6a;
 
@@ -196,12 +198,12 @@ describe('Heart', () => {
   });
 
   it('keeps the screen on during a spot check', async () => {
-    const activate = jest.spyOn(requireNativeModule('ExpoKeepAwake'), 'activate').mockClear();
     await renderWithRing();
+    jest.mocked(useKeepAwake).mockClear();
 
     await startSpotCheck();
 
-    expect(activate).toHaveBeenCalledTimes(1);
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
   it('announces the result of a spot check to screen readers', async () => {

@@ -90,8 +90,8 @@ export const breathing = {
   result: {
     unit: 'events per hour',
     perHour: '/h',
-    summary_one: '{{count}} disturbance in {{duration}} of analyzed sleep',
-    summary_other: '{{count}} disturbances in {{duration}} of analyzed sleep',
+    summary_one: '{{count}} disturbance · {{duration}} analyzed',
+    summary_other: '{{count}} disturbances · {{duration}} analyzed',
     scaleLabel: '{{band}}: {{range}} events per hour',
     lowCoverage: {
       normal: 'Normal in the part analyzed',

@@ -7,6 +7,10 @@ export const heart = {
     below: 'Below your usual range while you slept.',
     unknown: 'Measured while you slept.',
   },
+  noRestingRate: {
+    title: 'No resting heart rate yet',
+    message: 'Your ring measures it while you sleep.',
+  },
   noRecentReading: 'No recent reading',
   chooseDay: 'Choose a day',
   trends: 'Trends',
@@ -33,7 +37,7 @@ export const heart = {
     measuringMessage: 'Rest your hand and breathe normally.',
     results: {
       hr: 'Your heart rate is {{value}} bpm',
-      spo2: 'Your blood oxygen is about {{value}}%',
+      spo2: 'Blood oxygen is about {{value}}%',
     },
     saved: 'Saved to your spot checks.',
     notStored: 'Storage is off, so this is gone when you close the app.',

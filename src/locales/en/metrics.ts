@@ -16,6 +16,7 @@ export const metrics = {
   unsupported: 'Your ring doesn’t measure this',
   emptyTitle: 'No readings yet',
   emptyMessage: 'Wear your ring day and night, and this fills in after a sync.',
+  emptyTrend: 'Nothing recorded in this period',
   rangePositions: {
     usual: 'In your usual range',
     above: 'Above your usual range',

@@ -61,7 +61,7 @@ export const sleep = {
     rem: 'REM sleep',
     latency: 'Time to fall asleep',
     restfulness: 'Restfulness',
-    latencyNote: 'An unmeasured part takes the weighted average of the others.',
+    latencyNote: 'An unmeasured part gets the others’ average.',
   },
   vitals: 'While you slept',
   breathing: { title: 'Breathing rate', note: 'Estimated from your pulse.' },
@@ -76,6 +76,7 @@ export const sleep = {
     storageMessage: 'Sleep stages, scores and trends are part of your history.',
     showLatest: 'See your latest sleep',
   },
+  unpaired: { title: 'No ring on this phone', message: 'Your history is still here.' },
   unsynced: {
     title: 'Your sleep hasn’t synced yet',
     message: 'Check that your ring is charged and close, then pull down to sync.',

@@ -9,6 +9,10 @@ export const heart: typeof english = {
     below: 'Por debajo de tu rango habitual al dormir.',
     unknown: 'Medido mientras dormías.',
   },
+  noRestingRate: {
+    title: 'Pulso en reposo pendiente',
+    message: 'El anillo lo mide mientras duermes.',
+  },
   noRecentReading: 'Sin lectura reciente',
   chooseDay: 'Elige un día',
   trends: 'Tendencias',

@@ -18,6 +18,7 @@ export const metrics: typeof english = {
   unsupported: 'Tu anillo no mide este dato',
   emptyTitle: 'Aún no hay lecturas',
   emptyMessage: 'Lleva el anillo de día y de noche y verás tus datos al sincronizar.',
+  emptyTrend: 'Sin datos en este periodo',
   rangePositions: {
     usual: 'En tu rango habitual',
     above: 'Por encima de tu rango',

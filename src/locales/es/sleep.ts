@@ -80,6 +80,7 @@ export const sleep: typeof english = {
     storageMessage: 'Las fases, las puntuaciones y las tendencias forman parte de tu historial.',
     showLatest: 'Ver el último registro',
   },
+  unpaired: { title: 'Sin anillo en este teléfono', message: 'Tu historial sigue aquí.' },
   unsynced: {
     title: 'Tu sueño aún no se ha sincronizado',
     message: 'Con el anillo cargado y cerca, desliza hacia abajo para sincronizar.',

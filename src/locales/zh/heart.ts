@@ -9,6 +9,7 @@ export const heart: typeof english = {
     below: '睡眠期间测得，低于平时范围。',
     unknown: '睡眠期间测得。',
   },
+  noRestingRate: { title: '还没有静息心率', message: '戒指会在你睡眠时测量。' },
   noRecentReading: '近期没有读数',
   chooseDay: '选择日期',
   trends: '趋势',

@@ -18,6 +18,7 @@ export const metrics: typeof english = {
   unsupported: '你的戒指不支持此项测量',
   emptyTitle: '还没有读数',
   emptyMessage: '请日夜佩戴戒指，同步后这里就会显示数据。',
+  emptyTrend: '这段时间没有数据',
   rangePositions: {
     usual: '在平时范围内',
     above: '高于平时范围',

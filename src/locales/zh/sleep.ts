@@ -63,6 +63,7 @@ export const sleep: typeof english = {
     storageMessage: '睡眠阶段、得分和趋势都属于你的历史记录。',
     showLatest: '查看最近一次睡眠',
   },
+  unpaired: { title: '这部手机未配对戒指', message: '你的历史记录仍可查看。' },
   unsynced: { title: '睡眠数据尚未同步', message: '请确认戒指有电并在手机附近，然后下拉同步。' },
   routine: {
     title: '你的作息',

@@ -22,6 +22,7 @@ import { LineSeries, type SeriesProps } from './LineSeries';
 import type { ChartSelection } from './Scrubber';
 
 const VERTICAL_PADDING = 8;
+const EMPTY_PLOT_HEIGHT = 64;
 /** A sparse series marks its points, because the curve between them was not measured. */
 const MAX_MARKED_POINT_COUNT = 12;
 /** Within this fraction of the width, a point is selected in preference to the gap beside it. */
@@ -52,12 +53,13 @@ export function LineChart({
   formatAxisValue,
   formatPoint,
   emptyMessage,
-  height = 116,
+  height: seriesHeight = 116,
   ...series
 }: LineChartProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { points, band, color } = series;
+  const height = points.length === 0 ? EMPTY_PLOT_HEIGHT : seriesHeight;
   const getFraction = scaleLinear([xRange.start, xRange.end], [0, 1]);
   const [low, middle, high] = getBoundingTicks(getValueDomain(points, { minYSpan, maxY }, band));
   const scaleY = scaleLinear([low, high], [height - VERTICAL_PADDING, VERTICAL_PADDING]);

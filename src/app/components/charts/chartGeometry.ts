@@ -73,7 +73,7 @@ export function getBoundingTicks([low, high]: [number, number]): [number, number
 }
 
 function estimateCharacterWidth(character: string): number {
-  if (/[.,:]/.test(character)) return 4;
+  if (/[\s.,:]/.test(character)) return 4;
   return /[\u4e00-\u9fff]/.test(character) ? 12 : 6.8;
 }
 

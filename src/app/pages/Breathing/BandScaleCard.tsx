@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { applyOpacity, colors, radii } from '../../../config/tokens';
+import { applyOpacity, colors, MAX_COMPACT_FONT_SCALE, radii } from '../../../config/tokens';
 import { getBreathingBand, getPositionInBand } from '../../../domain/breathing/breathingBand';
 import { BREATHING_BANDS } from '../../../domain/breathing/breathingStudy';
 import { Card } from '../../components/Card';
@@ -39,10 +39,12 @@ export function BandScaleCard({ eventsPerHour }: Props): ReactElement {
               <View style={[styles.bar, { backgroundColor }]}>
                 {isActive && <Animated.View style={[styles.marker, markerStyle]} />}
               </View>
-              <Text variant="label" maxFontSizeMultiplier={1.3}>
+              <Text variant="label" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
                 {t(`breathing.bands.${band}.name`)}
               </Text>
-              <Text variant="caption">{t(`breathing.bands.${band}.range`)}</Text>
+              <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+                {t(`breathing.bands.${band}.range`)}
+              </Text>
             </View>
           );
         })}

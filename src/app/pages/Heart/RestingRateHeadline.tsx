@@ -12,7 +12,11 @@ export function RestingRateHeadline(): ReactElement | null {
   const { t } = useTranslation();
   const { formatWithUnit } = useMetricFormat('restingHr');
   const vital = useReadiness().data?.vitals.find(({ metric }) => metric === 'restingHr');
-  if (!vital || vital.value === null) return null;
+  if (!vital) return null;
+  if (vital.value === null)
+    return (
+      <Headline title={t('heart.noRestingRate.title')} message={t('heart.noRestingRate.message')} />
+    );
 
   const { baseline } = vital.trend;
   const position = baseline ? getRangePosition(vital.value, baseline) : 'unknown';

@@ -6,7 +6,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { sizes } from '../../../config/tokens';
+import { MAX_COMPACT_FONT_SCALE, sizes } from '../../../config/tokens';
 import { SPOT_CHECK_TYPES, type SpotCheckType } from '../../../domain/spotCheck/spotCheck';
 import { Screen } from '../../components/screen/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -61,7 +61,7 @@ export function SpotCheckScreen(): ReactElement {
       }
       footer={
         <>
-          <Text variant="caption" textAlign="center">
+          <Text variant="caption" textAlign="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {t('heart.spotCheck.disclaimer')}
           </Text>
           <SpotCheckActions type={type} session={session} />

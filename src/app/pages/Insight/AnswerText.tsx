@@ -2,19 +2,38 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+import Markdown, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
 
 import { fontFaces } from '../../../config/fonts';
 import { colors, typography } from '../../../config/tokens';
+import { restrictLineBreaks } from '../../../services/language/lineBreaks';
+import { Text } from '../../components/Text';
 
 // The `zero` preset enables no syntax. An image or link could send health data to its URL.
 const PARSER = MarkdownIt('zero').enable(['emphasis', 'list', 'newline', 'escape']);
+
+const LINE_HEIGHT = 24;
+
+/** The library's own text elements have no limit on the font scale. */
+const RULES: RenderRules = {
+  textgroup: ({ key }, children) => (
+    <Text key={key} lineHeight={LINE_HEIGHT}>
+      {children}
+    </Text>
+  ),
+  strong: ({ key }, children) => (
+    <Text key={key} lineHeight={LINE_HEIGHT} fontWeight="700">
+      {children}
+    </Text>
+  ),
+  text: ({ content }) => restrictLineBreaks(content),
+};
 
 type Props = { markdown: string };
 
 export function AnswerText({ markdown }: Props): ReactElement {
   return (
-    <Markdown markdownit={PARSER} style={styles}>
+    <Markdown markdownit={PARSER} rules={RULES} style={styles}>
       {markdown}
     </Markdown>
   );
@@ -26,11 +45,9 @@ const styles = StyleSheet.create({
     color: colors.text,
     fontFamily: fontFaces[400].normal,
     fontSize: typography.body.fontSize,
-    lineHeight: 24,
+    lineHeight: LINE_HEIGHT,
   },
-  paragraph: { marginTop: 0, marginBottom: 0 },
-  // Each weight is its own family, and Android replaces a custom family that is also marked bold.
-  strong: { fontFamily: fontFaces[700].normal, fontWeight: undefined },
+  paragraph: { flexDirection: 'column', flexWrap: 'nowrap', marginTop: 0, marginBottom: 0 },
   bullet_list: { gap: 6 },
   bullet_list_icon: { marginLeft: 2, color: colors.accent },
 });

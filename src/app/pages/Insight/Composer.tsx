@@ -7,7 +7,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 
 import { fontFaces } from '../../../config/fonts';
-import { colors, radii, sizes, typography } from '../../../config/tokens';
+import { colors, MAX_COMPACT_FONT_SCALE, radii, sizes, typography } from '../../../config/tokens';
 import { MAX_QUESTION_LENGTH, questionSchema } from '../../../domain/insight/insightRequest';
 import { ErrorText } from '../../components/ErrorText';
 import { Icon } from '../../components/Icon';
@@ -44,7 +44,7 @@ export function Composer({ text, isEnabled, onChangeText, onSend }: Props): Reac
           editable={isEnabled}
           enterKeyHint="send"
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={[styles.input, !isEnabled && styles.disabledInput]}
         />
         <Touchable

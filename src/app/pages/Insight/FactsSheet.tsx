@@ -1,7 +1,7 @@
 /** @file Lists every fact from which the summary and the answers are written. */
 
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { YStack } from '@tamagui/stacks';
 import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,7 @@ import { CardHeader } from '../../components/Card';
 import { ListGroup } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 
 const FACT_LABEL_KEYS = {
   score: 'sleep.score',
@@ -40,17 +41,19 @@ type FactRowProps = { label: string; value: string | number | null; usual?: stri
 
 function FactRow({ label, value, usual }: FactRowProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
-    <View
-      accessible
-      style={{ flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 }}
-    >
-      <YStack flex={1}>
+    <View accessible style={[styles.fact, !hasLargeText && styles.sideBySide]}>
+      <YStack flexShrink={1}>
         <Text>{label}</Text>
         {usual ? <Text variant="caption">{t('insight.facts.usual', { value: usual })}</Text> : null}
         {value === null && <Text variant="caption">{t('common.notMeasured')}</Text>}
       </YStack>
-      <Text variant="bodyStrong" maxWidth="55%" textAlign="right">
+      <Text
+        variant="bodyStrong"
+        maxWidth={hasLargeText ? '100%' : '55%'}
+        textAlign={hasLargeText ? 'left' : 'right'}
+      >
         {value ?? MISSING_VALUE}
       </Text>
     </View>
@@ -106,3 +109,13 @@ export function FactsSheet({ insight: { context, format }, isOpen, onClose }: Pr
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  fact: { paddingVertical: 10 },
+  sideBySide: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 12,
+  },
+});

@@ -9,9 +9,8 @@ import type { Insight } from '../../../domain/insight/insight';
 import { createReportId } from '../../../domain/insight/insightReport';
 import type { InsightChat } from '../../../services/insight/insightChat';
 import { useSleepClock } from '../../components/charts/useSleepClock';
-import { Icon } from '../../components/Icon';
+import { IconText } from '../../components/IconText';
 import { Pill } from '../../components/Pill';
-import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
 import { AnswerFooter } from './AnswerFooter';
 import { AnswerText } from './AnswerText';
@@ -35,12 +34,9 @@ export function SummaryBubble({
 
   return (
     <ReplyBubble>
-      <XStack alignItems="center" gap={6}>
-        <Icon name="sparkles" color={colors.accent} size={16} />
-        <Text variant="secondary" flex={1}>
-          {`${formatDateTitle(night.date, 'weekdayMonthDay')} · ${formatTimeRange(night)}`}
-        </Text>
-      </XStack>
+      <IconText icon="sparkles" iconColor={colors.accent}>
+        {`${formatDateTitle(night.date, 'weekdayMonthDay')} · ${formatTimeRange(night)}`}
+      </IconText>
       <AnswerText markdown={insight.summary} />
       <XStack>
         <Pill

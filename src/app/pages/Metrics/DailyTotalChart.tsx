@@ -49,6 +49,7 @@ export function DailyTotalChart({ metric, trend }: Props): ReactElement {
       goal={activity ? format.convertValue(activity.goals[TOTAL_FIELDS[metric]]) : undefined}
       formatAxisValue={(value) => formatter.formatNumber(value)}
       formatBar={formatBar}
+      emptyMessage={t('metrics.emptyTrend')}
     />
   );
 }

@@ -19,6 +19,7 @@ export function MetricTrendChart({ trend }: { trend: MetricTrend }): ReactElemen
       <TrendChart
         {...getTrendSeries(trend, format)}
         summary={getChartSummary(trend.metric, values, format, t)}
+        emptyMessage={t('metrics.emptyTrend')}
         formatValue={format.formatDisplayValue}
       />
       {trend.baseline && values.length > 0 && (

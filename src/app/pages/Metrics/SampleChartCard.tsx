@@ -37,7 +37,6 @@ const MAX_INTERVALS_MIN = {
   spo2: 150,
   breathingRate: 150,
 };
-const EMPTY_CHART_HEIGHT = 64;
 
 type Props = {
   metric: keyof typeof MAX_INTERVALS_MIN;
@@ -116,7 +115,7 @@ function SampleChart(props: Props): ReactNode {
         xTicks={xTicks}
         formatPoint={({ x, y }) => `${formatTime(x)} · ${format.formatDisplayValue(y)}`}
         emptyMessage={downloadStatus ? t(`metrics.download.${downloadStatus}`) : emptyMessage}
-        height={isEmpty ? EMPTY_CHART_HEIGHT : height}
+        height={height}
       />
       {!isEmpty && (baseline || chartGaps.length > 0) && (
         <YStack gap={4}>

@@ -12,7 +12,7 @@ import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
 import { useToday } from '../../hooks/useNow';
 import { NightChargeNotice } from '../Battery/NightChargeNotice';
 import { RingNotices } from '../Ring/RingNotices';
-import { useIsRingSyncing } from '../Ring/useRing';
+import { useIsRingPaired, useIsRingSyncing } from '../Ring/useRing';
 import { DeletedSleepNotice } from './DeletedSleepNotice';
 import { useIsSleepUnsynced } from './useIsSleepUnsynced';
 
@@ -20,6 +20,7 @@ function NoSleepReason({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const hasStorageConsent = useHasStorageConsent();
+  const isPaired = useIsRingPaired();
   const isSyncing = useIsRingSyncing();
   const isUnsynced = useIsSleepUnsynced(date);
 
@@ -39,6 +40,8 @@ function NoSleepReason({ date }: { date: LocalDate }): ReactElement {
     return <Headline title={t('sleep.unsynced.title')} message={t('sleep.unsynced.message')} />;
   if (date < today)
     return <Headline title={t('sleep.empty.pastTitle')} message={t('sleep.empty.pastMessage')} />;
+  if (!isPaired)
+    return <Headline title={t('sleep.unpaired.title')} message={t('sleep.unpaired.message')} />;
   return (
     <>
       <Headline title={t('sleep.empty.title')} message={t('sleep.empty.message')} />

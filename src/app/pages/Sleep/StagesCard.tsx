@@ -63,7 +63,14 @@ export function StagesCard({ sleep }: Props): ReactElement {
       <Hypnogram sleep={sleep} />
       <XStack flexWrap="wrap" columnGap={6} rowGap={10}>
         {STAGE_PAIRS.map((stages) => (
-          <XStack key={stages.join()} flexGrow={1} gap={6}>
+          <XStack
+            key={stages.join()}
+            flexGrow={1}
+            flexWrap="wrap"
+            maxWidth="100%"
+            columnGap={6}
+            rowGap={10}
+          >
             {stages.map((stage) => (
               <StageTotal
                 key={stage}

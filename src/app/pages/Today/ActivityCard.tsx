@@ -4,15 +4,16 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_COMPACT_FONT_SCALE } from '../../../config/tokens';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
-import { Skeleton } from '../../components/Skeleton';
+import { QueryContent } from '../../components/QueryContent';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { METRIC_STYLES } from '../Metrics/metricStyles';
 import { useMetricFormat } from '../Metrics/useMetricFormat';
-import { useTodayActivity } from './useTodayActivity';
+import { useStoredActivity, useTodayActivity } from './useTodayActivity';
 
 type GoalRingProps = {
   metric: 'steps' | 'distance' | 'calories';
@@ -41,16 +42,16 @@ function GoalRing({ metric, value, goal }: GoalRingProps): ReactElement {
       <Text variant="section" marginTop={6} maxFontSizeMultiplier={1.2} hasTabularDigits>
         {formatValue(value)}
       </Text>
-      <Text variant="caption" textAlign="center">
+      <Text variant="caption" textAlign="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {goalLabel}
       </Text>
     </Touchable>
   );
 }
 
-export function ActivityCard(): ReactElement {
+function GoalRings(): ReactElement | null {
   const activity = useTodayActivity();
-  if (!activity) return <Skeleton contentHeight={60} />;
+  if (!activity) return null;
   const { totals, goals } = activity;
   return (
     <Card style={{ flexDirection: 'row', gap: 4, paddingHorizontal: 8 }}>
@@ -59,4 +60,8 @@ export function ActivityCard(): ReactElement {
       <GoalRing metric="calories" value={totals.activeKcal} goal={goals.activeKcal} />
     </Card>
   );
+}
+
+export function ActivityCard(): ReactElement {
+  return <QueryContent query={useStoredActivity()}>{() => <GoalRings />}</QueryContent>;
 }

@@ -1,6 +1,7 @@
 /** @file The card that sums up last night. */
 
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +28,7 @@ function BriefContent({ brief }: { brief: MorningBrief }): ReactElement {
   const formatter = useFormatter();
   const navigation = useNavigation();
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   const { sleep, asleepMin } = brief;
 
   return (
@@ -52,7 +54,7 @@ function BriefContent({ brief }: { brief: MorningBrief }): ReactElement {
           <Quantity value={formatter.formatDuration(asleepMin)} />
           <Text variant="caption">{t('sleep.brief.totalSleep')}</Text>
         </YStack>
-        <YStack flexGrow={1} width={MIN_THUMBNAIL_WIDTH}>
+        <YStack flexGrow={1} width={MIN_THUMBNAIL_WIDTH * fontScale}>
           <HypnogramThumbnail sleep={sleep} height={THUMBNAIL_HEIGHT} />
         </YStack>
       </XStack>

@@ -8,11 +8,12 @@ import type { RecoveryState } from '../../../domain/recovery/recoveryScore';
 import { formatRecoverySentence } from '../../../services/today/recoverySentence';
 import { Headline } from '../../components/Headline';
 import { useToday } from '../../hooks/useNow';
-import { useIsRingSyncing } from '../Ring/useRing';
+import { useIsRingPaired, useIsRingSyncing } from '../Ring/useRing';
 import { useIsSleepUnsynced } from '../Sleep/useIsSleepUnsynced';
 
 export function RecoveryHeadline({ state }: { state: RecoveryState }): ReactElement {
   const { t } = useTranslation();
+  const isPaired = useIsRingPaired();
   const isSyncing = useIsRingSyncing();
   const isUnsynced = useIsSleepUnsynced(useToday());
 
@@ -33,6 +34,8 @@ export function RecoveryHeadline({ state }: { state: RecoveryState }): ReactElem
       />
     );
   }
+  if (!isPaired)
+    return <Headline title={t('sleep.unpaired.title')} message={t('sleep.unpaired.message')} />;
   const idleTextKey = isUnsynced ? 'sleep.unsynced' : 'today.noSleep';
   const textKey = isSyncing ? 'today.syncing' : idleTextKey;
   return <Headline title={t(`${textKey}.title`)} message={t(`${textKey}.message`)} />;

@@ -73,7 +73,7 @@ export function VitalTile({ vital }: { vital: Vital }): ReactElement {
         <Quantity variant="value" value={format.formatValue(value)} unit={getUnitLabel()} />
         <Sparkline {...getTrendSeries(trend, format)} />
         <YStack gap={2}>
-          <Text variant="caption" color={colors.text}>
+          <Text variant="caption" color={colors.text} letterSpacing={-0.2}>
             {isSupported ? formatComparison(vital, t, formatter) : t('metrics.unsupported')}
           </Text>
           {trend.baseline && (
