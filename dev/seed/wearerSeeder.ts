@@ -13,6 +13,11 @@ export type WearerSeeder = {
   seedSignedInUser: (options?: SeedOptions) => Promise<void>;
 };
 
+/** A subaddress, as in `wearer+2@example.com`, gives a separate account the same history. */
+function isWearerEmail(email: string | null): boolean {
+  return email?.replace(/\+.*@/, '@') === TEST_LOGINS.wearer.email;
+}
+
 /** Seeding runs on the phone because the pairing and the cycle entries exist only there. */
 export function startWearerSeeder(services: Services, controls: DevControls): WearerSeeder {
   const state = createStore(() => ({ isSeeding: false }));
@@ -31,7 +36,8 @@ export function startWearerSeeder(services: Services, controls: DevControls): We
   services.session.subscribe(({ userServices }, previous) => {
     const isWearerSignIn =
       userServices !== previous.userServices &&
-      userServices?.user.email === TEST_LOGINS.wearer.email;
+      userServices !== null &&
+      isWearerEmail(userServices.user.email);
     if (!isWearerSignIn || userServices.onboarding.state.getState().isComplete) return;
     seedSignedInUser().catch((error: unknown) => services.platform.logError('seed wearer', error));
   });
