@@ -26,13 +26,10 @@ test('the recovery screen after a failed start', async ({ page }) => {
 
 test('an unreachable account on a phone without a stored consent', async ({ page }) => {
   await openApp(page);
+  await page.route(/:8080\//, (route) => route.abort());
   await signUp(page);
-  await page.getByRole('switch', { name: 'Store health data' }).waitFor();
-  await page.evaluate(async () => {
-    const services = await dawnring.services.resolveSession();
-    dawnring.controls.setOnline(false);
-    void services?.consent.refresh();
-  });
   await page.getByRole('button', { name: 'Try again' }).waitFor();
+  // Offline, a retry fails at once instead of showing the launch screen.
+  await page.evaluate(() => dawnring.controls.setOnline(false));
   await captureScreen(page, 'account-unreachable');
 });

@@ -13,7 +13,7 @@
 <h1>Política de privacidad</h1>
 </div></header>
 <main>
-<p class="summary">Dawnring solo guarda datos de salud en tu cuenta con tu consentimiento. Nunca se venden, se usan para publicidad ni se comparten con terceros.</p>
+<p class="summary">Dawnring solo guarda datos de salud en tu cuenta con tu consentimiento. Nunca se venden, ni se usan para publicidad, ni se comparten con terceros.</p>
 <h2>Tu cuenta</h2>
 <p>Para iniciar sesión necesitas tu correo y una contraseña. Tu cuenta también guarda su fecha de creación, tu idioma y tus dos opciones de consentimiento.</p>
 <p>Las cuentas funcionan con Firebase, un servicio de Google que trata estos datos por encargo nuestro y ve tu dirección IP. La app no incluye publicidad, analítica ni rastreo.</p>
@@ -23,7 +23,7 @@
 <h2>Si no los guardas</h2>
 <p>No se sube ningún dato de salud, y las lecturas y los entrenamientos solo duran hasta que se cierra la app. Tu perfil, tus medicamentos y tus ajustes se quedan en el teléfono.</p>
 <h2>Lo que nunca sale de tu teléfono</h2>
-<p>Los registros del ciclo nunca se suben, se incluyen en copias de seguridad, se exportan ni se usan en el análisis con IA. La señal de pulso con la que se estima la respiración se analiza en tu teléfono y luego se descarta.</p>
+<p>Los registros del ciclo nunca se suben ni se exportan, y tampoco se incluyen en copias de seguridad ni se usan en el análisis con IA. La señal de pulso con la que se estima la respiración se analiza en tu teléfono y luego se descarta.</p>
 <h2>Análisis del sueño con IA</h2>
 <p>Con un consentimiento aparte, nuestro servidor lee tus preguntas, así como el sueño y las constantes vitales de una noche y de los 14 días previos. La conversación queda en tu cuenta hasta que dejes de guardar tus datos o elimines la cuenta. No se usa ningún servicio de IA de terceros.</p>
 <p>Cada solicitud incluye además tu idioma, región, zona horaria, formato de hora y unidades, para mostrar bien las horas y los números. Si reportas una respuesta, se guarda una copia en tu cuenta para que la revisemos.</p>

@@ -38,6 +38,17 @@ it('stores the selected consent and continues to pairing', async () => {
   });
 });
 
+it('keeps the consent form when a refresh fails', async () => {
+  const { services, controls } = await signUp();
+
+  await act(async () => {
+    controls.setOnline(false);
+    await services.session.getState().userServices.consent.refresh();
+  });
+
+  expect(screen.getByRole('switch', { name: 'Store health data' })).toBeOnTheScreen();
+});
+
 it('closes the privacy policy when the consent is saved beneath it', async () => {
   const { services } = await signUp();
   const { consent } = services.session.getState().userServices;

@@ -2,7 +2,7 @@
 
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { YStack } from '@tamagui/stacks';
+import { XStack, YStack } from '@tamagui/stacks';
 
 import { colors, radii, sizes } from '../../config/tokens';
 import { useServices } from '../context/ServicesContext';
@@ -45,12 +45,14 @@ export function TimeField({
         style={styles.field}
       >
         <Icon name={icon} color={colors.placeholder} />
-        <Text color={colors.placeholder} flex={1}>
-          {label}
-        </Text>
-        <Text variant="bodyStrong" color={colors.textOnLight}>
-          {time}
-        </Text>
+        <XStack flex={1} flexWrap="wrap" justifyContent="space-between" columnGap={10}>
+          <Text color={colors.placeholder} flexShrink={1}>
+            {label}
+          </Text>
+          <Text variant="bodyStrong" color={colors.textOnLight}>
+            {time}
+          </Text>
+        </XStack>
       </Touchable>
       {isOpen && (
         <platform.TimePicker
@@ -73,6 +75,7 @@ const styles = StyleSheet.create({
     gap: 10,
     minHeight: sizes.control,
     paddingHorizontal: sizes.cardPadding,
+    paddingVertical: 6,
     borderRadius: radii.field,
     backgroundColor: colors.field,
   },

@@ -14,7 +14,7 @@ export const consent: typeof english = {
     needsStorage: 'Activa antes el almacenamiento.',
   },
   assurances: {
-    neverSold: 'Nunca se venden, comparten ni usan para publicidad',
+    neverSold: 'Nunca se venden, ni se comparten, ni se usan para publicidad',
     cycleOnPhone: 'Los datos del ciclo no salen de este teléfono',
     withdrawAnyTime: 'Retira el permiso o bórralos cuando quieras',
   },

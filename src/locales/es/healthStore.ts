@@ -38,9 +38,8 @@ export const healthStore: typeof english = {
     never: 'Aún no se ha exportado nada',
     failed: 'La última exportación no terminó',
     failedMessage: 'No se pierde nada. Continuará tras la próxima sincronización del anillo.',
-    needsStorage: 'Activa el almacenamiento para exportar',
-    needsStorageMessage:
-      'Sin él, Dawnring no tiene historial que guardar. Sí puedes importar datos.',
+    needsStorage: 'No se puede exportar',
+    needsStorageMessage: 'Activa el almacenamiento. Sin él, solo puedes importar.',
   },
   unavailable: {
     title: '{{store}} no está disponible',

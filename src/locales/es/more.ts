@@ -10,7 +10,7 @@ export const more: typeof english = {
     MedicationChanges: 'Cambios de medicación',
     ProfessionalReport: 'Compartir con un profesional',
     Reminders: 'Recordatorios',
-    HealthStoreSync: 'Sincronizar con la app de salud',
+    HealthStoreSync: 'App de salud',
     Privacy: 'Privacidad y datos',
     Profile: 'Perfil y metas',
     Language: 'Idioma',

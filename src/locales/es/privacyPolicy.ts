@@ -3,7 +3,7 @@ import type * as english from '../en/privacyPolicy';
 export const privacyPolicy: typeof english.privacyPolicy = {
   title: 'Política de privacidad',
   summary:
-    'Dawnring solo guarda datos de salud en tu cuenta con tu consentimiento. Nunca se venden, se usan para publicidad ni se comparten con terceros.',
+    'Dawnring solo guarda datos de salud en tu cuenta con tu consentimiento. Nunca se venden, ni se usan para publicidad, ni se comparten con terceros.',
   sections: [
     {
       title: 'Tu cuenta',
@@ -28,7 +28,7 @@ export const privacyPolicy: typeof english.privacyPolicy = {
     {
       title: 'Lo que nunca sale de tu teléfono',
       paragraphs: [
-        'Los registros del ciclo nunca se suben, se incluyen en copias de seguridad, se exportan ni se usan en el análisis con IA. La señal de pulso con la que se estima la respiración se analiza en tu teléfono y luego se descarta.',
+        'Los registros del ciclo nunca se suben ni se exportan, y tampoco se incluyen en copias de seguridad ni se usan en el análisis con IA. La señal de pulso con la que se estima la respiración se analiza en tu teléfono y luego se descarta.',
       ],
     },
     {

@@ -15,7 +15,7 @@ export const storage: typeof english = {
   refused: {
     title_one: 'No se subió {{count}} cambio',
     title_other: 'No se subieron {{count}} cambios',
-    message: 'Tu cuenta rechazó la subida. Lo demás no se ve afectado.',
+    message: 'El servidor rechazó la subida. Lo demás no se ve afectado.',
     dismiss: 'Entendido',
   },
   full: {

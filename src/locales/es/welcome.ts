@@ -24,7 +24,7 @@ export const welcome: typeof english = {
   },
   errors: {
     invalidCredentials: 'El correo o la contraseña no son correctos.',
-    invalidEmail: 'Escribe un correo como ana@ejemplo.com.',
+    invalidEmail: 'Escribe un correo como ana@example.com.',
     emailInUse: 'Ese correo ya tiene una cuenta. Inicia sesión.',
     weakPassword: 'Elige una contraseña más segura.',
     userDisabled: 'Esta cuenta está desactivada.',

@@ -23,7 +23,7 @@ export const common: typeof english = {
   loadFailed: { title: '无法加载', message: '你的数据仍保存在这部手机上。' },
   crash: {
     title: '出了点问题',
-    message: '已保存的数据不受影响。如果问题反复出现，请关闭 Dawnring 后重新打开。',
+    message: '已保存的数据不受影响。如果问题反复出现，请重启 Dawnring。',
   },
   discard: {
     title: '要放弃更改吗？',

@@ -45,8 +45,8 @@ export const privacy: typeof english = {
     },
   },
   uploadLog: {
-    title: '这部手机上传了什么',
-    description: '最近上传到账户的内容，不含登录请求和下载。',
+    title: '上传记录',
+    description: '这部手机最近上传到你账户的内容，不含登录请求和下载。',
     empty: { title: '还没有上传记录', message: '这部手机向账户发送内容后，会显示在这里。' },
     itemCount_one: '{{count}} 项',
     itemCount_other: '{{count}} 项',

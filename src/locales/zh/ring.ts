@@ -49,7 +49,7 @@ export const ring: typeof english = {
       title: '请允许使用蓝牙',
       message: 'Dawnring 需要蓝牙（附近设备）权限，才能找到戒指并读取数据。',
     },
-    'powered-off': { title: '请打开蓝牙', message: '蓝牙打开后，Dawnring 会立即查找戒指。' },
+    'powered-off': { title: '请打开蓝牙', message: '打开蓝牙后会自动查找戒指。' },
     'location-off': {
       title: '请打开定位',
       message: '此 Android 版本需要打开定位才能发现蓝牙设备。配对不会使用你的位置。',
@@ -72,7 +72,7 @@ export const ring: typeof english = {
     decline: '从现在开始',
   },
   storageOff: {
-    title: '开启存储以保留历史记录',
+    title: '开启存储以保留记录',
     message: '目前只显示实时读数，关闭应用后即会清除。',
   },
   sync: {

@@ -10,7 +10,7 @@ export const welcome: typeof english = {
   signUp: {
     title: '创建账户',
     headline: '欢迎使用 Dawnring',
-    message: '只需一个邮箱和至少 {{min}} 个字符的密码。',
+    message: '只需邮箱和至少 {{min}} 位的密码。',
     submit: '创建账户',
     invalidPassword: '密码长度须为 {{min}} 到 {{max}} 个字符。',
   },

@@ -11,9 +11,7 @@ import { Text } from '../Text';
 import { TOP_BAR_HEIGHT } from './TopBar';
 
 /** The space under the title and hero in which the hills, and the brand ring if present, show. */
-const BOTTOM_SPACE = { plain: 112, hero: 46, brandRing: 196 };
-/** On a wide screen, the brand ring's space grows to this fraction of the width. */
-const BRAND_RING_SPACE_RATIO = 0.55;
+const BOTTOM_SPACE = { plain: 112, hero: 46, brandRing: 240, compactBrandRing: 212 };
 
 /** Makes a title as tall as an action, so that it keeps its position without one. */
 const TITLE_PADDING = (sizes.touchTarget - typography.title.lineHeight) / 2;
@@ -43,7 +41,9 @@ export function ScreenHeader({
 }: ScreenHeaderProps & { sky: SkyName }): ReactElement {
   const insets = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
-  const ringSpace = Math.max(BOTTOM_SPACE.brandRing, Math.round(width * BRAND_RING_SPACE_RATIO));
+  // A hero's small text needs the full space to keep its contrast above the ring's glow.
+  const isCompact = width < sizes.regularScreenWidth && !hero;
+  const ringSpace = BOTTOM_SPACE[isCompact ? 'compactBrandRing' : 'brandRing'];
   const bottomSpace = hasBrandRing ? ringSpace : BOTTOM_SPACE[hero ? 'hero' : 'plain'];
   const [height, setHeight] = useState(insets.top + TOP_BAR_HEIGHT + bottomSpace);
 

@@ -28,11 +28,14 @@ export function ConsentScreen(): ReactElement {
   const { t } = useTranslation();
   const { consent } = useUserServices();
   const { refreshStatus } = useStore(consent.state);
+  const [isFormShown, setIsFormShown] = useState(false);
   const [choice, setChoice] = useState({ storeHealthData: false, aiInsights: false });
   const request = useMutation({ mutationFn: consent.save, meta: { hasOwnErrorMessage: true } });
 
-  if (refreshStatus === 'pending') return <LaunchScreen />;
-  if (refreshStatus === 'failed') return <AccountUnreachableScreen />;
+  // Once the account is known to hold no answer, a failed refresh does not replace the form.
+  if (!isFormShown && refreshStatus === 'succeeded') setIsFormShown(true);
+  if (!isFormShown)
+    return refreshStatus === 'failed' ? <AccountUnreachableScreen /> : <LaunchScreen />;
 
   return (
     <Screen
@@ -53,7 +56,7 @@ export function ConsentScreen(): ReactElement {
       }
     >
       <ConsentToggles choice={choice} isDisabled={request.isPending} onChange={setChoice} />
-      <YStack gap={10} paddingHorizontal={sizes.cardPadding} paddingTop={4}>
+      <YStack gap={10} paddingHorizontal={sizes.cardPadding} paddingVertical={4}>
         {ASSURANCES.map(({ key, icon }) => (
           <IconText key={key} icon={icon} iconColor={colors.positive} color={colors.text}>
             {t(`consent.assurances.${key}`)}

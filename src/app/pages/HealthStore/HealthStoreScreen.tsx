@@ -29,7 +29,7 @@ export function HealthStoreScreen(): ReactElement {
   const title = t('more.rows.HealthStoreSync');
   if (availability === 'unavailable' || availability === 'updateRequired') {
     return (
-      <Screen key={availability} title={title} hasBrandRing>
+      <Screen title={title} hasBrandRing>
         <Headline
           title={t(`healthStore.${availability}.title`, { store: storeName })}
           message={t(`healthStore.${availability}.message`)}

@@ -14,6 +14,7 @@ import type { IconName } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { ToggleRow } from '../../components/ToggleRow';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useUserServices } from '../../context/ServicesContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTimeZone } from '../../hooks/useNow';
@@ -52,6 +53,12 @@ export function TypeToggle({ type, overview }: Props): ReactElement {
       isEnabled ? healthStore.enableType(type) : healthStore.disableType(type),
   });
 
+  const permissionText =
+    status === 'denied' || status === 'revoked'
+      ? t(`healthStore.permission.${status}`, { store })
+      : null;
+  useAnnouncement(permissionText);
+
   function getHint(): string | undefined {
     if (status === 'unrequested') return t('healthStore.permission.unrequested');
     if (isExportType(type)) return undefined;
@@ -72,10 +79,10 @@ export function TypeToggle({ type, overview }: Props): ReactElement {
         value={status === 'granted'}
         onChange={setEnabled}
       />
-      {(status === 'denied' || status === 'revoked') && (
+      {permissionText !== null && (
         <YStack gap={4} paddingBottom={8}>
           <Text role="alert" variant="secondary" color={colors.warning}>
-            {t(`healthStore.permission.${status}`, { store })}
+            {permissionText}
           </Text>
           <XStack flexWrap="wrap" columnGap={8}>
             <Pill
