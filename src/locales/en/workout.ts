@@ -37,6 +37,7 @@ export const workout = {
     maxHr: 'Max heart rate',
   },
   units: {
+    minutes: 'min',
     pace: { metric: '/km', imperial: '/mi' },
     speed: { metric: 'km/h', imperial: 'mph' },
     shortDistance: { metric: 'm', imperial: 'ft' },

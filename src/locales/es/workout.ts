@@ -43,6 +43,7 @@ export const workout: typeof english = {
     maxHr: 'Pulso máximo',
   },
   units: {
+    minutes: 'min',
     pace: { metric: '/km', imperial: '/mi' },
     speed: { metric: 'km/h', imperial: 'mph' },
     shortDistance: { metric: 'm', imperial: 'ft' },

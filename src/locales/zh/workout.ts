@@ -39,6 +39,7 @@ export const workout: typeof english = {
     maxHr: '最高心率',
   },
   units: {
+    minutes: '分钟',
     pace: { metric: '/公里', imperial: '/英里' },
     speed: { metric: '公里/时', imperial: '英里/时' },
     shortDistance: { metric: '米', imperial: '英尺' },

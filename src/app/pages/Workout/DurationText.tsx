@@ -1,28 +1,38 @@
 /** @file A workout's duration in large digits, for the sky of a screen's header. */
 
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../../config/tokens';
 import { Text } from '../../components/Text';
 import { formatStopwatch } from './stopwatch';
 
-type Props = { durationSec: number; isPaused?: boolean };
+type Props = { durationSec: number; unit?: string; isPaused?: boolean };
 
-export function DurationText({ durationSec, isPaused = false }: Props): ReactElement {
+export function DurationText({ durationSec, unit, isPaused = false }: Props): ReactElement {
   const { t } = useTranslation();
   const duration = formatStopwatch(durationSec);
   return (
-    <Text
-      variant="dial"
-      position="relative"
-      marginBottom={-20}
-      textAlign="center"
-      color={isPaused ? colors.accentLight : colors.text}
-      hasTabularDigits
-      aria-label={`${t('workout.stats.duration')} ${duration}`}
-    >
-      {duration}
-    </Text>
+    <View accessible aria-label={`${t('workout.stats.duration')} ${duration}`} style={styles.row}>
+      <Text variant="dial" color={isPaused ? colors.accentLight : colors.text} hasTabularDigits>
+        {duration}
+      </Text>
+      {unit ? (
+        <Text variant="section" maxFontSizeMultiplier={1}>
+          {unit}
+        </Text>
+      ) : null}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    gap: 6,
+    marginBottom: -20,
+  },
+});

@@ -24,9 +24,18 @@ import { DurationText } from './DurationText';
 import { HeartRateChartCard } from './HeartRateChartCard';
 import { RouteMap } from './map/RouteMap';
 import { SplitsCard } from './SplitsCard';
+import { SECONDS_PER_HOUR } from './stopwatch';
 import { SummaryActions } from './SummaryActions';
 import { useWorkoutFormat } from './useWorkoutFormat';
 import { ZonesCard } from './ZonesCard';
+
+/** Without a unit, "16:56" would read as a time of day. */
+function SummaryDuration({ workout }: Pick<WorkoutDetail, 'workout'>): ReactElement {
+  const { t } = useTranslation();
+  const durationSec = Math.round(getActiveSec(workout));
+  const unit = durationSec < SECONDS_PER_HOUR ? t('workout.units.minutes') : undefined;
+  return <DurationText durationSec={durationSec} unit={unit} />;
+}
 
 function SummaryCards(detail: WorkoutDetail): ReactElement {
   const { t } = useTranslation();
@@ -76,7 +85,7 @@ export function WorkoutSummaryScreen({ route: { params } }: Props): ReactElement
       sky="deepDay"
       title={workout ? t(`workout.types.${workout.type}`) : t('workout.title')}
       hasBrandRing={query.isSuccess && !detail}
-      skyText={workout && <DurationText durationSec={getActiveSec(workout)} />}
+      skyText={workout && <SummaryDuration workout={workout} />}
     >
       <QueryContent query={query}>
         {() =>

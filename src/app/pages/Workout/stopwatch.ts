@@ -1,7 +1,7 @@
 /** @file Formats a duration as a stopwatch shows it. */
 
 const SECONDS_PER_MINUTE = 60;
-const SECONDS_PER_HOUR = 3600;
+export const SECONDS_PER_HOUR = 3600;
 
 /** `m:ss`, or `h:mm:ss` from one hour. */
 export function formatStopwatch(durationSec: number): string {

@@ -46,7 +46,12 @@ function renderChart(trend: ReportTrend, context: FormatContext): Markup {
     x: countDaysBetween(range.from, date),
     y: convertValue(value),
   }));
-  const [low, middle, high] = getBoundingTicks(getValueDomain(points, limits));
+  // Mirrored points centre a deviation's axis on zero.
+  const mirroredPoints =
+    metric === 'temperatureDeviation' ? points.map(({ x, y }) => ({ x, y: -y })) : [];
+  const [low, middle, high] = getBoundingTicks(
+    getValueDomain([...points, ...mirroredPoints], limits),
+  );
   const scaleX = scaleLinear([0, lastDayIndex], [PLOT.left, PLOT.right]);
   const scaleY = scaleLinear([low, high], [PLOT.bottom, PLOT.top]);
   const getX = ({ x }: ChartPoint): number => roundToDecimals(scaleX(x), 1);
