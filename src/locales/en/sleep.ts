@@ -14,6 +14,7 @@ export const sleep = {
     fair: 'Fair sleep',
     low: 'Not your best sleep',
   },
+  napMinutes: 'minute nap',
   napTitle: 'A short rest',
   napMessage: 'Naps under 3 hours have no score.',
   otherMessage: 'Your trends use the longest sleep of the day.',

@@ -38,8 +38,7 @@ export const breathing: typeof english = {
     dialLabel: 'de {{total}} noches válidas',
     title: 'Noche {{night}}/{{total}}',
     status: {
-      scheduled:
-        'El registro empieza automáticamente a tu hora de dormir ({{time}}), cuando estés en reposo.',
+      scheduled: 'Empieza automáticamente a tu hora de dormir ({{time}}), si ya descansas.',
       stopped: 'El registro está detenido por esta noche.',
       monitoring: 'Registrando mientras descansas (fin: {{time}}). Puedes bloquear el teléfono.',
       disconnected: 'En pausa hasta que el anillo vuelva a conectarse.',

@@ -40,9 +40,8 @@ export const today: typeof english = {
     dialLabel: 'Noches',
   },
   noSleep: {
-    title: 'Aún no hay datos de sueño',
-    message:
-      'Duerme con el anillo. Tu recuperación y tus valores nocturnos se calculan mientras duermes.',
+    title: 'Faltan datos de sueño',
+    message: 'Duerme con el anillo para ver tu recuperación por la mañana.',
   },
   syncing: { title: 'Leyendo tu anillo…', message: 'Primero llegan los datos de anoche y de hoy.' },
   vitals: {
@@ -62,7 +61,7 @@ export const today: typeof english = {
   },
   liveReadings: {
     title: 'Lecturas en directo',
-    waiting: 'Esperando la próxima lectura del anillo',
+    waiting: 'Esperando lectura',
   },
   activity: {
     title: 'Actividad',

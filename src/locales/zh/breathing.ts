@@ -83,8 +83,8 @@ export const breathing: typeof english = {
   result: {
     unit: '次/小时',
     perHour: '/时',
-    summary_one: '分析了{{duration}}的睡眠，发现 {{count}} 次紊乱',
-    summary_other: '分析了{{duration}}的睡眠，发现 {{count}} 次紊乱',
+    summary_one: '{{count}} 次紊乱 · 分析了{{duration}}',
+    summary_other: '{{count}} 次紊乱 · 分析了{{duration}}',
     scaleLabel: '{{band}}：每小时次数{{range}}',
     lowCoverage: {
       normal: '已分析的部分正常',

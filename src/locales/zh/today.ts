@@ -57,7 +57,7 @@ export const today: typeof english = {
   },
   liveReadings: {
     title: '实时读数',
-    waiting: '正在等待戒指的下一次读数',
+    waiting: '等待下一次读数',
   },
   activity: {
     title: '活动',

@@ -17,7 +17,7 @@ import { useLayoutWidth } from './useLayoutWidth';
 const LABEL_HEIGHT = typography.caption.lineHeight;
 const LABEL_MARGIN = 6;
 /** Extra width on each side of an x label, so that an underestimated label is not truncated. */
-const LABEL_SLACK = 12;
+const LABEL_PADDING = 12;
 /** Aligns the time axes of stacked charts whose values differ in length. */
 const MIN_Y_LABEL_WIDTH = estimateLabelWidth('00.0');
 const CARD_INSET = sizes.screenMargin + sizes.cardPadding + 1;
@@ -93,8 +93,8 @@ export function ChartFrame({
           <AxisLabel
             key={left}
             top={height + LABEL_MARGIN}
-            left={left - LABEL_SLACK}
-            width={labelWidth + 2 * LABEL_SLACK}
+            left={left - LABEL_PADDING}
+            width={labelWidth + 2 * LABEL_PADDING}
             textAlign="center"
           >
             {label}

@@ -29,8 +29,8 @@ function renderOverview(overview: BreathingOverview): ReactElement {
           <RequirementNotices support={support} />
         </>
       )}
-      <BreathingOptions overview={overview} />
       {study?.state === 'active' && <CancelStudyButton />}
+      <BreathingOptions overview={overview} />
     </>
   );
 }

@@ -17,7 +17,7 @@ type Props = {
 
 export function SleepDial({ sleep, isMainSleep }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatDuration, formatNumber } = useFormatter();
+  const { formatNumber } = useFormatter();
   const navigation = useNavigation();
   const openTrend = (): void =>
     navigation.navigate('Metric', { metric: 'sleepScore', date: sleep.date });
@@ -26,8 +26,8 @@ export function SleepDial({ sleep, isMainSleep }: Props): ReactElement {
     <Dial
       icon="moon"
       color={stageColors.light}
-      value={formatDuration(getSleepStatistics(sleep.stages).asleepMin)}
-      label={t('sleep.kinds.nap')}
+      value={formatNumber(getSleepStatistics(sleep.stages).asleepMin)}
+      label={t('sleep.napMinutes')}
     />
   ) : (
     <Dial
