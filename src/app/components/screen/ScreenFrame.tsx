@@ -11,16 +11,13 @@ import {
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useScrollToTop } from '@react-navigation/native';
 import { YStack } from '@tamagui/stacks';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { applyOpacity, colors, sizes, skies } from '../../../config/tokens';
+import { colors, sizes, skies } from '../../../config/tokens';
 import { BottomBarContext } from './BottomBarContext';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { BackRow, TopBar } from './TopBar';
-
-const FOOTER_FADE_COLORS = [applyOpacity(colors.background, 0), colors.background] as const;
 
 export type ScreenFrameProps = ScreenHeaderProps & {
   /** Fixed above the home indicator and the keyboard. */
@@ -104,7 +101,6 @@ export function ScreenFrame({
           paddingBottom={Math.max(bottomInset, sizes.cardPadding)}
           backgroundColor={colors.background}
         >
-          <LinearGradient colors={FOOTER_FADE_COLORS} style={styles.footerFade} />
           {footer}
         </YStack>
       ) : null}
@@ -115,12 +111,4 @@ export function ScreenFrame({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   overscrollArea: { position: 'absolute', top: 0, left: 0, right: 0, height: '40%' },
-  footerFade: {
-    position: 'absolute',
-    top: -sizes.screenMargin,
-    left: 0,
-    right: 0,
-    height: sizes.screenMargin,
-    pointerEvents: 'none',
-  },
 });
