@@ -4,7 +4,7 @@ export const activity = {
   headline: {
     remaining_one: '{{steps}} step to go',
     remaining_other: '{{steps}} steps to go',
-    reached: 'You reached your step goal',
+    reached: 'Step goal reached',
     empty: 'No steps synced yet today',
   },
   startWorkout: 'Start workout',

@@ -33,6 +33,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     justifyContent: 'center',
     gap: 6,
-    marginBottom: -20,
+    marginBottom: -12,
   },
 });
