@@ -9,3 +9,8 @@ declare module '*.zip' {
   const moduleId: number;
   export default moduleId;
 }
+
+declare module '*.otf' {
+  const moduleId: number;
+  export default moduleId;
+}
