@@ -41,6 +41,8 @@ export function createRunningClock(startTs: number, initialTimeZone: string): Co
       };
     },
 
+    scheduleIdleTask: (callback) => void setTimeout(callback, 0),
+
     async advance(durationMs) {
       offsetMs += durationMs;
       [...timers].sort((a, b) => a.dueTs - b.dueTs).forEach(scheduleTimer);

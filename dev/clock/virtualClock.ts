@@ -32,6 +32,8 @@ export function createVirtualClock(startTs: number, initialTimeZone = 'UTC'): Vi
       return () => timers.clearTimeout(timerId);
     },
 
+    scheduleIdleTask: (callback) => void timers.setTimeout(callback, 0),
+
     async advance(durationMs) {
       await timers.tickAsync(durationMs);
     },

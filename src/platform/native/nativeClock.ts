@@ -12,4 +12,5 @@ export const nativeClock: Clock = {
     const timeoutId = setTimeout(callback, delayMs);
     return () => clearTimeout(timeoutId);
   },
+  scheduleIdleTask: (callback) => void requestIdleCallback(() => callback()),
 };

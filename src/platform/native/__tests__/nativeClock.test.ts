@@ -47,3 +47,12 @@ it('does not call a cancelled timer', () => {
 
   expect(callback).not.toHaveBeenCalled();
 });
+
+it('runs an idle task from requestIdleCallback', () => {
+  globalThis.requestIdleCallback = (callback) => callback({ didTimeout: false });
+  const task = jest.fn();
+
+  nativeClock.scheduleIdleTask(task);
+
+  expect(task.mock.calls).toEqual([[]]);
+});
