@@ -8,11 +8,18 @@ import type { LogError } from '../../platform/Platform';
 const FORMAT_VERSION = 1;
 const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
 
+/** Set `shouldBypassCache` to read a whole history, which would replace every cached value. */
+export type ReadOptions = { shouldBypassCache?: boolean };
+
 export type JsonStore = {
   /** Returns null when the value is absent or unreadable. */
   read: <Value>(key: string, schema: z.ZodType<Value>) => Promise<Value | null>;
   /** Returns the readable items of a stored array. */
-  readArray: <Item>(key: string, itemSchema: z.ZodType<Item>) => Promise<readonly Item[]>;
+  readArray: <Item>(
+    key: string,
+    itemSchema: z.ZodType<Item>,
+    options?: ReadOptions,
+  ) => Promise<readonly Item[]>;
   write: (key: string, data: unknown) => Promise<void>;
   remove: (key: string) => Promise<void>;
   /** Removes `key`, the keys under `key/`, and their quarantined copies. */

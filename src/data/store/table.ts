@@ -3,11 +3,11 @@
 import isEqual from 'fast-deep-equal';
 
 import type { Collection, StoredRecord } from './collection';
-import type { JsonStore } from './jsonStore';
+import type { JsonStore, ReadOptions } from './jsonStore';
 import { createShardIndex, selectRange } from './shardIndex';
 
 /** `from` and `to` are inclusive id prefixes, such as dates. */
-export type ListOptions = {
+export type ListOptions = ReadOptions & {
   from?: string;
   to?: string;
   /** An exclusive lower bound, for paging. */
@@ -38,19 +38,26 @@ export function createTable<Row extends StoredRecord>(
 ): Table<Row> {
   const index = createShardIndex(jsonStore, name);
   const getStorageKey = (shardKey: string): string => `${name}/shard/${shardKey}`;
-  const readShard = (shardKey: string): Promise<readonly Row[]> =>
-    jsonStore.readArray(getStorageKey(shardKey), schema);
+  const readShard = (shardKey: string, options?: ReadOptions): Promise<readonly Row[]> =>
+    jsonStore.readArray(getStorageKey(shardKey), schema, options);
 
   return {
     get: async (id) =>
       (await readShard(getShardKey(id))).find((record) => record.id === id) ?? null,
 
-    async list({ from = '', to = '', afterId = '', order = 'ascending', limit = Infinity } = {}) {
+    async list({
+      from = '',
+      to = '',
+      afterId = '',
+      order = 'ascending',
+      limit = Infinity,
+      ...readOptions
+    } = {}) {
       const range = { from: afterId > from ? afterId : from, to, order };
       const records: Row[] = [];
       for (const pageKey of await index.listPageKeys(range)) {
         for (const shardKey of await index.listShardKeys(pageKey, range)) {
-          const shard = (await readShard(shardKey)).filter(({ id }) => id > afterId);
+          const shard = (await readShard(shardKey, readOptions)).filter(({ id }) => id > afterId);
           records.push(...selectRange(shard, ({ id }) => id, range));
           if (records.length >= limit) return records.slice(0, limit);
         }

@@ -66,3 +66,13 @@ it('evicts the least recently read key at the size limit', async () => {
 
   expect(getItem).toHaveBeenLastCalledWith('test/steps');
 });
+
+it('does not cache an array that is read with shouldBypassCache', async () => {
+  const { store, getItem } = await createStore();
+  await store.write('totals', [100]);
+  await store.readArray('totals', schema, { shouldBypassCache: true });
+
+  await store.readArray('totals', schema);
+
+  expect(getItem).toHaveBeenCalledTimes(2);
+});
