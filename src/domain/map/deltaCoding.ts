@@ -6,7 +6,9 @@ export function encodeDeltas(values: readonly number[], columnCount: number): nu
 }
 
 export function decodeDeltas(deltas: readonly number[], columnCount: number): number[] {
-  const values: number[] = [];
-  for (const delta of deltas) values.push(delta + (values[values.length - columnCount] ?? 0));
+  const values = [...deltas];
+  for (let index = columnCount; index < values.length; index += 1) {
+    values[index] = (values[index] ?? 0) + (values[index - columnCount] ?? 0);
+  }
   return values;
 }

@@ -1,13 +1,12 @@
 /** @file Stores each series of a workout as rows of integers: delta-coded, then JSON, zlib and base64. */
 
-import { range } from 'd3-array';
-
 import { decodeDeltas, encodeDeltas } from '../map/deltaCoding';
 import type { TimeRange } from '../time/timeZone';
 import { MS_PER_SECOND } from '../time/units';
-import { compressJson, decompressJson } from './compressedJson';
+import { compressJson, decompressJsonInSteps } from './compressedJson';
 import { HEART_RATE_SOURCES, type HeartRateReading } from './heartRates';
 import { thinRoute, type RoutePoint } from './route';
+import { runSteps, type Steps } from './steps';
 import type { EncodedTrack, Workout } from './workout';
 
 export type Track = {
@@ -22,16 +21,24 @@ export type WorkoutDetail = { workout: Workout; track: Track };
 const UNITS_PER_DEGREE = 100_000;
 const MAX_ROUTE_POINT_COUNT = 10_000;
 const MIN_ROUTE_SPACING_M = 5;
+const ROWS_PER_STEP = 2000;
 
 function encodeRows(rows: number[][]): string {
   return compressJson(encodeDeltas(rows.flat(), rows[0]?.length ?? 0));
 }
 
-function decodeRows(text: string, columnCount: number): number[][] {
-  const values = decodeDeltas(decompressJson(text) as number[], columnCount);
-  return range(0, values.length, columnCount).map((index) =>
-    values.slice(index, index + columnCount),
-  );
+function* decodeRows<Item>(
+  text: string,
+  columnCount: number,
+  decodeRow: (row: number[]) => Item,
+): Steps<Item[]> {
+  const values = decodeDeltas((yield* decompressJsonInSteps(text)) as number[], columnCount);
+  const items: Item[] = [];
+  for (let index = 0; index < values.length; index += columnCount) {
+    if (items.length % ROWS_PER_STEP === 0) yield;
+    items.push(decodeRow(values.slice(index, index + columnCount)));
+  }
+  return items;
 }
 
 function encodeRoute(route: readonly RoutePoint[]): string {
@@ -69,22 +76,34 @@ export function encodeTrack(id: string, { route, heartRates, pauses }: Track): E
   };
 }
 
-export function decodeTrack({ route, heartRates, pauses }: EncodedTrack): Track {
+function decodePoint([
+  second = 0,
+  lat = 0,
+  lon = 0,
+  distanceM = 0,
+  segmentIndex = 0,
+]: number[]): RoutePoint {
   return {
-    route: decodeRows(route, 5).map(
-      ([second = 0, lat = 0, lon = 0, distanceM = 0, segmentIndex = 0]) => ({
-        ts: second * MS_PER_SECOND,
-        lat: lat / UNITS_PER_DEGREE,
-        lon: lon / UNITS_PER_DEGREE,
-        distanceM,
-        segmentIndex,
-      }),
-    ),
-    heartRates: decodeRows(heartRates, 3).map(([second = 0, bpm = 0, sourceIndex = 0]) => ({
-      ts: second * MS_PER_SECOND,
-      bpm,
-      source: HEART_RATE_SOURCES[sourceIndex] ?? 'stream',
-    })),
-    pauses: decodeRows(pauses, 2).map(([start = 0, end = 0]) => ({ start, end })),
+    ts: second * MS_PER_SECOND,
+    lat: lat / UNITS_PER_DEGREE,
+    lon: lon / UNITS_PER_DEGREE,
+    distanceM,
+    segmentIndex,
   };
+}
+
+function decodeReading([second = 0, bpm = 0, sourceIndex = 0]: number[]): HeartRateReading {
+  return { ts: second * MS_PER_SECOND, bpm, source: HEART_RATE_SOURCES[sourceIndex] ?? 'stream' };
+}
+
+export function* decodeTrackInSteps({ route, heartRates, pauses }: EncodedTrack): Steps<Track> {
+  return {
+    route: yield* decodeRows(route, 5, decodePoint),
+    heartRates: yield* decodeRows(heartRates, 3, decodeReading),
+    pauses: yield* decodeRows(pauses, 2, ([start = 0, end = 0]) => ({ start, end })),
+  };
+}
+
+export function decodeTrack(track: EncodedTrack): Track {
+  return runSteps(decodeTrackInSteps(track));
 }

@@ -8,7 +8,7 @@ import {
 import { createGpx } from '../gpx';
 import { projectRoute } from '../projectedRoute';
 import { getRoundIntervalM, getSplits } from '../splits';
-import { decodeTrack, encodeTrack } from '../trackCodec';
+import { decodeTrack, decodeTrackInSteps, encodeTrack } from '../trackCodec';
 
 const PAUSED_RUN = recordWorkout(
   [
@@ -19,6 +19,15 @@ const PAUSED_RUN = recordWorkout(
   ],
   900,
 );
+const TWELVE_HOUR_TRACK = {
+  route: [],
+  heartRates: Array.from({ length: 43_200 }, (_, second) => ({
+    ts: second * 1000,
+    bpm: 140 + Math.round(3 * Math.sin(second ** 2)),
+    source: 'stream',
+  })),
+  pauses: [],
+};
 
 describe('track codec', () => {
   it('restores every series', () => {
@@ -41,6 +50,16 @@ describe('track codec', () => {
     const track = { route: [], heartRates: [], pauses: [] };
 
     expect(decodeTrack(encodeTrack('id', track))).toEqual(track);
+  });
+
+  it('restores a 12-hour track', () => {
+    expect(decodeTrack(encodeTrack('id', TWELVE_HOUR_TRACK))).toEqual(TWELVE_HOUR_TRACK);
+  });
+
+  it('decodes a 12-hour track in many steps', () => {
+    const steps = [...decodeTrackInSteps(encodeTrack('id', TWELVE_HOUR_TRACK))];
+
+    expect(steps.length).toBeGreaterThan(25);
   });
 });
 
