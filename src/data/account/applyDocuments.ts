@@ -16,7 +16,7 @@ type Resolution = { record: StoredRecord | null; queueAction: 'keep' | 'remove' 
 
 /** Skips a document that this version of the app cannot read. */
 export function parseDocuments(
-  { logError }: SyncSession,
+  { logError }: Pick<SyncSession, 'logError'>,
   { collection }: UploadedCollection,
   documents: readonly AccountDocument[],
 ): RemoteVersion[] {

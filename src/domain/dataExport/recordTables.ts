@@ -3,7 +3,7 @@
 import { z } from 'zod';
 
 /** `suffix` is appended to the file name of the record's collection. */
-export type Table = { suffix: string; columns: string[]; rows: unknown[][] };
+export type Table = { suffix: string; columns: string[]; rows: Iterable<unknown[]> };
 
 type Field = { path: string[]; schema: z.core.$ZodType };
 

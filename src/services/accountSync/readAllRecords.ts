@@ -13,9 +13,17 @@ import type { RecordPage } from './AccountSyncService';
 
 /** A collection that is read from the account takes about this many times as long as a local one. */
 const REMOTE_PROGRESS_WEIGHT = 20;
+/** Firestore decodes a page in one task, which takes about 1 ms for each day of samples. */
+const REMOTE_PAGE_SIZE = 10;
+
+type AccountReader = Pick<SyncSession, 'documents' | 'logError'>;
 
 function getProgressWeight({ retentionDayCount }: UploadedCollection): number {
   return retentionDayCount ? REMOTE_PROGRESS_WEIGHT : 1;
+}
+
+function getReadPageSize(definition: UploadedCollection): number {
+  return definition.retentionDayCount ? REMOTE_PAGE_SIZE : getPageSize(definition);
 }
 
 /** The position of `id` between `firstId` and today, or 0 if the ids do not start with a date. */
@@ -26,11 +34,11 @@ function getDateFraction(firstId: string, id: string, now: number): number {
 }
 
 async function readAccountPage(
-  session: SyncSession,
+  session: AccountReader,
   definition: UploadedCollection,
   afterId: string | undefined,
 ): Promise<StoredRecord[]> {
-  const options = { afterId, direction: 'asc', pageSize: getPageSize(definition) } as const;
+  const options = { afterId, direction: 'asc', pageSize: getReadPageSize(definition) } as const;
   const documents = await session.documents.listById(definition.collection.name, options);
   const records = parseDocuments(session, definition, documents).flatMap(
     ({ record }) => record ?? [],
@@ -54,13 +62,13 @@ function mergePages(
   }
   return [...recordsById.values()]
     .sort((a, b) => (a.id < b.id ? -1 : 1))
-    .slice(0, getPageSize(definition));
+    .slice(0, getReadPageSize(definition));
 }
 
 /** With a null `session` it reads the phone alone. It resolves to false if an account read failed. */
 export async function readAllRecords(
   { platform, store }: Pick<UserContext, 'platform' | 'store'>,
-  session: SyncSession | null,
+  session: AccountReader | null,
   onPage: (page: RecordPage) => Promise<void> | void,
 ): Promise<boolean> {
   const totalWeight = sum(UPLOADED_COLLECTIONS, getProgressWeight);
@@ -72,7 +80,12 @@ export async function readAllRecords(
     afterId?: string,
   ): Promise<StoredRecord[]> {
     const repository = store.getRepository(definition.collection);
-    const localRecords = await repository.list({ afterId, limit: getPageSize(definition) });
+    const localRecords = await repository.list({
+      afterId,
+      limit: getReadPageSize(definition),
+      // The few retained records are read again for each account page.
+      shouldBypassCache: !definition.retentionDayCount,
+    });
     if (!session || !isAccountReadable || !definition.retentionDayCount) return localRecords;
     try {
       const accountRecords = await readAccountPage(session, definition, afterId);
@@ -92,8 +105,11 @@ export async function readAllRecords(
       const lastId = records.at(-1)?.id ?? '';
       const fraction = getDateFraction(firstId, lastId, platform.clock.getNow());
       const progress = (completedWeight + fraction * weight) / totalWeight;
+      // The next page loads during `onPage`. Its rejection is handled when it is awaited.
+      const nextPage = readPage(definition, lastId);
+      nextPage.catch(() => undefined);
       await onPage({ collection: definition.collection, records, progress });
-      records = await readPage(definition, lastId);
+      records = await nextPage;
     }
     completedWeight += weight;
   }

@@ -1,8 +1,8 @@
 /** @file Exports every uploaded collection as a ZIP of CSV and JSON through the share sheet. */
 
+import { runStepsAsync } from '../../domain/workout/steps';
 import type { Clock } from '../../platform/Clock';
 import type { AppendChunk } from '../../platform/FileSharing';
-import { waitForDelay } from '../../utils/timers';
 import { getToday } from '../../utils/today';
 import type { AccountSyncService } from '../accountSync/AccountSyncService';
 import type { Lifecycle, UserContext } from '../UserContext';
@@ -12,7 +12,7 @@ import { createRecordEntry } from './exportEntry';
 import { createZipWriter, type ZipWriter } from './zipWriter';
 
 /** After this much uninterrupted work, the export yields to the event loop. */
-const TIME_SLICE_MS = 10;
+const TIME_SLICE_MS = 3;
 
 export type ExportOptions = {
   signal: AbortSignal;
@@ -32,7 +32,7 @@ function createYieldPoint(clock: Clock): () => Promise<void> {
   let sliceStartTs = clock.getNow();
   return async () => {
     if (Math.abs(clock.getNow() - sliceStartTs) < TIME_SLICE_MS) return;
-    await waitForDelay(clock, 0);
+    await new Promise<void>((resolve) => clock.scheduleIdleTask(resolve));
     sliceStartTs = clock.getNow();
   };
 }
@@ -75,7 +75,8 @@ export function createDataExportService(
 
     const { isComplete } = await accountSync.readAllRecords(async (page) => {
       for (const record of page.records) {
-        await entryWriter.writeEntry(createRecordEntry(page.collection, record));
+        const entry = await runStepsAsync(createRecordEntry(page.collection, record), finishStep);
+        await entryWriter.writeEntry(entry);
       }
       onProgress(page.progress);
     });

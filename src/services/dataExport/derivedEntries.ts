@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { sleepSessionCollection } from '../../data/collections/sleepSessions';
 import { nightTagsCollection } from '../../data/collections/tags';
+import type { LocalStore } from '../../data/store/localStore';
 import { listRecordTables } from '../../domain/dataExport/recordTables';
 import type { Dose } from '../../domain/medications/dose';
 import { getCreationTime } from '../../domain/medications/medication';
@@ -72,14 +73,35 @@ async function readTagEntries({ language, store }: Context): Promise<ExportEntry
   const tags = await loadTags(store);
   const namesById = new Map(tags.map((tag) => [tag.id, getTagName(tag, language.i18n.t)]));
   const nights = await store.getRepository(nightTagsCollection).list();
-  const rows = nights.flatMap(({ id: wakeDate, tagIds }) =>
-    tagIds.filter((id) => namesById.has(id)).map((id) => [wakeDate, namesById.get(id), id]),
-  );
-  const table = { suffix: '', columns: ['wakeDate', 'tag', 'tagId'], rows };
+
+  function* generateRows(): Generator<unknown[]> {
+    for (const { id: wakeDate, tagIds } of nights) {
+      yield* tagIds
+        .filter((id) => namesById.has(id))
+        .map((id) => [wakeDate, namesById.get(id), id]);
+    }
+  }
+
+  const table = { suffix: '', columns: ['wakeDate', 'tag', 'tagId'], rows: generateRows() };
   return [{ fileName: nightTagsCollection.name, tables: [table], jsonRecord: null }];
 }
 
-export async function listDerivedPageReaders(context: Context): Promise<PageReader[]> {
+/** Cached, ten years of records would evict the screens' data and lengthen garbage collections. */
+function createUncachedStore(store: LocalStore): LocalStore {
+  return {
+    ...store,
+    getRepository(collection) {
+      const repository = store.getRepository(collection);
+      return {
+        ...repository,
+        list: (options) => repository.list({ ...options, shouldBypassCache: true }),
+      };
+    },
+  };
+}
+
+export async function listDerivedPageReaders(userContext: Context): Promise<PageReader[]> {
+  const context = { ...userContext, store: createUncachedStore(userContext.store) };
   return [
     ...(await listSleepPageReaders(context)),
     ...(await listDosePageReaders(context)),

@@ -5,12 +5,7 @@ import type { Table } from '../../domain/dataExport/recordTables';
 import type { ExportEntry } from './exportEntry';
 import type { ZipFile, ZipWriter } from './zipWriter';
 
-const ROWS_PER_STEP = 250;
-
-/** The text before a file's first part, between two parts, and after the last part. */
-type Framing = { header: string; separator: string; footer: string };
-
-const JSON_ARRAY_FRAMING: Framing = { header: '[\n', separator: ',\n', footer: '\n]\n' };
+const ROWS_PER_STEP = 100;
 
 export type EntryWriter = {
   /** Entries with the same `fileName` must be consecutive: a new name closes the previous files. */
@@ -18,28 +13,36 @@ export type EntryWriter = {
   closeFiles: () => Promise<void>;
 };
 
+function* splitIntoBatches<Item>(items: Iterable<Item>, batchSize: number): Generator<Item[]> {
+  const batch: Item[] = [];
+  for (const item of items) {
+    batch.push(item);
+    if (batch.length === batchSize) yield batch.splice(0);
+  }
+  if (batch.length > 0) yield batch;
+}
+
 export function createEntryWriter(zip: ZipWriter): EntryWriter {
   const openFilesByPath = new Map<string, { file: ZipFile; footer: string }>();
   let openFileName: string | null = null;
 
-  async function appendPart(path: string, text: string, framing: Framing): Promise<void> {
-    const openFile = openFilesByPath.get(path);
-    if (openFile) return openFile.file.appendText(framing.separator + text);
-
-    const file = zip.openFile(path);
-    openFilesByPath.set(path, { file, footer: framing.footer });
-    return file.appendText(framing.header + text);
+  /** `footer` is appended when the file is closed. */
+  function getOrOpenFile(path: string, footer: string): ZipFile {
+    const file = openFilesByPath.get(path)?.file ?? zip.openFile(path);
+    openFilesByPath.set(path, { file, footer });
+    return file;
   }
 
   async function appendTable(path: string, { columns, rows }: Table): Promise<void> {
-    const framing = {
-      header: BYTE_ORDER_MARK + formatCsvRows([columns]),
-      separator: '',
-      footer: '',
-    };
-    for (let index = 0; index < rows.length; index += ROWS_PER_STEP) {
-      await appendPart(path, formatCsvRows(rows.slice(index, index + ROWS_PER_STEP)), framing);
+    for (const batch of splitIntoBatches(rows, ROWS_PER_STEP)) {
+      const header = openFilesByPath.has(path) ? '' : BYTE_ORDER_MARK + formatCsvRows([columns]);
+      await getOrOpenFile(path, '').appendText(header + formatCsvRows(batch));
     }
+  }
+
+  function appendJsonRecord(path: string, record: unknown): Promise<void> {
+    const prefix = openFilesByPath.has(path) ? ',\n' : '[\n';
+    return getOrOpenFile(path, '\n]\n').appendText(prefix + formatJson(record));
   }
 
   async function closeFiles(): Promise<void> {
@@ -57,9 +60,7 @@ export function createEntryWriter(zip: ZipWriter): EntryWriter {
       if (fileName !== openFileName) await closeFiles();
       openFileName = fileName;
       for (const table of tables) await appendTable(`csv/${fileName}${table.suffix}.csv`, table);
-      if (jsonRecord) {
-        await appendPart(`json/${fileName}.json`, formatJson(jsonRecord), JSON_ARRAY_FRAMING);
-      }
+      if (jsonRecord) await appendJsonRecord(`json/${fileName}.json`, jsonRecord);
     },
   };
 }

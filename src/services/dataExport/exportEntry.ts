@@ -12,14 +12,16 @@ import { listMedicationTables } from '../../domain/dataExport/medicationTables';
 import { listRecordTables, type Table } from '../../domain/dataExport/recordTables';
 import { createSampleTable } from '../../domain/dataExport/sampleTable';
 import { listTrackTables } from '../../domain/dataExport/trackTables';
+import type { Steps } from '../../domain/workout/steps';
+import { decodeTrackInSteps } from '../../domain/workout/trackCodec';
 
 /** `fileName` has no format directory and no extension. */
 export type ExportEntry = { fileName: string; tables: Table[]; jsonRecord: StoredRecord | null };
 
-export function createRecordEntry(
+export function* createRecordEntry(
   { name, schema }: Collection<StoredRecord>,
   record: StoredRecord,
-): ExportEntry {
+): Steps<ExportEntry> {
   switch (name) {
     // One file per year stays below the 1,048,576 rows of a spreadsheet.
     case sampleCollection.name:
@@ -31,7 +33,9 @@ export function createRecordEntry(
     case workoutTrackCollection.name:
       return {
         fileName: `${name}/${record.id}`,
-        tables: listTrackTables(workoutTrackCollection.schema.parse(record)),
+        tables: listTrackTables(
+          yield* decodeTrackInSteps(workoutTrackCollection.schema.parse(record)),
+        ),
         jsonRecord: null,
       };
     case medicationCollection.name:

@@ -6,11 +6,11 @@ import type { AppendChunk } from '../../platform/FileSharing';
 import { concatenateBytes } from '../../utils/bytes';
 
 /** Without a dictionary, even an empty one, fflate 0.8.4 compresses a file's first 96 KB in one call. */
-const FAST_COMPRESSION = { level: 1, mem: 3, dictionary: new Uint8Array() } as const;
+const DEFLATE_OPTIONS = { level: 1, mem: 0, dictionary: new Uint8Array() } as const;
 /** The output that is collected for one call of `appendChunk`. */
 const MIN_CHUNK_BYTE_COUNT = 65_536;
-/** The input that is processed between two calls of `onStep`. */
-const STEP_BYTE_COUNT = 8192;
+/** The input between two calls of `onStep`. fflate compresses once it has buffered 8 KB. */
+const STEP_BYTE_COUNT = 4096;
 
 export type ZipFile = {
   appendText: (text: string) => Promise<void>;
@@ -47,7 +47,7 @@ export function createZipWriter({ appendChunk, modifiedAt, onStep }: Options): Z
 
   return {
     openFile(path) {
-      const stream = new ZipDeflate(path, FAST_COMPRESSION);
+      const stream = new ZipDeflate(path, DEFLATE_OPTIONS);
       stream.mtime = modifiedAt;
       zip.add(stream);
 

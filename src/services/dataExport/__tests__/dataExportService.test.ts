@@ -13,6 +13,7 @@ const NOTE_PAGES = [
   { collection: NOTE_COLLECTION, records: [{ id: 'a', text: '维生素 D' }], progress: 0.5 },
   { collection: NOTE_COLLECTION, records: [{ id: 'b', text: '=1+1' }], progress: 1 },
 ];
+const TRACK_START_TS = Date.parse('2027-01-08T09:30Z');
 
 async function setUpExport(pages, { isComplete = true } = {}) {
   const { context, controls } = await createTestContext();
@@ -30,6 +31,12 @@ async function exportFiles(pages, options = undefined) {
   const { controls, runExport } = await setUpExport(pages, options);
   await runExport();
   return readSharedArchive(controls);
+}
+
+async function exportHeartRateLines(heartRates) {
+  const track = encodeTrack('run', { route: [], heartRates, pauses: [] });
+  const files = await exportFiles([{ collection: workoutTrackCollection, records: [track] }]);
+  return files['csv/workoutTracks/run.csv'].trim().split('\r\n').slice(1);
 }
 
 it('writes any collection as CSV with a byte order mark and escaped formulas', async () => {
@@ -77,7 +84,7 @@ it('splits samples by year and loses no row', async () => {
 });
 
 it("joins a workout's route and heart rates by time", async () => {
-  const ts = Date.parse('2027-01-08T09:30Z');
+  const ts = TRACK_START_TS;
   const track = encodeTrack('run', {
     route: [{ ts, lat: 40.4168, lon: -3.7038, distanceM: 0, segmentIndex: 0 }],
     heartRates: [
@@ -96,6 +103,25 @@ it("joins a workout's route and heart rates by time", async () => {
   ]);
 });
 
+it('writes the last of two heart rates within one second', async () => {
+  const lines = await exportHeartRateLines([
+    { ts: TRACK_START_TS, bpm: 98, source: 'stream' },
+    { ts: TRACK_START_TS + 400, bpm: 99, source: 'stream' },
+  ]);
+
+  expect(lines).toEqual(['2027-01-08T09:30:00.000Z,,,,,99,stream']);
+});
+
+it('writes every row of a track that takes several steps', async () => {
+  const heartRates = Array.from({ length: 2050 }, (_, second) => ({
+    ts: TRACK_START_TS + second * 1000,
+    bpm: 140,
+    source: 'stream',
+  }));
+
+  expect(new Set(await exportHeartRateLines(heartRates)).size).toBe(2050);
+});
+
 it('states in the README what a partial export lacks', async () => {
   const files = await exportFiles(NOTE_PAGES, { isComplete: false });
 
@@ -111,7 +137,7 @@ it('reports progress after each page', async () => {
   expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
 });
 
-it('waits for a timer when its time slice has elapsed', async () => {
+it('yields to the event loop when its time slice has elapsed', async () => {
   const { controls, runExport } = await setUpExport(NOTE_PAGES);
   let now = controls.clock.getNow();
   jest.spyOn(controls.clock, 'getNow').mockImplementation(() => (now += 10));
