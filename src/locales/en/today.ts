@@ -52,7 +52,7 @@ export const today = {
     versusBaseline: '{{percent}}% vs 14-day baseline',
     usualRange: 'Range {{low}} to {{high}}',
     noReading: 'No reading yet',
-    stressLevels: { relaxed: 'Relaxed', moderate: 'Moderate', high: 'High' },
+    stressLevels: { relaxed: 'Relaxed', moderate: 'Medium', high: 'High' },
   },
   liveReadings: {
     title: 'Live readings',
