@@ -2,14 +2,23 @@
 
 import { z } from 'zod';
 
-/** Converts full-width characters to their standard form and collapses white space. */
+/** Soft hyphens, zero-width spaces and direction marks of pasted text. Emoji need U+200D. */
+const INVISIBLE_CHARACTER_PATTERN = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069]/g;
+
+export const VISIBLE_CHARACTER_PATTERN = /[\p{L}\p{N}\p{S}]/u;
+
+export function normalizeWhiteSpace(text: string): string {
+  return text.replace(INVISIBLE_CHARACTER_PATTERN, '').replace(/\s+/g, ' ').trim();
+}
+
+/** Also converts full-width characters to their standard form. */
 export function normalizeText(text: string): string {
-  return text.normalize('NFKC').replace(/\s+/g, ' ').trim();
+  return normalizeWhiteSpace(text.normalize('NFKC'));
 }
 
 /** For values that never contain a space. A Chinese keyboard types `。` for a full stop. */
 export function normalizeToken(text: string): string {
-  return text.normalize('NFKC').replace(/\s/g, '').replace(/。/g, '.');
+  return normalizeText(text).replace(/ /g, '').replace(/。/g, '.');
 }
 
 /**

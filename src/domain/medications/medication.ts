@@ -4,6 +4,7 @@ import { sort } from 'd3-array';
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
+import { normalizeWhiteSpace, VISIBLE_CHARACTER_PATTERN } from '../input/typedInput';
 import {
   ALL_WEEKDAYS,
   clockTimeSchema,
@@ -43,10 +44,12 @@ export type Medication = z.infer<typeof medicationSchema>;
 export type EditTime = Pick<Schedule, 'effectiveFrom' | 'utcOffsetMin'>;
 
 // NFKC normalization is not applied, because it would turn the dose "1½" into "11⁄2".
-const typedTextSchema = z.string().transform((text) => text.replace(/\s+/g, ' ').trim());
+const typedTextSchema = z.string().transform(normalizeWhiteSpace);
 
 export const medicationFormSchema = z.object({
-  name: typedTextSchema.pipe(medicationSchema.shape.name),
+  name: typedTextSchema
+    .pipe(medicationSchema.shape.name)
+    .pipe(z.string().regex(VISIBLE_CHARACTER_PATTERN)),
   dose: typedTextSchema.pipe(scheduleSchema.shape.dose),
   times: timesSchema
     .refine((times) => new Set(times).size === times.length)

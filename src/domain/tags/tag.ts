@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 
-import { normalizeText } from '../input/typedInput';
+import { normalizeText, VISIBLE_CHARACTER_PATTERN } from '../input/typedInput';
 import { localDateSchema } from '../time/localDate';
 
 export const BUILT_IN_TAG_IDS = [
@@ -18,7 +18,6 @@ export const MAX_TAG_NAME_LENGTH = 24;
 export const MAX_CUSTOM_TAG_COUNT = 12;
 /** Above the number of tags, because a night keeps the ids of removed ones. */
 const MAX_NIGHT_TAG_COUNT = 40;
-const VISIBLE_CHARACTER_PATTERN = /[\p{L}\p{N}\p{S}]/u;
 
 export const customTagSchema = z.object({
   /** Random, so that a name can be added again after its record was deleted. */

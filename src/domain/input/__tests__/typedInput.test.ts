@@ -8,6 +8,7 @@ it.each([
   ['8,000', 8000],
   ['10.000', 10000],
   ['0,125', 0.125],
+  ['\u202A72\u202C', 72],
 ])('parses "%s" as %d', (text, expected) => {
   expect(parseTypedNumber(text)).toBe(expected);
 });
@@ -24,4 +25,12 @@ it('rejects a fraction in an integer field', () => {
 
 it('normalizes full-width letters and spaces', () => {
   expect(normalizeText(' Ｖitamin　 D ')).toBe('Vitamin D');
+});
+
+it('removes the invisible characters of pasted text', () => {
+  expect(normalizeText('\u200EVita\u00ADmin \u200B D')).toBe('Vitamin D');
+});
+
+it('keeps the joiner of an emoji', () => {
+  expect(normalizeText('🧑\u200D💻')).toBe('🧑\u200D💻');
 });

@@ -21,6 +21,7 @@ describe('medicationFormSchema', () => {
 
   it.each([
     ['a blank name', { name: '  ' }],
+    ['an invisible name', { name: '\u200B\u200D' }],
     ['an oversized name', { name: 'x'.repeat(1_000_000) }],
     ['an oversized dose', { dose: 'x'.repeat(61) }],
     ['a repeated time', { times: ['08:00', '08:00'] }],
