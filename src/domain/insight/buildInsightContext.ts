@@ -1,14 +1,14 @@
 /** @file Collects the facts about one night from the calculations that the screens use. */
 
 import {
-  calculateBaseline,
   getBaseline,
   getBaselineRange,
   getRangePosition,
   type Baseline,
 } from '../baseline/baseline';
 import { roundToDecimals } from '../math/arithmetic';
-import { listBaselineNights, listNightDifferences, type Aspect } from '../sleep/nightHighlight';
+import { getNightBaseline, listBaselineNights } from '../sleep/nightBaseline';
+import { listNightDifferences, type Aspect } from '../sleep/nightHighlight';
 import { listMainSleeps, type ScoredSleep, type Sleep } from '../sleep/resolveSleeps';
 import { getSleepStatistics, listAwakenings } from '../sleep/sleepStatistics';
 import { getSleepMinuteOfDay, getSleepOnset, wrapMinuteOfDay } from '../sleep/sleepTiming';
@@ -16,8 +16,6 @@ import type { DailySummary } from '../summary/dailySummary';
 import type { DateRange, LocalDate } from '../time/localDate';
 import { getDurationMin } from '../time/ranges';
 import type { Fact, InsightContext } from './insightContext';
-
-const MIN_SPO2_SPREAD_PCT = 1;
 
 /** `sleeps` and `summaries` must cover `getContextDates(night.date)`. */
 export type NightRecords = {
@@ -47,9 +45,7 @@ export function buildInsightContext(
 ): InsightContext {
   const { date, stages, components } = night;
   const { asleepMin, stageMin, latencyMin, efficiencyPct } = getSleepStatistics(stages);
-  const baselineNights = listBaselineNights(night, sleeps);
   const differences = listNightDifferences(night, sleeps, timeZone);
-  const spo2Values = baselineNights.flatMap(({ avgSpo2 }) => avgSpo2 ?? []);
   // A daily summary describes only the main sleep of its date.
   const isMainSleep = listMainSleeps(sleeps).some(({ id }) => id === night.id);
   const summary = isMainSleep ? summaries.find(({ id }) => id === date) : undefined;
@@ -89,7 +85,7 @@ export function buildInsightContext(
       avgHr: createFact(night.avgHr),
       lowestHr: createFact(night.lowestHr),
       hrv: createFact(night.avgHrv, getBaseline(summaries, 'hrvAvg', date)),
-      spo2: createFact(night.avgSpo2, calculateBaseline(spo2Values, MIN_SPO2_SPREAD_PCT)),
+      spo2: createFact(night.avgSpo2, getNightBaseline(sleeps, 'avgSpo2', date)),
       resp: createFact(night.avgResp, getBaseline(summaries, 'respAvg', date)),
       temp: createFact(summary?.tempC ?? null, getBaseline(summaries, 'tempC', date)),
     },
@@ -98,6 +94,6 @@ export function buildInsightContext(
       minuteOfDay: getMinuteOfDay(segment.start),
       durationMin: Math.round(getDurationMin(segment)),
     })),
-    baselineNightCount: baselineNights.length,
+    baselineNightCount: listBaselineNights(sleeps, date).length,
   };
 }

@@ -2,9 +2,9 @@
 
 import { greatest } from 'd3-array';
 
-import { calculateBaseline, getBaselineRange, MIN_BASELINE_DAY_COUNT } from '../baseline/baseline';
-import { containsDate } from '../time/ranges';
-import { listMainSleeps, type Sleep } from './resolveSleeps';
+import { calculateBaseline, MIN_BASELINE_DAY_COUNT } from '../baseline/baseline';
+import { listBaselineNights } from './nightBaseline';
+import { type Sleep } from './resolveSleeps';
 import { getSleepStatistics } from './sleepStatistics';
 import {
   getClockDifferenceMin,
@@ -30,18 +30,13 @@ type NightDifference = {
   isNotable: boolean;
 };
 
-export function listBaselineNights(night: Sleep, sleeps: readonly Sleep[]): Sleep[] {
-  const baselineRange = getBaselineRange(night.date);
-  return listMainSleeps(sleeps).filter(({ date }) => containsDate(baselineRange, date));
-}
-
 /** Empty without a baseline. `sleeps` must cover the baseline range of `night`. */
 export function listNightDifferences(
   night: Sleep,
   sleeps: readonly Sleep[],
   timeZone: string,
 ): NightDifference[] {
-  const previousNights = listBaselineNights(night, sleeps);
+  const previousNights = listBaselineNights(sleeps, night.date);
   if (previousNights.length < MIN_BASELINE_DAY_COUNT) return [];
 
   const getOnsetMinute = (sleep: Sleep): number =>

@@ -9,6 +9,7 @@ export const metrics = {
   averageUnit: '{{unit}} avg',
   trend: 'Trend',
   usualRange: 'Usual range · {{low}} to {{high}}',
+  usualAverage: 'Usual average · {{low}} to {{high}}',
   usualRangeSentence: 'Your usual range is {{low}} to {{high}}, based on the previous 14 days.',
   usualRangePending: 'Your range appears after three days of readings.',
   dayInProgress: 'So far today',

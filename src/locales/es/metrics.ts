@@ -11,6 +11,7 @@ export const metrics: typeof english = {
   averageUnit: '{{unit}} de media',
   trend: 'Tendencia',
   usualRange: 'Rango habitual · {{low}} a {{high}}',
+  usualAverage: 'Media habitual · {{low}} a {{high}}',
   usualRangeSentence: 'Tu rango habitual va de {{low}} a {{high}}, según los 14 días anteriores.',
   usualRangePending: 'Aparece tras tres días de lecturas.',
   dayInProgress: 'En lo que va de día',

@@ -11,6 +11,7 @@ export const metrics: typeof english = {
   averageUnit: '{{unit}}（平均）',
   trend: '趋势',
   usualRange: '平时范围 · {{low}} 至 {{high}}',
+  usualAverage: '平时均值 · {{low}} 至 {{high}}',
   usualRangeSentence: '根据此前 14 天的数据，你平时的范围是 {{low}} 至 {{high}}。',
   usualRangePending: '积累三天的读数后即可显示。',
   dayInProgress: '今日累计',

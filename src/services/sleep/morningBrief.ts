@@ -5,7 +5,7 @@ import type { TFunction } from 'i18next';
 import type { LocalStore } from '../../data/store/localStore';
 import { getBaselineRange } from '../../domain/baseline/baseline';
 import { getNightHighlight, type NightHighlight } from '../../domain/sleep/nightHighlight';
-import type { ScoredSleep } from '../../domain/sleep/resolveSleeps';
+import type { ScoredSleep, Sleep } from '../../domain/sleep/resolveSleeps';
 import { getSleepStatistics } from '../../domain/sleep/sleepStatistics';
 import type { Clock } from '../../platform/Clock';
 import type { Formatter } from '../language/formatter';
@@ -13,12 +13,12 @@ import { readLastNight, readSleeps } from './sleepReader';
 
 export type MorningBrief = { sleep: ScoredSleep; asleepMin: number; highlight: NightHighlight };
 
-export async function loadNightBrief(
-  store: LocalStore,
+/** `previousSleeps` must cover the baseline range of `sleep`. */
+export function createMorningBrief(
   sleep: ScoredSleep,
+  previousSleeps: readonly Sleep[],
   timeZone: string,
-): Promise<MorningBrief> {
-  const previousSleeps = await readSleeps(store, getBaselineRange(sleep.date));
+): MorningBrief {
   return {
     sleep,
     asleepMin: getSleepStatistics(sleep.stages).asleepMin,
@@ -32,7 +32,9 @@ export async function loadMorningBrief(
   clock: Clock,
 ): Promise<MorningBrief | null> {
   const sleep = await readLastNight(store, clock.getNow());
-  return sleep && loadNightBrief(store, sleep, clock.getTimeZone());
+  if (!sleep) return null;
+  const previousSleeps = await readSleeps(store, getBaselineRange(sleep.date));
+  return createMorningBrief(sleep, previousSleeps, clock.getTimeZone());
 }
 
 export function formatMorningBriefLine(

@@ -6,6 +6,7 @@ import { sleepSessionCollection } from '../../data/collections/sleepSessions';
 import type { LocalStore } from '../../data/store/localStore';
 import { getBaseline, getBaselineRange, type Baseline } from '../../domain/baseline/baseline';
 import type { Sample } from '../../domain/samples/sample';
+import { getNightBaseline } from '../../domain/sleep/nightBaseline';
 import {
   listDeletedSessions,
   listMainSleeps,
@@ -16,16 +17,24 @@ import type { SleepSession } from '../../domain/sleep/sleepSession';
 import type { DateRange, LocalDate } from '../../domain/time/localDate';
 import { getLocalDate } from '../../domain/time/timeZone';
 import type { UserContext } from '../UserContext';
-import { loadNightBrief, type MorningBrief } from './morningBrief';
-import { readLastNight, readSleep, readStoredSleeps, SLEEP_SOURCES } from './sleepReader';
+import { createMorningBrief, type MorningBrief } from './morningBrief';
+import {
+  readLastNight,
+  readSleep,
+  readSleeps,
+  readStoredSleeps,
+  SLEEP_SOURCES,
+} from './sleepReader';
 
 export const SLEEP_DAY_SOURCES = [...SLEEP_SOURCES, sampleCollection, dailySummaryCollection];
 
 const CHART_SAMPLE_TYPES = ['hr', 'hrv', 'spo2', 'resp'] as const;
 
+type ChartSampleType = (typeof CHART_SAMPLE_TYPES)[number];
+
 export type SleepDetail = {
   sleep: Sleep;
-  samples: Record<(typeof CHART_SAMPLE_TYPES)[number], Sample[]>;
+  samples: Record<ChartSampleType, Sample[]>;
 };
 
 export type SleepDay = {
@@ -34,7 +43,7 @@ export type SleepDay = {
   details: SleepDetail[];
   /** Describes the main sleep. */
   brief: MorningBrief | null;
-  baselines: Record<'hrv' | 'resp', Baseline | null>;
+  baselines: Record<ChartSampleType, Baseline | null>;
   deletedSessions: SleepSession[];
   /** The first and last wake date on the phone. */
   recordedDates: DateRange | null;
@@ -65,7 +74,9 @@ export async function loadSleepDay(
   const { sessions, corrections } = await readStoredSleeps(store, { from: date, to: date });
   const sleeps = resolveSleeps(sessions, corrections).filter((sleep) => sleep.date === date);
   const [mainSleep] = listMainSleeps(sleeps);
-  const summaries = await store.getRepository(dailySummaryCollection).list(getBaselineRange(date));
+  const baselineRange = getBaselineRange(date);
+  const summaries = await store.getRepository(dailySummaryCollection).list(baselineRange);
+  const previousSleeps = await readSleeps(store, baselineRange);
   const loadDetail = async (sleep: Sleep): Promise<SleepDetail> => ({
     sleep,
     samples: await samples.list(CHART_SAMPLE_TYPES, sleep, 'ring'),
@@ -74,9 +85,11 @@ export async function loadSleepDay(
   return {
     date,
     details: await Promise.all(sleeps.map(loadDetail)),
-    brief: mainSleep ? await loadNightBrief(store, mainSleep, timeZone) : null,
+    brief: mainSleep ? createMorningBrief(mainSleep, previousSleeps, timeZone) : null,
     baselines: {
+      hr: getNightBaseline(previousSleeps, 'avgHr', date),
       hrv: getBaseline(summaries, 'hrvAvg', date),
+      spo2: getNightBaseline(previousSleeps, 'avgSpo2', date),
       resp: getBaseline(summaries, 'respAvg', date),
     },
     deletedSessions: listDeletedSessions(sessions, corrections).filter(

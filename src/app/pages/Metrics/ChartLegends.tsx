@@ -25,15 +25,24 @@ function LegendItem({ color, label }: { color: string; label: string }): ReactEl
   );
 }
 
-type UsualRangeLegendProps = { metric: Metric; baseline: Baseline };
+type UsualRangeLegendProps = {
+  metric: Metric;
+  baseline: Baseline;
+  /** `usualAverage` is for a chart of single readings, which vary more than their averages. */
+  labelKey: 'usualRange' | 'usualAverage';
+};
 
-export function UsualRangeLegend({ metric, baseline }: UsualRangeLegendProps): ReactElement {
+export function UsualRangeLegend({
+  metric,
+  baseline,
+  labelKey,
+}: UsualRangeLegendProps): ReactElement {
   const { t } = useTranslation();
   const { formatBand } = useMetricFormat(metric);
   return (
     <LegendItem
       color={applyOpacity(METRIC_STYLES[metric].color, 0.3)}
-      label={t('metrics.usualRange', formatBand(baseline))}
+      label={t(`metrics.${labelKey}`, formatBand(baseline))}
     />
   );
 }

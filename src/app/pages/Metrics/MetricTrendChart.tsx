@@ -23,7 +23,7 @@ export function MetricTrendChart({ trend }: { trend: MetricTrend }): ReactElemen
         formatValue={format.formatDisplayValue}
       />
       {trend.baseline && values.length > 0 && (
-        <UsualRangeLegend metric={trend.metric} baseline={trend.baseline} />
+        <UsualRangeLegend metric={trend.metric} baseline={trend.baseline} labelKey="usualRange" />
       )}
     </>
   );

@@ -119,7 +119,9 @@ function SampleChart(props: Props): ReactNode {
       />
       {!isEmpty && (baseline || chartGaps.length > 0) && (
         <YStack gap={4}>
-          {baseline && <UsualRangeLegend metric={metric} baseline={baseline} />}
+          {baseline && (
+            <UsualRangeLegend metric={metric} baseline={baseline} labelKey="usualAverage" />
+          )}
           <GapLegend gaps={chartGaps} />
         </YStack>
       )}

@@ -15,9 +15,10 @@ export function OvernightCharts({ sleep, samples, baselines }: Props): ReactElem
   const { t } = useTranslation();
   const { formatTime, xTicks } = useSleepClock(sleep);
   const timeAxis = { range: { start: sleep.start, end: sleep.end }, formatTime, xTicks };
+  const isNap = sleep.score === null;
+  const nightBaselines = isNap ? null : baselines;
   // A nap often has fewer than the two hourly readings that a line needs.
-  const isShown = (type: keyof typeof samples): boolean =>
-    sleep.score !== null || samples[type].length > 1;
+  const isShown = (type: keyof typeof samples): boolean => !isNap || samples[type].length > 1;
 
   return (
     <>
@@ -27,6 +28,7 @@ export function OvernightCharts({ sleep, samples, baselines }: Props): ReactElem
         metric="overnightHr"
         samples={samples.hr}
         average={sleep.avgHr}
+        baseline={nightBaselines?.hr}
       />
       {isShown('hrv') && (
         <SampleChartCard
@@ -34,7 +36,7 @@ export function OvernightCharts({ sleep, samples, baselines }: Props): ReactElem
           metric="hrv"
           samples={samples.hrv}
           average={sleep.avgHrv}
-          baseline={baselines.hrv}
+          baseline={nightBaselines?.hrv}
         />
       )}
       {isShown('spo2') && (
@@ -43,6 +45,7 @@ export function OvernightCharts({ sleep, samples, baselines }: Props): ReactElem
           metric="spo2"
           samples={samples.spo2}
           average={sleep.avgSpo2}
+          baseline={nightBaselines?.spo2}
         />
       )}
       {isShown('resp') && (
@@ -53,7 +56,7 @@ export function OvernightCharts({ sleep, samples, baselines }: Props): ReactElem
           note={t('sleep.breathing.note')}
           samples={samples.resp}
           average={sleep.avgResp}
-          baseline={baselines.resp}
+          baseline={nightBaselines?.resp}
           emptyContent={<BreathingRateEmptyState sleep={sleep} />}
         />
       )}
