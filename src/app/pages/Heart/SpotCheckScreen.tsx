@@ -2,7 +2,6 @@
 
 import { useState, type ReactElement } from 'react';
 import { YStack } from '@tamagui/stacks';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -11,6 +10,7 @@ import { SPOT_CHECK_TYPES, type SpotCheckType } from '../../../domain/spotCheck/
 import { Screen } from '../../components/screen/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
+import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
 import { MetricInfoButton } from '../Metrics/MetricInfoButton';
 import { useIsMetricSupported } from '../Metrics/useIsMetricSupported';
 import { PreviousSpotCheck } from './PreviousSpotCheck';
@@ -26,9 +26,7 @@ export function SpotCheckScreen(): ReactElement {
   const session = useSpotCheckSession();
   const state = useStore(session.state);
   const isSpo2Supported = useIsMetricSupported('spo2');
-  // A screen timeout of 30 seconds would end the measurement. Deactivation rejects on Android
-  // when the activity is gone.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenWakeLock();
 
   function selectType(nextType: SpotCheckType): void {
     if (nextType === type) return;

@@ -16,6 +16,7 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
 import { useDataExport } from './useDataExport';
 
 const CONTENTS = [
@@ -41,6 +42,7 @@ function ExportNotice({ kind }: { kind: keyof typeof NOTICE_ICONS }): ReactEleme
 function ExportProgress({ percent }: { percent: number }): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
+  useScreenWakeLock();
   return (
     <Card>
       <CardHeader
