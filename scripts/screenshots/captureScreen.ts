@@ -6,19 +6,29 @@ import { LOCALES, type Locale } from '../../src/domain/account/locale';
 import { findScreenDefects } from './findScreenDefects';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
-const LARGE_PHONE = { width: 390, height: 844 };
+const LARGE_PHONE = { width: 430, height: 932 };
+const MEDIUM_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
 const MAX_HEIGHT = 6000;
 const LAYOUT_DELAY_MS = 200;
 
-const VARIANTS = LOCALES.flatMap((locale) => [
-  { id: `${locale}-390`, locale, viewport: LARGE_PHONE, fontScale: 1 },
+const DEFAULT_VARIANTS = LOCALES.flatMap((locale) => [
+  { id: `${locale}-390`, locale, viewport: MEDIUM_PHONE, fontScale: 1 },
   { id: `${locale}-320`, locale, viewport: SMALL_PHONE, fontScale: 1 },
-  { id: `${locale}-390-large`, locale, viewport: LARGE_PHONE, fontScale: 2 },
+  { id: `${locale}-390-large`, locale, viewport: MEDIUM_PHONE, fontScale: 2 },
 ]);
+const OPTIONAL_VARIANTS = LOCALES.map((locale) => ({
+  id: `${locale}-430`,
+  locale,
+  viewport: LARGE_PHONE,
+  fontScale: 1,
+}));
 
-/** Limits the output, as in `SCREENSHOT_VARIANTS=en-390,es-390-large`. */
+/** Selects the output, as in `SCREENSHOT_VARIANTS=en-430,es-390-large`. */
 const selectedIds = (process.env.SCREENSHOT_VARIANTS as string | undefined)?.split(',');
+const variants = selectedIds
+  ? [...DEFAULT_VARIANTS, ...OPTIONAL_VARIANTS].filter(({ id }) => selectedIds.includes(id))
+  : DEFAULT_VARIANTS;
 
 function setLocale(page: Page, locale: Locale): Promise<void> {
   return page.evaluate((nextLocale) => dawnring.services.language.setLocale(nextLocale), locale);
@@ -45,8 +55,7 @@ export async function captureScreen(
   name: string,
   waitForContent?: (page: Page) => Promise<void>,
 ): Promise<void> {
-  for (const { id, locale, viewport, fontScale } of VARIANTS) {
-    if (selectedIds && !selectedIds.includes(id)) continue;
+  for (const { id, locale, viewport, fontScale } of variants) {
     const { width, height } = viewport;
     await setLocale(page, locale);
     await page.evaluate((scale) => setFontScale(scale), fontScale);
@@ -58,5 +67,5 @@ export async function captureScreen(
   }
   await setLocale(page, 'en');
   await page.evaluate(() => setFontScale(1));
-  await page.setViewportSize(LARGE_PHONE);
+  await page.setViewportSize(MEDIUM_PHONE);
 }
