@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
@@ -47,6 +48,17 @@ async function advanceOutOfRange({ controls }, durationMs) {
   });
 }
 
+function mockWakeLocks() {
+  const wakeLocks = { activeCount: 0 };
+  jest.mocked(useKeepAwake).mockImplementation(function useCountedWakeLock() {
+    useEffect(() => {
+      wakeLocks.activeCount += 1;
+      return () => void (wakeLocks.activeCount -= 1);
+    }, []);
+  });
+  return wakeLocks;
+}
+
 describe('Today', () => {
   it('counts the nights that remain until the first recovery score', async () => {
     await renderWithNights([55, 55]);
@@ -72,6 +84,19 @@ describe('Today', () => {
     await pressControl(/5 above your usual/);
 
     expect(await screen.findByText(/Your usual range is 52 to 58 bpm/)).toBeOnTheScreen();
+  });
+
+  it('does not report missing readings while a trend loads', async () => {
+    const { userServices } = await renderWithNights([55]);
+    const { getRepository } = userServices.store;
+    jest.spyOn(userServices.store, 'getRepository').mockImplementation((collection) => ({
+      ...getRepository(collection),
+      list: () => new Promise(() => undefined),
+    }));
+
+    await openScreen('Metric', { metric: 'restingHr' });
+
+    expect(screen.getByRole('img', { name: '— bpm' })).toBeOnTheScreen();
   });
 
   it('explains how a metric is measured', async () => {
@@ -197,13 +222,21 @@ describe('Heart', () => {
     expect(await screen.findByText('67 bpm')).toBeOnTheScreen();
   });
 
-  it('keeps the screen on during a spot check', async () => {
+  it('holds a wake lock during a spot check', async () => {
+    const wakeLocks = mockWakeLocks();
     await renderWithRing();
-    jest.mocked(useKeepAwake).mockClear();
 
     await startSpotCheck();
 
-    expect(useKeepAwake).toHaveBeenCalled();
+    expect(wakeLocks.activeCount).toBe(1);
+  });
+
+  it('releases the wake lock when a spot check ends', async () => {
+    const wakeLocks = mockWakeLocks();
+
+    await completeSpotCheck(await renderWithRing(), 71);
+
+    expect(wakeLocks.activeCount).toBe(0);
   });
 
   it('announces the result of a spot check to screen readers', async () => {

@@ -8,9 +8,9 @@ import { useStore } from 'zustand';
 import { MAX_COMPACT_FONT_SCALE, sizes } from '../../../config/tokens';
 import { SPOT_CHECK_TYPES, type SpotCheckType } from '../../../domain/spotCheck/spotCheck';
 import { Screen } from '../../components/screen/Screen';
+import { ScreenWakeLock } from '../../components/ScreenWakeLock';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
-import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
 import { MetricInfoButton } from '../Metrics/MetricInfoButton';
 import { useIsMetricSupported } from '../Metrics/useIsMetricSupported';
 import { PreviousSpotCheck } from './PreviousSpotCheck';
@@ -26,7 +26,7 @@ export function SpotCheckScreen(): ReactElement {
   const session = useSpotCheckSession();
   const state = useStore(session.state);
   const isSpo2Supported = useIsMetricSupported('spo2');
-  useScreenWakeLock();
+  const isRunning = state.status === 'connecting' || state.status === 'measuring';
 
   function selectType(nextType: SpotCheckType): void {
     if (nextType === type) return;
@@ -66,6 +66,7 @@ export function SpotCheckScreen(): ReactElement {
         </>
       }
     >
+      {isRunning && <ScreenWakeLock />}
       <YStack paddingTop={sizes.cardGap}>
         <SpotCheckHeadline type={type} state={state} />
       </YStack>

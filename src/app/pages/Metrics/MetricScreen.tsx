@@ -41,11 +41,20 @@ function LatestValueDial({ metric, trend }: LatestValueDialProps): ReactElement 
   const { formatValue, unit } = useMetricFormat(metric);
   const { icon, color } = METRIC_STYLES[metric];
   const latest = trend?.values.at(-1);
-  const label = latest
-    ? [unit, formatRelativeDate(latest.date)].filter(Boolean).join(' · ')
-    : t('common.noReadings');
+
+  function formatLabel(): string {
+    if (!trend) return unit;
+    if (!latest) return t('common.noReadings');
+    return [unit, formatRelativeDate(latest.date)].filter(Boolean).join(' · ');
+  }
+
   return (
-    <Dial icon={icon} color={color} value={formatValue(latest?.value ?? null)} label={label} />
+    <Dial
+      icon={icon}
+      color={color}
+      value={formatValue(latest?.value ?? null)}
+      label={formatLabel()}
+    />
   );
 }
 

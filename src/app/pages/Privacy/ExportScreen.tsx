@@ -11,12 +11,12 @@ import { ListGroup, ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/screen/Screen';
+import { ScreenWakeLock } from '../../components/ScreenWakeLock';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useHasStorageConsent } from '../../hooks/useHasStorageConsent';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
 import { useDataExport } from './useDataExport';
 
 const CONTENTS = [
@@ -42,9 +42,9 @@ function ExportNotice({ kind }: { kind: keyof typeof NOTICE_ICONS }): ReactEleme
 function ExportProgress({ percent }: { percent: number }): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
-  useScreenWakeLock();
   return (
     <Card>
+      <ScreenWakeLock />
       <CardHeader
         title={t('privacy.export.running')}
         trailing={
