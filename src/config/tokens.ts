@@ -114,6 +114,9 @@ export function getMaxFontScale(variant: keyof typeof typography): number {
   return Math.max(1, Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / typography[variant].fontSize));
 }
 
+/** Limits a headline or sheet title, so that a long word fits on one line. */
+export const MAX_HEADING_FONT_SCALE = 1.7;
+
 /** Limits the text of pills, segments and steppers, which cannot grow in width. */
 export const MAX_COMPACT_FONT_SCALE = 1.4;
 

@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { YStack } from '@tamagui/stacks';
 
-import { colors } from '../../config/tokens';
+import { colors, MAX_HEADING_FONT_SCALE } from '../../config/tokens';
 import { Text } from './Text';
 
 type Props = { title: string; message?: string };
@@ -17,7 +17,7 @@ export function Headline({ title, message }: Props): ReactElement {
         variant="section"
         fontSize={22}
         lineHeight={28}
-        maxFontSizeMultiplier={1.7}
+        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
         textAlign="center"
       >
         {title}

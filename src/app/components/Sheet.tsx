@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radii, sizes } from '../../config/tokens';
+import { colors, MAX_HEADING_FONT_SCALE, radii, sizes } from '../../config/tokens';
 import { IconButton } from './Button';
 import { Text } from './Text';
 import { Toast } from './Toast';
@@ -49,7 +49,12 @@ export function Sheet({ title, isOpen, onClose, children }: Props): ReactElement
             paddingRight={10}
             paddingVertical={10}
           >
-            <Text role="heading" variant="section" flex={1} maxFontSizeMultiplier={1.7}>
+            <Text
+              role="heading"
+              variant="section"
+              flex={1}
+              maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+            >
               {title}
             </Text>
             <IconButton

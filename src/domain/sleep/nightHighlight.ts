@@ -4,7 +4,7 @@ import { greatest } from 'd3-array';
 
 import { calculateBaseline, MIN_BASELINE_DAY_COUNT } from '../baseline/baseline';
 import { listBaselineNights } from './nightBaseline';
-import { type Sleep } from './resolveSleeps';
+import type { Sleep } from './resolveSleeps';
 import { getSleepStatistics } from './sleepStatistics';
 import {
   getClockDifferenceMin,

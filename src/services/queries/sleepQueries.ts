@@ -1,7 +1,6 @@
 /** @file The queries of the Sleep tab, the morning brief and the insight chat. */
 
-import type { LocalDate } from '../../domain/time/localDate';
-import { addDays } from '../../domain/time/localDate';
+import { addDays, type LocalDate } from '../../domain/time/localDate';
 import { INSIGHT_CHAT_SOURCES, loadInsightChat } from '../insight/insightChat';
 import { loadMorningBrief } from '../sleep/morningBrief';
 import { loadSleepDay, SLEEP_DAY_SOURCES } from '../sleep/sleepDay';

@@ -18,7 +18,7 @@ import { useTimeZone, useToday } from '../../hooks/useNow';
 const DAY_COUNT = 7;
 /** One sync a day, at a varying time, still draws a line. */
 const MAX_GAP_MS = 30 * MS_PER_HOUR;
-/** A shorter history would be a sliver at the edge of the plot. */
+/** A shorter series is too narrow to read on an axis of `DAY_COUNT` days. */
 const MIN_SPAN_MS = 12 * MS_PER_HOUR;
 
 type Props = { readings: readonly BatteryReading[] };

@@ -14,7 +14,11 @@ import { METRIC_STYLES } from '../Metrics/metricStyles';
 import { useMetricFormat } from '../Metrics/useMetricFormat';
 import { SPOT_CHECK_METRICS } from './spotCheckMetrics';
 
-type Props = { spotCheck: SpotCheck; /** Defaults to the name of its type. */ title?: string };
+type Props = {
+  spotCheck: SpotCheck;
+  /** Defaults to the name of its type. */
+  title?: string;
+};
 
 export function SpotCheckRow({ spotCheck, title }: Props): ReactElement {
   const { type, ts, utcOffsetMin, value } = spotCheck;

@@ -12,13 +12,13 @@ import { Screen } from '../../components/screen/Screen';
 import { useFormatter } from '../../hooks/useFormatter';
 import { BatteryForecastCard } from '../Battery/BatteryForecastCard';
 import { ImportChoiceCard } from './ImportChoiceCard';
-import { PairingInvitation } from './NoRingScreen';
+import { PairingInvitation } from './PairingInvitation';
 import { RingDetails } from './RingDetails';
 import { formatLogTypes, getRingColor } from './ringStatus';
 import { SyncProblemNotice } from './SyncProblemNotice';
 import { UnpairButton } from './UnpairButton';
-import { useSyncStatusText } from './useLastSyncText';
 import { useRingRefresh, useRingState } from './useRing';
+import { useSyncStatusText } from './useSyncStatusText';
 
 export function RingScreen(): ReactElement {
   const { t } = useTranslation();

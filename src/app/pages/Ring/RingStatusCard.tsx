@@ -6,8 +6,8 @@ import { useNavigation } from '@react-navigation/native';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { useBatteryText } from '../Battery/useBatteryForecast';
 import { getBatteryIcon, getRingColor } from './ringStatus';
-import { useSyncStatusText } from './useLastSyncText';
 import { useRingState } from './useRing';
+import { useSyncStatusText } from './useSyncStatusText';
 
 export function RingStatusCard(): ReactElement | null {
   const batteryText = useBatteryText();

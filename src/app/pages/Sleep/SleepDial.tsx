@@ -12,7 +12,8 @@ import { useFormatter } from '../../hooks/useFormatter';
 
 type Props = {
   sleep: Sleep;
-  /** Only the score of a main sleep is in the trend. */ isMainSleep: boolean;
+  /** Only the score of a main sleep is in the trend. */
+  isMainSleep: boolean;
 };
 
 export function SleepDial({ sleep, isMainSleep }: Props): ReactElement {
