@@ -12,6 +12,8 @@ export const today = {
       hrv: 'your HRV is below your usual',
       temperatureDeviation: 'your skin temperature has shifted',
     },
+    sleepOnly:
+      'Based on your sleep alone. There weren’t enough readings to compare your overnight vitals.',
     noReason: 'Your sleep was fine and nothing unusual stood out overnight.',
     oneReason: {
       positive: '{{first}}, and nothing unusual stood out overnight.',

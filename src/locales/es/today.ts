@@ -18,6 +18,7 @@ export const today: typeof english = {
       hrv: 'tu VFC está por debajo de lo habitual',
       temperatureDeviation: 'la temperatura de tu piel ha cambiado',
     },
+    sleepOnly: 'Se basa solo en tu sueño. Faltan lecturas para comparar tus constantes vitales.',
     noReason: 'Descansaste bastante bien y no hubo nada fuera de lo habitual.',
     oneReason: {
       positive: '{{first}} y no hubo nada fuera de lo habitual.',

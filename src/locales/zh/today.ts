@@ -14,6 +14,7 @@ export const today: typeof english = {
       hrv: '心率变异性低于平时',
       temperatureDeviation: '皮肤温度与平时不同',
     },
+    sleepOnly: '夜间体征读数不足，本次得分仅依据睡眠。',
     noReason: '睡得还不错，夜间各项指标平稳。',
     oneReason: {
       positive: '{{first}}，夜间各项指标平稳。',

@@ -25,6 +25,8 @@ export function formatRecoverySentence(
   contributions: readonly Contribution[],
   t: TFunction,
 ): string {
+  if (contributions.every(({ input }) => input === 'sleepScore'))
+    return t('today.recovery.sleepOnly');
   const sentence = joinReasons(listRecoveryReasons(contributions), t);
   return sentence.charAt(0).toUpperCase() + sentence.slice(1);
 }

@@ -22,6 +22,12 @@ it.each([
   expect(formatSentence(lastNight)).toBe(expectedSentence);
 });
 
+it('says that a night without vitals is scored from sleep alone', () => {
+  expect(formatSentence({ sleepScore: 91, restingHr: null, hrvAvg: null, tempDevC: null })).toBe(
+    'Based on your sleep alone. There weren’t enough readings to compare your overnight vitals.',
+  );
+});
+
 it('names the two inputs that lost the most points', () => {
   expect(formatSentence({ sleepScore: 60, restingHr: 65, hrvAvg: 33 })).toBe(
     'Your resting heart rate is up and your sleep fell short.',
