@@ -103,6 +103,16 @@ it('ends a night in progress at the current minute', async () => {
   expect(getBulkBody(nights)).toBe('01 00 06 00 00 3c 00 02 3c');
 });
 
+it('logs no sleep while the ring is not worn', async () => {
+  const { wearer, sendRequest } = await connectRing();
+  wearer.setSleep({ start: MIDNIGHT, stages: [['light', 400]] });
+  wearer.override({ ...TODAY, isWorn: false });
+
+  const messages = await sendRequest(TODAY_SLEEP_REQUEST);
+
+  expect(messages.map(getBulkBody)).toEqual(['00', '00']);
+});
+
 it('reports a sleep of 180 minutes as a nap', async () => {
   const { wearer, sendRequest } = await connectRing();
   wearer.setSleep({ start: MIDNIGHT, stages: [['light', 180]] });

@@ -16,12 +16,16 @@ const MAX_SEGMENT_MINUTES = 255;
 const MAX_NAP_MS = 180 * MS_PER_MINUTE;
 const MIN_DETECTED_SLEEP_MS = 15 * MS_PER_MINUTE;
 
-/** The sleeps that began in `range`. One that is in progress ends at the last full minute of `range`. */
+/**
+ * The sleeps that began in `range` with the ring worn. One that is in progress ends at the last
+ * full minute of `range`.
+ */
 export function listRecordedSleeps(wearer: Wearer, range: TimeRange): RecordedSleep[] {
   const lastTs = range.end - (range.end % MS_PER_MINUTE);
   return wearer
     .listSleeps(range)
     .filter(({ start }) => start >= range.start && start + MIN_DETECTED_SLEEP_MS <= lastTs)
+    .filter(({ start }) => wearer.getState(start).isWorn)
     .map(({ start, end, stages }) => ({
       start,
       end: Math.min(end, lastTs),
