@@ -1,15 +1,14 @@
 /** @file Streams text files into a ZIP archive. */
 
-import { Zip, ZipDeflate } from 'fflate';
+import { Zip } from 'fflate';
 
 import type { AppendChunk } from '../../platform/FileSharing';
 import { concatenateBytes } from '../../utils/bytes';
+import { DeflatedZipEntry } from './DeflatedZipEntry';
 
-/** Without a dictionary, even an empty one, fflate 0.8.4 compresses a file's first 96 KB in one call. */
-const DEFLATE_OPTIONS = { level: 1, mem: 0, dictionary: new Uint8Array() } as const;
 /** The output that is collected for one call of `appendChunk`. */
 const MIN_CHUNK_BYTE_COUNT = 65_536;
-/** The input between two calls of `onStep`. fflate compresses once it has buffered 8 KB. */
+/** The input that is compressed between two calls of `onStep`. */
 const STEP_BYTE_COUNT = 4096;
 
 export type ZipFile = {
@@ -47,7 +46,7 @@ export function createZipWriter({ appendChunk, modifiedAt, onStep }: Options): Z
 
   return {
     openFile(path) {
-      const stream = new ZipDeflate(path, DEFLATE_OPTIONS);
+      const stream = new DeflatedZipEntry(path);
       stream.mtime = modifiedAt;
       zip.add(stream);
 
