@@ -13,7 +13,7 @@ export const activity = {
     title: 'Steps by hour',
     peak: 'Most at {{time}}',
     summary: 'Steps by hour today. The most active hour began at {{time}}, with {{steps}} steps.',
-    empty: 'Steps appear here after a sync',
+    empty: 'No hourly steps yet',
   },
   history: {
     title: 'History',

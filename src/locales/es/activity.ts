@@ -15,7 +15,7 @@ export const activity: typeof english = {
     title: 'Pasos por hora',
     peak: 'Pico: {{time}}',
     summary: 'Pasos por hora de hoy. Hora más activa: {{time}}, con {{steps}} pasos.',
-    empty: 'Aparecerán aquí al sincronizar',
+    empty: 'Aún no hay pasos por hora',
   },
   history: {
     title: 'Historial',

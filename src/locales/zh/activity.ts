@@ -15,7 +15,7 @@ export const activity: typeof english = {
     title: '每小时步数',
     peak: '{{time}} 最多',
     summary: '今天的每小时步数。{{time}} 起的一小时最活跃，共 {{steps}} 步。',
-    empty: '同步后会显示在这里',
+    empty: '还没有每小时步数',
   },
   history: {
     title: '历史记录',

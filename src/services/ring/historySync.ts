@@ -80,9 +80,9 @@ export async function syncHistory(
       clockPeriods: time.clockPeriods,
       signal,
     });
-    if (logType === 'steps' && log.slots.length > 0) {
+    if (logType === 'steps') {
       assertClockIsNotAhead(log.slots, checkpoint, getPlanTime(context));
-      isClockVerified = true;
+      if (log.slots.length > 0) isClockVerified = true;
       onStepsRead(read.to, log.slots);
     }
     await importLog(context, log, { historyStartAt: checkpoint.historyStartAt, signal });

@@ -26,6 +26,12 @@ describe('live readings', () => {
     expect(await ring.refreshTotals()).toMatchObject({ steps });
   });
 
+  it('reports zero steps after a sync before the first step of the day', async () => {
+    const { ring } = await createSyncedFixture({ now: '2027-01-08T00:40+01:00' });
+
+    expect(ring.liveTotals.getState().totals).toMatchObject({ date: '2027-01-08', steps: 0 });
+  });
+
   it('appends a battery notification to the log', async () => {
     const { ring, radio, clock } = await createSyncedFixture();
     await clock.advance(MS_PER_MINUTE);
