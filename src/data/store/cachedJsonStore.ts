@@ -30,10 +30,10 @@ export function createCachedJsonStore(jsonStore: JsonStore): JsonStore {
   // Evicting after a write has settled also discards a read that overlapped it.
   return {
     read: (key, schema) => readCached(key, schema, () => jsonStore.read(key, schema)),
-    readArray(key, schema, options) {
-      const readStored = () => jsonStore.readArray(key, schema);
-      return options?.shouldBypassCache ? readStored() : readCached(key, schema, readStored);
-    },
+    readArray: (key, schema, options) =>
+      options?.shouldBypassCache
+        ? jsonStore.readArray(key, schema)
+        : readCached(key, schema, () => jsonStore.readArray(key, schema)),
     write: (key, data) => jsonStore.write(key, data).finally(() => cache.delete(key)),
     remove: (key) => jsonStore.remove(key).finally(() => cache.delete(key)),
     removeTree: (key) => jsonStore.removeTree(key).finally(() => cache.clear()),
