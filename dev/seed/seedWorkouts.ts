@@ -3,6 +3,7 @@
 import { range } from 'd3-array';
 
 import { createWorkoutRepository } from '../../src/data/repositories/workoutRepository';
+import { runSteps } from '../../src/domain/computation/computationSteps';
 import { addDays, getWeekday, listDates, type LocalDate } from '../../src/domain/time/localDate';
 import {
   getDayRange,
@@ -97,7 +98,7 @@ function recordPlan(
     if (route) recording.applyEvent({ kind: 'fix', ts, accuracyM: 5, ...route(distanceM) });
     distanceM += EVENT_INTERVAL_SEC * speedMps * (1 + 0.12 * Math.sin(ts / (4 * MS_PER_MINUTE)));
   }
-  return recording.getResult(end);
+  return runSteps(recording.getResultInSteps(end));
 }
 
 export async function seedWorkouts({
@@ -106,7 +107,7 @@ export async function seedWorkouts({
   range: period,
   timeZone,
 }: SeedContext): Promise<void> {
-  const workouts = createWorkoutRepository(services.store);
+  const workouts = createWorkoutRepository(services.store, services.platform.clock);
   const profile = await services.profile.read();
   const from = getLocalDate(
     Math.max(period.start, period.end - MAX_DAY_COUNT * MS_PER_DAY),

@@ -3,9 +3,10 @@
 import { max, mean } from 'd3-array';
 import { z } from 'zod';
 
+import { createVirtualClock } from '../../dev/clock/virtualClock';
 import { roundToDecimals } from '../../src/domain/math/arithmetic';
 import { MS_PER_SECOND } from '../../src/domain/time/units';
-import { START_TS, startScriptedRecorder } from '../bench/workout/scriptedRecorder';
+import { createScriptedRecorder, START_TS } from '../bench/workout/scriptedRecorder';
 import { readDataFiles } from './support/dataset';
 
 /** Most watches record no accuracy, and the recorder drops a fix without one. This is typical under open sky. */
@@ -34,7 +35,9 @@ async function recordDistanceM({
   pausesSec,
   points,
 }: z.infer<typeof trackSchema>): Promise<number> {
-  const { recorder, clock, emitFixes, saveWorkout } = await startScriptedRecorder(START_TS);
+  const clock = createVirtualClock(START_TS);
+  const { recorder, emitFixes, saveWorkout } = await createScriptedRecorder(clock);
+  await recorder.start();
   const actions = [
     ...(pausesSec ?? []).flatMap(([startSec, endSec]) => [
       { timeSec: startSec, run: recorder.pause },

@@ -2,6 +2,7 @@
 
 import { readdirSync } from 'node:fs';
 
+import { createVirtualClock } from '../../dev/clock/virtualClock';
 import { getEditCollection } from '../../src/data/account/editLog';
 import { UPLOADED_COLLECTIONS } from '../../src/data/account/uploadedCollections';
 import { uploadLogValue } from '../../src/data/account/uploadLog';
@@ -70,7 +71,7 @@ describe('the store', () => {
   );
 
   it("decodes a workout's track", async () => {
-    const workouts = createWorkoutRepository(await openStore());
+    const workouts = createWorkoutRepository(await openStore(), createVirtualClock(0));
 
     expect((await workouts.getDetail('2027-01-08_1799395200000')).track).toMatchObject({
       route: [

@@ -24,7 +24,7 @@ async function openSavedRun() {
   const events = [...createRunFixes(0, 800), ...createHeartRateEvents(0, 800, 150)];
   const run = recordWorkout(events, 800, { start: Date.parse('2027-01-07T17:00:00Z') });
   const app = await renderActivityTab(({ userServices }) =>
-    createWorkoutRepository(userServices.store).save(run),
+    createWorkoutRepository(userServices.store, userServices.platform.clock).save(run),
   );
   await pressControl(/Run\s*2\.40\skm\s*Yesterday\s*13:20/);
   await screen.findByRole('img', { name: 'Map of your route, 2.40 km' });
@@ -117,6 +117,16 @@ it('invites a first workout after the only one is deleted', async () => {
   await advanceSeconds(app, 1);
 
   expect(await screen.findByText('Start your first workout')).toBeOnTheScreen();
+});
+
+it('says that an open workout is gone after a deletion elsewhere', async () => {
+  const app = await openSavedRun();
+  const workouts = createWorkoutRepository(app.userServices.store, app.services.platform.clock);
+
+  await act(async () => workouts.remove((await workouts.listRecent(1))[0].id));
+  await advanceSeconds(app, 1);
+
+  expect(await screen.findByText('This workout is no longer here')).toBeOnTheScreen();
 });
 
 it('updates the relative date of a listed workout after midnight', async () => {

@@ -2,7 +2,9 @@
 
 import { range } from 'd3-array';
 
+import { runSteps } from '../../src/domain/computation/computationSteps';
 import { createRecording } from '../../src/domain/workout/recording';
+import { encodeTrackInSteps } from '../../src/domain/workout/trackCodec';
 import { createWorkoutHeader } from '../../src/domain/workout/workout';
 
 export const BODY = { age: 20, sex: 'male', heightCm: 200, weightKg: 70 };
@@ -35,5 +37,9 @@ export function createHeartRateEvents(firstSecond, endSecond, bpm) {
 export function recordWorkout(events, endSecond, { type = 'run', start = 0 } = {}) {
   const recording = createRecording(createWorkoutHeader(type, start, 'UTC'), BODY);
   for (const event of events) recording.applyEvent({ ...event, ts: start + event.ts });
-  return recording.getResult(start + endSecond * 1000);
+  return runSteps(recording.getResultInSteps(start + endSecond * 1000));
+}
+
+export function encodeTrack(id, track) {
+  return runSteps(encodeTrackInSteps(id, track));
 }

@@ -34,7 +34,7 @@ export async function beginWorkout(type, { storeHealthData = true, prepare = und
     ring,
     recorder,
     radio: controls.simulator.radio,
-    workouts: createWorkoutRepository(context.store),
+    workouts: createWorkoutRepository(context.store, context.platform.clock),
     advanceSeconds: (seconds) => clock.advance(seconds * 1000),
     getLiveWorkout: () => recorder.state.getState().snapshot.workout,
     async reconnectRing() {

@@ -3,13 +3,22 @@
 import { addDays, getUtcDate } from '../../domain/time/localDate';
 import { hasOverlap } from '../../domain/time/ranges';
 import type { TimeRange } from '../../domain/time/timeZone';
-import { decodeTrack, encodeTrack, type WorkoutDetail } from '../../domain/workout/trackCodec';
-import type { Workout } from '../../domain/workout/workout';
+import {
+  decodeTrackInSteps,
+  encodeTrackInSteps,
+  type Track,
+  type WorkoutDetail,
+} from '../../domain/workout/trackCodec';
+import type { EncodedTrack, Workout } from '../../domain/workout/workout';
+import type { Clock } from '../../platform/Clock';
+import { runInTimeSlices } from '../../utils/timeSlicing';
 import { workoutCollection, workoutTrackCollection } from '../collections/workouts';
 import type { LocalStore } from '../store/localStore';
 
 export type WorkoutRepository = {
   save: (detail: WorkoutDetail) => Promise<void>;
+  /** Has no effect on a workout that has been removed. */
+  replace: (detail: WorkoutDetail) => Promise<void>;
   remove: (id: string) => Promise<void>;
   get: (id: string) => Promise<Workout | null>;
   /** The track is empty until it has been downloaded to this phone. */
@@ -23,15 +32,26 @@ export type WorkoutRepository = {
 /** Ids start with the local start date, which a UTC offset and a long duration move away from `range`. */
 const LOOKBACK_DAY_COUNT = 3;
 
-export function createWorkoutRepository(store: LocalStore): WorkoutRepository {
+export function createWorkoutRepository(store: LocalStore, clock: Clock): WorkoutRepository {
   const workouts = store.getRepository(workoutCollection);
   const tracks = store.getRepository(workoutTrackCollection);
 
+  function encodeTrack(id: string, track: Track): Promise<EncodedTrack> {
+    return runInTimeSlices(encodeTrackInSteps(id, track), clock);
+  }
+
   // The workout record changes last, so that an interrupted save or removal can be repeated.
+  async function writeRecords(workout: Workout, encodedTrack: EncodedTrack): Promise<void> {
+    await tracks.put([encodedTrack]);
+    await workouts.put([workout]);
+  }
+
   return {
-    async save({ workout, track }) {
-      await tracks.put([encodeTrack(workout.id, track)]);
-      await workouts.put([workout]);
+    save: async ({ workout, track }) => writeRecords(workout, await encodeTrack(workout.id, track)),
+
+    async replace({ workout, track }) {
+      const encodedTrack = await encodeTrack(workout.id, track);
+      if (await workouts.get(workout.id)) await writeRecords(workout, encodedTrack);
     },
 
     async remove(id) {
@@ -46,7 +66,9 @@ export function createWorkoutRepository(store: LocalStore): WorkoutRepository {
       if (!workout) return null;
       return {
         workout,
-        track: encodedTrack ? decodeTrack(encodedTrack) : { route: [], heartRates: [], pauses: [] },
+        track: encodedTrack
+          ? await runInTimeSlices(decodeTrackInSteps(encodedTrack), clock)
+          : { route: [], heartRates: [], pauses: [] },
       };
     },
 

@@ -3,6 +3,7 @@
 import { groups } from 'd3-array';
 import { XMLBuilder } from 'fast-xml-parser';
 
+import { forEachInSteps, type Steps } from '../computation/computationSteps';
 import { findCoveringReading } from './heartRates';
 import type { RoutePoint } from './route';
 import type { Track } from './trackCodec';
@@ -15,7 +16,9 @@ const GPX_TYPES: Partial<Record<WorkoutType, string>> = {
   cycle: 'cycling',
 };
 
-export function createGpx(workout: Workout, { route, heartRates }: Track): string {
+const POINTS_PER_STEP = 50;
+
+export function* createGpxInSteps(workout: Workout, { route, heartRates }: Track): Steps<string> {
   function createTrackPoint({ ts, lat, lon }: RoutePoint): object {
     const reading = findCoveringReading(heartRates, ts);
     return {
@@ -28,7 +31,18 @@ export function createGpx(workout: Workout, { route, heartRates }: Track): strin
     };
   }
 
-  return new XMLBuilder({ ignoreAttributes: false, format: true }).build({
+  // The content of a stop node is inserted as it is, which lets the points be built separately.
+  const builder = new XMLBuilder({ ignoreAttributes: false, stopNodes: ['gpx.trk.trkseg'] });
+  const segments: string[] = [];
+  for (const [, points] of groups(route, ({ segmentIndex }) => segmentIndex)) {
+    const elements: string[] = [];
+    yield* forEachInSteps(points, POINTS_PER_STEP, (point) =>
+      elements.push(builder.build({ trkpt: createTrackPoint(point) })),
+    );
+    segments.push(elements.join(''));
+  }
+
+  return builder.build({
     '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
     gpx: {
       '@_version': '1.1',
@@ -38,9 +52,7 @@ export function createGpx(workout: Workout, { route, heartRates }: Track): strin
       metadata: { time: new Date(workout.start).toISOString() },
       trk: {
         type: GPX_TYPES[workout.type],
-        trkseg: groups(route, ({ segmentIndex }) => segmentIndex).map(([, points]) => ({
-          trkpt: points.map(createTrackPoint),
-        })),
+        trkseg: segments,
       },
     },
   });

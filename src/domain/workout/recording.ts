@@ -1,7 +1,8 @@
 /** @file The state of a workout in progress. Apart from a back-fill, each event costs constant time. */
 
-import { sort, sum } from 'd3-array';
+import { sum } from 'd3-array';
 
+import { forEachInSteps, type Steps } from '../computation/computationSteps';
 import type { Position } from '../map/coordinates';
 import type { TimeRange } from '../time/timeZone';
 import { MS_PER_SECOND } from '../time/units';
@@ -21,6 +22,8 @@ import { createStepCounter } from './stepCount';
 import type { WorkoutDetail } from './trackCodec';
 import type { Workout, WorkoutHeader } from './workout';
 
+const EVENTS_PER_STEP = 50;
+
 /** An immutable view whose size does not grow with the workout. */
 export type RecordingSnapshot = {
   /** The workout as it would be saved at the time of the snapshot. */
@@ -33,6 +36,7 @@ export type RecordingSnapshot = {
 export type Recording = {
   header: WorkoutHeader;
   applyEvent: (event: RecordingEvent) => void;
+  replayInSteps: (events: readonly RecordingEvent[]) => Steps<void>;
   isPaused: () => boolean;
   /** False for the positions and heart rates of a pause, which are shown but never stored. */
   isNeededForReplay: (event: RecordingEvent) => boolean;
@@ -43,7 +47,7 @@ export type Recording = {
     now: number,
   ) => HeartRateReading[];
   /** A paused workout ends where its last pause began. */
-  getResult: (now: number) => WorkoutDetail;
+  getResultInSteps: (now: number) => Steps<WorkoutDetail>;
 };
 
 export function createRecording(header: WorkoutHeader, body: Body): Recording {
@@ -94,6 +98,22 @@ export function createRecording(header: WorkoutHeader, body: Body): Recording {
     }
   }
 
+  function applyEvent(event: RecordingEvent): void {
+    switch (event.kind) {
+      case 'fix':
+        return addFix(event);
+      case 'heartRate':
+        return addHeartRate({ ts: event.ts, bpm: event.bpm, source: 'stream' });
+      case 'stepTotal':
+        return stepCounter.addTotal(event);
+      case 'backfill':
+        return applyBackfill(event.readings, event.ts);
+      case 'pause':
+      case 'resume':
+        return setPaused(event.kind === 'pause', event.ts);
+    }
+  }
+
   /** A signal gap counts with the distance of its steps if that exceeds the route's straight line. */
   function getGpsDistanceM({ route, listSignalGaps }: RouteTracker, end: number): number | null {
     const routeEnd = route.at(-1);
@@ -123,22 +143,8 @@ export function createRecording(header: WorkoutHeader, body: Body): Recording {
 
   return {
     header,
-
-    applyEvent(event) {
-      switch (event.kind) {
-        case 'fix':
-          return addFix(event);
-        case 'heartRate':
-          return addHeartRate({ ts: event.ts, bpm: event.bpm, source: 'stream' });
-        case 'stepTotal':
-          return stepCounter.addTotal(event);
-        case 'backfill':
-          return applyBackfill(event.readings, event.ts);
-        case 'pause':
-        case 'resume':
-          return setPaused(event.kind === 'pause', event.ts);
-      }
-    },
+    applyEvent,
+    replayInSteps: (events) => forEachInSteps(events, EVENTS_PER_STEP, applyEvent),
 
     isPaused: () => getOpenPause() !== null,
 
@@ -157,10 +163,11 @@ export function createRecording(header: WorkoutHeader, body: Body): Recording {
       return candidates.filter((candidate) => merged.has(candidate));
     },
 
-    getResult(now) {
+    *getResultInSteps(now) {
       // The live route lacks any batch of fixes that arrived after a later one.
       const tracker = createRouteTracker(header, getPauses);
-      sort(fixes, ({ ts }) => ts).forEach(tracker.addFix);
+      const sortedFixes = [...fixes].sort((a, b) => a.ts - b.ts);
+      yield* forEachInSteps(sortedFixes, EVENTS_PER_STEP, tracker.addFix);
       tracker.endRoute();
       const closedPauses = pauses.filter(({ end }) => end !== Infinity);
       return {

@@ -13,14 +13,14 @@ export function createRoutePreview(route: readonly RoutePoint[]): () => readonly
   return () => {
     const lastPoint = route.at(-1);
     if (!lastPoint || processedCount === route.length) return preview;
-    // The preview's last point may have been kept only because it was the end of the route.
-    const tail = preview.slice(-2).concat(route.slice(processedCount));
-    preview = preview.slice(0, -2).concat(thinRoute(tail, spacingM));
-    processedCount = route.length;
     while (lastPoint.distanceM / spacingM > MAX_POINT_COUNT) {
       spacingM *= 2;
       preview = thinRoute(preview, spacingM);
     }
+    // The preview's last point may have been kept only because it was the end of the route.
+    const tail = preview.slice(-2).concat(route.slice(processedCount));
+    preview = preview.slice(0, -2).concat(thinRoute(tail, spacingM));
+    processedCount = route.length;
     return preview;
   };
 }

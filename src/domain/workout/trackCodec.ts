@@ -1,12 +1,12 @@
 /** @file Stores each series of a workout as rows of integers: delta-coded, then JSON, zlib and base64. */
 
+import { forEachInSteps, type Steps } from '../computation/computationSteps';
 import { decodeDeltas, encodeDeltas } from '../map/deltaCoding';
 import type { TimeRange } from '../time/timeZone';
 import { MS_PER_SECOND } from '../time/units';
-import { compressJson, decompressJsonInSteps } from './compressedJson';
+import { compressJsonInSteps, decompressJsonInSteps } from './compressedJson';
 import { HEART_RATE_SOURCES, type HeartRateReading } from './heartRates';
 import { thinRoute, type RoutePoint } from './route';
-import { runSteps, type Steps } from './steps';
 import type { EncodedTrack, Workout } from './workout';
 
 export type Track = {
@@ -23,8 +23,15 @@ const MAX_ROUTE_POINT_COUNT = 10_000;
 const MIN_ROUTE_SPACING_M = 5;
 const ROWS_PER_STEP = 2000;
 
-function encodeRows(rows: number[][]): string {
-  return compressJson(encodeDeltas(rows.flat(), rows[0]?.length ?? 0));
+function* encodeRows<Item>(
+  items: readonly Item[],
+  encodeRow: (item: Item) => number[],
+): Steps<string> {
+  const values: number[] = [];
+  yield* forEachInSteps(items, ROWS_PER_STEP, (item) => values.push(...encodeRow(item)));
+  const deltas = encodeDeltas(values, values.length / items.length);
+  yield;
+  return yield* compressJsonInSteps(deltas);
 }
 
 function* decodeRows<Item>(
@@ -41,38 +48,31 @@ function* decodeRows<Item>(
   return items;
 }
 
-function encodeRoute(route: readonly RoutePoint[]): string {
+function encodePoint({ ts, lat, lon, distanceM, segmentIndex }: RoutePoint): number[] {
+  return [
+    ts / MS_PER_SECOND,
+    lat * UNITS_PER_DEGREE,
+    lon * UNITS_PER_DEGREE,
+    distanceM,
+    segmentIndex,
+  ].map(Math.round);
+}
+
+function encodeReading({ ts, bpm, source }: HeartRateReading): number[] {
+  return [Math.floor(ts / MS_PER_SECOND), Math.round(bpm), HEART_RATE_SOURCES.indexOf(source)];
+}
+
+export function* encodeTrackInSteps(
+  id: string,
+  { route, heartRates, pauses }: Track,
+): Steps<EncodedTrack> {
   const totalDistanceM = route.at(-1)?.distanceM ?? 0;
   const spacingM = Math.max(MIN_ROUTE_SPACING_M, totalDistanceM / MAX_ROUTE_POINT_COUNT);
-  return encodeRows(
-    thinRoute(route, spacingM).map(({ ts, lat, lon, distanceM, segmentIndex }) =>
-      [
-        ts / MS_PER_SECOND,
-        lat * UNITS_PER_DEGREE,
-        lon * UNITS_PER_DEGREE,
-        distanceM,
-        segmentIndex,
-      ].map(Math.round),
-    ),
-  );
-}
-
-function encodeHeartRates(heartRates: readonly HeartRateReading[]): string {
-  return encodeRows(
-    heartRates.map(({ ts, bpm, source }) => [
-      Math.floor(ts / MS_PER_SECOND),
-      Math.round(bpm),
-      HEART_RATE_SOURCES.indexOf(source),
-    ]),
-  );
-}
-
-export function encodeTrack(id: string, { route, heartRates, pauses }: Track): EncodedTrack {
   return {
     id,
-    route: encodeRoute(route),
-    heartRates: encodeHeartRates(heartRates),
-    pauses: encodeRows(pauses.map(({ start, end }) => [start, end])),
+    route: yield* encodeRows(thinRoute(route, spacingM), encodePoint),
+    heartRates: yield* encodeRows(heartRates, encodeReading),
+    pauses: yield* encodeRows(pauses, ({ start, end }) => [start, end]),
   };
 }
 
@@ -102,8 +102,4 @@ export function* decodeTrackInSteps({ route, heartRates, pauses }: EncodedTrack)
     heartRates: yield* decodeRows(heartRates, 3, decodeReading),
     pauses: yield* decodeRows(pauses, 2, ([start = 0, end = 0]) => ({ start, end })),
   };
-}
-
-export function decodeTrack(track: EncodedTrack): Track {
-  return runSteps(decodeTrackInSteps(track));
 }

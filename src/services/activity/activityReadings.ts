@@ -25,8 +25,8 @@ export function loadDayTotals(
 }
 
 export function loadRecentWorkouts(
-  { store }: Pick<UserContext, 'store'>,
+  { store, platform }: Pick<UserContext, 'store' | 'platform'>,
   limit: number,
 ): Promise<Workout[]> {
-  return createWorkoutRepository(store).listRecent(limit);
+  return createWorkoutRepository(store, platform.clock).listRecent(limit);
 }

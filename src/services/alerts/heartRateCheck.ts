@@ -34,7 +34,10 @@ async function selectNewEpisodes(
   if (!first) return [];
   const now = platform.clock.getNow();
   const [workouts, alerts, cooldownStart] = await Promise.all([
-    createWorkoutRepository(store).listOverlapping({ start: first.start, end: now }),
+    createWorkoutRepository(store, platform.clock).listOverlapping({
+      start: first.start,
+      end: now,
+    }),
     store
       .getRepository(heartRateAlertCollection)
       .list({ from: getUtcDate(first.start - MS_PER_DAY) }),

@@ -30,7 +30,7 @@ async function isStepCountMeaningful(
   const [{ hr }, sleeps, workouts] = await Promise.all([
     samples.list(['hr'], { ...range, end: range.end + 1 }, 'ring'),
     readSleeps(store, getTrailingRange(today, RECENT_SLEEP_DAY_COUNT)),
-    createWorkoutRepository(store).listOverlapping(range),
+    createWorkoutRepository(store, platform.clock).listOverlapping(range),
   ]);
   return (
     workouts.length === 0 && isWornThroughout(range, hr) && !isProbablyAsleep(range, hr, sleeps)

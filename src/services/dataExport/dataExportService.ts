@@ -1,8 +1,8 @@
 /** @file Exports every uploaded collection as a ZIP of CSV and JSON through the share sheet. */
 
-import { runStepsAsync } from '../../domain/workout/steps';
-import type { Clock } from '../../platform/Clock';
+import { runStepsAsync } from '../../domain/computation/computationSteps';
 import type { AppendChunk } from '../../platform/FileSharing';
+import { createYieldPoint } from '../../utils/timeSlicing';
 import { getToday } from '../../utils/today';
 import type { AccountSyncService } from '../accountSync/AccountSyncService';
 import type { Lifecycle, UserContext } from '../UserContext';
@@ -10,9 +10,6 @@ import { listDerivedPageReaders } from './derivedEntries';
 import { createEntryWriter } from './entryWriter';
 import { createRecordEntry } from './exportEntry';
 import { createZipWriter, type ZipWriter } from './zipWriter';
-
-/** After this much uninterrupted work, the export yields to the event loop. */
-const TIME_SLICE_MS = 3;
 
 export type ExportOptions = {
   signal: AbortSignal;
@@ -26,16 +23,6 @@ export type ExportStatus = 'complete' | 'partial' | 'cancelled';
 export type DataExportService = Required<Lifecycle> & {
   exportData: (options: ExportOptions) => Promise<ExportStatus>;
 };
-
-/** The returned function yields to the event loop when its time slice has elapsed. */
-function createYieldPoint(clock: Clock): () => Promise<void> {
-  let sliceStartTs = clock.getNow();
-  return async () => {
-    if (Math.abs(clock.getNow() - sliceStartTs) < TIME_SLICE_MS) return;
-    await new Promise<void>((resolve) => clock.scheduleIdleTask(resolve));
-    sliceStartTs = clock.getNow();
-  };
-}
 
 export function createDataExportService(
   context: Pick<UserContext, 'platform' | 'language' | 'store'>,

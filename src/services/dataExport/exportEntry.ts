@@ -7,12 +7,12 @@ import { sleepSessionCollection } from '../../data/collections/sleepSessions';
 import { nightTagsCollection } from '../../data/collections/tags';
 import { workoutTrackCollection } from '../../data/collections/workouts';
 import type { Collection, StoredRecord } from '../../data/store/collection';
+import type { Steps } from '../../domain/computation/computationSteps';
 import { listInsightTables } from '../../domain/dataExport/insightTables';
 import { listMedicationTables } from '../../domain/dataExport/medicationTables';
 import { listRecordTables, type Table } from '../../domain/dataExport/recordTables';
 import { createSampleTable } from '../../domain/dataExport/sampleTable';
 import { listTrackTables } from '../../domain/dataExport/trackTables';
-import type { Steps } from '../../domain/workout/steps';
 import { decodeTrackInSteps } from '../../domain/workout/trackCodec';
 
 /** `fileName` has no format directory and no extension. */

@@ -25,5 +25,6 @@ export const getDayTotalsQuery = defineQuery(
 export const getWorkoutDetailQuery = defineQuery(
   'workoutDetail',
   [workoutCollection, workoutTrackCollection],
-  ({ store }, workoutId: string) => createWorkoutRepository(store).getDetail(workoutId),
+  ({ store, platform }, workoutId: string) =>
+    createWorkoutRepository(store, platform.clock).getDetail(workoutId),
 );

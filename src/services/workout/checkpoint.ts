@@ -1,7 +1,7 @@
 /** @file Persists a recording's events in fixed-size chunks, so that a write never grows with the workout. */
 
 import { Mutex } from 'async-mutex';
-import { max, range } from 'd3-array';
+import { range } from 'd3-array';
 import { z } from 'zod';
 
 import type { LocalStore, StoredValue } from '../../data/store/localStore';
@@ -61,6 +61,16 @@ function getChunkValue(store: LocalStore, index: number): StoredValue<Chunk> {
 }
 
 /** An unreadable chunk is skipped, which leaves a gap in the workout. */
+function parseEvents({ events }: Chunk, logError: LogError): RecordingEvent[] {
+  if (Array.isArray(events)) return events;
+  try {
+    return eventsSchema.parse(decompressJson(events));
+  } catch (error) {
+    logError('read workout checkpoint', error);
+    return [];
+  }
+}
+
 export async function readCheckpoint(
   store: LocalStore,
   logError: LogError,
@@ -68,27 +78,16 @@ export async function readCheckpoint(
   const manifest = await getManifestValue(store).read();
   if (!manifest) return null;
   const { header, body, chunkCount } = manifest;
-  const chunks = (
-    await Promise.all(range(chunkCount).map((index) => getChunkValue(store, index).read()))
-  )
-    .filter((chunk) => chunk !== null)
-    .filter(({ workoutId }) => workoutId === header.id);
-  const events = chunks.flatMap((chunk) => {
-    if (Array.isArray(chunk.events)) return chunk.events;
-    try {
-      return eventsSchema.parse(decompressJson(chunk.events));
-    } catch (error) {
-      logError('read workout checkpoint', error);
-      return [];
-    }
-  });
-  return {
-    header,
-    body,
-    events,
-    savedAt: max(chunks, ({ savedAt }) => savedAt) ?? header.start,
-    chunkCount,
-  };
+  const events: RecordingEvent[] = [];
+  let savedAt = header.start;
+  // Sequential reads put the decompression of each chunk in a task of its own.
+  for (const index of range(chunkCount)) {
+    const chunk = await getChunkValue(store, index).read();
+    if (chunk?.workoutId !== header.id) continue;
+    events.push(...parseEvents(chunk, logError));
+    savedAt = Math.max(savedAt, chunk.savedAt);
+  }
+  return { header, body, events, savedAt, chunkCount };
 }
 
 export async function removeCheckpoint(store: LocalStore): Promise<void> {

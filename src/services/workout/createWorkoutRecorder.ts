@@ -6,9 +6,11 @@ import { createStore } from 'zustand/vanilla';
 import { createWorkoutRepository } from '../../data/repositories/workoutRepository';
 import { MS_PER_SECOND } from '../../domain/time/units';
 import { getBody } from '../../domain/workout/body';
+import { createRecording } from '../../domain/workout/recording';
 import { createWorkoutHeader, isOutdoorType, type WorkoutType } from '../../domain/workout/workout';
 import type { Unsubscribe } from '../../types/subscription';
 import { applyTimeout } from '../../utils/timers';
+import { runInTimeSlices } from '../../utils/timeSlicing';
 import { readCheckpoint, removeCheckpoint, type Checkpoint } from './checkpoint';
 import { requestLocationAccess, stopLocationUpdates } from './locationFeed';
 import { createRecordingSession, type RecordingSession } from './recordingSession';
@@ -29,7 +31,7 @@ export function createWorkoutRecorder(
 ): WorkoutRecorder {
   const { platform, store, profile } = context;
   const { clock, logError } = platform;
-  const workouts = createWorkoutRepository(store);
+  const workouts = createWorkoutRepository(store, clock);
   const state = createStore<WorkoutState>(() => IDLE_STATE);
   const mutex = new Mutex();
   let session: RecordingSession | null = null;
@@ -39,10 +41,12 @@ export function createWorkoutRecorder(
     isRecorderIdle: () => session === null,
   });
 
-  function openSession(checkpoint: Checkpoint): RecordingSession {
+  async function openSession(checkpoint: Checkpoint): Promise<RecordingSession> {
+    const recording = createRecording(checkpoint.header, checkpoint.body);
+    await runInTimeSlices(recording.replayInSteps(checkpoint.events), clock);
     session = createRecordingSession(
       context,
-      { ring, onChange: (changes) => state.setState(changes) },
+      { ring, recording, onChange: (changes) => state.setState(changes) },
       checkpoint,
     );
     return session;
@@ -66,8 +70,15 @@ export function createWorkoutRecorder(
     if (isOutdoorType(type)) await requestLocationAccess(platform);
     const header = createWorkoutHeader(type, clock.getNow(), clock.getTimeZone());
     const body = getBody(await profile.read(), header.date);
+    const newSession = await openSession({
+      header,
+      body,
+      events: [],
+      savedAt: header.start,
+      chunkCount: 0,
+    });
     completion.markWorkoutOpen();
-    openSession({ header, body, events: [], savedAt: header.start, chunkCount: 0 }).startSensors();
+    newSession.startSensors();
     state.setState({ status: 'recording' });
   }
 
@@ -82,7 +93,7 @@ export function createWorkoutRecorder(
     await applyTimeout(pauseWorkout(), clock, FINAL_STEPS_TIMEOUT_MS).catch((error: unknown) =>
       logError('read final workout steps', error),
     );
-    const detail = session.recording.getResult(clock.getNow());
+    const detail = await runInTimeSlices(session.recording.getResultInSteps(clock.getNow()), clock);
     await workouts.save(detail);
     await closeSession(session);
     return detail.workout.id;
@@ -121,7 +132,7 @@ export function createWorkoutRecorder(
       await completion.enqueueWorkout(checkpoint.header);
       return;
     }
-    openSession(checkpoint);
+    await openSession(checkpoint);
     state.setState({ status: 'interrupted' });
   }
 

@@ -1,7 +1,7 @@
 /** @file One workout in progress: feeds the sensors' events to its recording and its checkpoint. */
 
 import { MS_PER_SECOND } from '../../domain/time/units';
-import { createRecording, type Recording } from '../../domain/workout/recording';
+import type { Recording } from '../../domain/workout/recording';
 import type { RecordingEvent } from '../../domain/workout/recordingEvent';
 import { isOutdoorType } from '../../domain/workout/workout';
 import type { Unsubscribe } from '../../types/subscription';
@@ -24,18 +24,22 @@ export type RecordingSession = {
   stopRecording: () => Promise<void>;
 };
 
-type Dependencies = { ring: WorkoutRing; onChange: (changes: Partial<WorkoutState>) => void };
+type Dependencies = {
+  ring: WorkoutRing;
+  /** It must hold the events of `checkpoint`. */
+  recording: Recording;
+  onChange: (changes: Partial<WorkoutState>) => void;
+};
 
 /** A `checkpoint` that has stored chunks is restored as paused since it was last saved. */
 export function createRecordingSession(
   context: WorkoutContext,
-  { ring, onChange }: Dependencies,
+  { ring, recording, onChange }: Dependencies,
   checkpoint: Checkpoint,
 ): RecordingSession {
   const { clock, logError } = context.platform;
-  const { header, body } = checkpoint;
+  const { header } = checkpoint;
   const isRestored = checkpoint.chunkCount > 0;
-  const recording = createRecording(header, body);
   const writer = createCheckpointWriter(context.store, checkpoint);
   const cleanups: (() => Promise<void> | void)[] = [
     context.store.onChange((name) => name === null && writer.invalidateChunks()),
@@ -95,7 +99,6 @@ export function createRecordingSession(
     if (readings.length > 0) recordEvents([{ kind: 'backfill', ts, readings }]);
   }
 
-  checkpoint.events.forEach(recording.applyEvent);
   recordEvents(isRestored ? [{ kind: 'pause', ts: checkpoint.savedAt }] : []);
 
   return {

@@ -43,7 +43,7 @@ export function createRingCompletion(
   { store, profile, platform }: WorkoutContext,
   { client, isRecorderIdle }: Dependencies,
 ): RingCompletion {
-  const workouts = createWorkoutRepository(store);
+  const workouts = createWorkoutRepository(store, platform.clock);
   const queue = store.getValue({
     name: 'workoutsAwaitingRing',
     schema: z.array(workoutHeaderSchema),
@@ -73,7 +73,7 @@ export function createRingCompletion(
       getBody(await profile.read(), workout.date),
     );
     // The wearer can delete the workout while the ring is being read.
-    if (!isDisposed && (await workouts.get(id))) await workouts.save(backfilled);
+    if (!isDisposed) await workouts.replace(backfilled);
   }
 
   async function backfillQueuedWorkouts(): Promise<void> {

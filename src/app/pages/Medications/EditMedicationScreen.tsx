@@ -13,17 +13,24 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/screen/Screen';
 import { ToggleCard } from '../../components/ToggleCard';
 import { useUserServices } from '../../context/ServicesContext';
-import { useLastDefined } from '../../hooks/useLastDefined';
 import { MedicationForm } from './MedicationForm';
 import { useMedications } from './useMedications';
 
-function MedicationEditor({ id, name, dose, times, days, active }: Medication): ReactElement {
+type EditorProps = { medication: Medication; onDeletionStart: () => void };
+
+function MedicationEditor({ medication, onDeletionStart }: EditorProps): ReactElement {
+  const { id, name, dose, times, days, active } = medication;
   const { t } = useTranslation();
   const { medications } = useUserServices();
   const [isDeleted, setIsDeleted] = useState(false);
   const pauseRequest = useMutation({
     mutationFn: (isPaused: boolean) => medications.edit(id, { active: !isPaused }),
   });
+
+  function deleteMedication(): Promise<void> {
+    onDeletionStart();
+    return medications.remove(id);
+  }
 
   return (
     <MedicationForm
@@ -48,7 +55,7 @@ function MedicationEditor({ id, name, dose, times, days, active }: Medication): 
           message: t('medications.deletion.message'),
           confirmLabel: t('common.delete'),
         }}
-        runAction={() => medications.remove(id)}
+        runAction={deleteMedication}
         onSuccess={() => setIsDeleted(true)}
       />
     </MedicationForm>
@@ -58,10 +65,18 @@ function MedicationEditor({ id, name, dose, times, days, active }: Medication): 
 export function EditMedicationScreen({ route }: StaticScreenProps<{ id: string }>): ReactElement {
   const { t } = useTranslation();
   const medicationsQuery = useMedications();
-  const medication = useLastDefined(
-    medicationsQuery.data?.find(({ id }) => id === route.params.id),
-  );
-  if (medication) return <MedicationEditor {...medication} />;
+  // A medication that the wearer deletes here stays visible while the screen closes.
+  const [deletedMedication, setDeletedMedication] = useState<Medication>();
+  const medication =
+    medicationsQuery.data?.find(({ id }) => id === route.params.id) ?? deletedMedication;
+  if (medication) {
+    return (
+      <MedicationEditor
+        medication={medication}
+        onDeletionStart={() => setDeletedMedication(medication)}
+      />
+    );
+  }
 
   return (
     <Screen title={t('medications.form.editTitle')} hasBrandRing={medicationsQuery.isSuccess}>

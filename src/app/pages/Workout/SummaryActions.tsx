@@ -6,25 +6,33 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { createWorkoutRepository } from '../../../data/repositories/workoutRepository';
-import { createGpx } from '../../../domain/workout/gpx';
+import { createGpxInSteps } from '../../../domain/workout/gpx';
 import type { WorkoutDetail } from '../../../domain/workout/trackCodec';
+import { runInTimeSlices } from '../../../utils/timeSlicing';
 import { Button } from '../../components/Button';
 import { DestructiveButton } from '../../components/DestructiveButton';
 import { showToast } from '../../components/Toast';
 import { useUserServices } from '../../context/ServicesContext';
 
-export function SummaryActions({ workout, track }: WorkoutDetail): ReactElement {
+type Props = WorkoutDetail & { onDeletionStart: () => void };
+
+export function SummaryActions({ workout, track, onDeletionStart }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { platform, store } = useUserServices();
   const shareRequest = useMutation({
-    mutationFn: () =>
+    mutationFn: async () =>
       platform.fileSharing.shareFile({
         name: `dawnring-${workout.type}-${workout.date}.gpx`,
         mimeType: 'application/gpx+xml',
-        content: createGpx(workout, track),
+        content: await runInTimeSlices(createGpxInSteps(workout, track), platform.clock),
       }),
   });
+
+  function deleteWorkout(): Promise<void> {
+    onDeletionStart();
+    return createWorkoutRepository(store, platform.clock).remove(workout.id);
+  }
 
   return (
     <>
@@ -44,7 +52,7 @@ export function SummaryActions({ workout, track }: WorkoutDetail): ReactElement 
           message: t('workout.summary.deleteMessage'),
           confirmLabel: t('common.delete'),
         }}
-        runAction={() => createWorkoutRepository(store).remove(workout.id)}
+        runAction={deleteWorkout}
         onSuccess={() => {
           showToast('success', t('workout.summary.deleted'));
           navigation.goBack();

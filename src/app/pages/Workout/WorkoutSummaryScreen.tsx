@@ -1,6 +1,6 @@
 /** @file A saved workout: its totals, route, heart rate, zones and splits. */
 
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +15,6 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useLastDefined } from '../../hooks/useLastDefined';
 import { useRelativeDate } from '../../hooks/useRelativeDate';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { StorageOffNotice } from '../Ring/StorageOffNotice';
@@ -67,7 +66,6 @@ function SummaryCards(detail: WorkoutDetail): ReactElement {
         </>
       )}
       <SplitsCard {...detail} />
-      <SummaryActions {...detail} />
     </>
   );
 }
@@ -77,7 +75,9 @@ type Props = StaticScreenProps<{ workoutId: string }>;
 export function WorkoutSummaryScreen({ route: { params } }: Props): ReactElement {
   const { t } = useTranslation();
   const query = useStoreQuery(getWorkoutDetailQuery(params.workoutId));
-  const detail = useLastDefined(query.data);
+  // A workout that the wearer deletes here stays visible while the screen closes.
+  const [deletedDetail, setDeletedDetail] = useState<WorkoutDetail>();
+  const detail = query.data ?? deletedDetail;
   const workout = detail?.workout;
 
   return (
@@ -90,7 +90,10 @@ export function WorkoutSummaryScreen({ route: { params } }: Props): ReactElement
       <QueryContent query={query}>
         {() =>
           detail ? (
-            <SummaryCards {...detail} />
+            <>
+              <SummaryCards {...detail} />
+              <SummaryActions {...detail} onDeletionStart={() => setDeletedDetail(detail)} />
+            </>
           ) : (
             <Headline
               title={t('workout.summary.missing.title')}

@@ -11,7 +11,7 @@ const RUN = recordWorkout(createRunFixes(0, 600), 600, { start: START });
 
 async function createRepository(options = {}) {
   const { context } = await createTestContext(options);
-  return { ...context, workouts: createWorkoutRepository(context.store) };
+  return { ...context, workouts: createWorkoutRepository(context.store, context.platform.clock) };
 }
 
 it.each([30, 3000])(
@@ -61,4 +61,14 @@ it('removes the track with its workout', async () => {
   await workouts.remove(RUN.workout.id);
 
   expect(await store.getRepository(workoutTrackCollection).list()).toEqual([]);
+});
+
+it('does not restore a removed workout by replacing it', async () => {
+  const { workouts } = await createRepository();
+  await workouts.save(RUN);
+  await workouts.remove(RUN.workout.id);
+
+  await workouts.replace(RUN);
+
+  expect(await workouts.getDetail(RUN.workout.id)).toBeNull();
 });

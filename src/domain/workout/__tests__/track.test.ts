@@ -3,12 +3,14 @@ import { XMLParser } from 'fast-xml-parser';
 import {
   createHeartRateEvents,
   createRunFixes,
+  encodeTrack,
   recordWorkout,
 } from '../../../../test/support/workout';
-import { createGpx } from '../gpx';
+import { runSteps } from '../../computation/computationSteps';
+import { createGpxInSteps } from '../gpx';
 import { projectRoute } from '../projectedRoute';
 import { getRoundIntervalM, getSplits } from '../splits';
-import { decodeTrack, decodeTrackInSteps, encodeTrack } from '../trackCodec';
+import { decodeTrackInSteps, encodeTrackInSteps } from '../trackCodec';
 
 const PAUSED_RUN = recordWorkout(
   [
@@ -28,6 +30,8 @@ const TWELVE_HOUR_TRACK = {
   })),
   pauses: [],
 };
+
+const decodeTrack = (encodedTrack) => runSteps(decodeTrackInSteps(encodedTrack));
 
 describe('track codec', () => {
   it('restores every series', () => {
@@ -56,6 +60,10 @@ describe('track codec', () => {
     expect(decodeTrack(encodeTrack('id', TWELVE_HOUR_TRACK))).toEqual(TWELVE_HOUR_TRACK);
   });
 
+  it('encodes a 12-hour track in many steps', () => {
+    expect([...encodeTrackInSteps('id', TWELVE_HOUR_TRACK)].length).toBeGreaterThan(25);
+  });
+
   it('decodes a 12-hour track in many steps', () => {
     const steps = [...decodeTrackInSteps(encodeTrack('id', TWELVE_HOUR_TRACK))];
 
@@ -82,7 +90,7 @@ describe('splits', () => {
 });
 
 describe('GPX', () => {
-  const gpxText = createGpx(PAUSED_RUN.workout, PAUSED_RUN.track);
+  const gpxText = runSteps(createGpxInSteps(PAUSED_RUN.workout, PAUSED_RUN.track));
   const segments = new XMLParser({ ignoreAttributes: false }).parse(gpxText).gpx.trk.trkseg;
 
   it('starts a segment after a pause', () => {

@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { readSharedArchive } from '../../../../test/support/exportArchive';
 import { createTestContext } from '../../../../test/support/userContext';
+import { encodeTrack } from '../../../../test/support/workout';
 import { sampleCollection } from '../../../data/collections/samples';
 import { workoutTrackCollection } from '../../../data/collections/workouts';
 import { addDays } from '../../../domain/time/localDate';
-import { encodeTrack } from '../../../domain/workout/trackCodec';
 import { createDataExportService } from '../dataExportService';
 
 const NOTE_COLLECTION = { name: 'notes', schema: z.object({ id: z.string(), text: z.string() }) };

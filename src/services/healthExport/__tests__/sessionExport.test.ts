@@ -104,10 +104,11 @@ describe('sleep', () => {
 
 describe('a workout', () => {
   const detail = recordWorkout([], 1800, { start: Date.parse('2027-01-08T07:00Z') });
-  const removeWorkout = () => createWorkoutRepository(phone.store).remove(detail.workout.id);
+  const removeWorkout = () =>
+    createWorkoutRepository(phone.store, phone.clock).remove(detail.workout.id);
 
   beforeEach(async () => {
-    await createWorkoutRepository(phone.store).save(detail);
+    await createWorkoutRepository(phone.store, phone.clock).save(detail);
     await phone.waitUntilIdle();
   });
 
@@ -118,7 +119,7 @@ describe('a workout', () => {
   it('is exported without its paused time', async () => {
     const workout = { ...detail.workout, pausedSec: 600 };
 
-    await createWorkoutRepository(phone.store).save({ ...detail, workout });
+    await createWorkoutRepository(phone.store, phone.clock).save({ ...detail, workout });
     await phone.waitUntilIdle();
 
     expect(listRanges('workouts')).toEqual(['07:00-07:20']);

@@ -21,3 +21,14 @@ export async function runStepsAsync<Result>(
   }
   return step.value;
 }
+
+export function* forEachInSteps<Item>(
+  items: readonly Item[],
+  itemsPerStep: number,
+  processItem: (item: Item) => void,
+): Steps<void> {
+  for (let start = 0; start < items.length; start += itemsPerStep) {
+    yield;
+    items.slice(start, start + itemsPerStep).forEach(processItem);
+  }
+}
