@@ -107,3 +107,12 @@ test('the Spanish sync progress fits on one line at 320 points', async ({ page }
   const pill = page.getByRole('button', { name: /^Anillo: Sincronizando día/ });
   expect((await pill.getByText('Día').boundingBox()).height).toBeLessThan(25);
 });
+
+test('the sign-up link is in view without scrolling at 320 × 640 points', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+
+  await openApp(page);
+
+  const signUpLink = page.getByRole('button', { name: 'Create an account' });
+  await expect(signUpLink).toBeInViewport({ ratio: 1 });
+});

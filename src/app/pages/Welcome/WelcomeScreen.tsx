@@ -1,6 +1,7 @@
 /** @file The first screen: language picker and sign-in. */
 
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
@@ -19,19 +20,22 @@ import { useServices } from '../../context/ServicesContext';
 import { CredentialsForm } from './CredentialsForm';
 import { PrivacyPolicyLink } from './PrivacyPolicyLink';
 
+/** In a shorter window, the tagline and brand ring would push the sign-up link out of view. */
+const FULL_HEADER_MIN_WINDOW_HEIGHT = 760;
+
 const LANGUAGE_OPTIONS = LOCALES.map((locale) => ({
   value: locale,
   label: LANGUAGE_NAMES[locale],
 }));
 
-function WelcomeHero(): ReactElement {
+function WelcomeHeader({ hasTagline }: { hasTagline?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { language } = useServices();
   const { locale } = useStore(language.state);
   const { mutate: setLocale } = useMutation({ mutationFn: language.setLocale });
 
   return (
-    <>
+    <YStack alignItems="center" gap={hasTagline ? 28 : 12}>
       <YStack minWidth={240}>
         <SegmentedControl
           label={t('more.language')}
@@ -40,22 +44,27 @@ function WelcomeHero(): ReactElement {
           onChange={setLocale}
         />
       </YStack>
-      <YStack alignItems="center" gap={2} marginTop={12}>
+      <YStack alignItems="center" gap={2}>
         <Text role="heading" variant="title" fontSize={44} lineHeight={54} letterSpacing={-1.2}>
           {t('common.appName')}
         </Text>
-        <Text textAlign="center">{t('welcome.tagline')}</Text>
+        {hasTagline && <Text textAlign="center">{t('welcome.tagline')}</Text>}
       </YStack>
-    </>
+    </YStack>
   );
 }
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { height } = useWindowDimensions();
+  const headerProps =
+    height >= FULL_HEADER_MIN_WINDOW_HEIGHT
+      ? { hasBrandRing: true, hero: <WelcomeHeader hasTagline /> }
+      : { skyText: <WelcomeHeader /> };
 
   return (
-    <Screen isRoot hasBrandRing hero={<WelcomeHero />}>
+    <Screen isRoot {...headerProps}>
       <Card style={{ marginTop: 'auto', paddingBottom: 6 }}>
         <CredentialsForm action="signIn" />
       </Card>
