@@ -9,7 +9,7 @@ const OUTPUT_DIRECTORY = 'build/screenshots';
 const LARGE_PHONE = { width: 430, height: 932 };
 const MEDIUM_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
-const MAX_HEIGHT = 6000;
+const MAX_HEIGHT = 7000;
 const LAYOUT_DELAY_MS = 200;
 
 const DEFAULT_VARIANTS = LOCALES.flatMap((locale) => [

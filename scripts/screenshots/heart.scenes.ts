@@ -116,3 +116,42 @@ test('spot check', async ({ page }) => {
   await pressButton(page, 'See all spot checks');
   await captureScreen(page, 'spot-check-history');
 });
+
+test('spot check failures', async ({ page }) => {
+  await openApp(page);
+  await signInNewUser(page);
+  await pairRing(page);
+  await openTab(page, 'Heart');
+  await pressButton(page, 'Spot check');
+
+  await startMeasurement(page, 'Start');
+  await page.evaluate(() => dawnring.controls.setForeground(false));
+  await page.getByText('The spot check was interrupted').waitFor();
+  await page.evaluate(() => dawnring.controls.setForeground(true));
+  await captureScreen(page, 'spot-check-interrupted');
+
+  await startMeasurement(page, 'Try again');
+  await page.evaluate(() => {
+    const { clock, simulator } = dawnring.controls;
+    const start = clock.getNow();
+    simulator.wearer.override({ start, end: start + 60_000, heartRate: 0 });
+  });
+  await advanceClock(page, 40_000);
+  await page.getByText('The ring couldn’t get a reading').waitFor();
+  await captureScreen(page, 'spot-check-no-reading');
+
+  await startMeasurement(page, 'Try again');
+  await page.evaluate(() => dawnring.controls.simulator.radio.setInRange(false));
+  await page.getByText('Your ring isn’t connected').waitFor();
+  await captureScreen(page, 'spot-check-disconnected');
+
+  await page.evaluate(async () => {
+    dawnring.controls.simulator.radio.setInRange(true);
+    const services = await dawnring.services.resolveSession();
+    await services?.ring.sync();
+    await services?.ring.client.acquireSensor({ priority: 'user' });
+  });
+  await pressButton(page, 'Try again');
+  await page.getByText('Your ring is already measuring').waitFor();
+  await captureScreen(page, 'spot-check-sensor-busy');
+});

@@ -130,3 +130,16 @@ test('about, licenses and privacy policy', async ({ page }) => {
   await pressButton(page, /^@babel\/core/);
   await captureScreen(page, 'license-text');
 });
+
+test('an empty upload log', async ({ page }) => {
+  await signInNewUser(page);
+  // Sign-up logs the consent upload, so only a second phone starts with an empty log.
+  await page.evaluate(async () => {
+    const services = await dawnring.services.resolveSession();
+    if (services) services.uploadLog.list = () => Promise.resolve([]);
+  });
+  await openMoreRow(page, 'Privacy & data');
+  await pressButton(page, 'What left this phone');
+  await page.getByText('No uploads yet').waitFor();
+  await captureScreen(page, 'upload-log-empty');
+});

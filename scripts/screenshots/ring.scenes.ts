@@ -95,9 +95,47 @@ test('ring screen', async ({ page }) => {
   await pressButton(page, 'Try again');
 
   await setInRange(page, false);
-  await captureAfterText(page, 'Your ring is out of range', 'ring-disconnected');
+  await captureAfterText(page, 'Can’t reach your ring', 'ring-disconnected');
   await pressButton(page, 'Unpair ring');
   await captureAfterText(page, 'Unpair this ring?', 'ring-unpair');
   await pressButton(page, 'Unpair');
   await captureAfterText(page, 'Pair your ring', 'ring-unpaired');
+});
+
+test('an unsupported ring, location off and a failed scan', async ({ page }) => {
+  await openApp(page);
+  await signInNewUser(page);
+  await page.evaluate(() => {
+    const { transport } = dawnring.controls.simulator;
+    const { connect } = transport;
+    transport.connect = async (...args) => ({ ...(await connect(...args)), serviceUuids: [] });
+  });
+  await pressButton(page, 'Pair ring');
+  await pressButton(page, /^R09_/);
+  await captureAfterText(page, 'This ring is not supported', 'pair-unsupported-ring');
+
+  await setAvailability(page, 'location-off');
+  await pressButton(page, 'Search again');
+  await captureAfterText(page, 'Turn on location', 'pair-location-off');
+
+  await page.evaluate(() => {
+    const { transport } = dawnring.controls.simulator;
+    transport.startScan = () => Promise.reject(new Error('simulated scan failure'));
+  });
+  await setAvailability(page, 'ready');
+  await captureAfterText(page, 'The search didn’t start', 'pair-scan-failed');
+});
+
+test('Bluetooth problems of a paired ring', async ({ page }) => {
+  await openApp(page);
+  await signInNewUser(page);
+  await pairRing(page);
+  await setAvailability(page, 'powered-off');
+  await captureAfterText(page, 'Turn on Bluetooth', 'today-bluetooth-off');
+
+  await openTab(page, 'More');
+  await pressButton(page, /R09_4F2A/);
+  await page.evaluate(() => dawnring.controls.simulator.radio.failNextConnections(20, 'bond-lost'));
+  await setAvailability(page, 'ready');
+  await captureAfterText(page, 'Your ring needs a fresh start', 'ring-bond-lost');
 });

@@ -13,7 +13,7 @@ export const ring = {
   charging: 'Charging',
   firmware: 'Firmware',
   outOfRange: {
-    title: 'Your ring is out of range',
+    title: 'Can’t reach your ring',
     message: 'It reconnects by itself when it’s charged and close. It keeps 7 days of readings.',
   },
   pair: {

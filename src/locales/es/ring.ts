@@ -15,7 +15,7 @@ export const ring: typeof english = {
   charging: 'Cargando',
   firmware: 'Firmware',
   outOfRange: {
-    title: 'Anillo fuera de alcance',
+    title: 'Tu anillo no responde',
     message: 'Se reconecta automáticamente cuando está cargado y cerca. Guarda 7 días de lecturas.',
   },
   pair: {

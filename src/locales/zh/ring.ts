@@ -15,7 +15,7 @@ export const ring: typeof english = {
   charging: '正在充电',
   firmware: '固件',
   outOfRange: {
-    title: '戒指不在附近',
+    title: '无法连接戒指',
     message: '戒指有电且靠近手机时会自动重连。数据可在戒指中保存 7 天。',
   },
   pair: {
