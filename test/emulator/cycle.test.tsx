@@ -75,12 +75,12 @@ describe('Health store sync', () => {
   }
 
   it('shows the export that follows a ring sync', async () => {
-    async function prepare(app) {
+    async function syncWithExportEnabled(app) {
       await app.userServices.healthStore.enableType('hr');
       await pairRing(app);
     }
 
-    const healthStore = await openSettings({}, { prepare });
+    const healthStore = await openSettings({}, { prepare: syncWithExportEnabled });
 
     expect(await screen.findByText(/^Today, 09:3\d$/)).toBeOnTheScreen();
     expect(healthStore.listRecords('hr').at(-1).end).toBe(Date.parse('2027-01-08T08:00Z'));
@@ -96,12 +96,12 @@ describe('Health store sync', () => {
   });
 
   it('explains a revoked permission', async () => {
-    async function prepare({ userServices, controls }) {
+    async function revokeStepsPermission({ userServices, controls }) {
       await userServices.healthStore.enableType('steps');
       controls.healthStore.state.grantedTypes = [];
     }
 
-    await openSettings({}, { prepare });
+    await openSettings({}, { prepare: revokeStepsPermission });
 
     expect(await screen.findByText(/^Access was removed in Health Connect/)).toBeOnTheScreen();
   });

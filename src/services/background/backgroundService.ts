@@ -68,14 +68,14 @@ export function createBackgroundService(
     ];
   }
 
-  function dispose(): Promise<void> {
+  function disposeService(): Promise<void> {
     subscriptions.forEach((unsubscribe) => unsubscribe());
     return serviceUpdate.dispose();
   }
 
   return {
     state,
-    dispose,
+    dispose: disposeService,
 
     async setKeepsRingConnected(keepsRingConnected) {
       await storedSetting.write(keepsRingConnected);
@@ -91,7 +91,7 @@ export function createBackgroundService(
     },
 
     async shutDown() {
-      await dispose();
+      await disposeService();
       await Promise.all([foregroundService?.stop(), backgroundTask.unregister()]);
     },
   };

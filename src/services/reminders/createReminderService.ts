@@ -106,14 +106,14 @@ export function createReminderService(
     ];
   }
 
-  function dispose(): Promise<void> {
+  function disposeService(): Promise<void> {
     subscriptions.forEach((unsubscribe) => unsubscribe());
     return planning.dispose();
   }
 
   return {
     state,
-    dispose,
+    dispose: disposeService,
     replan: planning.run,
     declineOffer: () => saveChoice('declined'),
     clearTarget: () => state.setState({ target: null }),
@@ -148,7 +148,7 @@ export function createReminderService(
 
     async shutDown() {
       state.setState({ choice: null, access: null });
-      await dispose();
+      await disposeService();
       await push.cancelAll();
     },
   };
