@@ -43,7 +43,13 @@ export function StatRow({
   const { fontScale } = useWindowDimensions();
   const maxLabelWidth = (TOTAL_LABEL_WIDTH * fontScale) / stats.length;
   return (
-    <XStack flexWrap="wrap" justifyContent="space-around" gap={8} paddingBottom={4}>
+    <XStack
+      flexWrap="wrap"
+      justifyContent="space-around"
+      columnGap={8 * fontScale}
+      rowGap={8}
+      paddingBottom={4}
+    >
       {stats.map(({ label, value, unit }) => (
         <View key={label} accessible style={{ alignItems: 'center' }}>
           <Quantity value={value} unit={unit} isLive={isLive} />

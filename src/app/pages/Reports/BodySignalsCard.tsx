@@ -36,14 +36,14 @@ export function BodySignalsCard({ signals, dismissButton }: Props): ReactElement
   const { t } = useFormatContext();
   const isFavorable = signals.every(isFavorableSignal);
   return (
-    <Card style={{ gap: 0, paddingTop: 6 }}>
+    <Card style={{ gap: 0 }}>
       <CardHeader
         title={t('reports.bodySignals.title')}
         icon="body"
         iconColor={colors.warning}
         accessory={dismissButton}
       />
-      <Text variant="secondary" marginBottom={4}>
+      <Text variant="secondary" marginTop={10} marginBottom={4}>
         {t('reports.bodySignals.intro')}
       </Text>
       {signals.map((signal) => (

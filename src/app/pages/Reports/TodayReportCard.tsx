@@ -22,7 +22,7 @@ function DismissButton({ card }: Props): ReactElement {
   const { store } = useUserServices();
   const { mutate: dismissCard } = useMutation({ mutationFn: () => dismissTodayCard(store, card) });
   return (
-    <YStack marginRight={-10}>
+    <YStack marginVertical={-10} marginRight={-10}>
       <IconButton
         label={t('reports.dismiss')}
         icon="close"
