@@ -46,5 +46,7 @@ module.exports = {
   // The workers share one set of emulators.
   maxWorkers: Math.min(availableParallelism(), 3),
   workerIdleMemoryLimit: '2GB',
+  // On a loaded machine, a worker can need more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 5000,
   projects: [createAppProject('ios'), createAppProject('android'), nodeProject],
 };
